@@ -1,0 +1,718 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("base_currency", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("approval_threshold", sa.Numeric(), nullable=False),
+        sa.Column("over_receipt_pct", sa.Numeric(), nullable=False),
+        sa.Column("english_name", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("bank_details", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(op.f("ix_rate_limit_counters_expires_at"), "rate_limit_counters", ["expires_at"], unique=False)
+    op.create_table(
+        "document_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("prefix", sa.String(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_document_counters_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "prefix", name=op.f("pk_document_counters")),
+    )
+    op.create_table(
+        "used_exchange_rates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("rate", sa.Numeric(), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_used_exchange_rates_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_used_exchange_rates")),
+    )
+    op.create_index(
+        op.f("ix_used_exchange_rates_company_id_currency_used_at"),
+        "used_exchange_rates",
+        ["company_id", "currency", "used_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("role", sa.String(length=40), nullable=False),
+        sa.Column("language", sa.String(length=40), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("sign_in_code_hash", sa.String(), nullable=True),
+        sa.Column("sign_in_code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_company_id_name"), "users", ["company_id", "name"], unique=False)
+    op.create_table(
+        "approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("entity_type", sa.String(length=40), nullable=False),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("document_no", sa.String(), nullable=False),
+        sa.Column("party_name", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("comment", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["approver_id"], ["users.id"], name=op.f("fk_approvals_approver_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_approvals_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_approvals_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approvals")),
+    )
+    op.create_index(
+        op.f("ix_approvals_company_id_status_created_at"),
+        "approvals",
+        ["company_id", "status", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_approvals_entity_id"), "approvals", ["entity_id"], unique=False)
+    op.create_table(
+        "colours",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("chinese_name", sa.String(), nullable=False),
+        sa.Column("hex", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_colours_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_colours_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_colours")),
+    )
+    op.create_index("uq_colours_name", "colours", ["company_id", sa.literal_column("lower(name)")], unique=True)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("role", sa.String(length=40), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_invites_created_by_id")),
+        sa.ForeignKeyConstraint(["used_by_id"], ["users.id"], name=op.f("fk_invites_used_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("ref_type", sa.String(length=40), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sa.String(), nullable=True),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")),
+    )
+    op.create_index(op.f("ix_notifications_user_id_read_at"), "notifications", ["user_id", "read", "at"], unique=False)
+    op.create_table(
+        "parties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("country", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("payment_terms_days", sa.Integer(), nullable=False),
+        sa.Column("contact_name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_parties_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_parties_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parties")),
+    )
+    op.create_index(op.f("ix_parties_company_id_type_name"), "parties", ["company_id", "type", "name"], unique=False)
+    op.create_table(
+        "sizes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sizes_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_sizes_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sizes")),
+    )
+    op.create_index("uq_sizes_name", "sizes", ["company_id", sa.literal_column("lower(name)")], unique=True)
+    op.create_table(
+        "workshops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("is_outside_factory", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_workshops_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_workshops_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workshops")),
+    )
+    op.create_index(op.f("ix_workshops_company_id_name"), "workshops", ["company_id", "name"], unique=False)
+    op.create_table(
+        "materials",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("unit", sa.String(), nullable=False),
+        sa.Column("safety_stock", sa.Numeric(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_price", sa.Numeric(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_materials_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_materials_created_by_id")),
+        sa.ForeignKeyConstraint(["supplier_id"], ["parties.id"], name=op.f("fk_materials_supplier_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_materials")),
+    )
+    op.create_index("uq_materials_code", "materials", ["company_id", sa.literal_column("lower(code)")], unique=True)
+    op.create_table(
+        "purchase_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("po_no", sa.String(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("exchange_rate", sa.Numeric(), nullable=False),
+        sa.Column("expected_date", sa.Date(), nullable=True),
+        sa.Column("ordered_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("total_amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_orders_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_purchase_orders_created_by_id")),
+        sa.ForeignKeyConstraint(["supplier_id"], ["parties.id"], name=op.f("fk_purchase_orders_supplier_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_orders")),
+        sa.UniqueConstraint("company_id", "po_no", name=op.f("uq_purchase_orders_company_id_po_no")),
+    )
+    op.create_index(
+        op.f("ix_purchase_orders_company_id_status"), "purchase_orders", ["company_id", "status"], unique=False
+    )
+    op.create_table(
+        "samples",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("style_no", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("sizes", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("colours", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("composition", sa.String(), nullable=False),
+        sa.Column("hs_code", sa.String(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_samples_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_samples_created_by_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["parties.id"], name=op.f("fk_samples_customer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_samples")),
+    )
+    op.create_index("uq_samples_style_no", "samples", ["company_id", sa.literal_column("lower(style_no)")], unique=True)
+    op.create_table(
+        "workers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("piece_rate", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_workers_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_workers_created_by_id")),
+        sa.ForeignKeyConstraint(["workshop_id"], ["workshops.id"], name=op.f("fk_workers_workshop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workers")),
+    )
+    op.create_index(op.f("ix_workers_company_id_name"), "workers", ["company_id", "name"], unique=False)
+    op.create_table(
+        "purchase_order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("received_qty", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_order_lines_company_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_purchase_order_lines_material_id")),
+        sa.ForeignKeyConstraint(
+            ["purchase_order_id"], ["purchase_orders.id"], name=op.f("fk_purchase_order_lines_purchase_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_order_lines")),
+        sa.UniqueConstraint(
+            "purchase_order_id", "material_id", name=op.f("uq_purchase_order_lines_purchase_order_id_material_id")
+        ),
+    )
+    op.create_index(op.f("ix_purchase_order_lines_material_id"), "purchase_order_lines", ["material_id"], unique=False)
+    op.create_table(
+        "purchase_receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("purchase_order_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_receipts_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_purchase_receipts_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["purchase_order_id"], ["purchase_orders.id"], name=op.f("fk_purchase_receipts_purchase_order_id")
+        ),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_purchase_receipts_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_receipts")),
+    )
+    op.create_index(
+        op.f("ix_purchase_receipts_purchase_order_id"), "purchase_receipts", ["purchase_order_id"], unique=False
+    )
+    op.create_table(
+        "sales_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("order_no", sa.String(), nullable=False),
+        sa.Column("stage", sa.String(length=40), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("sample_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("repeat_of_id", sa.Uuid(), nullable=True),
+        sa.Column("skip_sample_approvals", sa.Boolean(), nullable=False),
+        sa.Column("customer_po_no", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("exchange_rate", sa.Numeric(), nullable=False),
+        sa.Column("order_date", sa.Date(), nullable=False),
+        sa.Column("ship_date", sa.Date(), nullable=False),
+        sa.Column("balance_ship_date", sa.Date(), nullable=True),
+        sa.Column("trade_terms", sa.String(), nullable=False),
+        sa.Column("port_of_loading", sa.String(), nullable=False),
+        sa.Column("port_of_discharge", sa.String(), nullable=False),
+        sa.Column("tolerance_pct", sa.Numeric(), nullable=False),
+        sa.Column("payment_method", sa.String(length=40), nullable=False),
+        sa.Column("deposit_pct", sa.Numeric(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("colours", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("sizes", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("total_qty", sa.Integer(), nullable=False),
+        sa.Column("total_amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.Column("confirmed_date", sa.Date(), nullable=True),
+        sa.Column("production_date", sa.Date(), nullable=True),
+        sa.Column("shipped_date", sa.Date(), nullable=True),
+        sa.Column("ended_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sales_orders_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_sales_orders_created_by_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["parties.id"], name=op.f("fk_sales_orders_customer_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_sales_orders_owner_id")),
+        sa.ForeignKeyConstraint(["repeat_of_id"], ["sales_orders.id"], name=op.f("fk_sales_orders_repeat_of_id")),
+        sa.ForeignKeyConstraint(["sample_id"], ["samples.id"], name=op.f("fk_sales_orders_sample_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_orders")),
+        sa.UniqueConstraint("company_id", "order_no", name=op.f("uq_sales_orders_company_id_order_no")),
+    )
+    op.create_index(
+        op.f("ix_sales_orders_company_id_ship_date_order_no"),
+        "sales_orders",
+        ["company_id", "ship_date", "order_no"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_orders_company_id_stage_ship_date"),
+        "sales_orders",
+        ["company_id", "stage", "ship_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_sales_orders_customer_id"), "sales_orders", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_sales_orders_sample_id"), "sales_orders", ["sample_id"], unique=False)
+    op.create_table(
+        "sample_bom_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("usage_per_piece", sa.Numeric(), nullable=False),
+        sa.Column("wastage_pct", sa.Numeric(), nullable=False),
+        sa.Column("colours", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("sizes", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("sample_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sample_bom_lines_company_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_sample_bom_lines_material_id")),
+        sa.ForeignKeyConstraint(["sample_id"], ["samples.id"], name=op.f("fk_sample_bom_lines_sample_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sample_bom_lines")),
+    )
+    op.create_index(op.f("ix_sample_bom_lines_sample_id"), "sample_bom_lines", ["sample_id"], unique=False)
+    op.create_table(
+        "sample_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sample_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("image", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sample_photos_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_sample_photos_created_by_id")),
+        sa.ForeignKeyConstraint(["sample_id"], ["samples.id"], name=op.f("fk_sample_photos_sample_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sample_photos")),
+    )
+    op.create_index(op.f("ix_sample_photos_sample_id"), "sample_photos", ["sample_id"], unique=False)
+    op.create_table(
+        "stock_balances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("on_hand", sa.Numeric(), nullable=False),
+        sa.Column("stock_value", sa.Numeric(), nullable=False),
+        sa.Column("avg_cost", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("on_hand >= 0", name=op.f("ck_stock_balances_on_hand")),
+        sa.CheckConstraint("stock_value >= 0", name=op.f("ck_stock_balances_stock_value")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stock_balances_company_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_stock_balances_material_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_balances")),
+        sa.UniqueConstraint("material_id", name=op.f("uq_stock_balances_material_id")),
+    )
+    op.create_table(
+        "activity_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("price_params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("ref_type", sa.String(length=40), nullable=True),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activity_entries_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_activity_entries_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_activity_entries_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_entries")),
+    )
+    op.create_index(
+        op.f("ix_activity_entries_order_id_sequence"), "activity_entries", ["order_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "order_bom_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("usage_per_piece", sa.Numeric(), nullable=False),
+        sa.Column("wastage_pct", sa.Numeric(), nullable=False),
+        sa.Column("colours", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("sizes", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("piece_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_order_bom_lines_company_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_order_bom_lines_material_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_order_bom_lines_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_bom_lines")),
+    )
+    op.create_index(op.f("ix_order_bom_lines_order_id"), "order_bom_lines", ["order_id"], unique=False)
+    op.create_table(
+        "order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("colour", sa.String(), nullable=False),
+        sa.Column("size", sa.String(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_order_lines_company_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_order_lines_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+        sa.UniqueConstraint("order_id", "colour", "size", name=op.f("uq_order_lines_order_id_colour_size")),
+    )
+    op.create_table(
+        "production_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("workshop_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("process", sa.String(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("piece_rate", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_production_records_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_production_records_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_production_records_order_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_production_records_voided_by_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_production_records_worker_id")),
+        sa.ForeignKeyConstraint(["workshop_id"], ["workshops.id"], name=op.f("fk_production_records_workshop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_production_records")),
+    )
+    op.create_index(
+        op.f("ix_production_records_company_id_date"), "production_records", ["company_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_production_records_order_id_process"), "production_records", ["order_id", "process"], unique=False
+    )
+    op.create_table(
+        "purchase_order_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_order_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_order_links_company_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_purchase_order_links_order_id")),
+        sa.ForeignKeyConstraint(
+            ["purchase_order_id"], ["purchase_orders.id"], name=op.f("fk_purchase_order_links_purchase_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_order_links")),
+        sa.UniqueConstraint(
+            "purchase_order_id", "order_id", name=op.f("uq_purchase_order_links_purchase_order_id_order_id")
+        ),
+    )
+    op.create_index(op.f("ix_purchase_order_links_order_id"), "purchase_order_links", ["order_id"], unique=False)
+    op.create_table(
+        "shipments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("shipment_no", sa.String(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("is_final", sa.Boolean(), nullable=False),
+        sa.Column("balance_ship_date", sa.Date(), nullable=True),
+        sa.Column("vessel", sa.String(), nullable=False),
+        sa.Column("bill_of_lading_no", sa.String(), nullable=False),
+        sa.Column("total_qty", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_shipments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_shipments_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_shipments_order_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_shipments_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shipments")),
+        sa.UniqueConstraint("company_id", "shipment_no", name=op.f("uq_shipments_company_id_shipment_no")),
+    )
+    op.create_index(op.f("ix_shipments_company_id_date"), "shipments", ["company_id", "date"], unique=False)
+    op.create_index(op.f("ix_shipments_order_id"), "shipments", ["order_id"], unique=False)
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(), nullable=False),
+        sa.Column("value", sa.Numeric(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("reversal_of_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stock_movements_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_stock_movements_created_by_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_stock_movements_material_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_stock_movements_order_id")),
+        sa.ForeignKeyConstraint(["receipt_id"], ["purchase_receipts.id"], name=op.f("fk_stock_movements_receipt_id")),
+        sa.ForeignKeyConstraint(
+            ["reversal_of_id"], ["stock_movements.id"], name=op.f("fk_stock_movements_reversal_of_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+        sa.UniqueConstraint("reversal_of_id", name=op.f("uq_stock_movements_reversal_of_id")),
+    )
+    op.create_index(op.f("ix_stock_movements_company_id_date"), "stock_movements", ["company_id", "date"], unique=False)
+    op.create_index(op.f("ix_stock_movements_material_id"), "stock_movements", ["material_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_movements_order_id_material_id"), "stock_movements", ["order_id", "material_id"], unique=False
+    )
+    op.create_index(op.f("ix_stock_movements_receipt_id"), "stock_movements", ["receipt_id"], unique=False)
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_tasks_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_tasks_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_done_due_date"), "tasks", ["assignee_id", "done", "due_date"], unique=False
+    )
+    op.create_table(
+        "shipment_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("shipment_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("colour", sa.String(), nullable=False),
+        sa.Column("size", sa.String(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_shipment_lines_company_id")),
+        sa.ForeignKeyConstraint(["shipment_id"], ["shipments.id"], name=op.f("fk_shipment_lines_shipment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shipment_lines")),
+    )
+    op.create_index(op.f("ix_shipment_lines_shipment_id"), "shipment_lines", ["shipment_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_shipment_lines_shipment_id"), table_name="shipment_lines")
+    op.drop_table("shipment_lines")
+    op.drop_index(op.f("ix_tasks_assignee_id_done_due_date"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(op.f("ix_stock_movements_receipt_id"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_order_id_material_id"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_material_id"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_company_id_date"), table_name="stock_movements")
+    op.drop_table("stock_movements")
+    op.drop_index(op.f("ix_shipments_order_id"), table_name="shipments")
+    op.drop_index(op.f("ix_shipments_company_id_date"), table_name="shipments")
+    op.drop_table("shipments")
+    op.drop_index(op.f("ix_purchase_order_links_order_id"), table_name="purchase_order_links")
+    op.drop_table("purchase_order_links")
+    op.drop_index(op.f("ix_production_records_order_id_process"), table_name="production_records")
+    op.drop_index(op.f("ix_production_records_company_id_date"), table_name="production_records")
+    op.drop_table("production_records")
+    op.drop_table("order_lines")
+    op.drop_index(op.f("ix_order_bom_lines_order_id"), table_name="order_bom_lines")
+    op.drop_table("order_bom_lines")
+    op.drop_index(op.f("ix_activity_entries_order_id_sequence"), table_name="activity_entries")
+    op.drop_table("activity_entries")
+    op.drop_table("stock_balances")
+    op.drop_index(op.f("ix_sample_photos_sample_id"), table_name="sample_photos")
+    op.drop_table("sample_photos")
+    op.drop_index(op.f("ix_sample_bom_lines_sample_id"), table_name="sample_bom_lines")
+    op.drop_table("sample_bom_lines")
+    op.drop_index(op.f("ix_sales_orders_sample_id"), table_name="sales_orders")
+    op.drop_index(op.f("ix_sales_orders_customer_id"), table_name="sales_orders")
+    op.drop_index(op.f("ix_sales_orders_company_id_stage_ship_date"), table_name="sales_orders")
+    op.drop_index(op.f("ix_sales_orders_company_id_ship_date_order_no"), table_name="sales_orders")
+    op.drop_table("sales_orders")
+    op.drop_index(op.f("ix_purchase_receipts_purchase_order_id"), table_name="purchase_receipts")
+    op.drop_table("purchase_receipts")
+    op.drop_index(op.f("ix_purchase_order_lines_material_id"), table_name="purchase_order_lines")
+    op.drop_table("purchase_order_lines")
+    op.drop_index(op.f("ix_workers_company_id_name"), table_name="workers")
+    op.drop_table("workers")
+    op.drop_index("uq_samples_style_no", table_name="samples")
+    op.drop_table("samples")
+    op.drop_index(op.f("ix_purchase_orders_company_id_status"), table_name="purchase_orders")
+    op.drop_table("purchase_orders")
+    op.drop_index("uq_materials_code", table_name="materials")
+    op.drop_table("materials")
+    op.drop_index(op.f("ix_workshops_company_id_name"), table_name="workshops")
+    op.drop_table("workshops")
+    op.drop_index("uq_sizes_name", table_name="sizes")
+    op.drop_table("sizes")
+    op.drop_index(op.f("ix_parties_company_id_type_name"), table_name="parties")
+    op.drop_table("parties")
+    op.drop_index(op.f("ix_notifications_user_id_read_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("invites")
+    op.drop_index("uq_colours_name", table_name="colours")
+    op.drop_table("colours")
+    op.drop_index(op.f("ix_approvals_entity_id"), table_name="approvals")
+    op.drop_index(op.f("ix_approvals_company_id_status_created_at"), table_name="approvals")
+    op.drop_table("approvals")
+    op.drop_index(op.f("ix_users_company_id_name"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_used_exchange_rates_company_id_currency_used_at"), table_name="used_exchange_rates")
+    op.drop_table("used_exchange_rates")
+    op.drop_table("document_counters")
+    op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("companies")

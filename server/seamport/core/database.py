@@ -1,0 +1,64 @@
+"""The connection pool and the one-transaction-per-request session."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+import anyio
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine, make_url
+from sqlmodel import Session, create_engine
+
+from seamport.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(settings: DatabaseSettings) -> Engine:
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+class Database:
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_database_engine(settings)
+        # Requests wait here rather than in a worker thread. Otherwise threads that wait for a connection
+        # exhaust the thread pool, and the requests that hold the connections cannot finish.
+        self._connection_semaphore = anyio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[Session]:
+        """Yield a session that commits on success and rolls back on an exception."""
+        async with self._connection_semaphore:
+            session = Session(self.engine, expire_on_commit=False)
+            try:
+                yield session
+                await run_in_threadpool(session.commit)
+            finally:
+                with anyio.CancelScope(shield=True):
+                    await run_in_threadpool(session.close)
+
+
+async def get_database(connection: HTTPConnection) -> Database:
+    database: Database = connection.app.state.database
+    return database
+
+
+DatabaseDep = Annotated[Database, Depends(get_database)]
+
+
+async def get_session(database: DatabaseDep) -> AsyncIterator[Session]:
+    async with database.open_transaction() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit is never reported as a success.
+SessionDep = Annotated[Session, Depends(get_session, scope="function")]

@@ -1,0 +1,78 @@
+"""Keyset pagination and text search for list routes."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from typing import Any, Generic, TypeVar, cast
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import ColumnElement, SQLColumnExpression, literal, or_, true, tuple_
+from sqlalchemy.orm import InstrumentedAttribute, Mapped
+from sqlmodel import Session, SQLModel
+from sqlmodel.sql.expression import SelectOfScalar
+
+from seamport.core.errors import RuleError
+from seamport.core.schemas import Schema, Text
+
+MAX_PAGE_SIZE = 200
+
+ItemT = TypeVar("ItemT")
+ModelT = TypeVar("ModelT", bound=SQLModel)
+
+
+class ListQuery(Schema):
+    """Query parameters of every list. Subclass it to add filters."""
+
+    limit: int = Field(default=50, ge=1, le=MAX_PAGE_SIZE)
+    cursor: str | None = None
+    search: Text = ""
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+def match_search(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Return a condition that one of `columns` contains `search` literally, ignoring case."""
+    if not search:
+        return true()
+    return or_(*(column.icontains(search, autoescape=True) for column in columns))
+
+
+def paginate(
+    session: Session,
+    statement: SelectOfScalar[ModelT],
+    query: ListQuery,
+    sort_columns: Sequence[Mapped[Any]],
+    *,
+    descending: bool = False,
+) -> tuple[list[ModelT], str | None]:
+    """Return one page of `statement` and the next cursor.
+
+    `sort_columns` are non-null columns of the selected model that together are unique.
+    """
+    columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)
+    if query.cursor:
+        sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(query.cursor, columns))
+        statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
+    ordering = [column.desc() if descending else column.asc() for column in columns]
+    rows = list(session.exec(statement.order_by(*ordering).limit(query.limit + 1)))
+    if len(rows) <= query.limit:
+        return rows, None
+    last_row = rows[query.limit - 1]
+    next_cursor = urlsafe_b64encode(to_json([getattr(last_row, column.key) for column in columns])).decode()
+    return rows[: query.limit], next_cursor
+
+
+def _decode_cursor(cursor: str, columns: Sequence[InstrumentedAttribute[Any]]) -> list[ColumnElement[Any]]:
+    try:
+        values = from_json(urlsafe_b64decode(cursor))
+        return [_parse_cursor_value(value, column) for value, column in zip(values, columns, strict=True)]
+    except (ValueError, TypeError) as error:
+        raise RuleError("invalid_cursor", "cursor was not issued by this list", field="cursor") from error
+
+
+def _parse_cursor_value(value: object, column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
+    annotation = cast(type[SQLModel], column.class_).model_fields[column.key].annotation
+    return literal(TypeAdapter(annotation).validate_python(value), column.type)

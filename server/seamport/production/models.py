@@ -1,0 +1,26 @@
+import datetime as dt
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field
+
+from seamport.core.models import VoidableRecord
+
+CUTTING_PROCESS = "cutting"
+SEWING_PROCESS = "sewing"
+FINAL_PROCESS = "packing"
+
+
+class ProductionRecord(VoidableRecord, table=True):
+    __tablename__ = "production_records"
+    __table_args__ = (Index(None, "order_id", "process"), Index(None, "company_id", "date"))
+
+    order_id: UUID = Field(foreign_key="sales_orders.id")
+    workshop_id: UUID = Field(foreign_key="workshops.id")
+    worker_id: UUID | None = Field(default=None, foreign_key="workers.id")
+    process: str
+    qty: int
+    date: dt.date
+    # The worker's rate at entry; zero for an outside factory.
+    piece_rate: Decimal

@@ -1,0 +1,72 @@
+import datetime as dt
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlmodel import Field
+
+from seamport.core.decimals import ZERO
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_enum_type
+
+
+class PurchaseOrderStatus(StrEnum):
+    DRAFT = "draft"
+    PENDING_APPROVAL = "pending_approval"
+    ORDERED = "ordered"
+    PARTLY_RECEIVED = "partly_received"
+    RECEIVED = "received"
+    CANCELLED = "cancelled"
+
+
+# Purchase orders that the supplier has and has not finished delivering.
+PLACED_STATUSES = frozenset({PurchaseOrderStatus.ORDERED, PurchaseOrderStatus.PARTLY_RECEIVED})
+# Purchase orders whose unreceived quantity counts as on order. Drafts count, so that nothing is bought twice.
+ON_ORDER_STATUSES = PLACED_STATUSES | {PurchaseOrderStatus.DRAFT, PurchaseOrderStatus.PENDING_APPROVAL}
+
+
+class PurchaseOrder(VersionedRecord, table=True):
+    __tablename__ = "purchase_orders"
+    __table_args__ = (UniqueConstraint("company_id", "po_no"), Index(None, "company_id", "status"))
+
+    po_no: str
+    supplier_id: UUID = Field(foreign_key="parties.id")
+    status: PurchaseOrderStatus = Field(default=PurchaseOrderStatus.DRAFT, sa_type=build_enum_type(PurchaseOrderStatus))
+    currency: str
+    exchange_rate: Decimal
+    expected_date: dt.date | None = None
+    ordered_date: dt.date | None = None
+    notes: str = ""
+    total_amount: Decimal
+    base_amount: Decimal
+
+
+class PurchaseOrderLine(CompanyRow, table=True):
+    __tablename__ = "purchase_order_lines"
+    __table_args__ = (UniqueConstraint("purchase_order_id", "material_id"),)
+
+    purchase_order_id: UUID = Field(foreign_key="purchase_orders.id")
+    position: int
+    material_id: UUID = Field(foreign_key="materials.id", index=True)
+    qty: Decimal
+    price: Decimal
+    received_qty: Decimal = ZERO
+
+
+class PurchaseOrderLink(CompanyRow, table=True):
+    """Links a purchase order to a sales order that it serves."""
+
+    __tablename__ = "purchase_order_links"
+    __table_args__ = (UniqueConstraint("purchase_order_id", "order_id"),)
+
+    purchase_order_id: UUID = Field(foreign_key="purchase_orders.id")
+    order_id: UUID = Field(foreign_key="sales_orders.id", index=True)
+
+
+class PurchaseReceipt(VoidableRecord, table=True):
+    __tablename__ = "purchase_receipts"
+
+    purchase_order_id: UUID = Field(foreign_key="purchase_orders.id", index=True)
+    date: dt.date
+    # In the purchase order's currency.
+    amount: Decimal

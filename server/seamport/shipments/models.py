@@ -1,0 +1,37 @@
+import datetime as dt
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlmodel import Field
+
+from seamport.core.models import CompanyRow, VoidableRecord
+
+
+class Shipment(VoidableRecord, table=True):
+    __tablename__ = "shipments"
+    __table_args__ = (UniqueConstraint("company_id", "shipment_no"), Index(None, "company_id", "date"))
+
+    shipment_no: str
+    order_id: UUID = Field(foreign_key="sales_orders.id", index=True)
+    date: dt.date
+    is_final: bool
+    balance_ship_date: dt.date | None = None
+    vessel: str = ""
+    bill_of_lading_no: str = ""
+    total_qty: int
+    # In the order's currency, and in the base currency at the order's rate.
+    amount: Decimal
+    base_amount: Decimal
+
+
+class ShipmentLine(CompanyRow, table=True):
+    __tablename__ = "shipment_lines"
+
+    shipment_id: UUID = Field(foreign_key="shipments.id", index=True)
+    position: int
+    colour: str
+    size: str
+    qty: int
+    unit_price: Decimal
+    amount: Decimal
