@@ -3,14 +3,14 @@
 from fastapi import APIRouter
 
 from seamport.base_data.router import router as base_data_router
-from seamport.core.router import router as health_router
+from seamport.core.router import router as core_router
 from seamport.home.router import router as home_router
-from seamport.identity.auth_router import router as auth_router
+from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 
 api_router = APIRouter()
-api_router.include_router(health_router)
-api_router.include_router(auth_router)
-api_router.include_router(identity_router)
 api_router.include_router(base_data_router)
+api_router.include_router(core_router)
 api_router.include_router(home_router)
+api_router.include_router(identity_auth_router)
+api_router.include_router(identity_router)

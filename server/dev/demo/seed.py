@@ -1,0 +1,26 @@
+"""Builds the demo company through the services, in one transaction."""
+
+from sqlmodel import Session, select
+
+from dev.demo.base_data import seed_base_data
+from dev.demo.company import seed_company
+from dev.demo.timeline import Event, run_events
+from seamport.core.database import create_database_engine
+from seamport.core.settings import Settings
+from seamport.identity.models import Company
+
+
+def seed_demo_company(settings: Settings) -> None:
+    """Seed the database, unless it already has a company."""
+    engine = create_database_engine(settings)
+    with Session(engine, expire_on_commit=False) as session, session.begin():
+        if session.exec(select(Company.id)).first() is None:
+            _seed_history(session, settings)
+    engine.dispose()
+
+
+def _seed_history(session: Session, settings: Settings) -> None:
+    demo = seed_company(session, settings)
+    seed_base_data(demo)
+    events: list[Event] = []
+    run_events(demo, events)

@@ -1,0 +1,36 @@
+from tests.support.api import PASSWORD
+from tests.support.route_case import (
+    ADMIN,
+    ALL_ROLES,
+    RouteCase,
+    RouteRequest,
+    build_list_request,
+    build_record_request,
+)
+
+PASSWORD_CHANGE = {"currentPassword": PASSWORD, "password": "another password"}
+
+
+def create_invite(company):
+    return company.admin.post("/invites", {"role": "sales"})
+
+
+def create_colleague(company):
+    return {"id": company.get_user("sales").id}
+
+
+ROUTE_CASES = [
+    RouteCase("GET /auth/me", ALL_ROLES),
+    RouteCase("PATCH /auth/me", ALL_ROLES, lambda company: RouteRequest(json={"language": "zh"})),
+    RouteCase("POST /auth/change-password", ALL_ROLES, lambda company: RouteRequest(json=PASSWORD_CHANGE)),
+    RouteCase("GET /company", ALL_ROLES),
+    RouteCase("PATCH /company", ADMIN, lambda company: RouteRequest(json={"version": 1, "name": "Renamed"})),
+    RouteCase("GET /exchange-rates", ALL_ROLES),
+    RouteCase("GET /users", ALL_ROLES),
+    RouteCase("GET /users/{id}", ALL_ROLES, build_record_request(create_colleague)),
+    RouteCase("PATCH /users/{id}", ADMIN, build_record_request(create_colleague, {"version": 1, "role": "buyer"})),
+    RouteCase("POST /users/{id}/sign-in-code", ADMIN, build_record_request(create_colleague)),
+    RouteCase("POST /invites", ADMIN, lambda company: RouteRequest(json={"role": "sales"})),
+    RouteCase("GET /invites", ADMIN, build_list_request(create_invite)),
+    RouteCase("POST /invites/{id}/revoke", ADMIN, build_record_request(create_invite)),
+]
