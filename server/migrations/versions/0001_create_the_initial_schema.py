@@ -124,6 +124,35 @@ def upgrade() -> None:
     )
     op.create_index("uq_colours_name", "colours", ["company_id", sa.literal_column("lower(name)")], unique=True)
     op.create_table(
+        "customs_contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("contract_no", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("filing_date", sa.Date(), nullable=False),
+        sa.Column("expiry", sa.Date(), nullable=False),
+        sa.Column("written_off_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customs_contracts_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_customs_contracts_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customs_contracts")),
+    )
+    op.create_index(
+        op.f("ix_customs_contracts_company_id_status_expiry"),
+        "customs_contracts",
+        ["company_id", "status", "expiry"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_customs_contracts_contract_no",
+        "customs_contracts",
+        ["company_id", sa.literal_column("lower(contract_no)")],
+        unique=True,
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -298,6 +327,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_workers_company_id_name"), "workers", ["company_id", "name"], unique=False)
     op.create_table(
+        "customs_allowances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=True),
+        sa.Column("style_no", sa.String(), nullable=True),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.CheckConstraint(
+            "(material_id IS NULL) <> (style_no IS NULL)", name=op.f("ck_customs_allowances_material_or_style")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customs_allowances_company_id")),
+        sa.ForeignKeyConstraint(
+            ["contract_id"], ["customs_contracts.id"], name=op.f("fk_customs_allowances_contract_id")
+        ),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_customs_allowances_material_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customs_allowances")),
+        sa.UniqueConstraint("contract_id", "material_id", name=op.f("uq_customs_allowances_contract_id_material_id")),
+    )
+    op.create_table(
+        "customs_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=True),
+        sa.Column("style_no", sa.String(), nullable=True),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("declaration_no", sa.String(), nullable=False),
+        sa.CheckConstraint(
+            "(material_id IS NULL) <> (style_no IS NULL)", name=op.f("ck_customs_entries_material_or_style")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customs_entries_company_id")),
+        sa.ForeignKeyConstraint(["contract_id"], ["customs_contracts.id"], name=op.f("fk_customs_entries_contract_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_customs_entries_created_by_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_customs_entries_material_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_customs_entries_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customs_entries")),
+    )
+    op.create_index(op.f("ix_customs_entries_contract_id"), "customs_entries", ["contract_id"], unique=False)
+    op.create_table(
         "purchase_order_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -468,6 +544,45 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_activity_entries_order_id_sequence"), "activity_entries", ["order_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "letters_of_credit",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("lc_no", sa.String(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("tolerance_pct", sa.Numeric(), nullable=False),
+        sa.Column("issuing_bank", sa.String(), nullable=False),
+        sa.Column("received_date", sa.Date(), nullable=False),
+        sa.Column("latest_ship_date", sa.Date(), nullable=False),
+        sa.Column("expiry", sa.Date(), nullable=False),
+        sa.Column("presentation_days", sa.Integer(), nullable=False),
+        sa.Column("presented_date", sa.Date(), nullable=True),
+        sa.Column("paid_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_letters_of_credit_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_letters_of_credit_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_letters_of_credit_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_letters_of_credit")),
+    )
+    op.create_index(
+        op.f("ix_letters_of_credit_company_id_status_expiry"),
+        "letters_of_credit",
+        ["company_id", "status", "expiry"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_letters_of_credit_order_id"), "letters_of_credit", ["order_id"], unique=False)
+    op.create_index(
+        "uq_letters_of_credit_lc_no",
+        "letters_of_credit",
+        ["company_id", sa.literal_column("lower(lc_no)")],
+        unique=True,
     )
     op.create_table(
         "order_bom_lines",
@@ -670,6 +785,10 @@ def downgrade() -> None:
     op.drop_table("order_lines")
     op.drop_index(op.f("ix_order_bom_lines_order_id"), table_name="order_bom_lines")
     op.drop_table("order_bom_lines")
+    op.drop_index("uq_letters_of_credit_lc_no", table_name="letters_of_credit")
+    op.drop_index(op.f("ix_letters_of_credit_order_id"), table_name="letters_of_credit")
+    op.drop_index(op.f("ix_letters_of_credit_company_id_status_expiry"), table_name="letters_of_credit")
+    op.drop_table("letters_of_credit")
     op.drop_index(op.f("ix_activity_entries_order_id_sequence"), table_name="activity_entries")
     op.drop_table("activity_entries")
     op.drop_table("stock_balances")
@@ -686,6 +805,9 @@ def downgrade() -> None:
     op.drop_table("purchase_receipts")
     op.drop_index(op.f("ix_purchase_order_lines_material_id"), table_name="purchase_order_lines")
     op.drop_table("purchase_order_lines")
+    op.drop_index(op.f("ix_customs_entries_contract_id"), table_name="customs_entries")
+    op.drop_table("customs_entries")
+    op.drop_table("customs_allowances")
     op.drop_index(op.f("ix_workers_company_id_name"), table_name="workers")
     op.drop_table("workers")
     op.drop_index("uq_samples_style_no", table_name="samples")
@@ -703,6 +825,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_read_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("invites")
+    op.drop_index("uq_customs_contracts_contract_no", table_name="customs_contracts")
+    op.drop_index(op.f("ix_customs_contracts_company_id_status_expiry"), table_name="customs_contracts")
+    op.drop_table("customs_contracts")
     op.drop_index("uq_colours_name", table_name="colours")
     op.drop_table("colours")
     op.drop_index(op.f("ix_approvals_entity_id"), table_name="approvals")
