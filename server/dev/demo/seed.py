@@ -4,6 +4,7 @@ from sqlmodel import Session, select
 
 from dev.demo.base_data import seed_base_data
 from dev.demo.company import seed_company
+from dev.demo.samples import plan_samples_events
 from dev.demo.timeline import Event, run_events
 from seamport.core.database import create_database_engine
 from seamport.core.settings import Settings
@@ -22,5 +23,7 @@ def seed_demo_company(settings: Settings) -> None:
 def _seed_history(session: Session, settings: Settings) -> None:
     demo = seed_company(session, settings)
     seed_base_data(demo)
-    events: list[Event] = []
+    events: list[Event] = [
+        *plan_samples_events(demo),
+    ]
     run_events(demo, events)

@@ -308,6 +308,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["customer_id"], ["parties.id"], name=op.f("fk_samples_customer_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_samples")),
     )
+    op.create_index(op.f("ix_samples_company_id_created_at"), "samples", ["company_id", "created_at"], unique=False)
     op.create_index("uq_samples_style_no", "samples", ["company_id", sa.literal_column("lower(style_no)")], unique=True)
     op.create_table(
         "workers",
@@ -811,6 +812,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_workers_company_id_name"), table_name="workers")
     op.drop_table("workers")
     op.drop_index("uq_samples_style_no", table_name="samples")
+    op.drop_index(op.f("ix_samples_company_id_created_at"), table_name="samples")
     op.drop_table("samples")
     op.drop_index(op.f("ix_purchase_orders_company_id_status"), table_name="purchase_orders")
     op.drop_table("purchase_orders")

@@ -14,9 +14,20 @@ class SampleStatus(StrEnum):
     REJECTED = "rejected"
 
 
+STATUS_TRANSITIONS = {
+    SampleStatus.DRAFT: (SampleStatus.SENT, SampleStatus.APPROVED),
+    SampleStatus.SENT: (SampleStatus.APPROVED, SampleStatus.REJECTED, SampleStatus.DRAFT),
+    SampleStatus.APPROVED: (SampleStatus.DRAFT,),
+    SampleStatus.REJECTED: (SampleStatus.SENT, SampleStatus.DRAFT),
+}
+
+
 class Sample(VersionedRecord, table=True):
     __tablename__ = "samples"
-    __table_args__ = (Index("uq_samples_style_no", "company_id", text("lower(style_no)"), unique=True),)
+    __table_args__ = (
+        Index("uq_samples_style_no", "company_id", text("lower(style_no)"), unique=True),
+        Index(None, "company_id", "created_at"),
+    )
 
     style_no: str
     name: str
