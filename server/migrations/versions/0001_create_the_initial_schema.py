@@ -518,6 +518,7 @@ def upgrade() -> None:
         sa.Column("on_hand", sa.Numeric(), nullable=False),
         sa.Column("stock_value", sa.Numeric(), nullable=False),
         sa.Column("avg_cost", sa.Numeric(), nullable=False),
+        sa.Column("low_stock_alerted", sa.Boolean(), nullable=False),
         sa.CheckConstraint("on_hand >= 0", name=op.f("ck_stock_balances_on_hand")),
         sa.CheckConstraint("stock_value >= 0", name=op.f("ck_stock_balances_stock_value")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stock_balances_company_id")),
@@ -699,15 +700,18 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("material_id", sa.Uuid(), nullable=False),
         sa.Column("type", sa.String(length=40), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("qty", sa.Numeric(), nullable=False),
         sa.Column("unit_cost", sa.Numeric(), nullable=False),
         sa.Column("value", sa.Numeric(), nullable=False),
+        sa.Column("on_hand_after", sa.Numeric(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("receipt_id", sa.Uuid(), nullable=True),
         sa.Column("reversal_of_id", sa.Uuid(), nullable=True),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
         sa.Column("reason", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stock_movements_company_id")),
         sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_stock_movements_created_by_id")),
@@ -720,8 +724,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
         sa.UniqueConstraint("reversal_of_id", name=op.f("uq_stock_movements_reversal_of_id")),
     )
+    op.create_index(op.f("ix_stock_movements_batch_id"), "stock_movements", ["batch_id"], unique=False)
     op.create_index(op.f("ix_stock_movements_company_id_date"), "stock_movements", ["company_id", "date"], unique=False)
-    op.create_index(op.f("ix_stock_movements_material_id"), "stock_movements", ["material_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_movements_material_id_sequence"), "stock_movements", ["material_id", "sequence"], unique=False
+    )
     op.create_index(
         op.f("ix_stock_movements_order_id_material_id"), "stock_movements", ["order_id", "material_id"], unique=False
     )
@@ -772,8 +779,9 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index(op.f("ix_stock_movements_receipt_id"), table_name="stock_movements")
     op.drop_index(op.f("ix_stock_movements_order_id_material_id"), table_name="stock_movements")
-    op.drop_index(op.f("ix_stock_movements_material_id"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_material_id_sequence"), table_name="stock_movements")
     op.drop_index(op.f("ix_stock_movements_company_id_date"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_batch_id"), table_name="stock_movements")
     op.drop_table("stock_movements")
     op.drop_index(op.f("ix_shipments_order_id"), table_name="shipments")
     op.drop_index(op.f("ix_shipments_company_id_date"), table_name="shipments")

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index
 from sqlmodel import Field
 
 from seamport.core.decimals import ZERO
@@ -18,7 +18,7 @@ class MovementType(StrEnum):
 
 
 class StockBalance(CompanyRow, table=True):
-    """The sums of a material's movements. A material without movements has no row."""
+    """The sums of a material's movements. A material that was never posted to has no row."""
 
     __tablename__ = "stock_balances"
     __table_args__ = (CheckConstraint("on_hand >= 0", "on_hand"), CheckConstraint("stock_value >= 0", "stock_value"))
@@ -28,22 +28,33 @@ class StockBalance(CompanyRow, table=True):
     stock_value: Decimal = ZERO
     # stock_value / on_hand, keeping the last value at zero stock.
     avg_cost: Decimal = ZERO
+    # Set when the low-stock alert is raised, and cleared when on_hand reaches the safety stock again.
+    low_stock_alerted: bool = False
 
 
 class StockMovement(Record, table=True):
     """Append-only. `qty` and `value` are signed changes of the balance; a reversal repeats the `type` it reverses."""
 
     __tablename__ = "stock_movements"
-    __table_args__ = (Index(None, "order_id", "material_id"), Index(None, "company_id", "date"))
+    __table_args__ = (
+        Index(None, "material_id", "sequence"),
+        Index(None, "order_id", "material_id"),
+        Index(None, "company_id", "date"),
+    )
 
-    material_id: UUID = Field(foreign_key="materials.id", index=True)
+    # Posting order. Valuation and the running balance follow it; `date` only places the movement in reports.
+    sequence: int = Field(default=None, sa_column=Column(BigInteger, Identity(), nullable=False))
+    material_id: UUID = Field(foreign_key="materials.id")
     type: MovementType = Field(sa_type=build_enum_type(MovementType))
     date: dt.date
     qty: Decimal
     unit_cost: Decimal
     value: Decimal
+    on_hand_after: Decimal
     # Set on issues to a sales order and returns from it: -sum(qty) is the net issued quantity.
     order_id: UUID | None = Field(default=None, foreign_key="sales_orders.id")
     receipt_id: UUID | None = Field(default=None, foreign_key="purchase_receipts.id", index=True)
     reversal_of_id: UUID | None = Field(default=None, foreign_key="stock_movements.id", unique=True)
+    # Shared by the issues of one multi-material request. It is the id of the first of them.
+    batch_id: UUID | None = Field(default=None, index=True)
     reason: str = ""
