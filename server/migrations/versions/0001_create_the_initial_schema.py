@@ -169,6 +169,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_messages_created_by_id")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_created_by_id_recipient_id_created_at"),
+        "messages",
+        ["created_by_id", "recipient_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_recipient_id_created_by_id_created_at"),
+        "messages",
+        ["recipient_id", "created_by_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -178,15 +203,20 @@ def upgrade() -> None:
         sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("ref_type", sa.String(length=40), nullable=False),
         sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
         sa.Column("deduplication_key", sa.String(), nullable=True),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_notifications_sender_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
         sa.UniqueConstraint("user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")),
     )
-    op.create_index(op.f("ix_notifications_user_id_read_at"), "notifications", ["user_id", "read", "at"], unique=False)
+    op.create_index(op.f("ix_notifications_user_id_at_id"), "notifications", ["user_id", "at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_read_kind"), "notifications", ["user_id", "read", "kind"], unique=False
+    )
     op.create_table(
         "parties",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -209,6 +239,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_parties")),
     )
     op.create_index(op.f("ix_parties_company_id_type_name"), "parties", ["company_id", "type", "name"], unique=False)
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
         "sizes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -830,10 +869,16 @@ def downgrade() -> None:
     op.drop_table("workshops")
     op.drop_index("uq_sizes_name", table_name="sizes")
     op.drop_table("sizes")
+    op.drop_index(op.f("ix_push_devices_user_id"), table_name="push_devices")
+    op.drop_table("push_devices")
     op.drop_index(op.f("ix_parties_company_id_type_name"), table_name="parties")
     op.drop_table("parties")
-    op.drop_index(op.f("ix_notifications_user_id_read_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_read_kind"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_messages_recipient_id_created_by_id_created_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_created_by_id_recipient_id_created_at"), table_name="messages")
+    op.drop_table("messages")
     op.drop_table("invites")
     op.drop_index("uq_customs_contracts_contract_no", table_name="customs_contracts")
     op.drop_index(op.f("ix_customs_contracts_company_id_status_expiry"), table_name="customs_contracts")

@@ -19,6 +19,7 @@ def notify_users(
     params: Mapping[str, object],
     ref_type: RecordType,
     ref_id: UUID,
+    sender_id: UUID | None = None,
     deduplication_key: str | None = None,
 ) -> None:
     """Store one notification per user. A user who already has one with `deduplication_key` is skipped."""
@@ -31,6 +32,7 @@ def notify_users(
             params=encode_params(params),
             ref_type=ref_type,
             ref_id=ref_id,
+            sender_id=sender_id,
             deduplication_key=deduplication_key,
         ).model_dump()
         for user_id in set(user_ids)
