@@ -194,6 +194,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "milestone_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("lead_time_days", sa.Integer(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_milestone_templates_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_milestone_templates_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_milestone_templates")),
+        sa.UniqueConstraint("company_id", name=op.f("uq_milestone_templates_company_id")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -626,6 +640,48 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "milestones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("code", sa.String(length=40), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("is_critical", sa.Boolean(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("baseline_date", sa.Date(), nullable=False),
+        sa.Column("planned_date", sa.Date(), nullable=False),
+        sa.Column("has_manual_date", sa.Boolean(), nullable=False),
+        sa.Column("reschedule_reason", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("has_manual_status", sa.Boolean(), nullable=False),
+        sa.Column("completed_date", sa.Date(), nullable=True),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_milestones_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_milestones_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_milestones_order_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_milestones_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_milestones")),
+    )
+    op.create_index(
+        "ix_milestones_open",
+        "milestones",
+        ["company_id", "planned_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_milestones_order_id_position"), "milestones", ["order_id", "position"], unique=False)
+    op.create_index(
+        "uq_milestones_code",
+        "milestones",
+        ["order_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("code <> 'custom'"),
+    )
+    op.create_table(
         "order_bom_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -833,6 +889,10 @@ def downgrade() -> None:
     op.drop_table("order_lines")
     op.drop_index(op.f("ix_order_bom_lines_order_id"), table_name="order_bom_lines")
     op.drop_table("order_bom_lines")
+    op.drop_index("uq_milestones_code", table_name="milestones", postgresql_where=sa.text("code <> 'custom'"))
+    op.drop_index(op.f("ix_milestones_order_id_position"), table_name="milestones")
+    op.drop_index("ix_milestones_open", table_name="milestones", postgresql_where=sa.text("status = 'open'"))
+    op.drop_table("milestones")
     op.drop_index("uq_letters_of_credit_lc_no", table_name="letters_of_credit")
     op.drop_index(op.f("ix_letters_of_credit_order_id"), table_name="letters_of_credit")
     op.drop_index(op.f("ix_letters_of_credit_company_id_status_expiry"), table_name="letters_of_credit")
@@ -876,6 +936,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_read_kind"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_user_id_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("milestone_templates")
     op.drop_index(op.f("ix_messages_recipient_id_created_by_id_created_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_created_by_id_recipient_id_created_at"), table_name="messages")
     op.drop_table("messages")

@@ -1,0 +1,105 @@
+"""The dates on which current records satisfy automatic milestones. None means that a condition does not hold."""
+
+from collections.abc import Collection, Mapping, Sequence
+from datetime import date
+from decimal import Decimal
+from math import ceil
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlmodel import Session, col, func
+
+from seamport.base_data.models import MaterialKind
+from seamport.core.actor import Actor
+from seamport.follow_up.models import MilestoneCode
+from seamport.inventory.models import MovementType, StockMovement
+from seamport.letters_of_credit.models import LetterOfCredit
+from seamport.production.models import CUTTING_PROCESS, FINAL_PROCESS, SEWING_PROCESS
+from seamport.production.progress import ProcessOutput, get_finished_qty, get_process_outputs
+from seamport.purchasing.readiness import calculate_readiness
+from seamport.sales_orders.models import SalesOrder
+
+SatisfiedDates = dict[MilestoneCode, date | None]
+
+
+def calculate_minimum_qty(total_qty: int, tolerance_pct: Decimal) -> int:
+    """Return the fewest pieces that are within `tolerance_pct` of `total_qty`."""
+    return max(ceil(total_qty * (100 - tolerance_pct) / 100), 1)
+
+
+def evaluate_order_conditions(
+    session: Session, actor: Actor, orders: Sequence[SalesOrder]
+) -> dict[UUID, SatisfiedDates]:
+    """Evaluate the conditions that depend only on each order's own records."""
+    order_ids = [order.id for order in orders]
+    outputs = get_process_outputs(session, actor, order_ids)
+    deposit_dates = _get_deposit_dates(session, order_ids)
+    return {
+        order.id: {
+            MilestoneCode.ORDER_CONFIRMED: order.confirmed_date,
+            MilestoneCode.DEPOSIT_RECEIVED: deposit_dates.get(order.id),
+            MilestoneCode.CUTTING_STARTED: _get_start_date(outputs[order.id], CUTTING_PROCESS),
+            MilestoneCode.SEWING_STARTED: _get_start_date(outputs[order.id], SEWING_PROCESS),
+            MilestoneCode.PACKING_COMPLETED: _get_packed_date(outputs[order.id], order),
+            MilestoneCode.SHIPPED: order.shipped_date,
+        }
+        for order in orders
+    }
+
+
+def evaluate_fabric_conditions(
+    session: Session, actor: Actor, order_ids: Collection[UUID]
+) -> dict[UUID, SatisfiedDates]:
+    """Evaluate the fabric conditions of the open orders `order_ids`. They never hold for a BOM without fabric."""
+    readiness = calculate_readiness(session, actor, order_ids)
+    fabrics_by_order = {
+        order_id: [material for material in readiness.get(order_id, []) if material.kind is MaterialKind.FABRIC]
+        for order_id in order_ids
+    }
+    fabric_ids = {fabric.material_id for fabrics in fabrics_by_order.values() for fabric in fabrics}
+    receipt_dates = _get_last_receipt_dates(session, fabric_ids)
+    today = actor.today
+    conditions: dict[UUID, SatisfiedDates] = {}
+    for order_id, fabrics in fabrics_by_order.items():
+        ordered_date = received_date = None
+        if fabrics and all(fabric.without_wastage.is_in_house for fabric in fabrics):
+            # The receipt's own date, so that a delivery entered late does not count as a late delivery.
+            ordered_date = received_date = max(receipt_dates.get(fabric.material_id, today) for fabric in fabrics)
+        elif fabrics and all(fabric.without_wastage.is_ordered for fabric in fabrics):
+            ordered_date = today
+        conditions[order_id] = {
+            MilestoneCode.MATERIALS_ORDERED: ordered_date,
+            MilestoneCode.FABRIC_RECEIVED: received_date,
+        }
+    return conditions
+
+
+def _get_start_date(outputs: Mapping[str, ProcessOutput], process: str) -> date | None:
+    return outputs[process].first_date if process in outputs else None
+
+
+def _get_packed_date(outputs: Mapping[str, ProcessOutput], order: SalesOrder) -> date | None:
+    is_packed = get_finished_qty(outputs) >= calculate_minimum_qty(order.total_qty, order.tolerance_pct)
+    return outputs[FINAL_PROCESS].last_date if is_packed else None
+
+
+def _get_deposit_dates(session: Session, order_ids: Collection[UUID]) -> dict[UUID, date]:
+    statement = (
+        select(col(LetterOfCredit.order_id), func.min(LetterOfCredit.received_date))
+        .where(col(LetterOfCredit.order_id).in_(order_ids))
+        .group_by(col(LetterOfCredit.order_id))
+    )
+    return dict(session.execute(statement).tuples().all())
+
+
+def _get_last_receipt_dates(session: Session, material_ids: Collection[UUID]) -> dict[UUID, date]:
+    statement = (
+        select(col(StockMovement.material_id), func.max(StockMovement.date))
+        .where(
+            col(StockMovement.material_id).in_(material_ids),
+            col(StockMovement.type).in_([MovementType.RECEIVE, MovementType.ADJUST]),
+            col(StockMovement.qty) > 0,
+        )
+        .group_by(col(StockMovement.material_id))
+    )
+    return dict(session.execute(statement).tuples().all())
