@@ -254,6 +254,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_parties_company_id_type_name"), "parties", ["company_id", "type", "name"], unique=False)
     op.create_table(
+        "payroll_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("run_no", sa.String(), nullable=False),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("worker_count", sa.Integer(), nullable=False),
+        sa.Column("total_pieces", sa.Integer(), nullable=False),
+        sa.Column("total_amount", sa.Numeric(), nullable=False),
+        sa.Column("approved_date", sa.Date(), nullable=True),
+        sa.Column("paid_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payroll_runs_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_payroll_runs_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payroll_runs")),
+    )
+    op.create_index(op.f("ix_payroll_runs_company_id_period"), "payroll_runs", ["company_id", "period"], unique=False)
+    op.create_table(
         "push_devices",
         sa.Column("token", sa.String(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -601,6 +620,32 @@ def upgrade() -> None:
         op.f("ix_activity_entries_order_id_sequence"), "activity_entries", ["order_id", "sequence"], unique=False
     )
     op.create_table(
+        "cost_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("exchange_rate", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_cost_items_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_cost_items_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_cost_items_order_id")),
+        sa.ForeignKeyConstraint(["supplier_id"], ["parties.id"], name=op.f("fk_cost_items_supplier_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_cost_items_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cost_items")),
+    )
+    op.create_index(op.f("ix_cost_items_order_id"), "cost_items", ["order_id"], unique=False)
+    op.create_table(
         "letters_of_credit",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -850,6 +895,108 @@ def upgrade() -> None:
         op.f("ix_tasks_assignee_id_done_due_date"), "tasks", ["assignee_id", "done", "due_date"], unique=False
     )
     op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("entry_no", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("party_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_order_id", sa.Uuid(), nullable=True),
+        sa.Column("shipment_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("cost_item_id", sa.Uuid(), nullable=True),
+        sa.Column("payroll_run_id", sa.Uuid(), nullable=True),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("exchange_rate", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.Column("bank_charge", sa.Numeric(), nullable=False),
+        sa.Column("settled_amount", sa.Numeric(), nullable=False),
+        sa.Column("exchange_gain", sa.Numeric(), nullable=False),
+        sa.Column("written_off_amount", sa.Numeric(), nullable=False),
+        sa.Column("written_off_date", sa.Date(), nullable=True),
+        sa.Column("write_off_reason", sa.String(), nullable=True),
+        sa.Column("open_amount", sa.Numeric(), nullable=False),
+        sa.Column("open_base_amount", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_ledger_entries_amount")),
+        sa.CheckConstraint("open_amount >= 0", name=op.f("ck_ledger_entries_open_amount")),
+        sa.CheckConstraint(
+            "settled_amount BETWEEN 0 AND amount + bank_charge - written_off_amount",
+            name=op.f("ck_ledger_entries_settled_amount"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ledger_entries_company_id")),
+        sa.ForeignKeyConstraint(["cost_item_id"], ["cost_items.id"], name=op.f("fk_ledger_entries_cost_item_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_ledger_entries_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_ledger_entries_order_id")),
+        sa.ForeignKeyConstraint(["party_id"], ["parties.id"], name=op.f("fk_ledger_entries_party_id")),
+        sa.ForeignKeyConstraint(["payroll_run_id"], ["payroll_runs.id"], name=op.f("fk_ledger_entries_payroll_run_id")),
+        sa.ForeignKeyConstraint(
+            ["purchase_order_id"], ["purchase_orders.id"], name=op.f("fk_ledger_entries_purchase_order_id")
+        ),
+        sa.ForeignKeyConstraint(["receipt_id"], ["purchase_receipts.id"], name=op.f("fk_ledger_entries_receipt_id")),
+        sa.ForeignKeyConstraint(["shipment_id"], ["shipments.id"], name=op.f("fk_ledger_entries_shipment_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_ledger_entries_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("company_id", "entry_no", name=op.f("uq_ledger_entries_company_id_entry_no")),
+        sa.UniqueConstraint("cost_item_id", name=op.f("uq_ledger_entries_cost_item_id")),
+        sa.UniqueConstraint("receipt_id", name=op.f("uq_ledger_entries_receipt_id")),
+        sa.UniqueConstraint("shipment_id", name=op.f("uq_ledger_entries_shipment_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_company_id_date_sequence"),
+        "ledger_entries",
+        ["company_id", "date", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_ledger_entries_open",
+        "ledger_entries",
+        ["company_id", "kind", "due_date"],
+        unique=False,
+        postgresql_where=sa.text("open_amount > 0"),
+    )
+    op.create_index(op.f("ix_ledger_entries_order_id"), "ledger_entries", ["order_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_party_id"), "ledger_entries", ["party_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_payroll_run_id"), "ledger_entries", ["payroll_run_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_purchase_order_id"), "ledger_entries", ["purchase_order_id"], unique=False)
+    op.create_index(
+        "ix_ledger_entries_written_off",
+        "ledger_entries",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("written_off_amount > 0"),
+    )
+    op.create_table(
+        "payroll_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("production_record_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("pieces", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payroll_items_company_id")),
+        sa.ForeignKeyConstraint(
+            ["production_record_id"], ["production_records.id"], name=op.f("fk_payroll_items_production_record_id")
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["payroll_runs.id"], name=op.f("fk_payroll_items_run_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_payroll_items_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payroll_items")),
+        sa.UniqueConstraint("production_record_id", name=op.f("uq_payroll_items_production_record_id")),
+    )
+    op.create_index(op.f("ix_payroll_items_run_id_worker_id"), "payroll_items", ["run_id", "worker_id"], unique=False)
+    op.create_table(
         "shipment_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -865,11 +1012,75 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipment_lines")),
     )
     op.create_index(op.f("ix_shipment_lines_shipment_id"), "shipment_lines", ["shipment_id"], unique=False)
+    op.create_table(
+        "allocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("exchange_gain", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_allocations_amount")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_allocations_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_allocations_created_by_id")),
+        sa.ForeignKeyConstraint(["entry_id"], ["ledger_entries.id"], name=op.f("fk_allocations_entry_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["ledger_entries.id"], name=op.f("fk_allocations_payment_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_allocations_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_allocations")),
+    )
+    op.create_index(op.f("ix_allocations_entry_id"), "allocations", ["entry_id"], unique=False)
+    op.create_index(op.f("ix_allocations_payment_id"), "allocations", ["payment_id"], unique=False)
+    op.create_table(
+        "deposits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_order_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("(order_id IS NULL) <> (purchase_order_id IS NULL)", name=op.f("ck_deposits_document")),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_deposits_amount")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_deposits_company_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_deposits_order_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["ledger_entries.id"], name=op.f("fk_deposits_payment_id")),
+        sa.ForeignKeyConstraint(
+            ["purchase_order_id"], ["purchase_orders.id"], name=op.f("fk_deposits_purchase_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposits")),
+    )
+    op.create_index(op.f("ix_deposits_order_id"), "deposits", ["order_id"], unique=False)
+    op.create_index(op.f("ix_deposits_payment_id"), "deposits", ["payment_id"], unique=False)
+    op.create_index(op.f("ix_deposits_purchase_order_id"), "deposits", ["purchase_order_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_deposits_purchase_order_id"), table_name="deposits")
+    op.drop_index(op.f("ix_deposits_payment_id"), table_name="deposits")
+    op.drop_index(op.f("ix_deposits_order_id"), table_name="deposits")
+    op.drop_table("deposits")
+    op.drop_index(op.f("ix_allocations_payment_id"), table_name="allocations")
+    op.drop_index(op.f("ix_allocations_entry_id"), table_name="allocations")
+    op.drop_table("allocations")
     op.drop_index(op.f("ix_shipment_lines_shipment_id"), table_name="shipment_lines")
     op.drop_table("shipment_lines")
+    op.drop_index(op.f("ix_payroll_items_run_id_worker_id"), table_name="payroll_items")
+    op.drop_table("payroll_items")
+    op.drop_index(
+        "ix_ledger_entries_written_off", table_name="ledger_entries", postgresql_where=sa.text("written_off_amount > 0")
+    )
+    op.drop_index(op.f("ix_ledger_entries_purchase_order_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_payroll_run_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_party_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_order_id"), table_name="ledger_entries")
+    op.drop_index("ix_ledger_entries_open", table_name="ledger_entries", postgresql_where=sa.text("open_amount > 0"))
+    op.drop_index(op.f("ix_ledger_entries_company_id_date_sequence"), table_name="ledger_entries")
+    op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_tasks_assignee_id_done_due_date"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_stock_movements_receipt_id"), table_name="stock_movements")
@@ -897,6 +1108,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_letters_of_credit_order_id"), table_name="letters_of_credit")
     op.drop_index(op.f("ix_letters_of_credit_company_id_status_expiry"), table_name="letters_of_credit")
     op.drop_table("letters_of_credit")
+    op.drop_index(op.f("ix_cost_items_order_id"), table_name="cost_items")
+    op.drop_table("cost_items")
     op.drop_index(op.f("ix_activity_entries_order_id_sequence"), table_name="activity_entries")
     op.drop_table("activity_entries")
     op.drop_table("stock_balances")
@@ -931,6 +1144,8 @@ def downgrade() -> None:
     op.drop_table("sizes")
     op.drop_index(op.f("ix_push_devices_user_id"), table_name="push_devices")
     op.drop_table("push_devices")
+    op.drop_index(op.f("ix_payroll_runs_company_id_period"), table_name="payroll_runs")
+    op.drop_table("payroll_runs")
     op.drop_index(op.f("ix_parties_company_id_type_name"), table_name="parties")
     op.drop_table("parties")
     op.drop_index(op.f("ix_notifications_user_id_read_kind"), table_name="notifications")
