@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import BindParameter, ColumnElement, Select, select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
@@ -46,14 +46,14 @@ class OnOrder(NamedTuple):
         return self.placed_qty + self.unplaced_qty
 
 
-def is_open_order(actor: Actor) -> ColumnElement[bool]:
-    return (col(SalesOrder.company_id) == actor.company_id) & col(SalesOrder.stage).in_(OPEN_STAGES)
+def is_open_order(company_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    return (col(SalesOrder.company_id) == company_id) & col(SalesOrder.stage).in_(OPEN_STAGES)
 
 
 def select_requirements(*conditions: ColumnElement[bool]) -> Select[Any]:
     """Select the fields of `Requirement` for the `SalesOrder` and `OrderBomLine` rows that match `conditions`."""
     usage = col(OrderBomLine.piece_count) * col(OrderBomLine.usage_per_piece)
-    usage_with_wastage = usage * (100 + col(OrderBomLine.wastage_pct)) / 100
+    usage_with_wastage = usage * (1 + col(OrderBomLine.wastage_pct) * Decimal("0.01"))
     issued_qty = (
         select(func.coalesce(-func.sum(StockMovement.qty), 0))
         .where(col(StockMovement.order_id) == SalesOrder.id, col(StockMovement.material_id) == OrderBomLine.material_id)
@@ -78,7 +78,9 @@ def list_open_requirements(
     session: Session, actor: Actor, material_ids: Collection[UUID] | None = None
 ) -> list[Requirement]:
     """Return the requirements of open orders for `material_ids` (default: all), earliest ship date first."""
-    statement = select_requirements(is_open_order(actor)).order_by(col(SalesOrder.ship_date), col(SalesOrder.order_no))
+    statement = select_requirements(is_open_order(actor.company_id)).order_by(
+        col(SalesOrder.ship_date), col(SalesOrder.order_no)
+    )
     if material_ids is not None:
         statement = statement.where(col(OrderBomLine.material_id).in_(material_ids))
     return [Requirement(*row) for row in session.execute(statement)]
@@ -90,7 +92,7 @@ def list_order_requirements(session: Session, actor: Actor, order_id: UUID) -> l
     return [Requirement(*row) for row in session.execute(statement.order_by(func.min(OrderBomLine.position)))]
 
 
-def select_on_order(actor: Actor) -> Select[Any]:
+def select_on_order(company_id: UUID | BindParameter[UUID]) -> Select[Any]:
     """Select `material_id` and the fields of `OnOrder` for each material on an open purchase order."""
     unreceived_qty = func.greatest(col(PurchaseOrderLine.qty) - col(PurchaseOrderLine.received_qty), 0)
     is_placed = col(PurchaseOrder.status).in_(PLACED_STATUSES)
@@ -101,14 +103,14 @@ def select_on_order(actor: Actor) -> Select[Any]:
             func.coalesce(func.sum(unreceived_qty).filter(~is_placed), 0).label("unplaced_qty"),
         )
         .join_from(PurchaseOrder, PurchaseOrderLine)
-        .where(col(PurchaseOrder.company_id) == actor.company_id, col(PurchaseOrder.status).in_(ON_ORDER_STATUSES))
+        .where(col(PurchaseOrder.company_id) == company_id, col(PurchaseOrder.status).in_(ON_ORDER_STATUSES))
         .group_by(col(PurchaseOrderLine.material_id))
     )
 
 
 def get_on_order(session: Session, actor: Actor, material_ids: Collection[UUID] | None = None) -> dict[UUID, OnOrder]:
     """Return the on-order quantities of `material_ids` (default: all). A material on no open PO has no entry."""
-    statement = select_on_order(actor)
+    statement = select_on_order(actor.company_id)
     if material_ids is not None:
         statement = statement.where(col(PurchaseOrderLine.material_id).in_(material_ids))
     return {row.material_id: OnOrder(row.placed_qty, row.unplaced_qty) for row in session.execute(statement)}
@@ -124,6 +126,10 @@ def find_open_orders_needing_fabric(session: Session, actor: Actor, material_ids
         .distinct()
         .join(OrderBomLine)
         .join(Material)
-        .where(is_open_order(actor), col(Material.id).in_(material_ids), col(Material.kind) == MaterialKind.FABRIC)
+        .where(
+            is_open_order(actor.company_id),
+            col(Material.id).in_(material_ids),
+            col(Material.kind) == MaterialKind.FABRIC,
+        )
     )
     return list(session.scalars(statement))

@@ -3,10 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection
 from decimal import Decimal
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Subquery, Uuid, any_, bindparam, select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
@@ -17,16 +18,42 @@ from seamport.purchasing.formulas import Coverage, Supply, calculate_coverage
 from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLine, PurchaseOrderLink, PurchaseOrderStatus
 from seamport.sales_orders.models import OrderBomLine, SalesOrder
 
+COMPANY_ID = bindparam("company_id", type_=Uuid())
+ORDER_IDS = bindparam("order_ids", type_=ARRAY(Uuid()))
+
 
 class MaterialReadiness(NamedTuple):
     """One order's readiness for one material. Buying uses `with_wastage`; milestones and risks `without_wastage`."""
 
+    order_id: UUID
     material_id: UUID
     name: str
     kind: MaterialKind
     unit: str
-    with_wastage: Coverage
-    without_wastage: Coverage
+    # The material's supply, which all open orders share.
+    on_hand: Decimal
+    placed_qty: Decimal
+    unplaced_qty: Decimal
+    issued_qty: Decimal
+    required_qty: Decimal
+    required_qty_without_wastage: Decimal
+    # The unissued requirement of the orders that draw on the supply before this one.
+    prior_demand: Decimal
+    prior_demand_without_wastage: Decimal
+
+    @property
+    def supply(self) -> Supply:
+        return Supply(self.on_hand, self.placed_qty, self.unplaced_qty)
+
+    @property
+    def with_wastage(self) -> Coverage:
+        return calculate_coverage(self.required_qty, self.issued_qty, self.supply, self.prior_demand)
+
+    @property
+    def without_wastage(self) -> Coverage:
+        return calculate_coverage(
+            self.required_qty_without_wastage, self.issued_qty, self.supply, self.prior_demand_without_wastage
+        )
 
 
 def calculate_readiness(
@@ -38,20 +65,19 @@ def calculate_readiness(
     """
     if not order_ids:
         return {}
+    rows = session.execute(_select_readiness(), {"company_id": actor.company_id, "order_ids": list(order_ids)})
     readiness: dict[UUID, list[MaterialReadiness]] = defaultdict(list)
-    for row in session.execute(_select_readiness_inputs(actor, order_ids)):
-        order_id, material_id, name, kind, unit, on_hand, placed_qty, unplaced_qty, issued_qty, *demands = row
-        required_qty, prior_demand, required_without_wastage, prior_demand_without_wastage = demands
-        supply = Supply(on_hand, placed_qty, unplaced_qty)
-        with_wastage = calculate_coverage(required_qty, issued_qty, supply, prior_demand)
-        without_wastage = calculate_coverage(required_without_wastage, issued_qty, supply, prior_demand_without_wastage)
-        readiness[order_id].append(MaterialReadiness(material_id, name, kind, unit, with_wastage, without_wastage))
+    for material in map(MaterialReadiness._make, rows.all()):
+        readiness[material.order_id].append(material)
     return dict(readiness)
 
 
-def _select_readiness_inputs(actor: Actor, order_ids: Collection[UUID]) -> Select[Any]:
-    demand = _select_ranked_demand(actor, order_ids)
-    on_order = select_on_order(actor).subquery()
+# Building this statement takes longer than running it for one order, so it is built once.
+@cache
+def _select_readiness() -> Select[Any]:
+    """Select the fields of `MaterialReadiness` for ORDER_IDS."""
+    demand = _select_ranked_demand()
+    on_order = select_on_order(COMPANY_ID).subquery()
     return (
         select(
             demand.c.order_id,
@@ -64,52 +90,56 @@ def _select_readiness_inputs(actor: Actor, order_ids: Collection[UUID]) -> Selec
             func.coalesce(on_order.c.unplaced_qty, 0),
             demand.c.issued_qty,
             demand.c.required_qty,
-            demand.c.prior_demand,
             demand.c.required_qty_without_wastage,
+            demand.c.prior_demand,
             demand.c.prior_demand_without_wastage,
         )
         .join_from(demand, Material, demand.c.material_id == Material.id)
         .outerjoin(StockBalance, col(StockBalance.material_id) == Material.id)
         .outerjoin(on_order, on_order.c.material_id == Material.id)
-        .where(demand.c.order_id.in_(order_ids))
+        .where(demand.c.order_id == any_(ORDER_IDS))
         .order_by(demand.c.position)
     )
 
 
-def _select_ranked_demand(actor: Actor, order_ids: Collection[UUID]) -> Subquery:
-    """Select every open requirement for the materials of `order_ids`, with the demand that draws before it."""
-    material_ids = select(col(OrderBomLine.material_id)).where(col(OrderBomLine.order_id).in_(order_ids))
-    has_linked_purchase = (
-        select(PurchaseOrderLink)
-        .join(PurchaseOrder)
-        .join(PurchaseOrderLine)
-        .where(
-            col(PurchaseOrderLink.order_id) == SalesOrder.id,
-            col(PurchaseOrderLine.material_id) == OrderBomLine.material_id,
-            col(PurchaseOrder.status) != PurchaseOrderStatus.CANCELLED,
-        )
-        .exists()
-    )
+def _select_ranked_demand() -> Subquery:
+    """Select every open requirement for the materials of ORDER_IDS, with the demand that draws before it."""
+    material_ids = select(col(OrderBomLine.material_id)).where(col(OrderBomLine.order_id) == any_(ORDER_IDS))
     requirements = (
-        select_requirements(is_open_order(actor), col(OrderBomLine.material_id).in_(material_ids.correlate(None)))
-        .add_columns(
-            col(SalesOrder.ship_date),
-            func.min(OrderBomLine.position).label("position"),
-            has_linked_purchase.label("has_linked_purchase"),
-        )
+        select_requirements(is_open_order(COMPANY_ID), col(OrderBomLine.material_id).in_(material_ids.correlate(None)))
+        .add_columns(col(SalesOrder.ship_date), func.min(OrderBomLine.position).label("position"))
         .subquery()
     )
+    linked = _select_linked_materials()
+    is_linked = (linked.c.order_id == requirements.c.order_id) & (linked.c.material_id == requirements.c.material_id)
 
     def sum_prior_demand(required_qty: ColumnElement[Decimal]) -> ColumnElement[Decimal]:
         prior_demand = func.sum(func.greatest(required_qty - requirements.c.issued_qty, 0)).over(
             partition_by=requirements.c.material_id,
-            order_by=(requirements.c.has_linked_purchase.desc(), requirements.c.ship_date, requirements.c.order_no),
+            order_by=(linked.c.order_id.is_(None), requirements.c.ship_date, requirements.c.order_no),
             rows=(None, -1),
         )
         return func.coalesce(prior_demand, 0)
 
-    return select(
-        requirements,
-        sum_prior_demand(requirements.c.required_qty).label("prior_demand"),
-        sum_prior_demand(requirements.c.required_qty_without_wastage).label("prior_demand_without_wastage"),
-    ).subquery()
+    return (
+        select(
+            requirements,
+            sum_prior_demand(requirements.c.required_qty).label("prior_demand"),
+            sum_prior_demand(requirements.c.required_qty_without_wastage).label("prior_demand_without_wastage"),
+        )
+        .outerjoin_from(requirements, linked, is_linked)
+        .subquery()
+    )
+
+
+def _select_linked_materials() -> Subquery:
+    """Select each open order and material for which a linked, uncancelled purchase order has a line."""
+    return (
+        select(col(PurchaseOrderLink.order_id), col(PurchaseOrderLine.material_id))
+        .distinct()
+        .join_from(SalesOrder, PurchaseOrderLink)
+        .join(PurchaseOrder)
+        .join(PurchaseOrderLine)
+        .where(is_open_order(COMPANY_ID), col(PurchaseOrder.status) != PurchaseOrderStatus.CANCELLED)
+        .subquery()
+    )
