@@ -1,12 +1,14 @@
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from seamport.core.models import TEXT_ARRAY, BomLineRow, CompanyRow, VersionedRecord, build_enum_type
+from seamport.core.models import TEXT_ARRAY, BomLineRow, CompanyRow, Record, VersionedRecord, build_enum_type
 
 
 class OrderStage(StrEnum):
@@ -93,3 +95,30 @@ class OrderBomLine(BomLineRow, table=True):
     # The ordered pieces that this line applies to. Rewritten whenever the order's lines or BOM change,
     # so that requirements are computed without reading order_lines.
     piece_count: int
+
+
+class AmendmentStatus(StrEnum):
+    PENDING = "pending"
+    APPLIED = "applied"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+
+
+class Amendment(Record, table=True):
+    """A change to the quantities, prices or ship date of an open order, with the values before and after it."""
+
+    __tablename__ = "amendments"
+    __table_args__ = (UniqueConstraint("order_id", "number"),)
+
+    order_id: UUID = Field(foreign_key="sales_orders.id")
+    # Counts from 1 within the order.
+    number: int
+    status: AmendmentStatus = Field(default=AmendmentStatus.PENDING, sa_type=build_enum_type(AmendmentStatus))
+    reason: str
+    old_ship_date: date
+    new_ship_date: date
+    # Both hold every line of the order, as serialised OrderLineInput values.
+    old_lines: list[dict[str, Any]] = Field(sa_type=JSONB)
+    new_lines: list[dict[str, Any]] = Field(sa_type=JSONB)
+    new_colours: list[str] = Field(sa_type=TEXT_ARRAY)
+    new_sizes: list[str] = Field(sa_type=TEXT_ARRAY)

@@ -1,0 +1,38 @@
+"""Pure calculations on the lines of an order."""
+
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+from math import floor
+
+from seamport.core.decimals import ZERO, round_amount
+from seamport.sales_orders.schemas import OrderLineInput
+
+
+def calculate_total_qty(lines: Iterable[OrderLineInput]) -> int:
+    return sum(line.qty for line in lines)
+
+
+def calculate_total_amount(lines: Iterable[OrderLineInput], currency: str) -> Decimal:
+    """Round each line to the minor unit of `currency`, then sum."""
+    return sum((round_amount(line.qty * line.unit_price, currency) for line in lines), ZERO)
+
+
+def calculate_base_amount(amount: Decimal, exchange_rate: Decimal, base_currency: str) -> Decimal:
+    return round_amount(amount * exchange_rate, base_currency)
+
+
+def calculate_max_shippable_qty(total_qty: int, tolerance_pct: Decimal) -> int:
+    return floor(total_qty * (100 + tolerance_pct) / 100)
+
+
+def count_matching_pieces(lines: Iterable[OrderLineInput], colours: Sequence[str], sizes: Sequence[str]) -> int:
+    """Sum the pieces in `colours` and `sizes`. An empty sequence matches every value."""
+    return sum(
+        line.qty for line in lines if (not colours or line.colour in colours) and (not sizes or line.size in sizes)
+    )
+
+
+def sort_axis_values(values: Iterable[str], preferred_order: Iterable[str]) -> list[str]:
+    """Return the distinct `values`: those in `preferred_order` first, then the others as they first appear."""
+    distinct_values = dict.fromkeys(values)
+    return [value for value in dict.fromkeys([*preferred_order, *distinct_values]) if value in distinct_values]
