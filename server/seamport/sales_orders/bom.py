@@ -5,12 +5,11 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from seamport.base_data.models import Material
 from seamport.core.models import BomLineRow
 from seamport.sales_orders.formulas import count_matching_pieces
 from seamport.sales_orders.models import OrderBomLine, SalesOrder
-from seamport.sales_orders.schemas import OrderBomLineRead, OrderLineInput
-from seamport.samples.models import SampleBomLine
+from seamport.sales_orders.schemas import OrderLineInput
+from seamport.samples.schemas import BomLineInput
 
 
 def list_order_bom(session: Session, order_id: UUID) -> Sequence[OrderBomLine]:
@@ -18,15 +17,8 @@ def list_order_bom(session: Session, order_id: UUID) -> Sequence[OrderBomLine]:
     return session.exec(statement).all()
 
 
-def list_sample_bom(session: Session, sample_id: UUID | None) -> Sequence[SampleBomLine]:
-    if sample_id is None:
-        return []
-    statement = select(SampleBomLine).where(SampleBomLine.sample_id == sample_id).order_by(col(SampleBomLine.position))
-    return session.exec(statement).all()
-
-
 def insert_order_bom(
-    session: Session, order: SalesOrder, bom: Sequence[BomLineRow], lines: Sequence[OrderLineInput]
+    session: Session, order: SalesOrder, bom: Sequence[BomLineRow | BomLineInput], lines: Sequence[OrderLineInput]
 ) -> None:
     session.add_all(
         OrderBomLine(
@@ -47,13 +39,3 @@ def insert_order_bom(
 def update_piece_counts(session: Session, order: SalesOrder, lines: Sequence[OrderLineInput]) -> None:
     for bom_line in list_order_bom(session, order.id):
         bom_line.piece_count = count_matching_pieces(lines, bom_line.colours, bom_line.sizes)
-
-
-def build_order_bom_reads(session: Session, order_id: UUID) -> list[OrderBomLineRead]:
-    statement = (
-        select(OrderBomLine, Material)
-        .join(Material, col(Material.id) == OrderBomLine.material_id)
-        .where(OrderBomLine.order_id == order_id)
-        .order_by(col(OrderBomLine.position))
-    )
-    return [OrderBomLineRead.from_row(line, material=material) for line, material in session.exec(statement)]

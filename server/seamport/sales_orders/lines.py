@@ -24,7 +24,7 @@ Cell = tuple[str, str]
 
 def list_lines(session: Session, order_id: UUID) -> list[OrderLineInput]:
     statement = (
-        select(OrderLine.colour, OrderLine.size, OrderLine.qty, OrderLine.unit_price)
+        select(OrderLine.colour, OrderLine.size, OrderLine.qty, col(OrderLine.unit_price))
         .where(OrderLine.order_id == order_id)
         .order_by(col(OrderLine.position))
     )

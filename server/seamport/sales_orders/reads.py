@@ -5,12 +5,13 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.identity.models import User
 from seamport.sales_orders.actions import list_allowed_actions
-from seamport.sales_orders.bom import build_order_bom_reads
+from seamport.sales_orders.bom import list_order_bom
 from seamport.sales_orders.formulas import calculate_max_shippable_qty
 from seamport.sales_orders.lines import get_shipped_qty_by_cell, list_lines
 from seamport.sales_orders.models import Amendment, AmendmentStatus, SalesOrder
 from seamport.sales_orders.references import build_order_reference
 from seamport.sales_orders.schemas import OrderLineRead, OrderRead
+from seamport.samples.bom import build_bom_line_reads
 from seamport.samples.models import Sample
 
 WITHHELD_VALUES = {"total_amount": None, "base_amount": None, "deposit_pct": None}
@@ -53,7 +54,7 @@ def build_order_read(session: Session, actor: Actor, order: SalesOrder) -> Order
         owner=owner,
         repeat_of_order_no=session.get_one(SalesOrder, order.repeat_of_id).order_no if order.repeat_of_id else None,
         lines=lines,
-        bom=build_order_bom_reads(session, order.id),
+        bom=build_bom_line_reads(session, actor, list_order_bom(session, order.id)),
         shipped_qty=sum(shipped_qty_by_cell.values()),
         max_shippable_qty=calculate_max_shippable_qty(order.total_qty, order.tolerance_pct),
         approval=approval,

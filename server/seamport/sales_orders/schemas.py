@@ -8,7 +8,6 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from seamport.approvals.schemas import ApprovalSummary
-from seamport.base_data.schemas import MaterialReference
 from seamport.core.decimals import ZERO, DecimalString, ExchangeRate, Percentage, Price
 from seamport.core.schemas import (
     BusinessDate,
@@ -23,6 +22,7 @@ from seamport.core.schemas import (
     UpdateSchema,
 )
 from seamport.sales_orders.models import OrderStage, PaymentMethod
+from seamport.samples.schemas import BomInput, BomLineRead
 
 MAX_ORDER_LINES = 2000
 DEFAULT_TOLERANCE_PCT = Decimal(3)
@@ -119,6 +119,7 @@ class OrderUpdate(UpdateSchema):
     colours: MatrixAxis | None = None
     sizes: MatrixAxis | None = None
     lines: OrderLines | None = None
+    bom: BomInput | None = None
 
 
 class OrderAdvance(Schema):
@@ -148,15 +149,6 @@ class OrderLineRead(Schema):
     shipped_qty: int
 
 
-class OrderBomLineRead(Schema):
-    material_id: UUID
-    material: MaterialReference
-    usage_per_piece: DecimalString
-    wastage_pct: DecimalString
-    colours: list[str]
-    sizes: list[str]
-
-
 class OrderRead(OrderReference):
     """Prices, amounts and `depositPct` are null for roles that cannot read prices."""
 
@@ -184,7 +176,7 @@ class OrderRead(OrderReference):
     colours: list[str]
     sizes: list[str]
     lines: list[OrderLineRead]
-    bom: list[OrderBomLineRead]
+    bom: list[BomLineRead]
     shipped_qty: int
     max_shippable_qty: int
     total_amount: DecimalString | None

@@ -16,10 +16,11 @@ from seamport.core.exchange_rates import resolve_exchange_rate
 from seamport.core.models import BomLineRow
 from seamport.core.records import find_replayed_record, get_record
 from seamport.identity.models import User
-from seamport.sales_orders.bom import insert_order_bom, list_order_bom, list_sample_bom
+from seamport.sales_orders.bom import insert_order_bom, list_order_bom
 from seamport.sales_orders.lines import insert_lines, summarize_lines
 from seamport.sales_orders.models import SalesOrder
 from seamport.sales_orders.schemas import OrderCreate
+from seamport.samples.bom import get_sample_bom
 from seamport.samples.models import Sample
 
 
@@ -87,4 +88,4 @@ def _list_initial_bom(session: Session, actor: Actor, request: OrderCreate) -> S
         earlier_order = get_record(session, actor, SalesOrder, request.repeat_of_id)
         if earlier_order.sample_id == request.sample_id:
             return list_order_bom(session, earlier_order.id)
-    return list_sample_bom(session, request.sample_id)
+    return get_sample_bom(session, request.sample_id) if request.sample_id else []
