@@ -8,6 +8,7 @@ from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 from seamport.notifications.router import router as notifications_router
+from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.router import router as samples_router
 
 api_router = APIRouter()
@@ -17,4 +18,5 @@ api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
 api_router.include_router(notifications_router)
+api_router.include_router(sales_orders_router)
 api_router.include_router(samples_router)

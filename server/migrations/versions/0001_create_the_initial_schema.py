@@ -620,6 +620,28 @@ def upgrade() -> None:
         op.f("ix_activity_entries_order_id_sequence"), "activity_entries", ["order_id", "sequence"], unique=False
     )
     op.create_table(
+        "amendments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("old_ship_date", sa.Date(), nullable=False),
+        sa.Column("new_ship_date", sa.Date(), nullable=False),
+        sa.Column("old_lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("new_lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("new_colours", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("new_sizes", sa.ARRAY(sa.String()), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_amendments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_amendments_created_by_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_amendments_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_amendments")),
+        sa.UniqueConstraint("order_id", "number", name=op.f("uq_amendments_order_id_number")),
+    )
+    op.create_table(
         "cost_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1110,6 +1132,7 @@ def downgrade() -> None:
     op.drop_table("letters_of_credit")
     op.drop_index(op.f("ix_cost_items_order_id"), table_name="cost_items")
     op.drop_table("cost_items")
+    op.drop_table("amendments")
     op.drop_index(op.f("ix_activity_entries_order_id_sequence"), table_name="activity_entries")
     op.drop_table("activity_entries")
     op.drop_table("stock_balances")
