@@ -1,11 +1,12 @@
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor, Role
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_record, get_records, select_records
 from seamport.samples.bom import build_bom_line_reads, get_sample_bom
-from seamport.samples.models import STATUS_TRANSITIONS, Sample, SamplePhoto, SampleStatus
+from seamport.samples.models import STATUS_TRANSITIONS, Sample, SampleStatus
+from seamport.samples.photos import list_photo_ids
 from seamport.samples.schemas import SampleAction, SampleQuery, SampleRead, SampleSummary
 
 ACTIONS_BY_TARGET_STATUS = {
@@ -24,11 +25,10 @@ def list_allowed_actions(actor: Actor, sample: Sample) -> list[SampleAction]:
 
 
 def build_sample_read(session: Session, actor: Actor, sample: Sample) -> SampleRead:
-    photo_statement = select(SamplePhoto.id).where(SamplePhoto.sample_id == sample.id)
     return SampleRead.from_row(
         sample,
         customer_name=get_record(session, actor, Party, sample.customer_id).name if sample.customer_id else None,
-        photos=session.exec(photo_statement.order_by(col(SamplePhoto.position))).all(),
+        photos=list_photo_ids(session, sample.id),
         bom=build_bom_line_reads(session, actor, get_sample_bom(session, sample.id)),
         allowed_actions=list_allowed_actions(actor, sample),
     )

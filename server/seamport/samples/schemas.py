@@ -3,6 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import UploadFile
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
@@ -88,6 +89,15 @@ class SampleUpdate(UpdateSchema):
 
 class SampleStatusChange(Schema):
     status: SampleStatus
+
+
+class PhotoSize(StrEnum):
+    THUMBNAIL = "thumbnail"
+    FULL = "full"
+
+
+class SamplePhotoUpload(CreateSchema):
+    file: UploadFile
 
 
 class SampleReference(Schema):
