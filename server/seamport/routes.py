@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from seamport.activity.router import router as activity_router
 from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
 from seamport.home.router import router as home_router
@@ -9,9 +10,11 @@ from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 from seamport.notifications.router import router as notifications_router
 from seamport.sales_orders.router import router as sales_orders_router
+from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
 
 api_router = APIRouter()
+api_router.include_router(activity_router)
 api_router.include_router(base_data_router)
 api_router.include_router(core_router)
 api_router.include_router(home_router)
@@ -19,4 +22,5 @@ api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
 api_router.include_router(notifications_router)
 api_router.include_router(sales_orders_router)
+api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)
