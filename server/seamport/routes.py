@@ -12,6 +12,7 @@ from seamport.notifications.router import router as notifications_router
 from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
+from seamport.shipments.router import router as shipments_router
 
 api_router = APIRouter()
 api_router.include_router(activity_router)
@@ -24,3 +25,4 @@ api_router.include_router(notifications_router)
 api_router.include_router(sales_orders_router)
 api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)
+api_router.include_router(shipments_router)

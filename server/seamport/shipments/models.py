@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
-from seamport.core.models import CompanyRow, VoidableRecord
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord
 
 
-class Shipment(VoidableRecord, table=True):
+class Shipment(VoidableRecord, VersionedRecord, table=True):
     __tablename__ = "shipments"
     __table_args__ = (UniqueConstraint("company_id", "shipment_no"), Index(None, "company_id", "date"))
 
@@ -23,6 +23,8 @@ class Shipment(VoidableRecord, table=True):
     # In the order's currency, and in the base currency at the order's rate.
     amount: Decimal
     base_amount: Decimal
+    # Set when the shipment is voided on a shipped order, which accepts another shipment until this is cleared.
+    awaits_replacement: bool = False
 
 
 class ShipmentLine(CompanyRow, table=True):
@@ -33,5 +35,7 @@ class ShipmentLine(CompanyRow, table=True):
     colour: str
     size: str
     qty: int
+    # Pieces by which the cell's cumulative quantity exceeded its ordered quantity plus tolerance when recorded.
+    excess_qty: int = 0
     unit_price: Decimal
     amount: Decimal
