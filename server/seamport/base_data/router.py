@@ -34,6 +34,7 @@ from seamport.core.database import SessionDep
 from seamport.core.pagination import Page
 from seamport.core.records import get_record
 from seamport.identity.dependencies import AdminActor, CurrentActor, SalesActor
+from seamport.inventory.balances import check_safety_stock
 
 router = APIRouter(tags=["base_data"])
 
@@ -79,7 +80,10 @@ def get_material(session: SessionDep, actor: CurrentActor, id: UUID) -> Material
 
 @router.patch("/materials/{id}")
 def update_material(session: SessionDep, actor: AdminActor, id: UUID, body: MaterialUpdate) -> MaterialRead:
-    return materials.build_material_read(session, actor, materials.update_material(session, actor, id, body))
+    material = materials.update_material(session, actor, id, body)
+    if body.safety_stock is not None:
+        check_safety_stock(session, actor, material.id)
+    return materials.build_material_read(session, actor, material)
 
 
 @router.get("/sizes")

@@ -10,11 +10,13 @@ from seamport.core.models import VoidableRecord
 CUTTING_PROCESS = "cutting"
 SEWING_PROCESS = "sewing"
 FINAL_PROCESS = "packing"
+# In the order that a garment passes through them. Any other process name is accepted too.
+STANDARD_PROCESSES = (CUTTING_PROCESS, SEWING_PROCESS, "washing", "pressing", FINAL_PROCESS)
 
 
 class ProductionRecord(VoidableRecord, table=True):
     __tablename__ = "production_records"
-    __table_args__ = (Index(None, "order_id", "process"), Index(None, "company_id", "date"))
+    __table_args__ = (Index(None, "order_id", "process"), Index(None, "company_id", "date", "created_at", "id"))
 
     order_id: UUID = Field(foreign_key="sales_orders.id")
     workshop_id: UUID = Field(foreign_key="workshops.id")
@@ -22,5 +24,5 @@ class ProductionRecord(VoidableRecord, table=True):
     process: str
     qty: int
     date: dt.date
-    # The worker's rate at entry; zero for an outside factory.
+    # The worker's rate at entry; zero for an outside factory and for output without a worker.
     piece_rate: Decimal
