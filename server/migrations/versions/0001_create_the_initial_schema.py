@@ -806,7 +806,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_production_records")),
     )
     op.create_index(
-        op.f("ix_production_records_company_id_date"), "production_records", ["company_id", "date"], unique=False
+        op.f("ix_production_records_company_id_date_created_at_id"),
+        "production_records",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_production_records_order_id_process"), "production_records", ["order_id", "process"], unique=False
@@ -1120,7 +1123,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchase_order_links_order_id"), table_name="purchase_order_links")
     op.drop_table("purchase_order_links")
     op.drop_index(op.f("ix_production_records_order_id_process"), table_name="production_records")
-    op.drop_index(op.f("ix_production_records_company_id_date"), table_name="production_records")
+    op.drop_index(op.f("ix_production_records_company_id_date_created_at_id"), table_name="production_records")
     op.drop_table("production_records")
     op.drop_table("order_lines")
     op.drop_index(op.f("ix_order_bom_lines_order_id"), table_name="order_bom_lines")

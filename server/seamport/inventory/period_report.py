@@ -14,6 +14,7 @@ from seamport.core.actor import Actor
 from seamport.core.dates import validate_date_order
 from seamport.core.pagination import match_search, paginate
 from seamport.core.records import select_records
+from seamport.core.rows import fetch_rows
 from seamport.inventory.models import StockBalance, StockMovement
 from seamport.inventory.schemas import PeriodFigures, StockReport, StockReportLine, StockReportQuery
 
@@ -26,12 +27,12 @@ def get_stock_report(session: Session, actor: Actor, query: StockReportQuery) ->
     validate_date_order(query.start_date, query.end_date)
     report = _select_figures(actor, query).subquery()
     value_totals = [func.coalesce(func.sum(report.c[name]), 0) for name in ("opening_value", "in_value", "out_value")]
-    total_value = _build_figures(*session.execute(select(*value_totals)).one())
+    total_value = _build_figures(*fetch_rows(session, select(*value_totals))[0])
 
     statement = select_records(actor, Material).join(report, report.c.material_id == Material.id)
     materials, next_cursor = paginate(session, statement, query, (col(Material.code), col(Material.id)))
     page_statement = select(report).where(report.c.material_id.in_([material.id for material in materials]))
-    rows = {row.material_id: row for row in session.execute(page_statement)}
+    rows = {row.material_id: row for row in fetch_rows(session, page_statement)}
     lines = [
         StockReportLine(
             material=material,

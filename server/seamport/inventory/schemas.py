@@ -11,6 +11,7 @@ from seamport.core.decimals import DecimalString, PositiveQuantity, Price, Quant
 from seamport.core.pagination import ListQuery, Page
 from seamport.core.schemas import BusinessDate, CreateSchema, LongText, RequiredLongText, Schema
 from seamport.inventory.models import MovementType
+from seamport.sales_orders.schemas import OrderReference
 
 MAX_ISSUE_LINES = 200
 
@@ -130,10 +131,7 @@ class MaterialUsage(Schema):
 
 
 class StockDemandRead(MaterialUsage):
-    order_id: UUID
-    order_no: str
-    customer_name: str
-    ship_date: dt.date
+    order: OrderReference
 
 
 class StockDetailRead(StockItemRead):
@@ -146,8 +144,7 @@ class OrderStockLine(MaterialUsage):
 
 
 class OrderStockRead(Schema):
-    order_id: UUID
-    order_no: str
+    order: OrderReference
     lines: list[OrderStockLine] = Field(description="The bill of materials, then any other issued material.")
 
 

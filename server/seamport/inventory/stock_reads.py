@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select
 
-from seamport.base_data.models import Material, Party
+from seamport.base_data.models import Material
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
 from seamport.core.pagination import Page, match_search, paginate
@@ -24,10 +24,11 @@ from seamport.inventory.schemas import (
     StockSummary,
 )
 from seamport.sales_orders.models import SalesOrder
+from seamport.sales_orders.references import get_order_references
 
 # Conditions on materials outer-joined to their balances.
 ON_HAND = func.coalesce(StockBalance.on_hand, 0)
-IS_LOW_STOCK = ~col(Material.archived) & (ON_HAND < Material.safety_stock)
+IS_LOW_STOCK = ~col(Material.archived) & (Material.safety_stock > ON_HAND)
 # An archived material stays in the stock list until none of it is left.
 IS_LISTED = ~col(Material.archived) | (ON_HAND > 0)
 
@@ -79,14 +80,10 @@ def get_stock_summary(session: Session, actor: Actor) -> StockSummary:
 def get_stock_detail(session: Session, actor: Actor, material_id: UUID) -> StockDetailRead:
     [stock] = build_stock_reads(session, actor, [get_record(session, actor, Material, material_id)])
     requirements = list_open_requirements(session, actor, [material_id])
-    orders = get_records(session, actor, SalesOrder, (requirement.order_id for requirement in requirements))
-    customers = get_records(session, actor, Party, (order.customer_id for order in orders.values()))
+    orders = get_order_references(session, actor, (requirement.order_id for requirement in requirements))
     demands = [
         StockDemandRead(
-            order_id=requirement.order_id,
-            order_no=requirement.order_no,
-            customer_name=customers[orders[requirement.order_id].customer_id].name,
-            ship_date=orders[requirement.order_id].ship_date,
+            order=orders[requirement.order_id],
             required_qty=requirement.required_qty,
             issued_qty=requirement.issued_qty,
             remaining_qty=requirement.remaining_qty,
@@ -113,7 +110,8 @@ def get_order_stock(session: Session, actor: Actor, order_id: UUID) -> OrderStoc
             remaining_qty=max(required_qty - issued_qty, ZERO),
         )
 
-    return OrderStockRead(order_id=order.id, order_no=order.order_no, lines=list(map(build_line, material_ids)))
+    reference = get_order_references(session, actor, [order.id])[order.id]
+    return OrderStockRead(order=reference, lines=[build_line(material_id) for material_id in material_ids])
 
 
 def _sum_issued_quantities(session: Session, order_id: UUID) -> dict[UUID, Decimal]:

@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlmodel import Session, col, func
 
 from seamport.core.actor import Actor
+from seamport.core.rows import fetch_rows
 from seamport.production.models import FINAL_PROCESS, ProductionRecord
 
 PROGRESS_STEP = Decimal("0.1")
@@ -37,7 +38,7 @@ def get_process_outputs(
         .group_by(order_id, process)
     )
     outputs: dict[UUID, dict[str, ProcessOutput]] = {requested_id: {} for requested_id in order_ids}
-    for row_order_id, row_process, qty, first_date, last_date in session.execute(statement):
+    for row_order_id, row_process, qty, first_date, last_date in fetch_rows(session, statement):
         outputs[row_order_id][row_process] = ProcessOutput(qty, first_date, last_date)
     return outputs
 

@@ -1,14 +1,16 @@
 """Progress by order, workshop and worker, and output by day."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
 from sqlmodel import Session, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from seamport.base_data.models import Party, Worker, Workshop
+from seamport.base_data.models import Worker, Workshop
 from seamport.core.actor import Actor, Role
 from seamport.core.records import get_record, get_records
 from seamport.production.models import FINAL_PROCESS, ProductionRecord
@@ -24,11 +26,13 @@ from seamport.production.schemas import (
     ProgressItem,
     ProgressQuery,
 )
-from seamport.sales_orders.formulas import calculate_max_qty
+from seamport.sales_orders.formulas import calculate_max_shippable_qty
 from seamport.sales_orders.models import OPEN_STAGES, OrderStage, SalesOrder
+from seamport.sales_orders.references import get_order_references
+from seamport.sales_orders.schemas import OrderReference
 
 CURRENT_STAGES = OPEN_STAGES | {OrderStage.SHIPPED}
-GROUP_COLUMNS = {
+GROUP_COLUMNS: dict[ProgressGrouping, Mapped[Any]] = {
     ProgressGrouping.ORDER: col(ProductionRecord.order_id),
     ProgressGrouping.WORKSHOP: col(ProductionRecord.workshop_id),
     ProgressGrouping.WORKER: col(ProductionRecord.worker_id),
@@ -45,10 +49,9 @@ def list_progress(session: Session, actor: Actor, query: ProgressQuery) -> list[
         return _build_order_items(session, actor, query, outputs)
 
     order_quantities = _sum_order_quantities(session, query.group_by, conditions)
-    labels = _load_labels(session, actor, query.group_by, outputs.keys())
     items = [
-        _build_item(group_id, name, detail, order_quantities.get(group_id, 0), outputs[group_id])
-        for group_id, (name, detail) in labels.items()
+        _build_item(group_id, name, order_quantities.get(group_id, 0), outputs[group_id], workshop_name=workshop_name)
+        for group_id, name, workshop_name in _load_names(session, actor, query.group_by, outputs.keys())
     ]
     return sorted(items, key=lambda item: (-item.output_qty, item.name))
 
@@ -65,11 +68,8 @@ def get_order_production(session: Session, actor: Actor, order_id: UUID) -> Orde
     order = get_record(session, actor, SalesOrder, order_id)
     outputs = get_process_outputs(session, actor, [order.id])[order.id]
     return OrderProductionRead(
-        order_id=order.id,
-        order_no=order.order_no,
-        customer_name=get_record(session, actor, Party, order.customer_id).name,
-        order_qty=order.total_qty,
-        max_qty=calculate_max_qty(order.total_qty, order.tolerance_pct),
+        order=get_order_references(session, actor, [order.id])[order.id],
+        max_qty=calculate_max_shippable_qty(order.total_qty, order.tolerance_pct),
         finished_qty=get_finished_qty(outputs),
         progress_pct=calculate_progress_pct(get_finished_qty(outputs), order.total_qty),
         processes=_build_processes({process: output.qty for process, output in outputs.items()}, order.total_qty),
@@ -104,7 +104,7 @@ def _sum_order_quantities(
     session: Session, grouping: ProgressGrouping, conditions: list[ColumnElement[bool]]
 ) -> dict[UUID, int]:
     """Return the total ordered pieces of the distinct orders that each group has worked on."""
-    group_column = GROUP_COLUMNS[grouping].label("group_id")
+    group_column: ColumnElement[UUID] = GROUP_COLUMNS[grouping].label("group_id")
     pairs = select(group_column, col(ProductionRecord.order_id)).where(*conditions).distinct().subquery()
     statement = (
         select(pairs.c.group_id, func.sum(col(SalesOrder.total_qty)))
@@ -114,14 +114,14 @@ def _sum_order_quantities(
     return dict(session.exec(statement).all())
 
 
-def _load_labels(
+def _load_names(
     session: Session, actor: Actor, grouping: ProgressGrouping, group_ids: Collection[UUID]
-) -> dict[UUID, tuple[str, str]]:
-    """Return the `(name, detail)` of each workshop or worker."""
+) -> Sequence[tuple[UUID, str, str | None]]:
+    """Return the id and name of each workshop or worker, and the name of a worker's workshop."""
     if grouping is ProgressGrouping.WORKSHOP:
-        return {row.id: (row.name, "") for row in get_records(session, actor, Workshop, group_ids).values()}
+        return [(row.id, row.name, None) for row in get_records(session, actor, Workshop, group_ids).values()]
     statement = select(Worker.id, Worker.name, Workshop.name).join(Workshop).where(col(Worker.id).in_(group_ids))
-    return {worker_id: (name, workshop_name) for worker_id, name, workshop_name in session.exec(statement)}
+    return session.exec(statement).all()
 
 
 def _build_order_items(
@@ -133,20 +133,28 @@ def _build_order_items(
         order_ids.add(query.order_id)
     elif not (query.workshop_id or query.worker_id or query.start_date or query.end_date):
         order_ids.update(session.exec(_select_order_ids(actor, OPEN_STAGES)))
-    orders = get_records(session, actor, SalesOrder, order_ids).values()
-    customers = get_records(session, actor, Party, (order.customer_id for order in orders))
+    orders = get_order_references(session, actor, order_ids).values()
     return [
-        _build_item(order.id, order.order_no, customers[order.customer_id].name, order.total_qty, outputs[order.id])
+        _build_item(order.id, order.order_no, order.total_qty, outputs[order.id], order=order)
         for order in sorted(orders, key=lambda order: (order.stage not in OPEN_STAGES, order.ship_date, order.order_no))
     ]
 
 
-def _build_item(group_id: UUID, name: str, detail: str, order_qty: int, quantities: Mapping[str, int]) -> ProgressItem:
+def _build_item(
+    group_id: UUID,
+    name: str,
+    order_qty: int,
+    quantities: Mapping[str, int],
+    *,
+    order: OrderReference | None = None,
+    workshop_name: str | None = None,
+) -> ProgressItem:
     finished_qty = quantities.get(FINAL_PROCESS, 0)
     return ProgressItem(
         id=group_id,
         name=name,
-        detail=detail,
+        order=order,
+        workshop_name=workshop_name,
         order_qty=order_qty,
         output_qty=sum(quantities.values()),
         finished_qty=finished_qty,

@@ -9,6 +9,7 @@ from seamport.core.decimals import DecimalString
 from seamport.core.pagination import ListQuery
 from seamport.core.schemas import BusinessDate, CreateSchema, PositivePieces, RequiredText, Schema
 from seamport.production.processes import normalize_process
+from seamport.sales_orders.schemas import OrderReference
 
 Process = Annotated[RequiredText, AfterValidator(normalize_process)]
 
@@ -80,7 +81,8 @@ class ProcessProgress(Schema):
 class ProgressItem(Schema):
     id: UUID
     name: str = Field(description="The order number, workshop name or worker name.")
-    detail: str = Field(description="An order's customer or a worker's workshop; empty for a workshop.")
+    order: OrderReference | None = Field(default=None, description="Set when grouped by order.")
+    workshop_name: str | None = Field(default=None, description="Set when grouped by worker.")
     order_qty: int = Field(description="The ordered pieces; for a workshop or worker, of every order worked on.")
     output_qty: int = Field(description="The sum over all processes.")
     finished_qty: int
@@ -103,10 +105,7 @@ class DailyOutputList(Schema):
 
 
 class OrderProductionRead(Schema):
-    order_id: UUID
-    order_no: str
-    customer_name: str
-    order_qty: int
+    order: OrderReference
     max_qty: int = Field(description="The ordered pieces plus tolerance, rounded down.")
     finished_qty: int
     progress_pct: DecimalString

@@ -17,7 +17,7 @@ from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
 from seamport.production.models import ProductionRecord
 from seamport.production.progress import get_process_outputs, get_process_qty
 from seamport.production.schemas import ProductionRecordCreate
-from seamport.sales_orders.formulas import calculate_max_qty
+from seamport.sales_orders.formulas import calculate_max_shippable_qty
 from seamport.sales_orders.models import OrderStage, SalesOrder
 from seamport.sales_orders.stages import move_to_stage
 
@@ -61,7 +61,7 @@ def _validate_within_tolerance(
 ) -> None:
     outputs = get_process_outputs(session, actor, [order.id])[order.id]
     total_qty = get_process_qty(outputs, request.process) + request.qty
-    max_qty = calculate_max_qty(order.total_qty, order.tolerance_pct)
+    max_qty = calculate_max_shippable_qty(order.total_qty, order.tolerance_pct)
     if total_qty > max_qty:
         raise RuleError(
             "output_exceeds_tolerance",
