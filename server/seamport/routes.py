@@ -11,6 +11,7 @@ from seamport.identity.router import router as identity_router
 from seamport.inventory.router import router as inventory_router
 from seamport.notifications.router import router as notifications_router
 from seamport.production.router import router as production_router
+from seamport.purchasing.router import router as purchasing_router
 from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
@@ -26,6 +27,7 @@ api_router.include_router(identity_router)
 api_router.include_router(inventory_router)
 api_router.include_router(notifications_router)
 api_router.include_router(production_router)
+api_router.include_router(purchasing_router)
 api_router.include_router(sales_orders_router)
 api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)

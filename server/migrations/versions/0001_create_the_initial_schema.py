@@ -349,15 +349,26 @@ def upgrade() -> None:
         sa.Column("notes", sa.String(), nullable=False),
         sa.Column("total_amount", sa.Numeric(), nullable=False),
         sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.Column("is_closed_short", sa.Boolean(), nullable=False),
+        sa.Column("end_reason", sa.String(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_orders_company_id")),
         sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_purchase_orders_created_by_id")),
         sa.ForeignKeyConstraint(["supplier_id"], ["parties.id"], name=op.f("fk_purchase_orders_supplier_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_orders")),
         sa.UniqueConstraint("company_id", "po_no", name=op.f("uq_purchase_orders_company_id_po_no")),
     )
+    op.create_index(op.f("ix_purchase_orders_batch_id"), "purchase_orders", ["batch_id"], unique=False)
+    op.create_index(
+        op.f("ix_purchase_orders_company_id_created_at_po_no"),
+        "purchase_orders",
+        ["company_id", "created_at", "po_no"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_purchase_orders_company_id_status"), "purchase_orders", ["company_id", "status"], unique=False
     )
+    op.create_index(op.f("ix_purchase_orders_supplier_id"), "purchase_orders", ["supplier_id"], unique=False)
     op.create_table(
         "samples",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -456,6 +467,8 @@ def upgrade() -> None:
         sa.Column("qty", sa.Numeric(), nullable=False),
         sa.Column("price", sa.Numeric(), nullable=False),
         sa.Column("received_qty", sa.Numeric(), nullable=False),
+        sa.Column("received_amount", sa.Numeric(), nullable=False),
+        sa.Column("received_base_amount", sa.Numeric(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_order_lines_company_id")),
         sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_purchase_order_lines_material_id")),
         sa.ForeignKeyConstraint(
@@ -479,6 +492,7 @@ def upgrade() -> None:
         sa.Column("purchase_order_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_receipts_company_id")),
         sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_purchase_receipts_created_by_id")),
         sa.ForeignKeyConstraint(
@@ -832,6 +846,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchase_order_links_order_id"), "purchase_order_links", ["order_id"], unique=False)
     op.create_table(
+        "purchase_receipt_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("material_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_purchase_receipt_lines_company_id")),
+        sa.ForeignKeyConstraint(["material_id"], ["materials.id"], name=op.f("fk_purchase_receipt_lines_material_id")),
+        sa.ForeignKeyConstraint(
+            ["receipt_id"], ["purchase_receipts.id"], name=op.f("fk_purchase_receipt_lines_receipt_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_receipt_lines")),
+    )
+    op.create_index(
+        op.f("ix_purchase_receipt_lines_receipt_id"), "purchase_receipt_lines", ["receipt_id"], unique=False
+    )
+    op.create_table(
         "shipments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1120,6 +1154,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shipments_order_id"), table_name="shipments")
     op.drop_index(op.f("ix_shipments_company_id_date"), table_name="shipments")
     op.drop_table("shipments")
+    op.drop_index(op.f("ix_purchase_receipt_lines_receipt_id"), table_name="purchase_receipt_lines")
+    op.drop_table("purchase_receipt_lines")
     op.drop_index(op.f("ix_purchase_order_links_order_id"), table_name="purchase_order_links")
     op.drop_table("purchase_order_links")
     op.drop_index(op.f("ix_production_records_order_id_process"), table_name="production_records")
@@ -1163,7 +1199,10 @@ def downgrade() -> None:
     op.drop_index("uq_samples_style_no", table_name="samples")
     op.drop_index(op.f("ix_samples_company_id_created_at"), table_name="samples")
     op.drop_table("samples")
+    op.drop_index(op.f("ix_purchase_orders_supplier_id"), table_name="purchase_orders")
     op.drop_index(op.f("ix_purchase_orders_company_id_status"), table_name="purchase_orders")
+    op.drop_index(op.f("ix_purchase_orders_company_id_created_at_po_no"), table_name="purchase_orders")
+    op.drop_index(op.f("ix_purchase_orders_batch_id"), table_name="purchase_orders")
     op.drop_table("purchase_orders")
     op.drop_index("uq_materials_code", table_name="materials")
     op.drop_table("materials")

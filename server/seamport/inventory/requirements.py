@@ -11,6 +11,7 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
 from seamport.core.decimals import QUANTITY_PLACES, ZERO
+from seamport.core.rows import fetch_rows
 from seamport.inventory.models import StockMovement
 from seamport.purchasing.models import ON_ORDER_STATUSES, PLACED_STATUSES, PurchaseOrder, PurchaseOrderLine
 from seamport.sales_orders.models import OPEN_STAGES, OrderBomLine, SalesOrder
@@ -83,13 +84,13 @@ def list_open_requirements(
     )
     if material_ids is not None:
         statement = statement.where(col(OrderBomLine.material_id).in_(material_ids))
-    return [Requirement(*row) for row in session.execute(statement)]
+    return [Requirement(*row) for row in fetch_rows(session, statement)]
 
 
 def list_order_requirements(session: Session, actor: Actor, order_id: UUID) -> list[Requirement]:
     """Return the requirements of one order in BOM order, whatever its stage."""
     statement = select_requirements(col(SalesOrder.company_id) == actor.company_id, col(SalesOrder.id) == order_id)
-    return [Requirement(*row) for row in session.execute(statement.order_by(func.min(OrderBomLine.position)))]
+    return [Requirement(*row) for row in fetch_rows(session, statement.order_by(func.min(OrderBomLine.position)))]
 
 
 def select_on_order(company_id: UUID | BindParameter[UUID]) -> Select[Any]:
@@ -113,7 +114,7 @@ def get_on_order(session: Session, actor: Actor, material_ids: Collection[UUID] 
     statement = select_on_order(actor.company_id)
     if material_ids is not None:
         statement = statement.where(col(PurchaseOrderLine.material_id).in_(material_ids))
-    return {row.material_id: OnOrder(row.placed_qty, row.unplaced_qty) for row in session.execute(statement)}
+    return {row.material_id: OnOrder(row.placed_qty, row.unplaced_qty) for row in fetch_rows(session, statement)}
 
 
 def find_open_orders_needing_fabric(session: Session, actor: Actor, material_ids: Collection[UUID]) -> list[UUID]:

@@ -27,10 +27,14 @@ ON_ORDER_STATUSES = PLACED_STATUSES | {PurchaseOrderStatus.DRAFT, PurchaseOrderS
 
 class PurchaseOrder(VersionedRecord, table=True):
     __tablename__ = "purchase_orders"
-    __table_args__ = (UniqueConstraint("company_id", "po_no"), Index(None, "company_id", "status"))
+    __table_args__ = (
+        UniqueConstraint("company_id", "po_no"),
+        Index(None, "company_id", "status"),
+        Index(None, "company_id", "created_at", "po_no"),
+    )
 
     po_no: str
-    supplier_id: UUID = Field(foreign_key="parties.id")
+    supplier_id: UUID = Field(foreign_key="parties.id", index=True)
     status: PurchaseOrderStatus = Field(default=PurchaseOrderStatus.DRAFT, sa_type=build_enum_type(PurchaseOrderStatus))
     currency: str
     exchange_rate: Decimal
@@ -39,6 +43,12 @@ class PurchaseOrder(VersionedRecord, table=True):
     notes: str = ""
     total_amount: Decimal
     base_amount: Decimal
+    # A purchase order that is closed short has the status RECEIVED.
+    is_closed_short: bool = False
+    # Why it was cancelled or closed short.
+    end_reason: str = ""
+    # Shared by the drafts of one from-suggestions request; it is that request's id.
+    batch_id: UUID | None = Field(default=None, index=True)
 
 
 class PurchaseOrderLine(CompanyRow, table=True):
@@ -50,7 +60,10 @@ class PurchaseOrderLine(CompanyRow, table=True):
     material_id: UUID = Field(foreign_key="materials.id", index=True)
     qty: Decimal
     price: Decimal
+    # The sums of the receipt lines that are not reversed.
     received_qty: Decimal = ZERO
+    received_amount: Decimal = ZERO
+    received_base_amount: Decimal = ZERO
 
 
 class PurchaseOrderLink(CompanyRow, table=True):
@@ -70,3 +83,16 @@ class PurchaseReceipt(VoidableRecord, table=True):
     date: dt.date
     # In the purchase order's currency.
     amount: Decimal
+    note: str = ""
+
+
+class PurchaseReceiptLine(CompanyRow, table=True):
+    __tablename__ = "purchase_receipt_lines"
+
+    receipt_id: UUID = Field(foreign_key="purchase_receipts.id", index=True)
+    position: int
+    material_id: UUID = Field(foreign_key="materials.id")
+    qty: Decimal
+    # The payable in the purchase order's currency, and the stock value in the base currency.
+    amount: Decimal
+    base_amount: Decimal

@@ -65,7 +65,9 @@ def calculate_readiness(
     """
     if not order_ids:
         return {}
-    rows = session.execute(_select_readiness(), {"company_id": actor.company_id, "order_ids": list(order_ids)})
+    session.flush()
+    parameters = {"company_id": actor.company_id, "order_ids": list(order_ids)}
+    rows = session.connection().execute(_select_readiness(), parameters)
     readiness: dict[UUID, list[MaterialReadiness]] = defaultdict(list)
     for material in map(MaterialReadiness._make, rows.all()):
         readiness[material.order_id].append(material)

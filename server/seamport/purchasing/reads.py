@@ -1,0 +1,199 @@
+"""Builds the responses for purchase orders, with a fixed number of queries per list."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import Session, col, select
+
+from seamport.approvals.inbox import get_approval_summaries
+from seamport.approvals.schemas import ApprovalAction, ApprovalSummary
+from seamport.approvals.service import is_approval_required
+from seamport.base_data.models import Material, Party
+from seamport.core.actor import Actor, Role
+from seamport.core.decimals import ZERO, round_amount
+from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.records import get_records, select_records
+from seamport.identity.models import Company, User
+from seamport.purchasing.models import (
+    PLACED_STATUSES,
+    PurchaseOrder,
+    PurchaseOrderLine,
+    PurchaseOrderLink,
+    PurchaseOrderStatus,
+    PurchaseReceipt,
+    PurchaseReceiptLine,
+)
+from seamport.purchasing.schemas import (
+    LinkedOrderRead,
+    PurchaseOrderAction,
+    PurchaseOrderLineRead,
+    PurchaseOrderQuery,
+    PurchaseOrderRead,
+    PurchaseOrderSummary,
+    PurchaseReceiptLineRead,
+    PurchaseReceiptRead,
+)
+from seamport.sales_orders.models import SalesOrder
+
+BUYER_ACTIONS = {
+    PurchaseOrderStatus.DRAFT: [PurchaseOrderAction.EDIT, PurchaseOrderAction.SUBMIT, PurchaseOrderAction.CANCEL],
+    PurchaseOrderStatus.ORDERED: [PurchaseOrderAction.RESCHEDULE, PurchaseOrderAction.CANCEL],
+    PurchaseOrderStatus.PARTLY_RECEIVED: [PurchaseOrderAction.RESCHEDULE, PurchaseOrderAction.CLOSE],
+}
+RECEIVER_ACTIONS = {
+    PurchaseOrderStatus.ORDERED: [PurchaseOrderAction.RECEIVE],
+    PurchaseOrderStatus.PARTLY_RECEIVED: [PurchaseOrderAction.RECEIVE, PurchaseOrderAction.REVERSE_RECEIPT],
+    PurchaseOrderStatus.RECEIVED: [PurchaseOrderAction.REVERSE_RECEIPT],
+}
+SORT_COLUMNS = (col(PurchaseOrder.created_at), col(PurchaseOrder.po_no))
+
+
+def list_purchase_orders(session: Session, actor: Actor, query: PurchaseOrderQuery) -> Page[PurchaseOrderSummary]:
+    """Return one page, newest first. `search` matches the number, the supplier and the materials."""
+    statement = select_records(actor, PurchaseOrder)
+    lines = select(PurchaseOrderLine).where(PurchaseOrderLine.purchase_order_id == PurchaseOrder.id)
+    if query.search:
+        matching_lines = lines.join(Material).where(match_search(query.search, col(Material.code), col(Material.name)))
+        statement = statement.join(Party).where(
+            match_search(query.search, col(PurchaseOrder.po_no), col(Party.name)) | matching_lines.exists()
+        )
+    if query.status:
+        statement = statement.where(col(PurchaseOrder.status).in_(query.status))
+    if query.supplier_id:
+        statement = statement.where(PurchaseOrder.supplier_id == query.supplier_id)
+    if query.order_id:
+        statement = statement.join(PurchaseOrderLink).where(PurchaseOrderLink.order_id == query.order_id)
+    if query.material_id:
+        statement = statement.where(lines.where(PurchaseOrderLine.material_id == query.material_id).exists())
+    if query.overdue:
+        statement = statement.where(
+            col(PurchaseOrder.status).in_(PLACED_STATUSES), col(PurchaseOrder.expected_date) < actor.today
+        )
+    purchase_orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=True)
+    return Page(items=build_purchase_order_summaries(session, actor, purchase_orders), next_cursor=next_cursor)
+
+
+def list_linked_purchase_orders(session: Session, actor: Actor, order_id: UUID) -> list[PurchaseOrderSummary]:
+    statement = select_records(actor, PurchaseOrder).join(PurchaseOrderLink)
+    purchase_orders = session.exec(statement.where(PurchaseOrderLink.order_id == order_id).order_by(*SORT_COLUMNS))
+    return build_purchase_order_summaries(session, actor, purchase_orders.all())
+
+
+def build_purchase_order_summaries(
+    session: Session, actor: Actor, purchase_orders: Sequence[PurchaseOrder]
+) -> list[PurchaseOrderSummary]:
+    if not purchase_orders:
+        return []
+    suppliers = get_records(session, actor, Party, (purchase_order.supplier_id for purchase_order in purchase_orders))
+    lines = _load_lines(session, purchase_orders)
+    orders = _load_linked_orders(session, purchase_orders)
+    today = actor.today
+    summaries = []
+    for purchase_order in purchase_orders:
+        due_date = purchase_order.expected_date if purchase_order.status in PLACED_STATUSES else None
+        received_shares = [1 - line.unreceived_qty / line.qty for line in lines[purchase_order.id]]
+        summaries.append(
+            PurchaseOrderSummary.from_row(
+                purchase_order,
+                supplier_name=suppliers[purchase_order.supplier_id].name,
+                overdue_days=max((today - due_date).days, 0) if due_date else 0,
+                received_pct=int(100 * sum(received_shares) / len(received_shares)),
+                lines=lines[purchase_order.id],
+                order_ids=[order.id for order in orders[purchase_order.id]],
+                orders=orders[purchase_order.id],
+            )
+        )
+    return summaries
+
+
+def build_purchase_order_read(session: Session, actor: Actor, purchase_order: PurchaseOrder) -> PurchaseOrderRead:
+    [summary] = build_purchase_order_summaries(session, actor, [purchase_order])
+    approval = get_approval_summaries(session, actor, [purchase_order.id]).get(purchase_order.id)
+    return PurchaseOrderRead.from_row(
+        summary,
+        notes=purchase_order.notes,
+        end_reason=purchase_order.end_reason,
+        created_by_name=session.get_one(User, purchase_order.created_by_id).name,
+        over_receipt_pct=session.get_one(Company, actor.company_id).over_receipt_pct,
+        needs_approval=is_approval_required(actor, purchase_order.base_amount),
+        approval=approval,
+        receipts=_load_receipts(session, purchase_order),
+        allowed_actions=_list_allowed_actions(actor, purchase_order.status, approval),
+    )
+
+
+def _list_allowed_actions(
+    actor: Actor, status: PurchaseOrderStatus, approval: ApprovalSummary | None
+) -> list[PurchaseOrderAction]:
+    actions = []
+    if actor.has_role(Role.BUYER):
+        actions += BUYER_ACTIONS.get(status, [])
+        if approval and ApprovalAction.WITHDRAW in approval.allowed_actions:
+            actions.append(PurchaseOrderAction.WITHDRAW)
+    if actor.has_role(Role.BUYER, Role.WAREHOUSE):
+        actions += RECEIVER_ACTIONS.get(status, [])
+    return actions
+
+
+def _load_lines(session: Session, purchase_orders: Sequence[PurchaseOrder]) -> dict[UUID, list[PurchaseOrderLineRead]]:
+    currencies = {purchase_order.id: purchase_order.currency for purchase_order in purchase_orders}
+    statement = (
+        select(PurchaseOrderLine, col(Material.code), col(Material.name), col(Material.unit))
+        .join(Material)
+        .where(col(PurchaseOrderLine.purchase_order_id).in_(currencies))
+        .order_by(col(PurchaseOrderLine.position))
+    )
+    lines = defaultdict(list)
+    for line, code, name, unit in session.exec(statement):
+        lines[line.purchase_order_id].append(
+            PurchaseOrderLineRead.from_row(
+                line,
+                material_code=code,
+                material_name=name,
+                unit=unit,
+                amount=round_amount(line.qty * line.price, currencies[line.purchase_order_id]),
+                unreceived_qty=max(line.qty - line.received_qty, ZERO),
+            )
+        )
+    return lines
+
+
+def _load_linked_orders(
+    session: Session, purchase_orders: Sequence[PurchaseOrder]
+) -> defaultdict[UUID, list[LinkedOrderRead]]:
+    statement = (
+        select(col(PurchaseOrderLink.purchase_order_id), SalesOrder, col(Party.name))
+        .join_from(PurchaseOrderLink, SalesOrder)
+        .join(Party)
+        .where(col(PurchaseOrderLink.purchase_order_id).in_([purchase_order.id for purchase_order in purchase_orders]))
+        .order_by(col(SalesOrder.ship_date), col(SalesOrder.order_no))
+    )
+    orders = defaultdict(list)
+    for purchase_order_id, order, customer_name in session.exec(statement):
+        orders[purchase_order_id].append(LinkedOrderRead.from_row(order, customer_name=customer_name))
+    return orders
+
+
+def _load_receipts(session: Session, purchase_order: PurchaseOrder) -> list[PurchaseReceiptRead]:
+    """Return the receipts, reversed ones included, newest first."""
+    line_statement = (
+        select(PurchaseReceiptLine, col(Material.name), col(Material.unit))
+        .join_from(PurchaseReceiptLine, Material)
+        .join(PurchaseReceipt)
+        .where(PurchaseReceipt.purchase_order_id == purchase_order.id)
+        .order_by(col(PurchaseReceiptLine.position))
+    )
+    lines = defaultdict(list)
+    for line, name, unit in session.exec(line_statement):
+        lines[line.receipt_id].append(PurchaseReceiptLineRead.from_row(line, material_name=name, unit=unit))
+    statement = (
+        select(PurchaseReceipt, col(User.name))
+        .join(User, col(User.id) == PurchaseReceipt.created_by_id)
+        .where(PurchaseReceipt.purchase_order_id == purchase_order.id)
+        .order_by(col(PurchaseReceipt.created_at).desc())
+    )
+    return [
+        PurchaseReceiptRead.from_row(receipt, created_by_name=user_name, lines=lines[receipt.id])
+        for receipt, user_name in session.exec(statement)
+    ]
