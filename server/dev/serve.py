@@ -25,6 +25,7 @@ from dev.mailers import FileMailer
 from dev.settings import build_disposable_settings
 from seamport.app import create_app
 from seamport.core.settings import Settings
+from seamport.notifications.push_gateway import WebSocketPushGateway
 
 STATE_DIRECTORY = SERVER_DIRECTORY / ".dev"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -49,7 +50,7 @@ def load_secret_key() -> SecretStr:
 
 
 def serve(settings: Settings, arguments: argparse.Namespace) -> None:
-    app = create_app(settings, FileMailer(arguments.mail_directory))
+    app = create_app(settings, WebSocketPushGateway(settings), FileMailer(arguments.mail_directory))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

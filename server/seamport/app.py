@@ -1,24 +1,36 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from fastapi import FastAPI
 
 from seamport.core.body_limit import BodyLimitMiddleware
 from seamport.core.database import Database
 from seamport.core.error_handlers import ErrorResponse, register_error_handlers
 from seamport.core.mailer import Mailer
+from seamport.core.push import PushGateway
 from seamport.core.settings import Settings
+from seamport.notifications.live_hub import LiveHub
 from seamport.routes import api_router
 from seamport.tables import load_metadata
+from seamport.workflows.deadline_timer import scan_deadlines_periodically
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, push_gateway: PushGateway, mailer: Mailer, *, run_deadline_timer: bool = True
+) -> FastAPI:
     load_metadata()
     database = Database(settings)
+    live_hub = LiveHub(settings)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(live_hub.listen)
+            if run_deadline_timer:
+                task_group.start_soon(scan_deadlines_periodically, database, push_gateway)
+            yield
+            task_group.cancel_scope.cancel()
         database.engine.dispose()
 
     app = FastAPI(
@@ -33,6 +45,8 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     )
     app.state.settings = settings
     app.state.database = database
+    app.state.live_hub = live_hub
+    app.state.push_gateway = push_gateway
     app.state.mailer = mailer
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)

@@ -9,6 +9,7 @@ from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 from seamport.inventory.router import router as inventory_router
+from seamport.notifications.live_router import router as notifications_live_router
 from seamport.notifications.router import router as notifications_router
 from seamport.production.router import router as production_router
 from seamport.purchasing.router import router as purchasing_router
@@ -16,6 +17,8 @@ from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
 from seamport.shipments.router import router as shipments_router
+from seamport.tasks.router import router as tasks_router
+from seamport.work_logs.router import router as work_logs_router
 
 api_router = APIRouter()
 api_router.include_router(activity_router)
@@ -25,6 +28,7 @@ api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
 api_router.include_router(inventory_router)
+api_router.include_router(notifications_live_router)
 api_router.include_router(notifications_router)
 api_router.include_router(production_router)
 api_router.include_router(purchasing_router)
@@ -32,3 +36,5 @@ api_router.include_router(sales_orders_router)
 api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)
 api_router.include_router(shipments_router)
+api_router.include_router(tasks_router)
+api_router.include_router(work_logs_router)

@@ -7,6 +7,7 @@ from sqlmodel import Session, delete
 
 from dev.databases import create_temporary_database
 from dev.mailers import FakeMailer
+from dev.push_gateways import FakePushGateway
 from dev.settings import build_disposable_settings
 from seamport.app import create_app
 from seamport.core.models import RateLimitCounter
@@ -24,7 +25,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def app(settings):
-    return create_app(settings, FakeMailer())
+    return create_app(settings, FakePushGateway(), FakeMailer(), run_deadline_timer=False)
 
 
 @pytest.fixture(scope="session")

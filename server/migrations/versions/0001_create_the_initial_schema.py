@@ -297,6 +297,21 @@ def upgrade() -> None:
     )
     op.create_index("uq_sizes_name", "sizes", ["company_id", sa.literal_column("lower(name)")], unique=True)
     op.create_table(
+        "work_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_work_logs_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_work_logs_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_logs")),
+        sa.UniqueConstraint("created_by_id", "date", name=op.f("uq_work_logs_created_by_id_date")),
+    )
+    op.create_index(op.f("ix_work_logs_company_id_date_id"), "work_logs", ["company_id", "date", "id"], unique=False)
+    op.create_table(
         "workshops",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -942,9 +957,11 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("title", sa.String(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id")),
@@ -955,6 +972,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tasks_assignee_id_done_due_date"), "tasks", ["assignee_id", "done", "due_date"], unique=False
     )
+    op.create_index(
+        op.f("ix_tasks_company_id_done_due_date"), "tasks", ["company_id", "done", "due_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_created_by_id_done_due_date"), "tasks", ["created_by_id", "done", "due_date"], unique=False
+    )
+    op.create_index(op.f("ix_tasks_order_id"), "tasks", ["order_id"], unique=False)
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1143,6 +1167,9 @@ def downgrade() -> None:
     op.drop_index("ix_ledger_entries_open", table_name="ledger_entries", postgresql_where=sa.text("open_amount > 0"))
     op.drop_index(op.f("ix_ledger_entries_company_id_date_sequence"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_tasks_order_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_created_by_id_done_due_date"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_company_id_done_due_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_done_due_date"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_stock_movements_receipt_id"), table_name="stock_movements")
@@ -1208,6 +1235,8 @@ def downgrade() -> None:
     op.drop_table("materials")
     op.drop_index(op.f("ix_workshops_company_id_name"), table_name="workshops")
     op.drop_table("workshops")
+    op.drop_index(op.f("ix_work_logs_company_id_date_id"), table_name="work_logs")
+    op.drop_table("work_logs")
     op.drop_index("uq_sizes_name", table_name="sizes")
     op.drop_table("sizes")
     op.drop_index(op.f("ix_push_devices_user_id"), table_name="push_devices")

@@ -5,12 +5,14 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 
 import anyio
-from fastapi import Depends
+from fastapi import BackgroundTasks, Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine, make_url
 from sqlmodel import Session, create_engine
 
+from seamport.core.changes import TrackedSession, commit_with_changes
+from seamport.core.push import PushGateway, get_queued_pushes, send_pushes
 from seamport.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -36,12 +38,12 @@ class Database:
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[Session]:
-        """Yield a session that commits on success and rolls back on an exception."""
+        """Yield a session that commits and publishes its changes on success, and rolls back on an exception."""
         async with self._connection_semaphore:
-            session = Session(self.engine, expire_on_commit=False)
+            session = TrackedSession(self.engine, expire_on_commit=False)
             try:
                 yield session
-                await run_in_threadpool(session.commit)
+                await run_in_threadpool(commit_with_changes, session)
             finally:
                 with anyio.CancelScope(shield=True):
                     await run_in_threadpool(session.close)
@@ -55,8 +57,20 @@ async def get_database(connection: HTTPConnection) -> Database:
 DatabaseDep = Annotated[Database, Depends(get_database)]
 
 
-async def get_session(database: DatabaseDep) -> AsyncIterator[Session]:
+async def get_push_gateway(connection: HTTPConnection) -> PushGateway:
+    push_gateway: PushGateway = connection.app.state.push_gateway
+    return push_gateway
+
+
+PushGatewayDep = Annotated[PushGateway, Depends(get_push_gateway)]
+
+
+async def get_session(
+    database: DatabaseDep, push_gateway: PushGatewayDep, background_tasks: BackgroundTasks
+) -> AsyncIterator[Session]:
     async with database.open_transaction() as session:
+        # Background tasks run after the response, and only if the route and the commit succeeded.
+        background_tasks.add_task(send_pushes, push_gateway, get_queued_pushes(session))
         yield session
 
 

@@ -9,6 +9,7 @@ from sqlmodel import Session, col, func, update
 from sqlmodel.sql.expression import SelectOfScalar
 
 from seamport.core.actor import Actor
+from seamport.core.changes import publish_change
 from seamport.core.errors import NotFoundError
 from seamport.core.pagination import match_search, paginate
 from seamport.core.records import count_rows, select_records
@@ -50,10 +51,12 @@ def mark_notification_read(session: Session, actor: Actor, notification_id: UUID
     if notification is None:
         raise NotFoundError("not_found", f"Notification {notification_id} was not found")
     notification.read = True
+    publish_change(session, actor.company_id, "notifications", [notification.id], user_id=actor.user_id)
     return build_notification_read(actor, notification)
 
 
 def mark_notifications_read(session: Session, actor: Actor, condition: ColumnElement[bool]) -> None:
     """Mark the unread notifications of `actor` that match `condition` as read."""
     is_unread = (col(Notification.user_id) == actor.user_id) & ~col(Notification.read)
-    session.exec(update(Notification).where(is_unread, condition).values(read=True))
+    if session.exec(update(Notification).where(is_unread, condition).values(read=True)).rowcount:
+        publish_change(session, actor.company_id, "notifications", user_id=actor.user_id)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, case
 from sqlmodel import Session, col, func, select
 
 from seamport.core.actor import Actor
+from seamport.core.changes import publish_change
 from seamport.core.errors import NotFoundError, RuleError
 from seamport.core.models import RecordType
 from seamport.core.pagination import ListQuery, Page, match_search, paginate
@@ -30,6 +31,8 @@ def send_message(session: Session, actor: Actor, request: MessageCreate) -> Mess
         raise RuleError("message_to_self", "recipientId must name another user", field="recipientId")
     get_active_user(session, actor, request.recipient_id, field="recipientId")
     message = insert_record(session, actor, Message, **request.model_dump())
+    for user_id in (actor.user_id, message.recipient_id):
+        publish_change(session, actor.company_id, "messages", [message.id], user_id=user_id)
     notify_users(
         session,
         actor.company_id,
