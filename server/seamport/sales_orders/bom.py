@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, delete, select
 
 from seamport.core.models import BomLineRow
 from seamport.sales_orders.formulas import count_matching_pieces
@@ -39,3 +39,10 @@ def insert_order_bom(
 def update_piece_counts(session: Session, order: SalesOrder, lines: Sequence[OrderLineInput]) -> None:
     for bom_line in list_order_bom(session, order.id):
         bom_line.piece_count = count_matching_pieces(lines, bom_line.colours, bom_line.sizes)
+
+
+def replace_order_bom(
+    session: Session, order: SalesOrder, bom: Sequence[BomLineRow | BomLineInput], lines: Sequence[OrderLineInput]
+) -> None:
+    session.exec(delete(OrderBomLine).where(col(OrderBomLine.order_id) == order.id))
+    insert_order_bom(session, order, bom, lines)

@@ -5,6 +5,7 @@ from decimal import Decimal
 from math import floor
 
 from seamport.core.decimals import ZERO, round_amount
+from seamport.sales_orders.amendment_schemas import AmendmentLineChange
 from seamport.sales_orders.schemas import OrderLineInput
 
 
@@ -36,3 +37,24 @@ def sort_axis_values(values: Iterable[str], preferred_order: Iterable[str]) -> l
     """Return the distinct `values`: those in `preferred_order` first, then the others as they first appear."""
     distinct_values = dict.fromkeys(values)
     return [value for value in dict.fromkeys([*preferred_order, *distinct_values]) if value in distinct_values]
+
+
+def list_line_changes(
+    old_lines: Iterable[OrderLineInput], new_lines: Iterable[OrderLineInput]
+) -> list[AmendmentLineChange]:
+    old_line_by_cell = {(line.colour, line.size): line for line in old_lines}
+    new_line_by_cell = {(line.colour, line.size): line for line in new_lines}
+    changes = []
+    for colour, size in {**new_line_by_cell, **old_line_by_cell}:
+        old_line, new_line = old_line_by_cell.get((colour, size)), new_line_by_cell.get((colour, size))
+        if old_line != new_line:
+            change = AmendmentLineChange(
+                colour=colour,
+                size=size,
+                old_qty=old_line.qty if old_line else 0,
+                new_qty=new_line.qty if new_line else 0,
+                old_unit_price=old_line.unit_price if old_line else None,
+                new_unit_price=new_line.unit_price if new_line else None,
+            )
+            changes.append(change)
+    return changes

@@ -13,8 +13,9 @@ from seamport.core.errors import ConflictError, RuleError
 from seamport.core.models import RecordType
 from seamport.core.records import get_record
 from seamport.core.transitions import validate_transition
+from seamport.sales_orders.amendments import discard_pending_amendment
 from seamport.sales_orders.lines import get_shipped_qty_by_cell
-from seamport.sales_orders.models import OrderStage, SalesOrder
+from seamport.sales_orders.models import ENDED_STAGES, OrderStage, SalesOrder
 from seamport.sales_orders.schemas import OrderAdvance
 from seamport.sales_orders.stages import STAGE_TRANSITIONS, move_to_stage, validate_not_pending
 
@@ -75,6 +76,8 @@ def advance_stage(session: Session, actor: Actor, order_id: UUID, request: Order
             if not request.reason:
                 raise RuleError("reason_required", "reason is required when toStage is cancelled", field="reason")
     move_to_stage(session, actor, order, request.to_stage, reason=request.reason)
+    if order.stage in ENDED_STAGES:
+        discard_pending_amendment(session, actor, order)
     return order
 
 

@@ -4,11 +4,12 @@ from fastapi import APIRouter
 
 from seamport.core.database import SessionDep
 from seamport.core.records import get_record
-from seamport.identity.dependencies import CurrentActor, SalesActor
+from seamport.identity.dependencies import CurrentActor, SalesActor, SalesOrFinanceActor
 from seamport.sales_orders import lifecycle, service
 from seamport.sales_orders.models import SalesOrder
+from seamport.sales_orders.open_items import OrderOpenItems, get_open_items
 from seamport.sales_orders.reads import build_order_read
-from seamport.sales_orders.schemas import OrderAdvance, OrderCreate, OrderRead
+from seamport.sales_orders.schemas import OrderAdvance, OrderCreate, OrderRead, OrderUpdate
 from seamport.workflows import orders as order_workflows
 
 router = APIRouter(tags=["sales_orders"])
@@ -37,3 +38,13 @@ def withdraw_order(session: SessionDep, actor: SalesActor, id: UUID) -> OrderRea
 @router.post("/orders/{id}/advance")
 def advance_order(session: SessionDep, actor: SalesActor, id: UUID, body: OrderAdvance) -> OrderRead:
     return build_order_read(session, actor, order_workflows.advance_order(session, actor, id, body))
+
+
+@router.patch("/orders/{id}")
+def update_order(session: SessionDep, actor: SalesActor, id: UUID, body: OrderUpdate) -> OrderRead:
+    return build_order_read(session, actor, order_workflows.update_order(session, actor, id, body))
+
+
+@router.get("/orders/{id}/open-items")
+def get_order_open_items(session: SessionDep, actor: SalesOrFinanceActor, id: UUID) -> OrderOpenItems:
+    return get_open_items(session, actor, id)
