@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import Session, col
 
 from seamport.approvals.models import Approval, ApprovalStatus
+from seamport.approvals.schemas import ApprovalDecision
 from seamport.core.actor import Actor, Role
 from seamport.core.clock import get_now
 from seamport.core.errors import ConflictError, ForbiddenError, RuleError
@@ -104,27 +105,29 @@ def discard_pending_approval(session: Session, actor: Actor, entity_id: UUID) ->
         approval.decided_at = get_now()
 
 
-def record_decision(
-    session: Session, actor: Actor, approval_id: UUID, *, is_approved: bool, comment: str | None
-) -> Approval:
+def validate_pending(approval: Approval) -> None:
+    if approval.status is not ApprovalStatus.PENDING:
+        raise ConflictError("approval_not_pending", f"The approval is already {approval.status}")
+
+
+def record_decision(session: Session, actor: Actor, approval_id: UUID, request: ApprovalDecision) -> None:
     """Store the decision and notify the requester. Lock the approval's document before calling this."""
     approval = get_record(session, actor, Approval, approval_id, lock=True)
     if approval.created_by_id == actor.user_id:
         raise ForbiddenError("own_approval", "A user cannot decide their own request")
     if actor.user_id not in select_approver_ids(list_approver_candidates(session, actor), approval.created_by_id):
         raise ForbiddenError("not_approver", f"The user is not an approver of {approval.document_no}")
-    if approval.status is not ApprovalStatus.PENDING:
-        raise ConflictError("approval_not_pending", f"The approval is already {approval.status}")
-    if not is_approved and not comment:
+    validate_pending(approval)
+    is_approved = request.decision == "approved"
+    if not is_approved and not request.comment:
         raise RuleError("comment_required", "comment is required when decision is rejected", field="comment")
 
     approval.status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
     approval.approver_id = actor.user_id
     approval.decided_at = get_now()
-    approval.comment = comment or None
+    approval.comment = request.comment or None
     code = "approval_approved" if is_approved else "approval_rejected"
     _notify_about_approval(session, actor, approval, {approval.created_by_id}, code)
-    return approval
 
 
 def _notify_about_approval(session: Session, actor: Actor, approval: Approval, user_ids: set[UUID], code: str) -> None:

@@ -1,5 +1,5 @@
 from tests.base_data.factories import create_customer
-from tests.support.api import get_date
+from tests.support.api import get_date, parse_success
 
 
 def build_line(**overrides):
@@ -41,3 +41,33 @@ def advance_order(company, order, to_stage, reason=None):
 
 def cancel_order(company, order):
     return advance_order(company, order, "cancelled", "The customer withdrew the style")
+
+
+def read_order(company, order):
+    return company.admin.get(f"/orders/{order['id']}")
+
+
+def request_advance(company, order, to_stage, reason=None):
+    return company.admin.request("POST", f"/orders/{order['id']}/advance", {"toStage": to_stage, "reason": reason})
+
+
+def request_order_update(company, order, **changes):
+    return company.admin.request("PATCH", f"/orders/{order['id']}", {"version": order["version"], **changes})
+
+
+def update_order(company, order, **changes):
+    return parse_success(request_order_update(company, order, **changes))
+
+
+def build_amendment(order, **changes):
+    return {"version": order["version"], "reason": "The customer revised the PO", **changes}
+
+
+def request_amendment(company, order, **changes):
+    """Amend as the sales user, so that the administrator may decide."""
+    path = f"/orders/{order['id']}/amendments"
+    return company.get_user("sales").request("POST", path, build_amendment(order, **changes))
+
+
+def amend_order(company, order, **changes):
+    return parse_success(request_amendment(company, order, **changes))
