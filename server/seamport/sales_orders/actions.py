@@ -16,7 +16,7 @@ def can_record_shipment(session: Session, order: SalesOrder) -> bool:
     """Return whether `order` is open, or is shipped and has a voided shipment to replace."""
     if order.stage is not OrderStage.SHIPPED:
         return order.stage in OPEN_STAGES
-    voided = select(Shipment.id).where(Shipment.order_id == order.id, col(Shipment.voided_at).is_not(None))
+    voided = select(Shipment.id).where(Shipment.order_id == order.id, col(Shipment.awaits_replacement))
     return session.exec(voided.limit(1)).first() is not None
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from seamport.approvals.models import Approval, ApprovalStatus
 from seamport.approvals.schemas import ApprovalDecision
@@ -10,8 +10,9 @@ from seamport.approvals.service import record_decision, validate_pending
 from seamport.core.actor import Actor
 from seamport.core.models import RecordType
 from seamport.core.records import get_record
+from seamport.purchasing.documents import get_material_ids
 from seamport.purchasing.lifecycle import apply_purchase_order_decision, withdraw_purchase_order
-from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLine
+from seamport.purchasing.models import PurchaseOrder
 from seamport.sales_orders.amendments import apply_amendment_decision, withdraw_amendment
 from seamport.sales_orders.lifecycle import apply_order_decision, withdraw_order
 from seamport.sales_orders.models import Amendment, SalesOrder
@@ -62,5 +63,4 @@ def _decide_purchase_order(session: Session, actor: Actor, approval: Approval, r
     purchase_order = get_record(session, actor, PurchaseOrder, approval.entity_id, lock=True)
     record_decision(session, actor, approval.id, request)
     apply_purchase_order_decision(session, actor, purchase_order.id, approval.status is ApprovalStatus.APPROVED)
-    statement = select(PurchaseOrderLine.material_id).where(PurchaseOrderLine.purchase_order_id == purchase_order.id)
-    sync_material_milestones(session, actor, session.exec(statement).all())
+    sync_material_milestones(session, actor, get_material_ids(session, purchase_order))

@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.approvals.factories import approve_request, create_approval, reject_request, request_decision
+from tests.purchasing.factories import create_pending_purchase_order
 from tests.sales_orders.factories import build_line, create_order, create_pending_order, read_order
 from tests.support.api import get_error, run_concurrently
 
@@ -115,3 +116,20 @@ def test_withdrawn_request_cannot_be_decided(company):
     company.get_user("sales").post(f"/approvals/{approval['id']}/withdraw")
 
     assert get_error(request_decision(company.admin, approval)) == (409, "approval_not_pending")
+
+
+@pytest.mark.parametrize(("decision", "expected_status"), [("approved", "ordered"), ("rejected", "draft")])
+def test_decision_changes_the_status_of_a_purchase_order(company, decision, expected_status):
+    approval = create_pending_purchase_order(company)["approval"]
+
+    detail = request_decision(company.admin, approval, decision, "Checked against the quotation").json()
+
+    assert detail["purchaseOrder"]["status"] == expected_status
+
+
+def test_buyer_withdraws_a_purchase_order_from_the_inbox(company):
+    approval = create_pending_purchase_order(company)["approval"]
+
+    detail = company.get_user("buyer").post(f"/approvals/{approval['id']}/withdraw")
+
+    assert (detail["status"], detail["purchaseOrder"]["status"]) == ("withdrawn", "draft")

@@ -1,7 +1,6 @@
 from functools import partial
 
 import pytest
-from tests.shipments.factories import create_shipment
 
 from tests.approvals.factories import approve_request, reject_request, request_decision
 from tests.sales_orders.factories import (
@@ -14,6 +13,7 @@ from tests.sales_orders.factories import (
     read_order,
     request_amendment,
 )
+from tests.shipments.factories import create_shipment
 from tests.support.api import generate_id, get_date, get_error, run_concurrently
 
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 import pytest
-from tests.shipments.factories import create_shipment
 
 from seamport.sales_orders.bom import list_order_bom
 from tests.base_data.factories import create_material
@@ -15,6 +14,7 @@ from tests.sales_orders.factories import (
     update_order,
 )
 from tests.samples.factories import build_bom_line, create_sample
+from tests.shipments.factories import create_shipment
 from tests.support.api import get_error
 
 NAVY_AND_WHITE_LINES = [build_line(colour="Navy", qty=600), build_line(colour="White", qty=400)]

@@ -1,7 +1,6 @@
 from functools import partial
 
 import pytest
-from tests.shipments.factories import create_shipment, void_shipment
 
 from tests.sales_orders.factories import (
     advance_order,
@@ -13,6 +12,7 @@ from tests.sales_orders.factories import (
     read_order,
     request_advance,
 )
+from tests.shipments.factories import create_shipment, void_shipment
 from tests.support.api import get_date, get_error, run_concurrently
 
 
