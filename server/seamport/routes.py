@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from seamport.activity.router import router as activity_router
+from seamport.approvals.router import router as approvals_router
 from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
 from seamport.home.router import router as home_router
@@ -13,6 +14,7 @@ from seamport.notifications.live_router import router as notifications_live_rout
 from seamport.notifications.router import router as notifications_router
 from seamport.production.router import router as production_router
 from seamport.purchasing.router import router as purchasing_router
+from seamport.sales_orders.amendments_router import router as sales_orders_amendments_router
 from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
@@ -22,6 +24,7 @@ from seamport.work_logs.router import router as work_logs_router
 
 api_router = APIRouter()
 api_router.include_router(activity_router)
+api_router.include_router(approvals_router)
 api_router.include_router(base_data_router)
 api_router.include_router(core_router)
 api_router.include_router(home_router)
@@ -32,6 +35,7 @@ api_router.include_router(notifications_live_router)
 api_router.include_router(notifications_router)
 api_router.include_router(production_router)
 api_router.include_router(purchasing_router)
+api_router.include_router(sales_orders_amendments_router)
 api_router.include_router(sales_orders_router)
 api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)

@@ -5,6 +5,7 @@ from sqlmodel import Session, select
 from dev.demo.base_data import seed_base_data
 from dev.demo.collaboration import plan_collaboration_events
 from dev.demo.company import seed_company
+from dev.demo.orders import plan_orders_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.timeline import Event, run_events
 from seamport.core.database import create_database_engine
@@ -26,6 +27,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
     seed_base_data(demo)
     events: list[Event] = [
         *plan_samples_events(demo),
+        *plan_orders_events(demo),
         *plan_collaboration_events(demo),
     ]
     run_events(demo, events)
