@@ -7,6 +7,7 @@ from dev.demo.collaboration import plan_collaboration_events
 from dev.demo.company import seed_company
 from dev.demo.orders import plan_orders_events
 from dev.demo.samples import plan_samples_events
+from dev.demo.shipments import plan_shipments_events
 from dev.demo.timeline import Event, run_events
 from seamport.core.database import create_database_engine
 from seamport.core.settings import Settings
@@ -28,6 +29,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
     events: list[Event] = [
         *plan_samples_events(demo),
         *plan_orders_events(demo),
+        *plan_shipments_events(demo),
         *plan_collaboration_events(demo),
     ]
     run_events(demo, events)

@@ -130,7 +130,7 @@ def _mark_replaced(session: Session, replacement: Shipment) -> None:
 
 
 def _restore_balance_ship_date(session: Session, order: SalesOrder) -> None:
-    statement = select(Shipment.balance_ship_date).where(
+    statement = select(col(Shipment.balance_ship_date)).where(
         Shipment.order_id == order.id, col(Shipment.voided_at).is_(None), col(Shipment.balance_ship_date).is_not(None)
     )
     set_balance_ship_date(order, session.exec(statement.order_by(col(Shipment.created_at).desc())).first())

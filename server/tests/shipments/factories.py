@@ -19,3 +19,11 @@ def create_shipment(company, order, qty=None, **overrides):
 
 def void_shipment(company, shipment, reason="Entered twice"):
     return company.admin.post(f"/shipments/{shipment['id']}/void", {"reason": reason})
+
+
+def request_shipment(company, order, qty=None, **overrides):
+    return company.admin.request("POST", "/shipments", build_shipment(order, qty, **overrides))
+
+
+def reload_order(company, order):
+    return company.admin.get(f"/orders/{order['id']}")
