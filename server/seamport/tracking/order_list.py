@@ -1,0 +1,88 @@
+"""The order list, with each order's progress, next step and risks."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlmodel import Session, col, func
+from sqlmodel.sql.expression import SelectOfScalar
+
+from seamport.core.actor import Actor
+from seamport.core.pagination import paginate
+from seamport.core.records import select_records
+from seamport.core.rows import fetch_rows
+from seamport.follow_up.schedule import get_due_date
+from seamport.production.progress import calculate_progress_pct, get_finished_qty, get_process_outputs
+from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
+from seamport.sales_orders.references import get_order_references
+from seamport.tracking.outlook import Outlook, calculate_outlooks
+from seamport.tracking.schemas import NextStep, OrderList, OrderListItem, OrderListQuery, OrderTotals
+from seamport.tracking.search import match_order
+
+SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
+
+
+def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderList:
+    statement = _select_matching_orders(actor, query)
+    if query.at_risk:
+        candidates = session.exec(statement.where(col(SalesOrder.stage).in_(OPEN_STAGES))).all()
+        outlooks = calculate_outlooks(session, actor, candidates)
+        at_risk_ids = [order_id for order_id, outlook in outlooks.items() if outlook.risks]
+        statement = select_records(actor, SalesOrder).where(col(SalesOrder.id).in_(at_risk_ids))
+    orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=query.descending)
+    if not query.at_risk:
+        outlooks = calculate_outlooks(session, actor, orders)
+    return OrderList(
+        items=_build_items(session, actor, orders, outlooks),
+        next_cursor=next_cursor,
+        totals=_calculate_totals(session, statement) if query.include_totals and not query.cursor else None,
+    )
+
+
+def _select_matching_orders(actor: Actor, query: OrderListQuery) -> SelectOfScalar[SalesOrder]:
+    statement = select_records(actor, SalesOrder).where(match_order(actor, query.search))
+    if query.stage:
+        statement = statement.where(col(SalesOrder.stage).in_(query.stage))
+    if query.customer_id:
+        statement = statement.where(SalesOrder.customer_id == query.customer_id)
+    if query.owner_id:
+        statement = statement.where(SalesOrder.owner_id == query.owner_id)
+    if query.sample_id:
+        statement = statement.where(SalesOrder.sample_id == query.sample_id)
+    if query.ship_date_from:
+        statement = statement.where(SalesOrder.ship_date >= query.ship_date_from)
+    if query.ship_date_to:
+        statement = statement.where(SalesOrder.ship_date <= query.ship_date_to)
+    return statement
+
+
+def _calculate_totals(session: Session, statement: SelectOfScalar[SalesOrder]) -> OrderTotals:
+    totals = statement.with_only_columns(func.count(), func.coalesce(func.sum(SalesOrder.total_qty), 0))
+    order_count, total_qty = fetch_rows(session, totals)[0]
+    return OrderTotals(order_count=order_count, total_qty=total_qty)
+
+
+def _build_items(
+    session: Session, actor: Actor, orders: Sequence[SalesOrder], outlooks: Mapping[UUID, Outlook]
+) -> list[OrderListItem]:
+    order_ids = [order.id for order in orders]
+    references = get_order_references(session, actor, order_ids)
+    outputs = get_process_outputs(session, actor, order_ids)
+    today = actor.today
+    items = []
+    for order in orders:
+        outlook, next_step = outlooks[order.id], None
+        if milestone := outlook.next_milestone:
+            next_step = NextStep(**milestone._asdict(), due_in_days=(milestone.planned_date - today).days)
+        items.append(
+            OrderListItem.from_row(
+                order,
+                **references[order.id].model_dump(),
+                total_amount=order.total_amount if actor.can_read_prices else None,
+                due_date=get_due_date(order),
+                progress_pct=calculate_progress_pct(get_finished_qty(outputs[order.id]), order.total_qty),
+                forecast_ship_date=outlook.forecast_ship_date,
+                next_step=next_step,
+                risks=outlook.risks,
+            )
+        )
+    return items

@@ -1,0 +1,108 @@
+"""The named causes for which an open order is at risk."""
+
+from collections.abc import Iterator, Sequence
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from seamport.base_data.models import MaterialKind
+from seamport.core.decimals import DecimalString
+from seamport.core.schemas import Schema
+from seamport.follow_up.models import MilestoneCode, MilestoneStatus
+from seamport.purchasing.readiness import MaterialReadiness
+from seamport.tracking.forecast import Slip
+from seamport.tracking.outlook_inputs import AwaitedPurchase
+
+
+class LateForecastRisk(Schema):
+    code: Literal["forecast_late"] = "forecast_late"
+    days: int
+    step_code: MilestoneCode
+    step_name: str
+    step_status: MilestoneStatus
+    # Set when the expected date of this purchase order causes the delay.
+    purchase_order_id: UUID | None
+    po_no: str | None
+
+
+class CreditDeadlineRisk(Schema):
+    code: Literal["lc_ship_date_exceeded"] = "lc_ship_date_exceeded"
+    days: int = Field(description="Days by which the forecast is after the letter of credit's latest ship date.")
+
+
+class ShortageRisk(Schema):
+    code: Literal["fabric_short", "trim_short"]
+    material_id: UUID
+    material_name: str
+    shortage_qty: DecimalString = Field(description="Against the requirement without wastage.")
+    unit: str
+
+
+class OverduePurchaseRisk(Schema):
+    code: Literal["purchase_order_overdue"] = "purchase_order_overdue"
+    days: int
+    purchase_order_id: UUID
+    po_no: str
+
+
+class MissingFabricRisk(Schema):
+    code: Literal["colour_without_fabric"] = "colour_without_fabric"
+    colours: list[str]
+
+
+Risk = LateForecastRisk | CreditDeadlineRisk | ShortageRisk | OverduePurchaseRisk | MissingFabricRisk
+
+
+def build_forecast_risk(slip: Slip, last_fabric_purchase: AwaitedPurchase | None) -> LateForecastRisk:
+    milestone = slip.milestone
+    is_purchase_cause = (
+        last_fabric_purchase is not None
+        and milestone.code is MilestoneCode.FABRIC_RECEIVED
+        and milestone.status is MilestoneStatus.OPEN
+        and (last_fabric_purchase.expected_date - milestone.baseline_date).days == slip.days
+    )
+    purchase = last_fabric_purchase if is_purchase_cause else None
+    return LateForecastRisk(
+        days=slip.days,
+        step_code=milestone.code,
+        step_name=milestone.name,
+        step_status=milestone.status,
+        purchase_order_id=purchase.id if purchase else None,
+        po_no=purchase.po_no if purchase else None,
+    )
+
+
+def find_credit_risks(forecast_date: date, latest_ship_date: date | None) -> Iterator[CreditDeadlineRisk]:
+    if latest_ship_date and forecast_date > latest_ship_date:
+        yield CreditDeadlineRisk(days=(forecast_date - latest_ship_date).days)
+
+
+def find_shortage_risks(materials: Sequence[MaterialReadiness], kind: MaterialKind) -> Iterator[ShortageRisk]:
+    for material in materials:
+        if material.kind is kind and material.without_wastage.shortage_qty:
+            yield ShortageRisk(
+                code="fabric_short" if kind is MaterialKind.FABRIC else "trim_short",
+                material_id=material.material_id,
+                material_name=material.name,
+                shortage_qty=material.without_wastage.shortage_qty,
+                unit=material.unit,
+            )
+
+
+def find_purchase_risks(purchases: Sequence[AwaitedPurchase], today: date) -> Iterator[OverduePurchaseRisk]:
+    for purchase in purchases:
+        if purchase.is_placed and purchase.expected_date < today:
+            days = (today - purchase.expected_date).days
+            yield OverduePurchaseRisk(days=days, purchase_order_id=purchase.id, po_no=purchase.po_no)
+
+
+def find_colour_risks(
+    ordered_colours: Sequence[str], fabric_colours: Sequence[Sequence[str]]
+) -> Iterator[MissingFabricRisk]:
+    missing_colours = [
+        colour for colour in ordered_colours if not any(not limit or colour in limit for limit in fabric_colours)
+    ]
+    if fabric_colours and missing_colours:
+        yield MissingFabricRisk(colours=missing_colours)
