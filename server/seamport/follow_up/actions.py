@@ -5,8 +5,10 @@ from uuid import UUID
 from seamport.core.actor import Actor, Role
 from seamport.follow_up.models import STAGE_CODES, Milestone, MilestoneStatus
 from seamport.follow_up.schemas import MilestoneAction
-from seamport.sales_orders.models import ENDED_STAGES, OrderStage
+from seamport.sales_orders.models import OPEN_STAGES, OrderStage
 
+# The stages in which an order's milestones can change.
+FOLLOW_UP_STAGES = OPEN_STAGES | {OrderStage.SHIPPED}
 ACTIONS_BY_STATUS = {
     MilestoneStatus.OPEN: (MilestoneAction.COMPLETE, MilestoneAction.RESCHEDULE, MilestoneAction.SKIP),
     MilestoneStatus.COMPLETED: (MilestoneAction.REOPEN,),
@@ -18,7 +20,7 @@ STATUS_ACTIONS = frozenset({MilestoneAction.COMPLETE, MilestoneAction.SKIP, Mile
 
 def list_possible_actions(milestone: Milestone, stage: OrderStage, *, is_obsolete: bool) -> list[MilestoneAction]:
     """Return the actions that the state of `milestone` and its order's `stage` permit, whoever the user is."""
-    if stage in ENDED_STAGES:
+    if stage not in FOLLOW_UP_STAGES:
         return []
     actions = [*ACTIONS_BY_STATUS[milestone.status], MilestoneAction.EDIT]
     if milestone.code in STAGE_CODES:

@@ -9,7 +9,7 @@ from sqlmodel import Session
 from seamport.core.actor import Actor, Role
 from seamport.core.errors import ConflictError, RuleError
 from seamport.core.records import find_replayed_record, get_record, insert_record, update_record
-from seamport.follow_up.actions import is_authorized
+from seamport.follow_up.actions import FOLLOW_UP_STAGES, is_authorized
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.reads import build_milestone_read, list_order_milestones
 from seamport.follow_up.schedule import get_shipping_milestone, lock_milestones
@@ -22,7 +22,7 @@ from seamport.follow_up.schemas import (
 )
 from seamport.follow_up.status import record_milestone_activity
 from seamport.identity.service import get_active_user
-from seamport.sales_orders.models import OPEN_STAGES, OrderStage, SalesOrder
+from seamport.sales_orders.models import OrderStage, SalesOrder
 
 MAX_MILESTONES_PER_ORDER = 100
 
@@ -33,7 +33,7 @@ def create_milestone(session: Session, actor: Actor, request: MilestoneCreate) -
     order = get_record(session, actor, SalesOrder, request.order_id, lock=True)
     if request.owner_id:
         get_active_user(session, actor, request.owner_id, field="ownerId")
-    if order.stage not in OPEN_STAGES | {OrderStage.SHIPPED}:
+    if order.stage not in FOLLOW_UP_STAGES:
         raise ConflictError("order_not_in_follow_up", f"An order in stage {order.stage} accepts no new milestone")
     lock_milestones(session, actor)
     milestones = list_order_milestones(session, actor, order.id)
@@ -129,7 +129,7 @@ def _lock_for_action(session: Session, actor: Actor, milestone_id: UUID, action:
     if action not in current.allowed_actions:
         raise ConflictError(
             "step_action_unavailable",
-            f"Action {action} does not apply to a {milestone.status} {milestone.code} milestone",
+            f"Cannot {action} the {milestone.status} milestone {milestone.code}",
         )
     return milestone
 

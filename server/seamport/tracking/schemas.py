@@ -8,6 +8,7 @@ from seamport.core.decimals import DecimalString
 from seamport.core.pagination import ListQuery, Page
 from seamport.core.schemas import BusinessDate, RequiredText, Schema
 from seamport.follow_up.models import MilestoneCode
+from seamport.follow_up.schemas import MilestoneRead
 from seamport.purchasing.models import PurchaseOrderStatus
 from seamport.sales_orders.models import OrderStage
 from seamport.sales_orders.schemas import OrderReference
@@ -58,6 +59,29 @@ class OrderTotals(Schema):
 
 class OrderList(Page[OrderListItem]):
     totals: OrderTotals | None
+
+
+class PaymentProgress(Schema):
+    """In the order's currency."""
+
+    paid_amount: DecimalString
+    unpaid_amount: DecimalString = Field(description="Posted as receivable and not yet settled.")
+    paid_pct: DecimalString
+
+
+class OrderTracking(Schema):
+    """`payment` and `costSheet` are null for roles that cannot read prices."""
+
+    due_date: date = Field(description="The date of the balance after a partial shipment, otherwise the ship date.")
+    forecast_ship_date: date
+    delay_days: int
+    risks: list[Risk]
+    milestones: list[MilestoneRead]
+    can_add_milestone: bool
+    progress_pct: DecimalString
+    finished_qty: int
+    shipped_qty: int
+    payment: PaymentProgress | None
 
 
 class SearchQuery(Schema):

@@ -13,6 +13,7 @@ from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor
 from seamport.follow_up.models import MilestoneCode
 from seamport.inventory.models import MovementType, StockMovement
+from seamport.ledger.order_payments import OrderPayments, get_order_payments
 from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.production.models import CUTTING_PROCESS, FINAL_PROCESS, SEWING_PROCESS
 from seamport.production.progress import ProcessOutput, get_finished_qty, get_process_outputs
@@ -33,15 +34,17 @@ def evaluate_order_conditions(
     """Evaluate the conditions that depend only on each order's own records."""
     order_ids = [order.id for order in orders]
     outputs = get_process_outputs(session, actor, order_ids)
-    deposit_dates = _get_deposit_dates(session, order_ids)
+    payments = get_order_payments(session, actor, order_ids)
+    credit_dates = _get_first_credit_dates(session, order_ids)
     return {
         order.id: {
             MilestoneCode.ORDER_CONFIRMED: order.confirmed_date,
-            MilestoneCode.DEPOSIT_RECEIVED: deposit_dates.get(order.id),
+            MilestoneCode.DEPOSIT_RECEIVED: _get_deposit_date(payments[order.id], credit_dates.get(order.id)),
             MilestoneCode.CUTTING_STARTED: _get_start_date(outputs[order.id], CUTTING_PROCESS),
             MilestoneCode.SEWING_STARTED: _get_start_date(outputs[order.id], SEWING_PROCESS),
             MilestoneCode.PACKING_COMPLETED: _get_packed_date(outputs[order.id], order),
             MilestoneCode.SHIPPED: order.shipped_date,
+            MilestoneCode.BALANCE_RECEIVED: _get_balance_date(payments[order.id], order),
         }
         for order in orders
     }
@@ -83,7 +86,17 @@ def _get_packed_date(outputs: Mapping[str, ProcessOutput], order: SalesOrder) ->
     return outputs[FINAL_PROCESS].last_date if is_packed else None
 
 
-def _get_deposit_dates(session: Session, order_ids: Collection[UUID]) -> dict[UUID, date]:
+def _get_deposit_date(payments: OrderPayments, credit_date: date | None) -> date | None:
+    return min(filter(None, (payments.first_receipt_date, credit_date)), default=None)
+
+
+def _get_balance_date(payments: OrderPayments, order: SalesOrder) -> date | None:
+    if not order.shipped_date or not payments.last_settled_date or payments.unpaid_amount:
+        return None
+    return max(order.shipped_date, payments.last_settled_date)
+
+
+def _get_first_credit_dates(session: Session, order_ids: Collection[UUID]) -> dict[UUID, date]:
     statement = (
         select(col(LetterOfCredit.order_id), func.min(LetterOfCredit.received_date))
         .where(col(LetterOfCredit.order_id).in_(order_ids))
