@@ -11,6 +11,7 @@ from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor
 from seamport.follow_up.models import MilestoneCode
 from seamport.follow_up.schedule import get_due_date
+from seamport.purchasing.readiness import MaterialReadiness
 from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, SalesOrder
 from seamport.tracking.forecast import MilestoneDates, find_largest_slip, find_next_milestone, get_planned_date
 from seamport.tracking.outlook_inputs import (
@@ -41,6 +42,7 @@ class Outlook:
     next_milestone: MilestoneDates | None
     delay_days: int = 0
     risks: list[Risk] = field(default_factory=list)
+    materials: list[MaterialReadiness] = field(default_factory=list)
 
 
 def calculate_outlooks(session: Session, actor: Actor, orders: Sequence[SalesOrder]) -> dict[UUID, Outlook]:
@@ -83,4 +85,4 @@ def _calculate_open_outlook(
             risks += find_shortage_risks(supply.materials, kind)
     risks += find_purchase_risks(supply.purchases, today)
     risks += find_colour_risks(order.colours, supply.fabric_colours)
-    return Outlook(forecast_date, find_next_milestone(milestones), delay_days, risks)
+    return Outlook(forecast_date, find_next_milestone(milestones), delay_days, risks, supply.materials)

@@ -7,11 +7,14 @@ from seamport.base_data.models import MaterialKind, PartyType
 from seamport.core.decimals import DecimalString
 from seamport.core.pagination import ListQuery, Page
 from seamport.core.schemas import BusinessDate, RequiredText, Schema
+from seamport.costing.schemas import CostSheetRead
 from seamport.follow_up.models import MilestoneCode
 from seamport.follow_up.schemas import MilestoneRead
 from seamport.purchasing.models import PurchaseOrderStatus
+from seamport.purchasing.schemas import OrderMaterialRead, PurchaseOrderSummary
 from seamport.sales_orders.models import OrderStage
 from seamport.sales_orders.schemas import OrderReference
+from seamport.shipments.schemas import ShipmentSummary
 from seamport.tracking.risks import Risk
 
 MAX_SEARCH_RESULTS = 50
@@ -81,7 +84,12 @@ class OrderTracking(Schema):
     progress_pct: DecimalString
     finished_qty: int
     shipped_qty: int
+    materials: list[OrderMaterialRead]
+    ready_material_count: int = Field(description="How many of `materials` are covered by issues and stock.")
+    purchase_orders: list[PurchaseOrderSummary]
+    shipments: list[ShipmentSummary] = Field(description="Oldest first, including voided shipments.")
     payment: PaymentProgress | None
+    cost_sheet: CostSheetRead | None
 
 
 class SearchQuery(Schema):
