@@ -1,7 +1,8 @@
 from tests.base_data.factories import create_material, create_supplier
+from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order
 from tests.sales_orders.factories import create_confirmed_order
 from tests.samples.factories import build_bom_line, create_sample
-from tests.support.api import get_date
+from tests.support.api import generate_id, get_date
 
 LEAD_TIME_DAYS = 82
 
@@ -74,3 +75,31 @@ def build_template(company, code=None, **step_changes):
 
 def put_template(company, template):
     return company.admin.request("PUT", "/follow-up-template", template)
+
+
+def amend_order(company, order, **changes):
+    version = company.admin.get(f"/orders/{order['id']}")["version"]
+    request = {"version": version, "reason": "Customer request", **changes}
+    return company.admin.post(f"/orders/{order['id']}/amendments", request)
+
+
+def replace_bom(company, order, bom):
+    path = f"/orders/{order['id']}"
+    return company.admin.patch(path, {"version": company.admin.get(path)["version"], "bom": bom})
+
+
+def place_purchase(company, order, material, qty="1260", **overrides):
+    """Place a purchase order for `material` that is linked to `order`."""
+    lines = [build_purchase_line(material, qty, "1")]
+    return create_placed_purchase_order(company, orderIds=[order["id"]], lines=lines, **overrides)
+
+
+def receive_payment(company, order, amount, **overrides):
+    payment = {"kind": "cash_in", "currency": "CNY", "partyId": order["customerId"], "orderId": order["id"]}
+    return company.admin.post("/ledger-entries", {**payment, "amount": amount, **overrides})
+
+
+def register_credit(company, order, **overrides):
+    credit = {"lcNo": generate_id(), "orderId": order["id"], "amount": "10000", "currency": "CNY"}
+    dates = {"latestShipDate": order["shipDate"], "expiry": get_date(200)}
+    return company.admin.post("/letters-of-credit", {**credit, **dates, **overrides})
