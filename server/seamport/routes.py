@@ -6,6 +6,7 @@ from seamport.activity.router import router as activity_router
 from seamport.approvals.router import router as approvals_router
 from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
+from seamport.follow_up.router import router as follow_up_router
 from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
@@ -20,6 +21,7 @@ from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
 from seamport.shipments.router import router as shipments_router
 from seamport.tasks.router import router as tasks_router
+from seamport.tracking.router import router as tracking_router
 from seamport.work_logs.router import router as work_logs_router
 
 api_router = APIRouter()
@@ -27,6 +29,7 @@ api_router.include_router(activity_router)
 api_router.include_router(approvals_router)
 api_router.include_router(base_data_router)
 api_router.include_router(core_router)
+api_router.include_router(follow_up_router)
 api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
@@ -41,4 +44,5 @@ api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)
 api_router.include_router(shipments_router)
 api_router.include_router(tasks_router)
+api_router.include_router(tracking_router)
 api_router.include_router(work_logs_router)

@@ -4,15 +4,14 @@ from functools import partial
 
 from dev.demo.context import Demo
 from dev.demo.order_plans import ORDER_PLANS, OrderPlan, Problem
+from dev.demo.orders import get_order_owner
 from dev.demo.timeline import Event
-from seamport.core.actor import Actor
-from seamport.core.records import get_record
 from seamport.follow_up import service
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.reads import list_order_milestones
 from seamport.follow_up.schemas import MilestoneCompletion, MilestoneCreate, MilestoneReschedule, MilestoneUpdate
 from seamport.follow_up.template import DEFAULT_STEPS
-from seamport.sales_orders.models import BOOKED_STAGES, OPEN_STAGES, SalesOrder
+from seamport.sales_orders.models import BOOKED_STAGES, OPEN_STAGES
 
 MANUAL_CODES = (
     MilestoneCode.LAB_DIP_APPROVED,
@@ -46,11 +45,6 @@ def _plan_completions(demo: Demo, plan: OrderPlan) -> list[Event]:
     return events
 
 
-def _get_owner(demo: Demo, plan: OrderPlan) -> Actor:
-    order = get_record(demo.session, demo.admin, SalesOrder, demo.order_ids[plan.customer_po_no])
-    return demo.second_sales if order.owner_id == demo.second_sales.user_id else demo.sales
-
-
 def _get_milestone(demo: Demo, plan: OrderPlan, code: MilestoneCode) -> Milestone:
     milestones = list_order_milestones(demo.session, demo.admin, demo.order_ids[plan.customer_po_no])
     return next(milestone for milestone in milestones if milestone.code is code)
@@ -59,14 +53,14 @@ def _get_milestone(demo: Demo, plan: OrderPlan, code: MilestoneCode) -> Mileston
 def _complete_step(demo: Demo, plan: OrderPlan, code: MilestoneCode) -> None:
     milestone = _get_milestone(demo, plan, code)
     if milestone.status is MilestoneStatus.OPEN:
-        service.complete_milestone(demo.session, _get_owner(demo, plan), milestone.id, MilestoneCompletion())
+        service.complete_milestone(demo.session, get_order_owner(demo, plan), milestone.id, MilestoneCompletion())
 
 
 def _assign_materials_to_buyer(demo: Demo, plan: OrderPlan) -> None:
     for code in (MilestoneCode.MATERIALS_ORDERED, MilestoneCode.FABRIC_RECEIVED):
         milestone = _get_milestone(demo, plan, code)
         request = MilestoneUpdate(version=milestone.version, owner_id=demo.buyer.user_id)
-        service.update_milestone(demo.session, _get_owner(demo, plan), milestone.id, request)
+        service.update_milestone(demo.session, get_order_owner(demo, plan), milestone.id, request)
 
 
 def _reschedule_fabric(demo: Demo, plan: OrderPlan) -> None:
@@ -79,4 +73,4 @@ def _add_shade_band_step(demo: Demo, plan: OrderPlan) -> None:
     request = MilestoneCreate(
         order_id=demo.order_ids[plan.customer_po_no], name="Shade band to customer", planned_date=demo.get_date(4)
     )
-    service.create_milestone(demo.session, _get_owner(demo, plan), request)
+    service.create_milestone(demo.session, get_order_owner(demo, plan), request)

@@ -5,6 +5,7 @@ from sqlmodel import Session, select
 from dev.demo.base_data import seed_base_data
 from dev.demo.collaboration import plan_collaboration_events
 from dev.demo.company import seed_company
+from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.shipments import plan_shipments_events
@@ -30,6 +31,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
         *plan_samples_events(demo),
         *plan_orders_events(demo),
         *plan_shipments_events(demo),
+        *plan_follow_up_events(demo),
         *plan_collaboration_events(demo),
     ]
     run_events(demo, events)

@@ -77,17 +77,6 @@ def put_template(company, template):
     return company.admin.request("PUT", "/follow-up-template", template)
 
 
-def amend_order(company, order, **changes):
-    version = company.admin.get(f"/orders/{order['id']}")["version"]
-    request = {"version": version, "reason": "Customer request", **changes}
-    return company.admin.post(f"/orders/{order['id']}/amendments", request)
-
-
-def replace_bom(company, order, bom):
-    path = f"/orders/{order['id']}"
-    return company.admin.patch(path, {"version": company.admin.get(path)["version"], "bom": bom})
-
-
 def place_purchase(company, order, material, qty="1260", **overrides):
     """Place a purchase order for `material` that is linked to `order`."""
     lines = [build_purchase_line(material, qty, "1")]

@@ -4,7 +4,6 @@ import pytest
 
 from tests.base_data.factories import create_material
 from tests.follow_up.factories import (
-    amend_order,
     create_fabric,
     create_order_needing,
     create_scheduled_order,
@@ -14,13 +13,12 @@ from tests.follow_up.factories import (
     place_purchase,
     receive_payment,
     register_credit,
-    replace_bom,
     run_action,
 )
 from tests.inventory.factories import issue_stock, receive_stock, reverse_movement
 from tests.production.factories import build_output, record_output, void_output
 from tests.purchasing.factories import build_purchase_line, create_purchase_order, receive_purchase_order
-from tests.sales_orders.factories import advance_order, build_line, cancel_order
+from tests.sales_orders.factories import advance_order, amend_order, build_line, cancel_order, update_order
 from tests.samples.factories import build_bom_line
 from tests.shipments.factories import create_shipment
 from tests.support.api import get_date, run_concurrently
@@ -150,7 +148,7 @@ def test_bom_edit_reopens_fabric_received_when_stock_no_longer_covers_it(company
     receive_stock(company, fabric, "1200")
     order = create_order_needing(company, fabric)
 
-    replace_bom(company, order, [build_bom_line(fabric, usagePerPiece="1.3")])
+    update_order(company, order, bom=[build_bom_line(fabric, usagePerPiece="1.3")])
 
     assert get_status(company, order, "fabric_received") == "open"
 

@@ -3,7 +3,6 @@ import pytest
 from seamport.follow_up.schedule import scale_offset
 from tests.base_data.factories import create_customer
 from tests.follow_up.factories import (
-    amend_order,
     create_scheduled_order,
     get_milestone,
     get_milestones,
@@ -11,7 +10,12 @@ from tests.follow_up.factories import (
     get_tracking,
     reschedule_milestone,
 )
-from tests.sales_orders.factories import create_confirmed_order, create_order, create_pending_order
+from tests.sales_orders.factories import (
+    amend_order,
+    create_confirmed_order,
+    create_order,
+    create_pending_order,
+)
 from tests.shipments.factories import create_shipment
 from tests.support.api import get_date
 

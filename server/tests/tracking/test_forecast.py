@@ -2,7 +2,6 @@ import pytest
 
 from tests.base_data.factories import create_material
 from tests.follow_up.factories import (
-    amend_order,
     build_custom_milestone,
     complete_due_milestones,
     create_fabric,
@@ -14,6 +13,7 @@ from tests.follow_up.factories import (
     run_action,
 )
 from tests.inventory.factories import receive_stock
+from tests.sales_orders.factories import amend_order
 from tests.shipments.factories import create_shipment
 from tests.support.api import get_date
 
