@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement, Select
 from sqlmodel import Session, col, or_, select
 
 from seamport.base_data.models import Party
@@ -25,20 +25,23 @@ def get_cost_sheet(session: Session, actor: Actor, order: SalesOrder) -> CostShe
 
 def list_cost_sheets(session: Session, actor: Actor, query: CostSheetQuery) -> Page[CostSheetRead]:
     stages = {None: BOOKED_STAGES, True: OPEN_STAGES, False: FINISHED_STAGES}[query.is_provisional]
-    statement = select_records(actor, SalesOrder).where(col(SalesOrder.stage).in_(stages))
-    if query.search:
-        customer_ids = select(Party.id).where(match_search(query.search, col(Party.name)))
-        sample_ids = select(Sample.id).where(match_search(query.search, col(Sample.style_no)))
-        statement = statement.where(
-            or_(
-                match_search(query.search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no)),
-                col(SalesOrder.customer_id).in_(customer_ids.where(Party.company_id == actor.company_id)),
-                col(SalesOrder.sample_id).in_(sample_ids.where(Sample.company_id == actor.company_id)),
-            )
-        )
+    statement = select_records(actor, SalesOrder).where(
+        col(SalesOrder.stage).in_(stages), match_order_search(actor, query.search)
+    )
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     return Page(items=build_cost_sheets(session, actor, orders), next_cursor=next_cursor)
+
+
+def match_order_search(actor: Actor, search: str) -> ColumnElement[bool]:
+    matches_order = match_search(search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no))
+    if not search:
+        return matches_order
+    customer_ids = select(Party.id).where(Party.company_id == actor.company_id, match_search(search, col(Party.name)))
+    sample_ids = select(Sample.id).where(
+        Sample.company_id == actor.company_id, match_search(search, col(Sample.style_no))
+    )
+    return or_(matches_order, col(SalesOrder.customer_id).in_(customer_ids), col(SalesOrder.sample_id).in_(sample_ids))
 
 
 def build_cost_sheets(session: Session, actor: Actor, orders: Sequence[SalesOrder]) -> list[CostSheetRead]:

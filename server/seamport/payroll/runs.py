@@ -1,0 +1,105 @@
+"""Creating, approving and paying payroll runs."""
+
+import datetime as dt
+from uuid import UUID, uuid4
+
+from sqlmodel import Session, col, delete, insert, select
+
+from seamport.core.actor import Actor
+from seamport.core.decimals import ZERO, round_amount
+from seamport.core.document_numbers import allocate_document_number
+from seamport.core.errors import ConflictError
+from seamport.core.periods import get_period_range
+from seamport.core.records import acquire_advisory_lock, find_replayed_record, get_record, insert_record
+from seamport.core.transitions import validate_transition
+from seamport.ledger.postings import post_payroll_payment
+from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
+from seamport.payroll.schemas import PayrollRunCreate
+from seamport.payroll.wages import build_wage_column
+from seamport.production.models import ProductionRecord
+
+TRANSITIONS = {
+    PayrollStatus.DRAFT: {PayrollStatus.APPROVED},
+    PayrollStatus.APPROVED: {PayrollStatus.PAID},
+    PayrollStatus.PAID: set(),
+}
+
+
+def create_run(session: Session, actor: Actor, request: PayrollRunCreate) -> PayrollRun:
+    if run := find_replayed_record(session, actor, PayrollRun, request.id):
+        return run
+    run_no = allocate_document_number(session, actor, "WG")
+    run = insert_record(session, actor, PayrollRun, run_no=run_no, **request.model_dump())
+    _collect_records(session, actor, run)
+    return run
+
+
+def recompute_run(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
+    run = _lock_draft(session, actor, run_id)
+    _collect_records(session, actor, run)
+    return run
+
+
+def delete_run(session: Session, actor: Actor, run_id: UUID) -> None:
+    """Delete a draft, which releases its records to the next run."""
+    run = _lock_draft(session, actor, run_id)
+    _release_records(session, run)
+    session.delete(run)
+
+
+def approve_run(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
+    run = get_record(session, actor, PayrollRun, run_id, lock=True)
+    validate_transition(TRANSITIONS, run.status, PayrollStatus.APPROVED)
+    _collect_records(session, actor, run)
+    run.status, run.approved_date = PayrollStatus.APPROVED, actor.today
+    return run
+
+
+def pay_run(session: Session, actor: Actor, run_id: UUID, date: dt.date | None) -> PayrollRun:
+    run = get_record(session, actor, PayrollRun, run_id, lock=True)
+    validate_transition(TRANSITIONS, run.status, PayrollStatus.PAID)
+    run.status, run.paid_date = PayrollStatus.PAID, date or actor.today
+    post_payroll_payment(session, actor, run, run.paid_date)
+    return run
+
+
+def revert_payment(session: Session, actor: Actor, run_id: UUID) -> None:
+    """Return a run whose payment was voided to approved, so that it can be paid again."""
+    run = get_record(session, actor, PayrollRun, run_id, lock=True)
+    run.status, run.paid_date = PayrollStatus.APPROVED, None
+
+
+def _lock_draft(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
+    run = get_record(session, actor, PayrollRun, run_id, lock=True)
+    if run.status is not PayrollStatus.DRAFT:
+        raise ConflictError("payroll_not_draft", f"{run.run_no} is {run.status}, and only a draft can change")
+    return run
+
+
+def _release_records(session: Session, run: PayrollRun) -> None:
+    session.exec(delete(PayrollItem).where(col(PayrollItem.run_id) == run.id))
+
+
+def _collect_records(session: Session, actor: Actor, run: PayrollRun) -> None:
+    """Make `run` hold every output record up to the end of its period that no other run holds."""
+    acquire_advisory_lock(session, f"payroll:{actor.company_id}")
+    _release_records(session, run)
+    _, last_day = get_period_range(run.period)
+    is_held = select(PayrollItem).where(PayrollItem.production_record_id == ProductionRecord.id).exists()
+    wage = build_wage_column(actor.base_currency)
+    # The share lock makes a concurrent void wait, and then see whether this run was approved.
+    records = session.exec(
+        select(col(ProductionRecord.id), col(ProductionRecord.worker_id), col(ProductionRecord.qty), wage)
+        .where(ProductionRecord.company_id == actor.company_id, ProductionRecord.date <= last_day, ~is_held)
+        .where(col(ProductionRecord.worker_id).is_not(None), col(ProductionRecord.voided_at).is_(None))
+        .with_for_update(read=True)
+    ).all()
+    items = [
+        {"id": uuid4(), "production_record_id": record_id, "worker_id": worker_id, "pieces": qty, "amount": amount}
+        for record_id, worker_id, qty, amount in records
+    ]
+    if items:
+        session.exec(insert(PayrollItem).values(company_id=actor.company_id, run_id=run.id), params=items)
+    run.worker_count = len({worker_id for _, worker_id, _, _ in records})
+    run.total_pieces = sum(qty for _, _, qty, _ in records)
+    run.total_amount = round_amount(sum((amount for *_, amount in records), ZERO), actor.base_currency)
