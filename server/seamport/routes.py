@@ -6,15 +6,19 @@ from seamport.activity.router import router as activity_router
 from seamport.approvals.router import router as approvals_router
 from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
+from seamport.costing.router import router as costing_router
 from seamport.follow_up.router import router as follow_up_router
 from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 from seamport.inventory.router import router as inventory_router
+from seamport.ledger.router import router as ledger_router
 from seamport.notifications.live_router import router as notifications_live_router
 from seamport.notifications.router import router as notifications_router
+from seamport.payroll.router import router as payroll_router
 from seamport.production.router import router as production_router
 from seamport.purchasing.router import router as purchasing_router
+from seamport.reports.router import router as reports_router
 from seamport.sales_orders.amendments_router import router as sales_orders_amendments_router
 from seamport.sales_orders.router import router as sales_orders_router
 from seamport.samples.photo_router import router as samples_photo_router
@@ -29,15 +33,19 @@ api_router.include_router(activity_router)
 api_router.include_router(approvals_router)
 api_router.include_router(base_data_router)
 api_router.include_router(core_router)
+api_router.include_router(costing_router)
 api_router.include_router(follow_up_router)
 api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
 api_router.include_router(inventory_router)
+api_router.include_router(ledger_router)
 api_router.include_router(notifications_live_router)
 api_router.include_router(notifications_router)
+api_router.include_router(payroll_router)
 api_router.include_router(production_router)
 api_router.include_router(purchasing_router)
+api_router.include_router(reports_router)
 api_router.include_router(sales_orders_amendments_router)
 api_router.include_router(sales_orders_router)
 api_router.include_router(samples_photo_router)

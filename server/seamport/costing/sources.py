@@ -1,6 +1,8 @@
 """The rows behind a cost sheet, which only admin and finance may read."""
 
-from sqlalchemy import func, select
+from typing import Any
+
+from sqlalchemy import Select, func, select
 from sqlmodel import Session, col
 
 from seamport.base_data.models import Material, Worker
@@ -35,7 +37,7 @@ def get_cost_sources(session: Session, actor: Actor, order: SalesOrder) -> CostS
 
 def _list_material_costs(session: Session, order: SalesOrder) -> list[MaterialCostRow]:
     amount = func.sum(-col(StockMovement.value)).label("amount")
-    statement = (
+    statement: Select[Any] = (
         select(
             col(Material.id).label("material_id"),
             col(Material.code),
@@ -53,7 +55,7 @@ def _list_material_costs(session: Session, order: SalesOrder) -> list[MaterialCo
 
 
 def _list_labour_costs(session: Session, actor: Actor, order: SalesOrder) -> list[LabourCostRow]:
-    statement = (
+    statement: Select[Any] = (
         select(
             col(Worker.id).label("worker_id"),
             col(Worker.name).label("worker_name"),
@@ -70,7 +72,7 @@ def _list_labour_costs(session: Session, actor: Actor, order: SalesOrder) -> lis
 
 
 def _list_write_offs(session: Session, actor: Actor, order: SalesOrder) -> list[WriteOffRow]:
-    statement = (
+    statement: Select[Any] = (
         select(
             col(LedgerEntry.id).label("entry_id"),
             col(LedgerEntry.entry_no),

@@ -1,6 +1,8 @@
 """Open amounts by party."""
 
-from sqlalchemy import func, select
+from typing import Any
+
+from sqlalchemy import Select, func, select
 from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
@@ -24,7 +26,7 @@ def list_party_balances(session: Session, actor: Actor, query: PartyBalanceQuery
     is_payment = col(LedgerEntry.category) == PAYMENT_CATEGORIES[query.kind]
     open_amount, open_base_amount = col(LedgerEntry.open_amount), col(LedgerEntry.open_base_amount)
     party_base_amount = sum_where(open_base_amount, is_owed).label("open_base_amount")
-    statement = (
+    statement: Select[Any] = (
         select(
             col(LedgerEntry.party_id),
             col(Party.name).label("party_name"),

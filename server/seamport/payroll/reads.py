@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlmodel import Session, col
 
 from seamport.base_data.models import Worker, Workshop
@@ -75,7 +76,7 @@ def list_run_records(session: Session, actor: Actor, run_id: UUID, query: Payrol
 
 
 def _list_lines(session: Session, run: PayrollRun) -> list[PayrollLine]:
-    statement = (
+    statement: Select[Any] = (
         select(
             col(Worker.id).label("worker_id"),
             col(Worker.name).label("worker_name"),
