@@ -15,7 +15,7 @@ from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.letters_of_credit.models import LetterOfCreditStatus as Status
 from seamport.letters_of_credit.schemas import LetterOfCreditCreate, LetterOfCreditUpdate
 from seamport.sales_orders.models import SalesOrder
-from seamport.sales_orders.stages import validate_order_not_ended
+from seamport.sales_orders.stages import validate_not_ended
 
 # Stored statuses only. An expired credit is stored as received, and a bank may still accept a late presentation.
 TRANSITIONS = {
@@ -28,7 +28,7 @@ TRANSITIONS = {
 def create_letter_of_credit(session: Session, actor: Actor, request: LetterOfCreditCreate) -> LetterOfCredit:
     if credit := find_replayed_record(session, actor, LetterOfCredit, request.id):
         return credit
-    validate_order_not_ended(get_record(session, actor, SalesOrder, request.order_id, lock=True))
+    validate_not_ended(get_record(session, actor, SalesOrder, request.order_id, lock=True))
     _validate_expiry(request.latest_ship_date, request.expiry)
     validate_unique_text(session, actor, LetterOfCredit, col(LetterOfCredit.lc_no), request.lc_no, field="lcNo")
     credit = insert_record(
@@ -53,7 +53,7 @@ def update_letter_of_credit(
     if credit.status is Status.PAID:
         raise ConflictError("lc_paid", f"Letter of credit {credit.lc_no} is paid and read-only")
     if request.order_id and request.order_id != credit.order_id:
-        validate_order_not_ended(orders[request.order_id])
+        validate_not_ended(orders[request.order_id])
     if request.lc_no:
         lc_no_column = col(LetterOfCredit.lc_no)
         validate_unique_text(session, actor, LetterOfCredit, lc_no_column, request.lc_no, record=credit, field="lcNo")

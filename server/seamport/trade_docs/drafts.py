@@ -11,7 +11,9 @@ from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
 from seamport.core.records import get_record, select_records
 from seamport.letters_of_credit.models import LetterOfCredit
-from seamport.sales_orders.models import OrderLine, SalesOrder
+from seamport.sales_orders.lines import list_lines
+from seamport.sales_orders.models import SalesOrder
+from seamport.sales_orders.schemas import OrderLineInput
 from seamport.samples.models import Sample
 from seamport.shipments.models import Shipment, ShipmentLine
 from seamport.trade_docs.models import TradeDoc, TradeDocType
@@ -21,15 +23,10 @@ from seamport.trade_docs.schemas import InvoiceDraft, InvoiceDraftLine, InvoiceH
 DEFAULT_ORIGIN = "China"
 
 
-def list_order_lines(session: Session, actor: Actor, order_id: UUID) -> Sequence[OrderLine]:
-    statement = select_records(actor, OrderLine).where(OrderLine.order_id == order_id)
-    return session.exec(statement.order_by(col(OrderLine.position))).all()
-
-
 def build_invoice_draft(session: Session, actor: Actor, order: SalesOrder, shipment_id: UUID | None) -> InvoiceDraft:
     """Take the pieces and prices of `shipment_id`, or without it the order's pieces that are not yet invoiced."""
     invoices = _list_invoices(session, actor, order.id)
-    order_lines = list_order_lines(session, actor, order.id)
+    order_lines = list_lines(session, order.id)
     header = _build_header(session, actor, order, invoices[-1] if invoices else None)
 
     if shipment_id is None:
@@ -53,7 +50,7 @@ def _list_invoices(session: Session, actor: Actor, order_id: UUID) -> Sequence[T
     return session.exec(statement.order_by(col(TradeDoc.created_at))).all()
 
 
-def _build_lines(order_lines: Sequence[OrderLine], pieces: Counter[Cell]) -> list[InvoiceDraftLine]:
+def _build_lines(order_lines: Sequence[OrderLineInput], pieces: Counter[Cell]) -> list[InvoiceDraftLine]:
     return [InvoiceDraftLine.from_row(line, qty=pieces[line.colour, line.size]) for line in order_lines]
 
 

@@ -21,7 +21,7 @@ from seamport.core.records import (
     update_record,
 )
 from seamport.sales_orders.models import SalesOrder
-from seamport.sales_orders.stages import validate_order_not_ended
+from seamport.sales_orders.stages import validate_not_ended
 from seamport.trade_docs.drafts import build_invoice_draft
 from seamport.trade_docs.models import TradeDoc, TradeDocType
 from seamport.trade_docs.quantities import calculate_invoice_total, calculate_packing_totals, find_mismatched_cells
@@ -132,7 +132,7 @@ def void_trade_doc(session: Session, actor: Actor, document_id: UUID, reason: st
 
 def _lock_writable_order(session: Session, actor: Actor, order_id: UUID) -> SalesOrder:
     order = get_record(session, actor, SalesOrder, order_id, lock=True)
-    validate_order_not_ended(order)
+    validate_not_ended(order)
     return order
 
 
@@ -148,9 +148,9 @@ def _build_invoice_columns(order: SalesOrder, lines: Sequence[InvoiceLine]) -> d
     for index, line in enumerate(lines):
         cell, params, field = (line.colour, line.size), {"colour": line.colour, "size": line.size}, f"lines.{index}"
         if line.colour not in order.colours or line.size not in order.sizes:
-            raise RuleError("line_not_on_order", f"{cell} is not on {order.order_no}", params, field=field)
+            raise RuleError("cell_not_ordered", f"{cell} is not on {order.order_no}", params, field=field)
         if cell in seen_cells:
-            raise RuleError("duplicate_order_line", f"{cell} is listed more than once", params, field=field)
+            raise RuleError("duplicate_line", f"{cell} is listed more than once", params, field=field)
         seen_cells.add(cell)
     return {
         "lines": [line.model_dump(mode="json") for line in lines],
