@@ -1,5 +1,4 @@
 from tests.purchasing.factories import create_purchase_order
-
 from tests.sales_orders.factories import create_confirmed_order
 from tests.support.route_case import ALL_ROLES, FINANCE, SALES, RouteCase, build_record_request
 

@@ -2,9 +2,9 @@ import re
 from html import unescape
 
 import pytest
-from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order, create_purchase_order
 
 from tests.base_data.factories import create_customer, create_material, create_supplier
+from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order, create_purchase_order
 from tests.sales_orders.factories import build_line, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
 from tests.support.api import get_date
