@@ -7,16 +7,19 @@ from seamport.approvals.router import router as approvals_router
 from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
 from seamport.costing.router import router as costing_router
+from seamport.customs.router import router as customs_router
 from seamport.follow_up.router import router as follow_up_router
 from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
 from seamport.inventory.router import router as inventory_router
 from seamport.ledger.router import router as ledger_router
+from seamport.letters_of_credit.router import router as letters_of_credit_router
 from seamport.notifications.live_router import router as notifications_live_router
 from seamport.notifications.router import router as notifications_router
 from seamport.payroll.router import router as payroll_router
 from seamport.production.router import router as production_router
+from seamport.purchasing.printout_router import router as purchasing_printout_router
 from seamport.purchasing.router import router as purchasing_router
 from seamport.reports.router import router as reports_router
 from seamport.sales_orders.amendments_router import router as sales_orders_amendments_router
@@ -26,6 +29,9 @@ from seamport.samples.router import router as samples_router
 from seamport.shipments.router import router as shipments_router
 from seamport.tasks.router import router as tasks_router
 from seamport.tracking.router import router as tracking_router
+from seamport.tracking.status_report_router import router as tracking_status_report_router
+from seamport.trade_docs.mail_router import router as trade_docs_mail_router
+from seamport.trade_docs.router import router as trade_docs_router
 from seamport.work_logs.router import router as work_logs_router
 
 api_router = APIRouter()
@@ -34,16 +40,19 @@ api_router.include_router(approvals_router)
 api_router.include_router(base_data_router)
 api_router.include_router(core_router)
 api_router.include_router(costing_router)
+api_router.include_router(customs_router)
 api_router.include_router(follow_up_router)
 api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
 api_router.include_router(inventory_router)
 api_router.include_router(ledger_router)
+api_router.include_router(letters_of_credit_router)
 api_router.include_router(notifications_live_router)
 api_router.include_router(notifications_router)
 api_router.include_router(payroll_router)
 api_router.include_router(production_router)
+api_router.include_router(purchasing_printout_router)
 api_router.include_router(purchasing_router)
 api_router.include_router(reports_router)
 api_router.include_router(sales_orders_amendments_router)
@@ -53,4 +62,7 @@ api_router.include_router(samples_router)
 api_router.include_router(shipments_router)
 api_router.include_router(tasks_router)
 api_router.include_router(tracking_router)
+api_router.include_router(tracking_status_report_router)
+api_router.include_router(trade_docs_mail_router)
+api_router.include_router(trade_docs_router)
 api_router.include_router(work_logs_router)

@@ -10,6 +10,7 @@ from dev.demo.orders import plan_orders_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.shipments import plan_shipments_events
 from dev.demo.timeline import Event, run_events
+from dev.demo.trade_docs import plan_trade_docs_events
 from seamport.core.database import create_database_engine
 from seamport.core.settings import Settings
 from seamport.identity.models import Company
@@ -30,6 +31,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
     events: list[Event] = [
         *plan_samples_events(demo),
         *plan_orders_events(demo),
+        *plan_trade_docs_events(demo),
         *plan_shipments_events(demo),
         *plan_follow_up_events(demo),
         *plan_collaboration_events(demo),

@@ -1099,6 +1099,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_shipment_lines_shipment_id"), "shipment_lines", ["shipment_id"], unique=False)
     op.create_table(
+        "trade_docs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("doc_no", sa.String(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_qty", sa.Integer(), nullable=False),
+        sa.Column("has_mismatch", sa.Boolean(), nullable=False),
+        sa.Column("shipment_id", sa.Uuid(), nullable=True),
+        sa.Column("total_amount", sa.Numeric(), nullable=False),
+        sa.Column("consignee", sa.String(), nullable=False),
+        sa.Column("lc_no", sa.String(), nullable=False),
+        sa.Column("trade_terms", sa.String(), nullable=False),
+        sa.Column("port_of_loading", sa.String(), nullable=False),
+        sa.Column("port_of_discharge", sa.String(), nullable=False),
+        sa.Column("vessel", sa.String(), nullable=False),
+        sa.Column("shipping_marks", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("composition", sa.String(), nullable=False),
+        sa.Column("hs_code", sa.String(), nullable=False),
+        sa.Column("origin", sa.String(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("cartons", sa.Integer(), nullable=False),
+        sa.Column("net_kg", sa.Numeric(), nullable=False),
+        sa.Column("gross_kg", sa.Numeric(), nullable=False),
+        sa.Column("cbm", sa.Numeric(), nullable=False),
+        sa.CheckConstraint(
+            "(type = 'packing_list') = (invoice_id IS NOT NULL)", name=op.f("ck_trade_docs_packing_list_has_invoice")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_trade_docs_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_trade_docs_created_by_id")),
+        sa.ForeignKeyConstraint(["invoice_id"], ["trade_docs.id"], name=op.f("fk_trade_docs_invoice_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["sales_orders.id"], name=op.f("fk_trade_docs_order_id")),
+        sa.ForeignKeyConstraint(["shipment_id"], ["shipments.id"], name=op.f("fk_trade_docs_shipment_id")),
+        sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_trade_docs_voided_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trade_docs")),
+        sa.UniqueConstraint("company_id", "doc_no", name=op.f("uq_trade_docs_company_id_doc_no")),
+    )
+    op.create_index(
+        op.f("ix_trade_docs_company_id_created_at"), "trade_docs", ["company_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_trade_docs_invoice_id"), "trade_docs", ["invoice_id"], unique=False)
+    op.create_index(op.f("ix_trade_docs_order_id"), "trade_docs", ["order_id"], unique=False)
+    op.create_table(
         "allocations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1153,6 +1206,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_allocations_payment_id"), table_name="allocations")
     op.drop_index(op.f("ix_allocations_entry_id"), table_name="allocations")
     op.drop_table("allocations")
+    op.drop_index(op.f("ix_trade_docs_order_id"), table_name="trade_docs")
+    op.drop_index(op.f("ix_trade_docs_invoice_id"), table_name="trade_docs")
+    op.drop_index(op.f("ix_trade_docs_company_id_created_at"), table_name="trade_docs")
+    op.drop_table("trade_docs")
     op.drop_index(op.f("ix_shipment_lines_shipment_id"), table_name="shipment_lines")
     op.drop_table("shipment_lines")
     op.drop_index(op.f("ix_payroll_items_run_id_worker_id"), table_name="payroll_items")

@@ -3,7 +3,7 @@ from html import unescape
 
 import pytest
 
-from tests.base_data.factories import create_customer, create_material, create_supplier
+from tests.base_data.factories import create_material, create_supplier
 from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order, create_purchase_order
 from tests.sales_orders.factories import build_line, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
@@ -127,16 +127,14 @@ def test_status_report_lists_shipments(company):
 
 
 def test_status_report_omits_prices_suppliers_and_internal_text(company):
-    customer = create_customer(company)
-    order = create_confirmed_order(
-        company, customerId=customer["id"], lines=[build_line(unitPrice="12.34")], notes="Secret note"
-    )
+    order = create_confirmed_order(company, lines=[build_line(unitPrice="12.34")], notes="Secret note")
     create_placed_purchase_order(
         company, supplierId=create_supplier(company, name="Secret Mill")["id"], orderIds=[order["id"]]
     )
     custom_step = {"orderId": order["id"], "name": "Secret step", "plannedDate": get_date(5), "note": "Secret"}
     company.admin.post("/milestones", custom_step)
-    milestone = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"][2]
+    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
+    milestone = next(milestone for milestone in milestones if milestone["code"] == "lab_dip_approved")
     reschedule = {"plannedDate": get_date(30), "reason": "Secret reason"}
     company.admin.post(f"/milestones/{milestone['id']}/reschedule", reschedule)
 
