@@ -19,7 +19,7 @@ html {
 }
 body {
   margin: 0;
-  font: 9pt/1.35 Helvetica, Arial, 'PingFang SC', 'Noto Sans CJK SC', sans-serif;
+  font: 8.5pt/1.25 Helvetica, Arial, 'PingFang SC', 'Noto Sans CJK SC', sans-serif;
   color: #111;
   overflow-wrap: break-word;
 }
@@ -92,7 +92,7 @@ table {
 }
 th,
 td {
-  padding: 1.1mm 1.8mm;
+  padding: 0.85mm 1.8mm;
   text-align: left;
   vertical-align: top;
 }
@@ -105,7 +105,7 @@ tr,
   margin-bottom: 3.5mm;
 }
 .fields td {
-  height: 9.5mm;
+  height: 8.5mm;
   border: 0.6pt solid #111;
 }
 .label {
@@ -181,8 +181,7 @@ tr,
 
 .signatures {
   display: flex;
-  justify-content: flex-end;
-  gap: 30mm;
+  justify-content: space-between;
   margin-top: 4mm;
 }
 .signature {
@@ -190,6 +189,9 @@ tr,
   flex-direction: column;
   justify-content: space-between;
   width: 77mm;
+}
+.signature:only-child {
+  margin-left: auto;
 }
 .signature-line {
   margin-top: 15mm;

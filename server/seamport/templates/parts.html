@@ -84,7 +84,7 @@
 
 {# Pieces by colour and size. Wide size ranges continue in further tables, and the last one carries the totals. #}
 {% macro size_summary(heading, colours, sizes, pieces) %}
-{% for size_group in sizes | batch(13) %}
+{% for size_group in sizes | batch(10) %}
 {% set has_totals = loop.last %}
 <div class="unbroken">
   {% if loop.first %}

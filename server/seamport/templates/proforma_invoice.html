@@ -12,7 +12,7 @@
 </tr>
 <tr>
   {{ field("Customer PO no.", order.customer_po_no) }}
-  {{ field("Trade terms", order.trade_terms) }}
+  {{ field("Trade terms", trade_terms) }}
 </tr>
 <tr>
   {{ address_field("Buyer", customer.name, customer.address or customer.country) }}

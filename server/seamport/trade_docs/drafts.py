@@ -19,6 +19,7 @@ from seamport.shipments.models import Shipment, ShipmentLine
 from seamport.trade_docs.models import TradeDoc, TradeDocType
 from seamport.trade_docs.quantities import Cell, count_invoiced_pieces, parse_invoice_lines
 from seamport.trade_docs.schemas import InvoiceDraft, InvoiceDraftLine, InvoiceHeader
+from seamport.trade_docs.terms import describe_trade_terms
 
 DEFAULT_ORIGIN = "China"
 
@@ -65,7 +66,7 @@ def _build_header(session: Session, actor: Actor, order: SalesOrder, last_invoic
     return InvoiceHeader(
         consignee=_join_lines(customer.name, customer.address or customer.country),
         lc_no=credit.lc_no if credit else "",
-        trade_terms=order.trade_terms,
+        trade_terms=describe_trade_terms(order),
         port_of_loading=order.port_of_loading,
         port_of_discharge=order.port_of_discharge,
         vessel="",

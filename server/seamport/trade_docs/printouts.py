@@ -11,10 +11,10 @@ from seamport.core.actor import Actor
 from seamport.core.decimals import round_amount
 from seamport.core.records import get_record
 from seamport.core.size_summary import SizeSummary
-from seamport.core.templates import format_number, render_template
+from seamport.core.templates import render_template
 from seamport.identity.models import Company
 from seamport.sales_orders.lines import list_lines
-from seamport.sales_orders.models import OrderStage, PaymentMethod, SalesOrder
+from seamport.sales_orders.models import OrderStage, SalesOrder
 from seamport.samples.models import Sample
 from seamport.trade_docs.models import TradeDoc, TradeDocType
 from seamport.trade_docs.quantities import (
@@ -27,6 +27,7 @@ from seamport.trade_docs.quantities import (
 )
 from seamport.trade_docs.schemas import CartonRange
 from seamport.trade_docs.service import get_invoice, list_packing_lists
+from seamport.trade_docs.terms import describe_payment_terms, describe_trade_terms
 
 # A draft order has no stamp, because the customer receives the proforma invoice before confirming.
 PROFORMA_STAMPS = {OrderStage.PENDING_APPROVAL: "Subject to our final confirmation", OrderStage.CANCELLED: "Cancelled"}
@@ -46,6 +47,7 @@ def render_proforma(session: Session, actor: Actor, order: SalesOrder) -> str:
         reference=order.order_no,
         stamp=PROFORMA_STAMPS.get(order.stage),
         lines=[line for line in list_lines(session, order.id) if line.qty],
+        trade_terms=describe_trade_terms(order),
         deposit_amount=round_amount(order.total_amount * order.deposit_pct / 100, order.currency),
     )
 
@@ -77,19 +79,6 @@ def render_trade_doc(session: Session, actor: Actor, document: TradeDoc) -> str:
         colours=[colour for colour in extend_axis(order.colours, pieces.by_colour) if pieces.by_colour[colour]],
         sizes=[size for size in extend_axis(order.sizes, pieces.by_size) if pieces.by_size[size]],
     )
-
-
-def describe_payment_terms(order: SalesOrder, customer: Party) -> str:
-    days = customer.payment_terms_days
-    if order.payment_method is PaymentMethod.LC:
-        settlement = f"by irrevocable L/C at {days} days after shipment" if days else "by irrevocable L/C at sight"
-    else:
-        settlement = f"by T/T within {days} days after shipment" if days else "by T/T on shipment"
-    if order.deposit_pct == 100:
-        return "100% by T/T in advance"
-    if order.deposit_pct:
-        return f"{format_number(order.deposit_pct)}% deposit by T/T, balance {settlement}"
-    return f"100% {settlement}"
 
 
 def _build_order_context(session: Session, actor: Actor, order: SalesOrder) -> dict[str, Any]:

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.base_data.factories import create_customer
 from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.sales_orders.factories import build_line, cancel_order
@@ -81,6 +83,15 @@ def test_omitted_header_fields_come_from_the_order(company):
         "origin": "China",
     }
     assert {name: invoice[name] for name in expected} == expected
+
+
+@pytest.mark.parametrize(
+    ("trade_terms", "expected"), [("FOB", "FOB Ningbo"), ("CIF", "CIF Hamburg"), ("FOB Shanghai", "FOB Shanghai")]
+)
+def test_draft_completes_an_incoterm_with_its_port(company, trade_terms, expected):
+    order = create_two_size_order(company, tradeTerms=trade_terms, portOfLoading="Ningbo", portOfDischarge="Hamburg")
+
+    assert get_draft(company, order)["tradeTerms"] == expected
 
 
 def test_total_rounds_each_line_before_summing(company):
