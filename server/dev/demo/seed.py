@@ -6,6 +6,7 @@ from dev.demo.base_data import seed_base_data
 from dev.demo.closing import plan_closing_events
 from dev.demo.collaboration import plan_collaboration_events
 from dev.demo.company import seed_company
+from dev.demo.finance import plan_finance_events
 from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
 from dev.demo.samples import plan_samples_events
@@ -34,6 +35,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
         *plan_orders_events(demo),
         *plan_trade_docs_events(demo),
         *plan_shipments_events(demo),
+        *plan_finance_events(demo),
         *plan_follow_up_events(demo),
         *plan_closing_events(demo),
         *plan_collaboration_events(demo),

@@ -10,7 +10,7 @@ from sqlmodel import Session, col
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.pagination import paginate
-from seamport.core.periods import get_period_range
+from seamport.core.periods import get_period, get_period_range, shift_period
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
 from seamport.costing.cost_sheets import build_cost_sheets, fetch_cost_sheets, match_order_search
@@ -21,10 +21,12 @@ from seamport.reports.ranges import ReportRange, build_period_column, get_report
 from seamport.reports.schemas import OrderProfitQuery, OrderProfitReport, ProfitMonth, ProfitTotals
 from seamport.sales_orders.models import BOOKED_STAGES, SalesOrder
 
+MAX_DEFAULT_MONTHS_AHEAD = 6
+
 
 def build_order_profit_report(session: Session, actor: Actor, query: OrderProfitQuery) -> OrderProfitReport:
     """Return the totals of twelve months and one page of their orders, latest ship date first."""
-    report_range = get_report_range(actor, query.end_period)
+    report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
     month_rows = _fetch_month_rows(session, actor, report_range)
     row_range = get_period_range(query.period) if query.period else (report_range.first_day, report_range.last_day)
     statement = select_records(actor, SalesOrder).where(
@@ -46,9 +48,18 @@ def build_order_profit_report(session: Session, actor: Actor, query: OrderProfit
 
 def list_order_profit_rows(session: Session, actor: Actor, end_period: str | None) -> list[CostSheetRead]:
     """Return every order of the report in one list."""
-    report_range = get_report_range(actor, end_period)
+    report_range = get_report_range(actor, end_period or _get_default_end_period(session, actor))
     is_in_report = _match_booked_orders(report_range.first_day, report_range.last_day)
     return fetch_cost_sheets(session, actor, select_order_figures(actor).where(is_in_report))
+
+
+def _get_default_end_period(session: Session, actor: Actor) -> str:
+    """Return the last ship month of the orders that are due soon, so that the report includes work in progress."""
+    _, last_day = get_period_range(shift_period(get_period(actor.today), MAX_DEFAULT_MONTHS_AHEAD))
+    statement = select(func.max(SalesOrder.ship_date)).where(
+        col(SalesOrder.company_id) == actor.company_id, _match_booked_orders(actor.today, last_day)
+    )
+    return get_period(session.scalar(statement) or actor.today)
 
 
 def _match_booked_orders(first_day: dt.date, last_day: dt.date) -> ColumnElement[bool]:

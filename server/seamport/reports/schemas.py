@@ -40,7 +40,7 @@ class FinanceSummary(Schema):
 
 
 class ReportRangeQuery(Schema):
-    # The last of the report's twelve months. Defaults to the current month.
+    # The last of the report's twelve months.
     end_period: Period | None = None
 
 
