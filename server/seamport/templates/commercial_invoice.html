@@ -24,7 +24,9 @@
   </tr>
   {{ notes_row(invoice.notes) }}
   {% endcall %}
-  <div>We certify that this invoice is true and correct.</div>
-  <div class="signatures">{{ signature(company.english_name or company.name) }}</div>
+  <div class="signatures">
+    <div>We certify that this invoice is true and correct.</div>
+    {{ signature(company.english_name or company.name) }}
+  </div>
 </div>
 {% endblock %}

@@ -92,7 +92,7 @@ table {
 }
 th,
 td {
-  padding: 0.85mm 1.8mm;
+  padding: 0.75mm 1.8mm;
   text-align: left;
   vertical-align: top;
 }
