@@ -3,6 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Party
@@ -28,6 +29,15 @@ from seamport.sales_orders.references import get_order_references
 
 WEEK_DAYS = 7
 OWNER_ID = func.coalesce(Milestone.owner_id, SalesOrder.owner_id)
+SHIPPING_MILESTONE = aliased(Milestone)
+# What a milestone's response needs from other rows: the order's stage, the position of `shipped`, and the owner.
+SELECT_CONTEXT = (
+    select(col(Milestone.id), col(SalesOrder.stage), col(SHIPPING_MILESTONE.position), col(User.id), col(User.name))
+    .join_from(Milestone, SalesOrder)
+    .join(SHIPPING_MILESTONE, col(SHIPPING_MILESTONE.order_id) == Milestone.order_id)
+    .join(User, col(User.id) == OWNER_ID)
+    .where(col(SHIPPING_MILESTONE.code) == MilestoneCode.SHIPPED)
+)
 
 
 def list_order_milestones(session: Session, actor: Actor, order_id: UUID) -> Sequence[Milestone]:
@@ -36,14 +46,7 @@ def list_order_milestones(session: Session, actor: Actor, order_id: UUID) -> Seq
 
 
 def build_milestone_reads(session: Session, actor: Actor, milestones: Sequence[Milestone]) -> list[MilestoneRead]:
-    shipping = select(Milestone).where(col(Milestone.code) == MilestoneCode.SHIPPED).subquery()
-    statement = (
-        select(col(Milestone.id), col(SalesOrder.stage), shipping.c.position, col(User.id), col(User.name))
-        .join_from(Milestone, SalesOrder)
-        .join(shipping, shipping.c.order_id == Milestone.order_id)
-        .join(User, col(User.id) == OWNER_ID)
-        .where(col(Milestone.id).in_([milestone.id for milestone in milestones]))
-    )
+    statement = SELECT_CONTEXT.where(col(Milestone.id).in_([milestone.id for milestone in milestones]))
     context_by_id = {milestone_id: context for milestone_id, *context in fetch_rows(session, statement)}
     today = actor.today
     reads = []

@@ -30,20 +30,20 @@ def find_largest_slip(
 
     Of the completed milestones only the last counts, because it shows whether earlier delays were recovered.
     """
-    last_completed: list[Slip] = []
-    open_slips: list[Slip] = []
+    slips = []
+    last_completed = None
     for milestone in milestones:
-        if not milestone.is_critical:
-            continue
-        if milestone.completed_date:
-            last_completed = [Slip((milestone.completed_date - milestone.baseline_date).days, milestone)]
-        elif milestone.status is MilestoneStatus.OPEN:
+        if milestone.is_critical and milestone.completed_date:
+            last_completed = Slip((milestone.completed_date - milestone.baseline_date).days, milestone)
+        elif milestone.is_critical and milestone.status is MilestoneStatus.OPEN:
             expected_date = max(today, milestone.planned_date)
-            if milestone.code is MilestoneCode.FABRIC_RECEIVED and fabric_expected_date:
+            if fabric_expected_date and milestone.code is MilestoneCode.FABRIC_RECEIVED:
                 expected_date = max(expected_date, fabric_expected_date)
-            open_slips.append(Slip((expected_date - milestone.baseline_date).days, milestone))
-    largest_slip = max(open_slips + last_completed, key=lambda slip: slip.days, default=None)
-    return largest_slip if largest_slip and largest_slip.days > 0 else None
+            if expected_date > milestone.baseline_date:
+                slips.append(Slip((expected_date - milestone.baseline_date).days, milestone))
+    if last_completed and last_completed.days > 0:
+        slips.append(last_completed)
+    return max(slips, key=lambda slip: slip.days, default=None)
 
 
 def find_next_milestone(milestones: Sequence[MilestoneDates]) -> MilestoneDates | None:

@@ -1,11 +1,14 @@
 """The order list, with each order's progress, next step and risks."""
 
 from collections.abc import Mapping, Sequence
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select, select
 from sqlmodel import Session, col, func
 from sqlmodel.sql.expression import SelectOfScalar
 
+from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import paginate
 from seamport.core.records import select_records
@@ -13,7 +16,7 @@ from seamport.core.rows import fetch_rows
 from seamport.follow_up.schedule import get_due_date
 from seamport.production.progress import calculate_progress_pct, get_finished_qty, get_process_outputs
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
-from seamport.sales_orders.references import get_order_references
+from seamport.samples.models import Sample
 from seamport.tracking.outlook import Outlook, calculate_outlooks
 from seamport.tracking.schemas import NextStep, OrderList, OrderListItem, OrderListQuery, OrderTotals
 from seamport.tracking.search import match_order
@@ -24,13 +27,13 @@ SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
 def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderList:
     statement = _select_matching_orders(actor, query)
     if query.at_risk:
-        candidates = session.exec(statement.where(col(SalesOrder.stage).in_(OPEN_STAGES))).all()
-        outlooks = calculate_outlooks(session, actor, candidates)
+        open_ids = statement.where(col(SalesOrder.stage).in_(OPEN_STAGES)).with_only_columns(col(SalesOrder.id))
+        outlooks = calculate_outlooks(session, actor, session.scalars(open_ids).all())
         at_risk_ids = [order_id for order_id, outlook in outlooks.items() if outlook.risks]
         statement = select_records(actor, SalesOrder).where(col(SalesOrder.id).in_(at_risk_ids))
     orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=query.descending)
     if not query.at_risk:
-        outlooks = calculate_outlooks(session, actor, orders)
+        outlooks = calculate_outlooks(session, actor, [order.id for order in orders])
     return OrderList(
         items=_build_items(session, actor, orders, outlooks),
         next_cursor=next_cursor,
@@ -61,11 +64,28 @@ def _calculate_totals(session: Session, statement: SelectOfScalar[SalesOrder]) -
     return OrderTotals(order_count=order_count, total_qty=total_qty)
 
 
+def _load_labels(session: Session, order_ids: Sequence[UUID]) -> dict[UUID, dict[str, Any]]:
+    """Return the customer and style fields of each order, without loading their rows."""
+    statement: Select[Any] = (
+        select(
+            col(SalesOrder.id),
+            col(Party.name).label("customer_name"),
+            col(Sample.style_no),
+            col(Sample.name).label("style_name"),
+            col(Sample.cover_photo_id),
+        )
+        .join(Party, col(Party.id) == SalesOrder.customer_id)
+        .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
+        .where(col(SalesOrder.id).in_(order_ids))
+    )
+    return {row.id: row._asdict() for row in fetch_rows(session, statement)}
+
+
 def _build_items(
     session: Session, actor: Actor, orders: Sequence[SalesOrder], outlooks: Mapping[UUID, Outlook]
 ) -> list[OrderListItem]:
     order_ids = [order.id for order in orders]
-    references = get_order_references(session, actor, order_ids)
+    labels = _load_labels(session, order_ids)
     outputs = get_process_outputs(session, actor, order_ids)
     today = actor.today
     items = []
@@ -76,7 +96,7 @@ def _build_items(
         items.append(
             OrderListItem.from_row(
                 order,
-                **references[order.id].model_dump(),
+                **labels[order.id],
                 total_amount=order.total_amount if actor.can_read_prices else None,
                 due_date=get_due_date(order),
                 progress_pct=calculate_progress_pct(get_finished_qty(outputs[order.id]), order.total_qty),

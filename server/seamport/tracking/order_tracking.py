@@ -25,7 +25,7 @@ from seamport.tracking.schemas import OrderTracking, PaymentProgress
 
 
 def build_order_tracking(session: Session, actor: Actor, order: SalesOrder) -> OrderTracking:
-    outlook = calculate_outlooks(session, actor, [order])[order.id]
+    outlook = calculate_outlooks(session, actor, [order.id])[order.id]
     finished_qty = get_finished_qty(get_process_outputs(session, actor, [order.id])[order.id])
     if order.stage in OPEN_STAGES:
         materials = build_material_reads(session, actor, outlook.materials)

@@ -1,18 +1,19 @@
-"""Loads what forecasts and risks depend on, with one query per kind of record for any number of orders."""
+"""Loads what forecasts and risks depend on, in four queries for any number of orders.
 
-from collections import defaultdict
-from collections.abc import Collection
+The statements are constants because building them takes longer than running them for one order.
+"""
+
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
-from seamport.core.rows import fetch_rows
 from seamport.follow_up.models import Milestone
 from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.purchasing.models import (
@@ -23,7 +24,7 @@ from seamport.purchasing.models import (
     PurchaseOrderLink,
 )
 from seamport.purchasing.readiness import MaterialReadiness, calculate_readiness
-from seamport.sales_orders.models import OrderBomLine
+from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, OrderBomLine, OrderStage, SalesOrder
 from seamport.tracking.forecast import MilestoneDates
 
 
@@ -38,83 +39,90 @@ class AwaitedPurchase(NamedTuple):
 
 
 @dataclass
-class SupplyInputs:
-    materials: list[MaterialReadiness] = field(default_factory=list)
+class OutlookInputs:
+    stage: OrderStage
+    due_date: date
+    shipped_date: date | None
+    colours: list[str]
+    # The colour limits of each fabric line of the BOM, where [] applies to every colour. None without fabric.
+    fabric_colours: list[list[str]] | None
+    # The last date on which a letter of credit lets the order ship.
+    latest_ship_date: date | None
+    milestones: list[MilestoneDates] = field(default_factory=list)
+    materials: Sequence[MaterialReadiness] = ()
     purchases: list[AwaitedPurchase] = field(default_factory=list)
-    # The colour limits of each fabric line of the BOM. An empty list applies to every colour.
-    fabric_colours: list[list[str]] = field(default_factory=list)
 
 
-def load_milestone_dates(session: Session, order_ids: Collection[UUID]) -> defaultdict[UUID, list[MilestoneDates]]:
-    statement = (
-        select(col(Milestone.order_id), *(getattr(Milestone, name) for name in MilestoneDates._fields))
-        .where(col(Milestone.order_id).in_(order_ids))
-        .order_by(col(Milestone.position))
-    )
-    milestones_by_order = defaultdict(list)
-    for order_id, *values in fetch_rows(session, statement):
-        milestones_by_order[order_id].append(MilestoneDates(*values))
-    return milestones_by_order
+ANY_ORDER_ID = any_(bindparam("order_ids", type_=ARRAY(Uuid())))
+# A lookup by key. With a join, the planner scans all materials once per order.
+IS_FABRIC_LINE = (
+    select(col(Material.kind) == MaterialKind.FABRIC)
+    .where(col(Material.id) == OrderBomLine.material_id)
+    .scalar_subquery()
+)
 
+SELECT_ORDERS = select(
+    col(SalesOrder.id),
+    col(SalesOrder.stage),
+    func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date),
+    col(SalesOrder.shipped_date),
+    col(SalesOrder.colours),
+    select(func.json_agg(OrderBomLine.colours))
+    .where(col(OrderBomLine.order_id) == SalesOrder.id, IS_FABRIC_LINE)
+    .scalar_subquery(),
+    select(func.max(LetterOfCredit.latest_ship_date))
+    .where(col(LetterOfCredit.order_id) == SalesOrder.id)
+    .scalar_subquery(),
+).where(col(SalesOrder.id) == ANY_ORDER_ID)
 
-def load_latest_ship_dates(session: Session, order_ids: Collection[UUID]) -> dict[UUID, date]:
-    """Return the last date on which a letter of credit lets each order ship."""
-    statement = (
-        select(col(LetterOfCredit.order_id), func.max(LetterOfCredit.latest_ship_date))
-        .where(col(LetterOfCredit.order_id).in_(order_ids))
-        .group_by(col(LetterOfCredit.order_id))
-    )
-    return {row[0]: row[1] for row in fetch_rows(session, statement)}
+SELECT_MILESTONES = (
+    select(col(Milestone.order_id), *(getattr(Milestone, name) for name in MilestoneDates._fields))
+    .where(col(Milestone.order_id) == ANY_ORDER_ID)
+    .order_by(col(Milestone.position))
+)
 
-
-def load_supply_inputs(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, SupplyInputs]:
-    readiness = calculate_readiness(session, actor, order_ids)
-    inputs = {order_id: SupplyInputs(materials=readiness.get(order_id, [])) for order_id in order_ids}
-    _add_purchases(session, inputs)
-    _add_fabric_colours(session, inputs)
-    return inputs
-
-
-def _add_purchases(session: Session, inputs: dict[UUID, SupplyInputs]) -> None:
-    # A purchase order may serve several orders, so only the fabrics in this order's BOM count.
-    has_unreceived_fabric = (
+SELECT_PURCHASES = (
+    select(
+        col(PurchaseOrderLink.order_id),
+        col(PurchaseOrder.id),
+        col(PurchaseOrder.po_no),
+        col(PurchaseOrder.expected_date),
+        col(PurchaseOrder.status).in_(PLACED_STATUSES),
+        # A purchase order may serve several orders, so only the fabrics in this order's BOM count.
         select(PurchaseOrderLine)
-        .join(Material)
-        .join(OrderBomLine)
+        .join(OrderBomLine, col(OrderBomLine.material_id) == PurchaseOrderLine.material_id)
         .where(
             col(PurchaseOrderLine.purchase_order_id) == PurchaseOrder.id,
             col(PurchaseOrderLine.received_qty) < PurchaseOrderLine.qty,
-            col(Material.kind) == MaterialKind.FABRIC,
+            IS_FABRIC_LINE,
             col(OrderBomLine.order_id) == PurchaseOrderLink.order_id,
         )
-        .exists()
+        .exists(),
     )
-    statement = (
-        select(
-            col(PurchaseOrderLink.order_id),
-            col(PurchaseOrder.id),
-            col(PurchaseOrder.po_no),
-            col(PurchaseOrder.expected_date),
-            col(PurchaseOrder.status).in_(PLACED_STATUSES),
-            has_unreceived_fabric,
-        )
-        .join_from(PurchaseOrderLink, PurchaseOrder)
-        .where(
-            col(PurchaseOrderLink.order_id).in_(inputs),
-            col(PurchaseOrder.status).in_(ON_ORDER_STATUSES),
-            col(PurchaseOrder.expected_date).is_not(None),
-        )
-        .order_by(col(PurchaseOrder.expected_date), col(PurchaseOrder.po_no))
+    .join_from(PurchaseOrderLink, PurchaseOrder)
+    .where(
+        col(PurchaseOrderLink.order_id) == ANY_ORDER_ID,
+        col(PurchaseOrder.status).in_(ON_ORDER_STATUSES),
+        col(PurchaseOrder.expected_date).is_not(None),
     )
-    for order_id, *values in fetch_rows(session, statement):
-        inputs[order_id].purchases.append(AwaitedPurchase(*values))
+    .order_by(col(PurchaseOrder.expected_date), col(PurchaseOrder.po_no))
+)
 
 
-def _add_fabric_colours(session: Session, inputs: dict[UUID, SupplyInputs]) -> None:
-    statement = (
-        select(col(OrderBomLine.order_id), col(OrderBomLine.colours))
-        .join(Material)
-        .where(col(OrderBomLine.order_id).in_(inputs), col(Material.kind) == MaterialKind.FABRIC)
-    )
-    for order_id, colours in fetch_rows(session, statement):
-        inputs[order_id].fabric_colours.append(colours)
+def load_outlook_inputs(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, OutlookInputs]:
+    """`order_ids` must belong to the company of `actor`."""
+    session.flush()
+    connection = session.connection()
+    order_rows = connection.execute(SELECT_ORDERS, {"order_ids": list(order_ids)}).all()
+    inputs = {order_id: OutlookInputs(*values) for order_id, *values in order_rows}
+
+    unended_ids = [order_id for order_id, order in inputs.items() if order.stage not in ENDED_STAGES]
+    for row in connection.execute(SELECT_MILESTONES, {"order_ids": unended_ids}).all():
+        inputs[row[0]].milestones.append(MilestoneDates._make(row[1:]))
+
+    open_ids = [order_id for order_id, order in inputs.items() if order.stage in OPEN_STAGES]
+    for row in connection.execute(SELECT_PURCHASES, {"order_ids": open_ids}).all():
+        inputs[row[0]].purchases.append(AwaitedPurchase._make(row[1:]))
+    for order_id, materials in calculate_readiness(session, actor, open_ids).items():
+        inputs[order_id].materials = materials
+    return inputs

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import date
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -52,7 +52,10 @@ class MissingFabricRisk(Schema):
     colours: list[str]
 
 
-Risk = LateForecastRisk | CreditDeadlineRisk | ShortageRisk | OverduePurchaseRisk | MissingFabricRisk
+Risk = Annotated[
+    LateForecastRisk | CreditDeadlineRisk | ShortageRisk | OverduePurchaseRisk | MissingFabricRisk,
+    Field(discriminator="code"),
+]
 
 
 def build_forecast_risk(slip: Slip, last_fabric_purchase: AwaitedPurchase | None) -> LateForecastRisk:
@@ -81,12 +84,12 @@ def find_credit_risks(forecast_date: date, latest_ship_date: date | None) -> Ite
 
 def find_shortage_risks(materials: Sequence[MaterialReadiness], kind: MaterialKind) -> Iterator[ShortageRisk]:
     for material in materials:
-        if material.kind is kind and material.without_wastage.shortage_qty:
+        if material.kind is kind and (shortage_qty := material.without_wastage.shortage_qty):
             yield ShortageRisk(
                 code="fabric_short" if kind is MaterialKind.FABRIC else "trim_short",
                 material_id=material.material_id,
                 material_name=material.name,
-                shortage_qty=material.without_wastage.shortage_qty,
+                shortage_qty=shortage_qty,
                 unit=material.unit,
             )
 
