@@ -8,6 +8,5 @@ export default defineConfig({
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/sdk',
     { name: '@tanstack/react-query', mutationOptions: false },
-    { name: 'zod', requests: false, responses: false },
   ],
 });

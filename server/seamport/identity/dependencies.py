@@ -7,6 +7,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from seamport.core.actor import Actor, Role
+from seamport.core.changes import set_session_company
 from seamport.core.database import SessionDep
 from seamport.core.dependencies import SettingsDep
 from seamport.core.errors import UnauthorizedError
@@ -25,7 +26,9 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
 def get_actor(token: BearerToken, session: SessionDep, settings: SettingsDep) -> Actor:
-    return authenticate_token(session, settings, token)
+    actor = authenticate_token(session, settings, token)
+    set_session_company(session, actor.company_id)
+    return actor
 
 
 CurrentActor = Annotated[Actor, Depends(get_actor)]

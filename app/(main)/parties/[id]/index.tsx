@@ -1,0 +1,79 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ArchiveButton } from '@/components/base-data/ArchiveButton';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { Card, ListCard } from '@/components/common/Card';
+import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { QueryView } from '@/components/common/QueryView';
+import { BottomBar, Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { useParty } from '@/hooks/base-data/useBaseData';
+import { useHasRole } from '@/hooks/useAccount';
+import { type PartyRead, updateParty } from '@/services/generated';
+
+export default function PartyScreen() {
+  const { t } = useTranslation();
+  const query = useParty(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen title={query.data ? t(`baseData.${query.data.type}.name`) : t('baseData.title')}>
+      <QueryView query={query}>{(party) => <PartyDetail party={party} />}</QueryView>
+    </Screen>
+  );
+}
+
+function PartyDetail({ party }: { party: PartyRead }) {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole('admin');
+  const hasContact = Boolean(party.contactName || party.email || party.phone || party.address);
+  return (
+    <>
+      <ScrollContent>
+        <Card>
+          <Row gap="md">
+            <Avatar name={party.name} size={52} />
+            <Column gap="none" flex>
+              <Text variant="header">{party.name}</Text>
+              {party.country ? <Text variant="secondary">{party.country}</Text> : null}
+            </Column>
+            {party.archived && <StatusTag tone="neutral" label={t('baseData.archived')} />}
+          </Row>
+          <DetailRow label={t('common.currency')} value={party.currency} />
+          <DetailRow label={t('baseData.paymentTerms')} value={t('baseData.days', { count: party.paymentTermsDays })} />
+        </Card>
+        {hasContact && (
+          <Card title={t('baseData.contact')}>
+            <DetailRow label={t('baseData.contactName')} value={party.contactName} />
+            <DetailRow label={t('account.email')} value={party.email} />
+            <DetailRow label={t('account.phone')} value={party.phone} />
+            <DetailRow label={t('account.address')} value={party.address} />
+          </Card>
+        )}
+        {party.type === 'customer' && (
+          <ListCard>
+            <ListRow
+              icon="clipboard-text-outline"
+              title={t('baseData.customerOrders')}
+              onPress={() => router.navigate(`/orders?customerId=${party.id}`)}
+            />
+          </ListCard>
+        )}
+      </ScrollContent>
+      {isAdmin && (
+        <BottomBar>
+          <ArchiveButton record={party} update={updateParty} />
+          <Button
+            flex
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => router.push(`/parties/${party.id}/edit`)}
+          />
+        </BottomBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { Text } from '@/components/common/Text';
+import { radius, spacing } from '@/lib/tokens';
+import { useFeedbackStore } from '@/stores/feedback';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+// Clears the tab bar and the bottom bar, so that the next action stays reachable.
+const BOTTOM_OFFSET = 76;
+
+export function SnackbarHost() {
+  const snackbar = useFeedbackStore((state) => state.snackbar);
+  if (!snackbar) return null;
+  return (
+    <Portal>
+      <Snackbar
+        key={snackbar.id}
+        visible
+        duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+        action={snackbar.action}
+        onDismiss={() =>
+          useFeedbackStore.setState((state) => (state.snackbar === snackbar ? { snackbar: null } : state))
+        }
+        wrapperStyle={{ bottom: BOTTOM_OFFSET }}
+        style={{ borderRadius: radius.card, marginHorizontal: spacing.lg }}
+      >
+        <Text color="onInverse">{snackbar.message}</Text>
+      </Snackbar>
+    </Portal>
+  );
+}

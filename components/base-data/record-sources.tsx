@@ -1,0 +1,70 @@
+/** How pickers and filters list and describe base data and staff. */
+import { t } from 'i18next';
+
+import { Avatar } from '@/components/common/Avatar';
+import type { RecordSource } from '@/components/common/RecordSheet';
+import { useUserList } from '@/hooks/account/useUsers';
+import { useMaterialList, usePartyList, useWorkerList, useWorkshopList } from '@/hooks/base-data/useBaseData';
+import { formatQuantity, joinDetails } from '@/lib/units';
+import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
+
+export function getPartySource(type: PartyType | undefined): RecordSource<PartyRead> {
+  return {
+    useRecords: (search) => usePartyList({ type, search }),
+    describeRecord: (party) => ({
+      label: party.name,
+      description: joinDetails(party.country, party.currency),
+      leading: <Avatar name={party.name} size={36} />,
+    }),
+    emptyMessage: t('baseData.pickerEmpty'),
+  };
+}
+
+export function getMaterialSource(): RecordSource<MaterialRead> {
+  return {
+    useRecords: (search) => useMaterialList({ search }),
+    describeRecord: (material) => ({
+      label: material.name,
+      description: joinDetails(
+        material.code,
+        t(`baseData.materialKinds.${material.kind}`),
+        t('baseData.onHand', { qty: formatQuantity(material.onHand, material.unit) }),
+      ),
+    }),
+    emptyMessage: t('baseData.pickerEmpty'),
+  };
+}
+
+export function getWorkshopSource(): RecordSource<WorkshopRead> {
+  return {
+    useRecords: (search) => useWorkshopList({ search }),
+    describeRecord: (workshop) => ({
+      label: workshop.name,
+      description: workshop.isOutsideFactory ? t('baseData.outsideFactory') : undefined,
+    }),
+    emptyMessage: t('baseData.pickerEmpty'),
+  };
+}
+
+export function getWorkerSource(workshopId?: string): RecordSource<WorkerRead> {
+  return {
+    useRecords: (search) => useWorkerList({ search, workshopId: workshopId || undefined }),
+    describeRecord: (worker) => ({
+      label: worker.name,
+      description: worker.workshopName,
+      leading: <Avatar name={worker.name} size={36} />,
+    }),
+    emptyMessage: t('baseData.pickerEmpty'),
+  };
+}
+
+export function getUserSource(): RecordSource<UserRead> {
+  return {
+    useRecords: (search) => useUserList({ search, active: true }),
+    describeRecord: (user) => ({
+      label: user.name,
+      description: t(`roles.${user.role}`),
+      leading: <Avatar name={user.name} size={36} />,
+    }),
+  };
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDisclosure } from '@/hooks/useDisclosure';
+
+import { IconButton } from './Button';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetControl } from './Sheet';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  description?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface ActionListProps {
+  title: string;
+  /** False entries are omitted, so that `isAllowed && { … }` works. */
+  actions: (MenuAction | false)[];
+}
+
+export function ActionSheet({ isOpen, close, title, actions }: SheetControl & ActionListProps) {
+  return (
+    <Sheet isOpen={isOpen} close={close} title={title}>
+      <View>
+        {actions
+          .filter((action) => action !== false)
+          .map(({ label, icon, description, isDestructive, onPress }) => (
+            <ListRow
+              key={label}
+              icon={icon}
+              title={label}
+              subtitle={description}
+              color={isDestructive ? 'danger' : undefined}
+              hasChevron={false}
+              onPress={() => {
+                close();
+                onPress();
+              }}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+}
+
+/** A header button that opens the actions of a screen. Renders nothing when there is none. */
+export function ActionMenu({
+  title,
+  actions,
+  icon = 'dots-horizontal',
+  label,
+}: ActionListProps & { icon?: IconName; label?: string }) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  if (!actions.some(Boolean)) return null;
+  return (
+    <>
+      <IconButton icon={icon} label={label ?? t('common.more')} onPress={sheet.open} />
+      <ActionSheet {...sheet} title={title} actions={actions} />
+    </>
+  );
+}

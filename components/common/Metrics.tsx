@@ -1,0 +1,43 @@
+import type { BigSource } from 'big.js';
+
+import { formatAmount } from '@/lib/numbers';
+import type { ColorName } from '@/lib/tokens';
+
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface Metric {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** Labelled figures spread across a card; they wrap when they do not fit. */
+export function MetricRow({ metrics, labelColor }: { metrics: Metric[]; labelColor?: ColorName }) {
+  return (
+    <Row justify="space-between" align="flex-start" wrap>
+      {metrics.map(({ label, value, color }, index) => (
+        <Column key={label} gap="none" align={index > 0 && index === metrics.length - 1 ? 'flex-end' : 'flex-start'}>
+          <Text variant="caption" color={labelColor}>
+            {label}
+          </Text>
+          <Text variant="title" color={color} tabular>
+            {value}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** A card's headline amount, with a smaller currency code. */
+export function HeadlineAmount({ value, currency, color }: { value: BigSource; currency: string; color?: ColorName }) {
+  return (
+    <Text variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" weight="bold" color={color}>
+        {currency}{' '}
+      </Text>
+      {formatAmount(value, currency)}
+    </Text>
+  );
+}

@@ -1,0 +1,75 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/hooks/useColors';
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface StepperProps {
+  labels: readonly string[];
+  currentIndex: number;
+  /** Called when the user presses a completed step. */
+  onSelect: (index: number) => void;
+}
+
+/** The numbered steps of a long form. */
+export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
+  const colors = useColors();
+  return (
+    <Row gap="xs" style={styles.stepper}>
+      {labels.map((label, index) => {
+        const isDone = index < currentIndex;
+        const isCurrent = index === currentIndex;
+        const fill = isDone ? colors.success : isCurrent ? colors.brand : undefined;
+        return (
+          <Fragment key={label}>
+            {index > 0 && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+            <Touchable
+              aria-label={label}
+              aria-selected={isCurrent}
+              disabled={!isDone}
+              onPress={() => onSelect(index)}
+              style={styles.step}
+            >
+              <View style={[styles.marker, { backgroundColor: fill, borderColor: fill ?? colors.border }]}>
+                {isDone ? (
+                  <Icon name="check" size={14} color="card" />
+                ) : (
+                  <Text
+                    variant="caption"
+                    weight="semibold"
+                    color={isCurrent ? 'onBrand' : 'secondary'}
+                    maxFontSizeMultiplier={1}
+                  >
+                    {index + 1}
+                  </Text>
+                )}
+              </View>
+              <Text
+                variant="secondary"
+                weight={isCurrent ? 'semibold' : 'regular'}
+                color={isDone || isCurrent ? 'text' : 'secondary'}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { marginVertical: -spacing.sm },
+  step: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6, minHeight: MIN_TOUCH_SIZE },
+  marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
+  line: { flexGrow: 1, minWidth: spacing.xs, height: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ViewStyle } from 'react-native';
+
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useColors } from '@/hooks/useColors';
+import { radius, spacing } from '@/lib/tokens';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  isOptional?: boolean;
+  /** Takes an equal share of a `FieldRow`. */
+  flex?: boolean;
+}
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  isOptional,
+  flex,
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Column flex={flex} style={styles.frame}>
+      <Row>
+        <Text variant="secondary" weight="semibold" color="text" style={styles.label}>
+          {label}
+        </Text>
+        {isOptional && <Text variant="caption">{t('common.optional')}</Text>}
+      </Row>
+      {children}
+      {error || hint ? (
+        <Text variant="caption" color={error ? 'danger' : 'secondary'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** Fields side by side; give each `flex`. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <Row gap="md" align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
+export function useInputBoxStyle(hasError: boolean, isFocused = false): ViewStyle[] {
+  const colors = useColors();
+  const restingColor = isFocused ? colors.text : colors.border;
+  return [styles.box, { backgroundColor: colors.card, borderColor: hasError ? colors.danger : restingColor }];
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  label: { flexShrink: 1 },
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.input,
+    borderWidth: 1,
+  },
+});

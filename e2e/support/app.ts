@@ -1,0 +1,90 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { ApiUser } from './api';
+import { SERVER_URL, TIME_ZONE } from './environment';
+
+/** Drives the app as a user does. Locators match only what is visible, and the open sheet takes precedence. */
+export class App {
+  /** The number of taps made through this object, for the tap budgets of everyday jobs. */
+  tapCount = 0;
+
+  constructor(
+    readonly page: Page,
+    private readonly language = 'en',
+  ) {}
+
+  /** Opens `url`, signed in as `user` unless it is null. Call it once per page; navigate by tapping afterwards. */
+  async open(user: ApiUser | null, url = '/') {
+    const preferences = { state: { language: this.language, theme: 'system', serverUrl: SERVER_URL }, version: 1 };
+    const storage: Record<string, string> = { preferences: JSON.stringify(preferences) };
+    if (user) {
+      const { token, ...account } = user.session;
+      Object.assign(storage, { 'secure:token': token, account: JSON.stringify(account) });
+    }
+    await this.page.addInitScript((items) => {
+      // Only on the first load, so that a reload keeps what the app has stored since.
+      if (window === window.top && !localStorage.preferences) Object.assign(localStorage, items);
+    }, storage);
+    await this.page.goto(url);
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+  }
+
+  getSheet() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  async expectText(text: string | RegExp) {
+    await expect(this.getText(text).first()).toBeVisible();
+  }
+
+  async tap(locator: Locator) {
+    this.tapCount += 1;
+    await locator.click();
+  }
+
+  tapButton(name: string | RegExp) {
+    return this.tap(this.getButton(name));
+  }
+
+  tapText(text: string | RegExp) {
+    return this.tap(this.getText(text).last());
+  }
+
+  tapTab(name: string) {
+    return this.tap(this.page.getByRole('tab', { name, exact: true }).filter({ visible: true }).last());
+  }
+
+  fill(label: string, text: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true }).filter({ visible: true }).last().fill(text);
+  }
+
+  /** Opens the picker called `label` and chooses `option`. */
+  async choose(label: string, option: string) {
+    await this.tapButton(label);
+    await this.tap(this.getSheet().getByText(option).first());
+  }
+
+  /** Opens the date field called `label`, which must be empty or in the current month, and chooses a later `isoDate`. */
+  async chooseDate(label: string, isoDate: string) {
+    const [year = 0, month = 0, day = 0] = isoDate.split('-').map(Number);
+    const today = new Date(new Date().toLocaleString('en-US', { timeZone: TIME_ZONE }));
+    await this.tapButton(label);
+    const monthCount = (year - today.getFullYear()) * 12 + month - 1 - today.getMonth();
+    for (let index = 0; index < monthCount; index += 1) {
+      await this.tap(this.getSheet().getByTestId('react-native-paper-dates-next-month'));
+    }
+    await this.tap(this.getSheet().getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`));
+  }
+
+  /** Presses `label` in the confirmation dialog. */
+  confirm(label: string) {
+    return this.tap(this.page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }));
+  }
+}

@@ -1,0 +1,49 @@
+/** Captures screens of the demo company into screenshots/, once per language and theme. */
+import { createInstance, type TFunction } from 'i18next';
+
+import { en } from '../../i18n/locales/en';
+import { zhCN } from '../../i18n/locales/zh-CN';
+import type { Role } from '../../services/generated';
+import { ApiCompany, type ApiUser, logInToDemoCompany } from './api';
+import type { App } from './app';
+import { expect, test } from './test';
+
+interface ScreenOptions {
+  /** A demo role (default admin), the administrator of a new company, or nobody. */
+  user?: Role | 'new_company' | 'signed_out';
+  /** Runs once the route has loaded, to open a sheet or fill a form. It must not change the demo company. */
+  prepare?: (app: App, t: TFunction) => Promise<unknown>;
+  /** A taller viewport, to show a screen that scrolls. */
+  height?: number;
+}
+
+async function getUser(user: ScreenOptions['user'] = 'admin') {
+  if (user === 'signed_out') return null;
+  return user === 'new_company' ? (await ApiCompany.register()).admin : logInToDemoCompany(user);
+}
+
+async function waitUntilLoaded({ page }: App) {
+  await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+}
+
+export function captureScreen(
+  name: string,
+  route: string | ((user: ApiUser) => Promise<string>),
+  options: ScreenOptions = {},
+) {
+  test(name, async ({ app, page, language, colorScheme, viewport }) => {
+    const user = await getUser(options.user);
+    if (options.height && viewport) await page.setViewportSize({ ...viewport, height: options.height });
+    await app.open(user, typeof route === 'string' ? route : await route(user!));
+    await waitUntilLoaded(app);
+    if (options.prepare) {
+      const resources = { en: { translation: en }, zh: { translation: zhCN } };
+      await options.prepare(app, await createInstance().init({ lng: language, resources }));
+      await waitUntilLoaded(app);
+    }
+    await page.screenshot({ path: `screenshots/${name}.${language}.${colorScheme}.png`, animations: 'disabled' });
+  });
+}

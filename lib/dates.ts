@@ -1,0 +1,50 @@
+/** Calendar dates are `YYYY-MM-DD` strings, as in the API. Formats follow the interface language. */
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
+
+export function toIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function getTodayInTimeZone(timeZone: string): string {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(new Date()).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function shiftDate(isoDate: string, dayCount: number): string {
+  return toIsoDate(addDays(parseISO(isoDate), dayCount));
+}
+
+/** Positive when `toDate` is after `fromDate`. */
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+/** `15 Mar`, with the year when it is not the current one. Accepts a date or a timestamp. */
+export function formatDate(isoValue: string): string {
+  const date = parseISO(isoValue);
+  return isThisYear(date) ? format(date, t('formats.day')) : formatFullDate(isoValue);
+}
+
+/** `15 Mar 2027` */
+export function formatFullDate(isoValue: string): string {
+  return format(parseISO(isoValue), t('formats.fullDate'));
+}
+
+/** `09:12` for today, otherwise `15 Mar 09:12`. */
+export function formatTimestamp(isoTimestamp: string): string {
+  const date = parseISO(isoTimestamp);
+  const time = format(date, 'HH:mm');
+  return isToday(date) ? time : `${formatDate(isoTimestamp)} ${time}`;
+}
+
+/** Formats a `YYYY-MM` period as `March 2027`, `March` or `Mar`. */
+export function formatPeriod(period: string, style: 'monthAndYear' | 'month' | 'shortMonth' = 'monthAndYear'): string {
+  return format(parseISO(period), t(`formats.${style}`));
+}
