@@ -7,6 +7,7 @@ from sqlmodel import Session, select
 
 from seamport.base_data.models import Material
 from seamport.core.actor import Actor
+from seamport.core.dates import resolve_posting_date
 from seamport.core.decimals import ZERO, calculate_posting_amount
 from seamport.core.errors import ConflictError, RuleError
 from seamport.core.records import find_replayed_record, get_record, get_records, insert_record, mark_voided
@@ -36,9 +37,7 @@ def receive_purchase_order(
         return get_record(session, actor, PurchaseOrder, purchase_order_id)
 
     purchase_order = lock_purchase_order(session, actor, purchase_order_id, *sorted(PLACED_STATUSES))
-    date = request.date or actor.today
-    if date > actor.today:
-        raise RuleError("date_in_future", f"date {date} is after today, {actor.today}", field="date")
+    date = resolve_posting_date(actor, request.date)
     lines = {line.material_id: line for line in list_lines(session, purchase_order)}
     _validate_received_quantities(session, actor, lines, request.lines)
 

@@ -58,3 +58,29 @@ def create_order_needing(company, *materials, qty=1000, usage="1.2", wastage="5"
     bom = [{"materialId": material["id"], "usagePerPiece": usage, "wastagePct": wastage} for material in materials]
     sample = create_sample(company, bom=bom)
     return create_confirmed_order(company, **{"sampleId": sample["id"], "lines": [build_line(qty=qty)], **overrides})
+
+
+def list_suggestions(company, **params):
+    return company.admin.list_items("/purchase-suggestions", **params)
+
+
+def get_suggested_qty(company, material):
+    """Return the suggested quantity as a string, or None if `material` has no suggestion."""
+    suggestions = {suggestion["materialId"]: suggestion for suggestion in list_suggestions(company)}
+    return suggestions[material["id"]]["suggestedQty"] if material["id"] in suggestions else None
+
+
+def purchase_all_suggestions(company, **overrides):
+    lines = [{"materialId": item["materialId"], "qty": item["suggestedQty"]} for item in list_suggestions(company)]
+    return company.admin.post("/purchase-orders/from-suggestions", {"lines": lines, **overrides})["items"]
+
+
+def create_supplied_material(company, **overrides):
+    """Return a material with a default supplier and a purchase price of CNY 10."""
+    supplier_id = overrides.pop("supplierId", None) or create_supplier(company)["id"]
+    return create_material(company, **{"supplierId": supplier_id, "purchasePrice": "10", **overrides})
+
+
+def get_milestone(company, order, code):
+    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
+    return next(milestone for milestone in milestones if milestone["code"] == code)
