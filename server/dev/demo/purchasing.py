@@ -2,19 +2,21 @@
 
 from decimal import Decimal
 from functools import partial
+from uuid import UUID
 
 from sqlmodel import col
 
 from dev.demo.context import Demo
 from dev.demo.order_plans import ORDER_PLANS, OrderPlan, Problem
 from dev.demo.timeline import Event
-from seamport.approvals.service import find_latest_approval, record_decision
+from seamport.approvals.schemas import ApprovalDecision
+from seamport.approvals.service import find_latest_approval
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.records import get_records, select_records
 from seamport.inventory.requirements import list_order_requirements
-from seamport.purchasing.documents import get_material_ids, list_lines
+from seamport.purchasing.documents import list_lines
 from seamport.purchasing.formulas import round_up_to_unit
-from seamport.purchasing.lifecycle import apply_purchase_order_decision, submit_purchase_order
+from seamport.purchasing.lifecycle import submit_purchase_order
 from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLink, PurchaseOrderStatus
 from seamport.purchasing.receipts import receive_purchase_order
 from seamport.purchasing.schemas import (
@@ -25,6 +27,7 @@ from seamport.purchasing.schemas import (
 )
 from seamport.purchasing.suggestions import create_suggested_purchase_orders
 from seamport.sales_orders.models import BOOKED_STAGES
+from seamport.workflows.approvals import decide_approval
 from seamport.workflows.milestones import sync_material_milestones
 
 # Days from the order's ship date.
@@ -47,14 +50,10 @@ def plan_purchasing_events(demo: Demo) -> list[Event]:
         if placed_day < 0:
             events.append(Event(placed_day, partial(_approve_purchase_orders, demo, plan)))
         if plan.customer_po_no in TWO_LOT_ORDERS:
-            receive_first_lot = partial(_receive_materials, demo, plan, MaterialKind.FABRIC, FIRST_LOT_SHARE)
+            receive_first_lot = partial(_receive_materials, demo, plan, {MaterialKind.FABRIC}, FIRST_LOT_SHARE)
             events.append(Event(plan.ship_day + FIRST_LOT_DAY, receive_first_lot))
-        late_kind = MaterialKind.FABRIC if plan.problem is Problem.FABRIC_PO_OVERDUE else None
-        events.extend(
-            Event(plan.ship_day + RECEIVED_DAY, partial(_receive_materials, demo, plan, kind))
-            for kind in MaterialKind
-            if kind is not late_kind
-        )
+        kinds = {MaterialKind.TRIM} if plan.problem is Problem.FABRIC_PO_OVERDUE else set(MaterialKind)
+        events.append(Event(plan.ship_day + RECEIVED_DAY, partial(_receive_materials, demo, plan, kinds)))
     return events
 
 
@@ -73,25 +72,25 @@ def _submit_purchase_orders(demo: Demo, plan: OrderPlan) -> None:
 def _approve_purchase_orders(demo: Demo, plan: OrderPlan) -> None:
     for purchase_order in _list_purchase_orders(demo, plan):
         if approval := find_latest_approval(demo.session, demo.admin, purchase_order.id):
-            record_decision(demo.session, demo.admin, approval.id, is_approved=True, comment=None)
-            apply_purchase_order_decision(demo.session, demo.admin, purchase_order.id, is_approved=True)
-            sync_material_milestones(demo.session, demo.admin, get_material_ids(demo.session, purchase_order))
+            decide_approval(demo.session, demo.admin, approval.id, ApprovalDecision(decision="approved"))
 
 
-def _receive_materials(demo: Demo, plan: OrderPlan, kind: MaterialKind, share: Decimal = Decimal(1)) -> None:
-    """Receive `share` of what is outstanding on the order's purchase orders for materials of `kind`."""
+def _receive_materials(demo: Demo, plan: OrderPlan, kinds: set[MaterialKind], share: Decimal = Decimal(1)) -> None:
+    """Receive `share` of what is outstanding on the order's purchase orders for materials of `kinds`."""
+    received_ids: list[UUID] = []
     for purchase_order in _list_purchase_orders(demo, plan):
         lines = list_lines(demo.session, purchase_order)
         materials = get_records(demo.session, demo.warehouse, Material, (line.material_id for line in lines))
         received_lines = [
             MaterialQuantity(material_id=line.material_id, qty=round_up_to_unit((line.qty - line.received_qty) * share))
             for line in lines
-            if materials[line.material_id].kind is kind
+            if materials[line.material_id].kind in kinds
         ]
         if received_lines:
             request = PurchaseReceiptCreate(lines=received_lines)
             receive_purchase_order(demo.session, demo.warehouse, purchase_order.id, request)
-            sync_material_milestones(demo.session, demo.warehouse, materials.keys())
+            received_ids.extend(line.material_id for line in received_lines)
+    sync_material_milestones(demo.session, demo.warehouse, received_ids)
 
 
 def _list_purchase_orders(demo: Demo, plan: OrderPlan) -> list[PurchaseOrder]:

@@ -119,11 +119,14 @@ def create_suggested_purchase_orders(
         lines_by_supplier[supplier_id].append(line)
 
     base_prices = {material_id: row.price for material_id, row in terms.items()}
-    covered_orders = _find_covered_orders(session, actor, request.lines)
+    covered_orders = (
+        {material_id: [request.order_id] for material_id in material_ids}
+        if request.order_id
+        else _find_covered_orders(session, actor, request.lines)
+    )
     drafts: list[PurchaseOrder] = []
     for supplier_id, lines in lines_by_supplier.items():
-        covered_ids = {order_id for line in lines for order_id in covered_orders[line.material_id]}
-        order_ids = {request.order_id} if request.order_id else covered_ids
+        order_ids = {order_id for line in lines for order_id in covered_orders[line.material_id]}
         draft_id = uuid4() if drafts else request.id
         draft = _build_draft(session, actor, draft_id, supplier_id, lines, base_prices, order_ids)
         drafts.append(insert_purchase_order(session, actor, draft, batch_id=request.id))
