@@ -9,6 +9,7 @@ from dev.demo.company import seed_company
 from dev.demo.finance import plan_finance_events
 from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
+from dev.demo.purchasing import plan_purchasing_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.shipments import plan_shipments_events
 from dev.demo.timeline import Event, run_events
@@ -33,6 +34,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
     events: list[Event] = [
         *plan_samples_events(demo),
         *plan_orders_events(demo),
+        *plan_purchasing_events(demo),
         *plan_trade_docs_events(demo),
         *plan_shipments_events(demo),
         *plan_finance_events(demo),

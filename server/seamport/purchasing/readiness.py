@@ -116,12 +116,13 @@ def _select_ranked_demand() -> Subquery:
     is_linked = (linked.c.order_id == requirements.c.order_id) & (linked.c.material_id == requirements.c.material_id)
 
     def sum_prior_demand(required_qty: ColumnElement[Decimal]) -> ColumnElement[Decimal]:
-        prior_demand = func.sum(func.greatest(required_qty - requirements.c.issued_qty, 0)).over(
+        remaining_qty = func.greatest(required_qty - requirements.c.issued_qty, 0)
+        cumulative_qty = func.sum(remaining_qty).over(
             partition_by=requirements.c.material_id,
             order_by=(linked.c.order_id.is_(None), requirements.c.ship_date, requirements.c.order_no),
-            rows=(None, -1),
+            rows=(None, 0),
         )
-        return func.coalesce(prior_demand, 0)
+        return cumulative_qty - remaining_qty
 
     return (
         select(
