@@ -28,12 +28,17 @@ def build_invoice_draft(session: Session, actor: Actor, order: SalesOrder, shipm
     """Take the pieces and prices of `shipment_id`, or without it the order's pieces that are not yet invoiced."""
     invoices = _list_invoices(session, actor, order.id)
     order_lines = list_lines(session, order.id)
-    header = _build_header(session, actor, order, invoices[-1] if invoices else None)
+    customer = get_record(session, actor, Party, order.customer_id)
+    header = _build_header(session, actor, order, customer, invoices[-1] if invoices else None)
+    values = {
+        **order.model_dump(include={"order_no", "currency", "colours", "sizes"}),
+        "customer_name": customer.name,
+    }
 
     if shipment_id is None:
         invoiced = count_invoiced_pieces(line for invoice in invoices for line in parse_invoice_lines(invoice))
         pieces = Counter({(line.colour, line.size): line.qty for line in order_lines}) - invoiced
-        return InvoiceDraft.from_row(header, date=actor.today, lines=_build_lines(order_lines, pieces))
+        return InvoiceDraft.from_row(header, **values, date=actor.today, lines=_build_lines(order_lines, pieces))
 
     shipment = get_record(session, actor, Shipment, shipment_id)
     if shipment.order_id != order.id:
@@ -41,7 +46,9 @@ def build_invoice_draft(session: Session, actor: Actor, order: SalesOrder, shipm
     shipped_lines = session.exec(select_records(actor, ShipmentLine).where(ShipmentLine.shipment_id == shipment.id))
     lines = {(line.colour, line.size): line for line in _build_lines(order_lines, Counter())}
     lines |= {(line.colour, line.size): InvoiceDraftLine.model_validate(line) for line in shipped_lines}
-    return InvoiceDraft.from_row(header, vessel=shipment.vessel, date=shipment.date, lines=list(lines.values()))
+    return InvoiceDraft.from_row(
+        header, **values, vessel=shipment.vessel, date=shipment.date, lines=list(lines.values())
+    )
 
 
 def _list_invoices(session: Session, actor: Actor, order_id: UUID) -> Sequence[TradeDoc]:
@@ -55,13 +62,14 @@ def _build_lines(order_lines: Sequence[OrderLineInput], pieces: Counter[Cell]) -
     return [InvoiceDraftLine.from_row(line, qty=pieces[line.colour, line.size]) for line in order_lines]
 
 
-def _build_header(session: Session, actor: Actor, order: SalesOrder, last_invoice: TradeDoc | None) -> InvoiceHeader:
+def _build_header(
+    session: Session, actor: Actor, order: SalesOrder, customer: Party, last_invoice: TradeDoc | None
+) -> InvoiceHeader:
     credit_statement = select_records(actor, LetterOfCredit).where(LetterOfCredit.order_id == order.id)
     credit = session.exec(credit_statement.order_by(col(LetterOfCredit.created_at).desc()).limit(1)).first()
     if last_invoice:
         return InvoiceHeader.from_row(last_invoice, vessel="", lc_no=credit.lc_no if credit else last_invoice.lc_no)
 
-    customer = get_record(session, actor, Party, order.customer_id)
     sample = get_record(session, actor, Sample, order.sample_id) if order.sample_id else None
     return InvoiceHeader(
         consignee=_join_lines(customer.name, customer.address or customer.country),

@@ -136,6 +136,11 @@ class InvoiceDraftLine(Schema):
 class InvoiceDraft(InvoiceHeader):
     """The prefilled values of a new invoice. lines has every cell of the order, some with qty 0."""
 
+    order_no: str
+    customer_name: str
+    currency: str
+    colours: list[str]
+    sizes: list[str]
     date: dt.date
     lines: list[InvoiceDraftLine]
 

@@ -68,7 +68,7 @@ def create_invoice(session: Session, actor: Actor, request: InvoiceCreate) -> Tr
     order = _lock_writable_order(session, actor, request.order_id)
     draft = build_invoice_draft(session, actor, order, request.shipment_id)
     values = {
-        **draft.model_dump(exclude={"lines"}),
+        **draft.model_dump(include={"date", *HEADER_FIELDS}),
         **request.model_dump(exclude={"lines"}, exclude_none=True),
         **_build_invoice_columns(order, request.lines),
     }
