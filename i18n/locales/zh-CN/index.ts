@@ -1,7 +1,11 @@
 import { auth, account, company, staff, accountErrors } from './account';
 import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
+import { customs, customsErrors } from './customs';
 import { home } from './home';
+import { credits, creditErrors, creditActivity } from './letters-of-credit';
+import { printouts } from './printouts';
+import { tradeDocs, packing, tradeDocErrors, tradeDocActivity, countdown } from './trade-docs';
 
 export const zhCN = {
   auth,
@@ -17,11 +21,23 @@ export const zhCN = {
   units,
   validation,
   currencies,
+  customs,
   home,
+  credits,
+  printouts,
+  tradeDocs,
+  packing,
+  countdown,
   errors: {
     ...accountErrors,
     ...baseDataErrors,
     ...commonErrors,
+    ...customsErrors,
+    ...creditErrors,
+    ...tradeDocErrors,
   },
-  activityEvents: {},
+  activityEvents: {
+    ...creditActivity,
+    ...tradeDocActivity,
+  },
 };
