@@ -9,9 +9,11 @@ from dev.demo.company import seed_company
 from dev.demo.finance import plan_finance_events
 from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
+from dev.demo.production import plan_production_events
 from dev.demo.purchasing import plan_purchasing_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.shipments import plan_shipments_events
+from dev.demo.stock import plan_stock_events
 from dev.demo.timeline import Event, run_events
 from dev.demo.trade_docs import plan_trade_docs_events
 from seamport.core.database import create_database_engine
@@ -35,6 +37,8 @@ def _seed_history(session: Session, settings: Settings) -> None:
         *plan_samples_events(demo),
         *plan_orders_events(demo),
         *plan_purchasing_events(demo),
+        *plan_stock_events(demo),
+        *plan_production_events(demo),
         *plan_trade_docs_events(demo),
         *plan_shipments_events(demo),
         *plan_finance_events(demo),

@@ -1,0 +1,39 @@
+"""Output shows on the order's tracking."""
+
+from decimal import Decimal
+
+from tests.production.factories import record_output, void_output
+from tests.sales_orders.factories import create_confirmed_order
+from tests.support.api import get_date
+
+
+def get_tracking(company, order):
+    return company.admin.get(f"/orders/{order['id']}/tracking")
+
+
+def get_completed_date(company, order, code):
+    return next(row["completedDate"] for row in get_tracking(company, order)["milestones"] if row["code"] == code)
+
+
+def test_finished_output_sets_the_order_progress(company):
+    order = create_confirmed_order(company)
+
+    record_output(company, order, 400)
+
+    assert Decimal(get_tracking(company, order)["progressPct"]) == 40
+
+
+def test_first_cutting_output_completes_cutting_started_on_its_date(company):
+    order = create_confirmed_order(company, orderDate=get_date(-10))
+
+    record_output(company, order, process="cutting", date=get_date(-2))
+
+    assert get_completed_date(company, order, "cutting_started") == get_date(-2)
+
+
+def test_voiding_the_only_cutting_output_reopens_cutting_started(company):
+    order = create_confirmed_order(company)
+
+    void_output(company, record_output(company, order, process="cutting"))
+
+    assert get_completed_date(company, order, "cutting_started") is None
