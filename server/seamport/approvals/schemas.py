@@ -46,7 +46,7 @@ class ApprovalSummary(Schema):
 
 
 class ApprovalRead(ApprovalSummary):
-    entity_type: RecordType
+    entity_type: Literal[RecordType.ORDER, RecordType.AMENDMENT, RecordType.PURCHASE_ORDER]
     entity_id: UUID
     document_no: str
     party_name: str

@@ -1,0 +1,124 @@
+/** The lines and terms of the document that a request refers to. */
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AmendmentChanges } from '@/components/amendments/AmendmentChanges';
+import { Card, CardLink, ListCard } from '@/components/common/Card';
+import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import { SizeMatrixTable } from '@/components/orders/SizeMatrixTable';
+import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { formatFullDate } from '@/lib/dates';
+import { formatAmount, formatPercent, formatPrice } from '@/lib/numbers';
+import { extractPricing } from '@/lib/order-pricing';
+import { formatQuantity, joinDetails } from '@/lib/units';
+import type { ApprovalDetail, OrderRead, PurchaseOrderRead } from '@/services/generated';
+
+function OrderLinesCard({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const getColourDisplay = useColourDisplay();
+  const { unitPrice, sizePrices, cellPrices } = extractPricing(order.lines);
+  const exceptions = [
+    ...sizePrices.map(({ size, price }) => ({ label: size, price })),
+    ...cellPrices.map(({ colour, size, price }) => ({
+      label: joinDetails(getColourDisplay(colour).label, size),
+      price,
+    })),
+  ];
+  return (
+    <Card title={t('orderEditor.coloursAndSizes')}>
+      <SizeMatrixTable colours={order.colours} sizes={order.sizes} lines={order.lines} />
+      <DetailRow label={t('orderEditor.unitPrice')} value={unitPrice && formatPrice(unitPrice, order.currency)} />
+      {exceptions.map(({ label, price }) => (
+        <DetailRow key={label} label={t('approvals.priceOf', { label })} value={formatPrice(price, order.currency)} />
+      ))}
+    </Card>
+  );
+}
+
+function OrderTermsCard({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const deposit =
+    Number(order.depositPct) > 0 && t('approvals.deposit', { percent: formatPercent(order.depositPct ?? 0) });
+  return (
+    <Card
+      title={order.orderNo}
+      accessory={<CardLink label={t('approvals.openOrder')} onPress={() => router.push(`/orders/${order.id}`)} />}
+    >
+      <DetailRow label={t('orderEditor.style')} value={order.styleNo && `${order.styleNo} ${order.styleName}`} />
+      <DetailRow label={t('orderEditor.customerPoNo')} value={order.customerPoNo} />
+      <DetailRow label={t('orderEditor.shipDate')} value={formatFullDate(order.shipDate)} />
+      <DetailRow
+        label={t('orderEditor.tradeTerms')}
+        value={joinDetails(order.tradeTerms, order.portOfLoading, order.portOfDischarge)}
+      />
+      <DetailRow
+        label={t('orderEditor.paymentMethod')}
+        value={joinDetails(t(`orderEditor.paymentMethods.${order.paymentMethod}`), deposit)}
+      />
+      <DetailRow label={t('orderEditor.tolerance')} value={`±${formatPercent(order.tolerancePct)}`} />
+      <DetailRow label={t('common.notes')} value={order.notes} />
+    </Card>
+  );
+}
+
+function PurchaseOrderCards({ purchaseOrder }: { purchaseOrder: PurchaseOrderRead }) {
+  const { t } = useTranslation();
+  const { currency, expectedDate } = purchaseOrder;
+  const link = (
+    <CardLink
+      label={t('approvals.openPurchaseOrder')}
+      onPress={() => router.push(`/purchase-orders/${purchaseOrder.id}`)}
+    />
+  );
+  return (
+    <>
+      <ListCard title={t('approvals.materials')}>
+        {purchaseOrder.lines.map((line) => (
+          <ListRow
+            key={line.materialId}
+            title={line.materialName}
+            subtitle={joinDetails(
+              line.materialCode,
+              `${formatQuantity(line.qty, line.unit)} × ${formatPrice(line.price, currency)}`,
+            )}
+            trailing={
+              <Text weight="semibold" tabular>
+                {formatAmount(line.amount, currency)}
+              </Text>
+            }
+          />
+        ))}
+      </ListCard>
+      <Card title={purchaseOrder.poNo} accessory={link}>
+        <DetailRow label={t('approvals.expectedDate')} value={expectedDate && formatFullDate(expectedDate)} />
+        {purchaseOrder.orders.map((order) => (
+          <DetailRow
+            key={order.id}
+            label={t('approvals.forOrder')}
+            value={joinDetails(order.orderNo, order.customerName)}
+            onPress={() => router.push(`/orders/${order.id}`)}
+          />
+        ))}
+        <DetailRow label={t('common.notes')} value={purchaseOrder.notes} />
+      </Card>
+    </>
+  );
+}
+
+export function ApprovalDocument({ approval: { order, amendment, purchaseOrder } }: { approval: ApprovalDetail }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {amendment && (
+        <Card title={t('amendments.numbered', { number: amendment.number })}>
+          <Text>{amendment.reason}</Text>
+          <AmendmentChanges amendment={amendment} />
+        </Card>
+      )}
+      {order && !amendment && <OrderLinesCard order={order} />}
+      {order && <OrderTermsCard order={order} />}
+      {purchaseOrder && <PurchaseOrderCards purchaseOrder={purchaseOrder} />}
+    </>
+  );
+}

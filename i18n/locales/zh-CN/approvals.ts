@@ -1,0 +1,76 @@
+import type { Translation } from '../../types';
+import type * as en from '../en/approvals';
+
+export const approvals: Translation<typeof en.approvals> = {
+  title: '审批',
+  detailTitle: '审批详情',
+  searchPlaceholder: '单号、客户或供应商',
+  views: {
+    toDecide: '待我审批',
+    requested: '我发起的',
+    all: '全部',
+  },
+  emptyTitles: {
+    toDecide: '没有待您审批的单据',
+    requested: '您还没有发起审批',
+    all: '暂无审批记录',
+  },
+  emptyMessage: '金额超过 {{threshold}} 的订单、变更和采购单提交后会显示在这里。',
+  documentTypes: {
+    order: '销售订单',
+    amendment: '订单变更',
+    purchase_order: '采购单',
+  },
+  statuses: {
+    pending: '待审批',
+    approved: '已批准',
+    rejected: '已驳回',
+    withdrawn: '已撤回',
+  },
+  outcomes: {
+    approved: '{{name}} 已批准',
+    rejected: '{{name}} 已驳回',
+    withdrawn: '已撤回',
+  },
+  waiting: '等待审批',
+  waitingForYou: '等待您审批',
+  requestedBy: '{{name}} 提交于 {{time}}',
+  changedSince: '单据在此次申请后有过修改，以下为当前内容。',
+  priceOf: '{{label}} 单价',
+  deposit: '定金 {{percent}}',
+  materials: '采购明细',
+  expectedDate: '预计到货',
+  forOrder: '关联订单',
+  openOrder: '查看订单',
+  openPurchaseOrder: '查看采购单',
+  approve: '批准',
+  reject: '驳回',
+  withdraw: '撤回',
+  comment: '驳回意见',
+  rejectTitle: '驳回 {{documentNo}}',
+  withdrawTitle: '撤回此申请？',
+  returnsToDraft: '{{documentNo}} 将退回草稿，可修改后重新提交。',
+  orderKeepsValues: '{{documentNo}} 的数量、单价和交期保持不变。',
+  approvedMessage: '已批准 {{documentNo}}',
+  rejectedMessage: '已驳回 {{documentNo}}',
+  withdrawnMessage: '申请已撤回',
+  noApprover: {
+    screenTitle: '未能提交',
+    title: '还没有人可以审批',
+    message: '金额超过 {{threshold}} 须由您以外的人审批。已填内容会保留，完成以下任一项后再提交即可。',
+    invite: '邀请同事',
+    inviteHint: '管理员或财务可以审批。',
+    changeThreshold: '调整审批额度',
+    changeThresholdHint: '不超过额度的单据无需审批。',
+  },
+};
+
+export const approvalErrors: Translation<typeof en.approvalErrors> = {
+  approval_not_pending: '该申请已被处理或撤回。',
+  comment_required: '请填写驳回意见。',
+  document_pending: '{{documentNo}} 正在审批中，暂不能修改。',
+  no_approver: '没有其他人可以审批，请邀请同事或调整审批额度。',
+  not_approver: '您不是该申请的审批人。',
+  not_requester: '只有申请人可以撤回。',
+  own_approval: '不能审批自己提交的申请。',
+};
