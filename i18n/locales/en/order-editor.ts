@@ -129,3 +129,18 @@ export const orderEditorErrors = {
   total_below_shipped: 'The new total must cover the {{shippedQty, decimal}} pcs already shipped.',
   user_inactive: '{{name}} is deactivated. Choose someone else.',
 };
+
+export const orderEditorActivity = {
+  order_created: 'Created the order for {{qty, decimal}} pcs',
+  order_created_priced: 'Created the order for {{qty, decimal}} pcs, {{currency}} {{amount, money}}',
+  order_edited: 'Edited the order',
+  bom_edited: 'Edited the bill of materials',
+  stage_changed: 'Moved the order to “$t(orderStages.{{to}})”',
+  order_withdrawn: 'Withdrew the request for approval',
+  order_approved: 'Approved the order',
+  order_rejected: 'Rejected the order',
+  amendment_requested: 'Requested amendment {{number}}',
+  amendment_applied: 'Applied amendment {{number}}',
+  amendment_rejected: 'Rejected amendment {{number}}',
+  amendment_withdrawn: 'Withdrew amendment {{number}}',
+};

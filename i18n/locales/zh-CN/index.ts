@@ -1,9 +1,11 @@
 import { auth, account, company, staff, accountErrors } from './account';
+import { approvals, approvalErrors } from './approvals';
 import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
 import { customs, customsErrors } from './customs';
 import { home } from './home';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
+import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
 import { tradeDocs, packing, tradeDocErrors, tradeDocActivity, countdown } from './trade-docs';
 
@@ -12,6 +14,7 @@ export const zhCN = {
   account,
   company,
   staff,
+  approvals,
   baseData,
   common,
   tabs,
@@ -24,20 +27,26 @@ export const zhCN = {
   customs,
   home,
   credits,
+  sizeMatrix,
+  orderEditor,
+  amendments,
   printouts,
   tradeDocs,
   packing,
   countdown,
   errors: {
     ...accountErrors,
+    ...approvalErrors,
     ...baseDataErrors,
     ...commonErrors,
     ...customsErrors,
     ...creditErrors,
+    ...orderEditorErrors,
     ...tradeDocErrors,
   },
   activityEvents: {
     ...creditActivity,
+    ...orderEditorActivity,
     ...tradeDocActivity,
   },
 };

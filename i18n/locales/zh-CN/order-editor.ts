@@ -131,3 +131,18 @@ export const orderEditorErrors: Translation<typeof en.orderEditorErrors> = {
   total_below_shipped: '变更后的总数不能少于已出货的 {{shippedQty, decimal}} 件。',
   user_inactive: '{{name}} 已停用，请选择其他人。',
 };
+
+export const orderEditorActivity: Translation<typeof en.orderEditorActivity> = {
+  order_created: '创建订单，共 {{qty, decimal}} 件',
+  order_created_priced: '创建订单，共 {{qty, decimal}} 件，{{currency}} {{amount, money}}',
+  order_edited: '修改了订单',
+  bom_edited: '修改了物料清单',
+  stage_changed: '订单转为“$t(orderStages.{{to}})”',
+  order_withdrawn: '撤回了审批申请',
+  order_approved: '批准了订单',
+  order_rejected: '驳回了订单',
+  amendment_requested: '申请第 {{number}} 次变更',
+  amendment_applied: '第 {{number}} 次变更已生效',
+  amendment_rejected: '驳回了第 {{number}} 次变更',
+  amendment_withdrawn: '撤回了第 {{number}} 次变更',
+};

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { UserPickerField } from '@/components/base-data/PickerFields';
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { goBack } from '@/components/common/Screen';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useForm } from '@/hooks/useForm';
+import { buildDraftValues, orderDetailsSchema } from '@/lib/order-form';
+import { showSnackbar } from '@/services/feedback';
+import { type OrderRead, updateOrder } from '@/services/generated';
+
+/** Edits the fields of a confirmed order that need no amendment. */
+export function OrderDetailsForm({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: orderDetailsSchema,
+    initialValues: buildDraftValues(order),
+    onSubmit: async (fields) => {
+      await updateOrder({ path: { id: order.id }, body: { ...fields, version: order.version } });
+      showSnackbar(t('common.saved'));
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={t('orderEditor.editTitle', { orderNo: order.orderNo })}>
+      <Card>
+        <UserPickerField {...form.getField('ownerId')} label={t('orderEditor.owner')} />
+        <TextField
+          {...form.getField('customerPoNo')}
+          label={t('orderEditor.customerPoNo')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isOptional
+        />
+        <FieldRow>
+          <TextField
+            {...form.getField('portOfLoading')}
+            flex
+            label={t('orderEditor.portOfLoading')}
+            autoCapitalize="words"
+          />
+          <TextField
+            {...form.getField('portOfDischarge')}
+            flex
+            label={t('orderEditor.portOfDischarge')}
+            autoCapitalize="words"
+          />
+        </FieldRow>
+        <TextField {...form.getField('notes')} label={t('common.notes')} multiline isOptional />
+      </Card>
+      {order.allowedActions.includes('amend') && <Notice tone="neutral" title={t('errors.amendment_required')} />}
+    </FormScreen>
+  );
+}
