@@ -7,6 +7,7 @@ import { home } from './home';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
+import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
 import { tradeDocs, packing, tradeDocErrors, tradeDocActivity, countdown } from './trade-docs';
 
 export const en = {
@@ -31,6 +32,9 @@ export const en = {
   orderEditor,
   amendments,
   printouts,
+  samples,
+  samplePhotos,
+  bomEditor,
   tradeDocs,
   packing,
   countdown,
@@ -42,6 +46,7 @@ export const en = {
     ...customsErrors,
     ...creditErrors,
     ...orderEditorErrors,
+    ...samplesErrors,
     ...tradeDocErrors,
   },
   activityEvents: {

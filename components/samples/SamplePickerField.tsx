@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
+import { useSample, useSampleList } from '@/hooks/samples/useSamples';
+import { joinDetails } from '@/lib/units';
+import type { SampleSummary } from '@/services/generated';
+
+function useSamples(search: string) {
+  return useSampleList({ search });
+}
+
+export function SamplePickerField(props: RecordFieldProps<SampleSummary>) {
+  const { t } = useTranslation();
+  return (
+    <RecordPickerField<SampleSummary>
+      {...props}
+      record={useSample(props.value).data}
+      useRecords={useSamples}
+      describeRecord={(sample) => ({
+        label: `${sample.styleNo} ${sample.name}`,
+        description: joinDetails(sample.customerName, t(`samples.statuses.${sample.status}`)),
+        leading: <StyleThumbnail photoId={sample.coverPhotoId} size={44} />,
+      })}
+      emptyMessage={t('samples.emptyMessage')}
+      renderFooter={(closeSheet) => (
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('samples.add')}
+          onPress={() => {
+            closeSheet();
+            router.push('/samples/new?returnAfterSave=true');
+          }}
+        />
+      )}
+    />
+  );
+}
