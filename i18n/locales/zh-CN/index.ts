@@ -3,6 +3,7 @@ import { approvals, approvalErrors } from './approvals';
 import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
 import { customs, customsErrors } from './customs';
+import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErrors, followUpActivity } from './follow-up';
 import { home } from './home';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
@@ -26,6 +27,11 @@ export const zhCN = {
   validation,
   currencies,
   customs,
+  orderList,
+  followUp,
+  followUpTemplate,
+  risks,
+  globalSearch,
   home,
   credits,
   sizeMatrix,
@@ -44,12 +50,14 @@ export const zhCN = {
     ...baseDataErrors,
     ...commonErrors,
     ...customsErrors,
+    ...followUpErrors,
     ...creditErrors,
     ...orderEditorErrors,
     ...samplesErrors,
     ...tradeDocErrors,
   },
   activityEvents: {
+    ...followUpActivity,
     ...creditActivity,
     ...orderEditorActivity,
     ...tradeDocActivity,

@@ -1,0 +1,85 @@
+import {
+  CLEARED_FILTERS,
+  type OrderFilters,
+  buildOrderListQuery,
+  hasNarrowingFilter,
+  resolveStageFilter,
+} from '@/lib/order-filters';
+import { FloatingButton, IconButton } from '@/components/common/Button';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { OrderFilterBar } from '@/components/orders/OrderFilterBar';
+import { OrderListHeader } from '@/components/orders/OrderListHeader';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useHasRole } from '@/hooks/useAccount';
+import { useOrderList } from '@/hooks/follow-up/useTracking';
+import { useSearch } from '@/hooks/useSearch';
+import { useTranslation } from 'react-i18next';
+
+export default function OrderListScreen() {
+  const { t } = useTranslation();
+  const canCreate = useHasRole('sales');
+  const canReadPlan = useHasRole('sales', 'finance');
+  const filters = useLocalSearchParams<OrderFilters>();
+  const search = useSearch();
+  const stage = resolveStageFilter(filters, search.term);
+  const request = buildOrderListQuery(filters, search.term);
+  const orders = useOrderList({ ...request, includeTotals: true });
+  const totals = orders.firstPage?.totals;
+  const createAction = { label: t('orderList.add'), onPress: () => router.push('/orders/new') };
+
+  function clearFilters(): void {
+    search.setText('');
+    router.setParams(CLEARED_FILTERS);
+  }
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.orders')}
+      actions={
+        <>
+          <IconButton
+            icon="calendar-check-outline"
+            label={t('followUp.title')}
+            onPress={() => router.push('/follow-up')}
+          />
+          {canReadPlan && (
+            <IconButton icon="target" label={t('orderList.salesPlan')} onPress={() => router.push('/sales-plan')} />
+          )}
+        </>
+      }
+      header={
+        <>
+          <SearchField search={search} placeholder={t('orderList.search')} />
+          <OrderFilterBar filters={filters} stage={stage} onChange={(changes) => router.setParams(changes)} />
+        </>
+      }
+    >
+      <PagedList
+        query={orders}
+        hasFloatingButton={canCreate}
+        header={
+          totals?.orderCount ? (
+            <OrderListHeader
+              totals={totals}
+              isDescending={request.descending === true}
+              onReverse={() => router.setParams({ sort: request.descending ? 'earliest' : 'latest' })}
+            />
+          ) : null
+        }
+        renderItem={(order) => <OrderCard order={order} showsRiskCauses={request.atRisk && order.risks.length > 0} />}
+        onClearFilters={(search.term !== '' || hasNarrowingFilter(filters)) && clearFilters}
+        empty={{
+          icon: 'clipboard-text-outline',
+          title: t(stage === 'open' ? 'orderList.noOpenOrders' : 'orderList.empty'),
+          message: t('orderList.emptyMessage'),
+          action: canCreate && createAction,
+        }}
+      />
+      {canCreate && orders.data?.length !== 0 && <FloatingButton {...createAction} />}
+    </Screen>
+  );
+}

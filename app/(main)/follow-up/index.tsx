@@ -1,0 +1,89 @@
+import { Chip, ChipBar } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/Button';
+import { MilestoneSheet } from '@/components/follow-up/MilestoneSheet';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import type { WorklistItem, WorklistPeriod } from '@/services/generated';
+import { WorklistRow } from '@/components/follow-up/WorklistRow';
+import { joinDetails } from '@/lib/units';
+import { router } from 'expo-router';
+import { useAccount } from '@/hooks/useAccount';
+import { useSearch } from '@/hooks/useSearch';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorklist } from '@/hooks/follow-up/useTracking';
+
+const PERIODS: WorklistPeriod[] = ['overdue', 'today', 'week'];
+const SCOPES = ['mine', 'everyone'] as const;
+
+export default function WorklistScreen() {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const isAdmin = user.role === 'admin';
+  const search = useSearch();
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>(isAdmin ? 'everyone' : 'mine');
+  const [period, setPeriod] = useState<WorklistPeriod | 'all'>('all');
+  const [selectedStep, setSelectedStep] = useState<WorklistItem | null>(null);
+  const worklist = useWorklist({
+    search: search.term,
+    ownerId: scope === 'mine' ? user.id : undefined,
+    period: period === 'all' ? undefined : [period],
+  });
+  const counts = worklist.firstPage?.counts;
+  return (
+    <Screen
+      title={t('followUp.title')}
+      actions={
+        isAdmin && (
+          <IconButton
+            icon="cog-outline"
+            label={t('followUpTemplate.title')}
+            onPress={() => router.push('/follow-up/template')}
+          />
+        )
+      }
+      header={
+        <>
+          <SegmentedControl
+            options={SCOPES.map((value) => ({ value, label: t(`followUp.${value}`) }))}
+            value={scope}
+            onChange={setScope}
+          />
+          <SearchField search={search} placeholder={t('followUp.worklistSearch')} />
+          <ChipBar>
+            <Chip label={t('common.all')} isSelected={period === 'all'} onPress={() => setPeriod('all')} />
+            {PERIODS.map((value) => (
+              <Chip
+                key={value}
+                label={joinDetails(t(`followUp.periods.${value}`), counts && String(counts[value]))}
+                isSelected={period === value}
+                onPress={() => setPeriod(value)}
+              />
+            ))}
+          </ChipBar>
+        </>
+      }
+    >
+      <PagedList
+        query={worklist}
+        layout="rows"
+        renderItem={(item) => (
+          <WorklistRow item={item} showsOwner={scope === 'everyone'} onPress={() => setSelectedStep(item)} />
+        )}
+        onClearFilters={search.term !== '' && (() => search.setText(''))}
+        empty={{
+          icon: 'calendar-check-outline',
+          tone: 'success',
+          title: t(`followUp.worklistEmpty.${period}`),
+          message: t('followUp.worklistEmptyMessage'),
+          action: scope === 'mine' && { label: t('followUp.showEveryone'), onPress: () => setScope('everyone') },
+        }}
+      />
+      {selectedStep && (
+        <MilestoneSheet milestone={selectedStep} order={selectedStep.order} close={() => setSelectedStep(null)} />
+      )}
+    </Screen>
+  );
+}

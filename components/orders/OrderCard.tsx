@@ -1,0 +1,122 @@
+import { t } from 'i18next';
+import { Card, Divider } from '@/components/common/Card';
+import { Column, Row } from '@/components/common/Stack';
+import type { OrderListItem } from '@/services/generated';
+import { OrderStageTag } from '@/components/common/OrderStageTag';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { type Risk, describeRisk, getRiskLabel } from '@/lib/risks';
+import { StatusTag } from '@/components/common/StatusTag';
+import { StyleSheet } from 'react-native';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { Text } from '@/components/common/Text';
+import { type Tone, spacing } from '@/lib/tokens';
+import { describeDueDays, getStepName } from '@/lib/milestones';
+import { formatMoney, formatPercent } from '@/lib/numbers';
+import { formatPieces, joinDetails } from '@/lib/units';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+interface OrderCardProps {
+  order: OrderListItem;
+  /** Lists the cause of each risk under the card's summary. */
+  showsRiskCauses?: boolean;
+}
+
+const MAX_CAUSE_COUNT = 3;
+
+export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
+  const { t } = useTranslation();
+  const isInProgress = order.stage === 'confirmed' || order.stage === 'in_production';
+  const nextAction = describeNextAction(order);
+  const status = describeStatus(order, isInProgress);
+  return (
+    <Card onPress={() => router.push(`/orders/${order.id}`)} style={styles.card}>
+      <OrderSummary order={order} />
+      {isInProgress && (
+        <Row gap="md">
+          <Column flex>
+            <ProgressBar label={t('orderList.progress')} percent={Number(order.progressPct)} />
+          </Column>
+          <Text variant="caption" weight="semibold" tabular>
+            {formatPercent(order.progressPct)}
+          </Text>
+        </Row>
+      )}
+      {nextAction ? (
+        <Row>
+          <Text variant="secondary" numberOfLines={1} flex>
+            {nextAction}
+          </Text>
+          {status && <StatusTag {...status} />}
+        </Row>
+      ) : null}
+      {showsRiskCauses && <RiskCauses risks={order.risks} />}
+    </Card>
+  );
+}
+
+function OrderSummary({ order }: { order: OrderListItem }) {
+  const { t } = useTranslation();
+  const shipText = order.shippedDate
+    ? t('orderList.shipped', { date: order.shippedDate })
+    : t('orderList.ships', { date: order.dueDate });
+  return (
+    <Row gap="md" align="flex-start">
+      <StyleThumbnail photoId={order.coverPhotoId} />
+      <Column gap="none" flex>
+        <Row>
+          <Text variant="title" numberOfLines={1} flex>
+            {order.customerName}
+          </Text>
+          <OrderStageTag stage={order.stage} />
+        </Row>
+        <Text variant="secondary">{joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}</Text>
+        <Row justify="space-between" wrap style={styles.figures}>
+          {order.totalAmount !== null && (
+            <Text weight="semibold" tabular>
+              {formatMoney(order.totalAmount, order.currency)}
+            </Text>
+          )}
+          <Text variant="secondary">{shipText}</Text>
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+function RiskCauses({ risks }: { risks: Risk[] }) {
+  const { t } = useTranslation();
+  const causes = risks.slice(0, MAX_CAUSE_COUNT).map(describeRisk);
+  if (risks.length > MAX_CAUSE_COUNT) causes.push(t('risks.more', { count: risks.length - MAX_CAUSE_COUNT }));
+  return (
+    <>
+      <Divider />
+      <Text variant="secondary" color="danger">
+        {causes.join('\n')}
+      </Text>
+    </>
+  );
+}
+
+function describeNextAction({ nextStep, stage }: OrderListItem): string | null {
+  if (nextStep) return t('orderList.nextStep', { name: getStepName(nextStep) });
+  const hasHint = stage === 'draft' || stage === 'pending_approval' || stage === 'shipped';
+  return hasHint ? t(`orderList.stageHints.${stage}`) : null;
+}
+
+function describeStatus(
+  { risks, nextStep }: OrderListItem,
+  isInProgress: boolean,
+): { label: string; tone: Tone } | null {
+  const [mainRisk] = risks;
+  if (mainRisk) return { label: getRiskLabel(mainRisk), tone: 'danger' };
+  // A step that is due without moving the forecast needs attention, but is not a risk.
+  if (nextStep && nextStep.dueInDays <= 0) return { ...describeDueDays(nextStep.dueInDays), tone: 'warning' };
+  if (isInProgress) return { label: t('orderList.onTrack'), tone: 'success' };
+  return nextStep && describeDueDays(nextStep.dueInDays);
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: 14 },
+  figures: { rowGap: 0 },
+});

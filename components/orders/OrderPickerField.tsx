@@ -1,0 +1,70 @@
+import type { OrderListItem, OrderReference, OrderStage } from '@/services/generated';
+import { PickerButton } from '@/components/form/PickerField';
+import type { RecordFieldProps } from '@/components/form/RecordPickerField';
+import { RecordSheet, type RecordSource } from '@/components/common/RecordSheet';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { UNSHIPPED_STAGES } from '@/lib/order-filters';
+import { formatPieces, joinDetails } from '@/lib/units';
+import { getOrderOptions } from '@/services/generated/@tanstack/react-query.gen';
+import { t } from 'i18next';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useOrderList } from '@/hooks/follow-up/useTracking';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+interface OrderChoices {
+  /** Defaults to every stage. */
+  stages?: readonly OrderStage[];
+  customerId?: string;
+}
+
+/** How pickers and filter chips list and describe orders. */
+export function getOrderSource({ stages, customerId }: OrderChoices = {}): RecordSource<OrderListItem> {
+  const descending = !stages?.every((stage) => UNSHIPPED_STAGES.includes(stage));
+  return {
+    useRecords: (search) =>
+      useOrderList({ search, stage: stages && [...stages], customerId: customerId || undefined, descending }),
+    describeRecord: (order) => ({
+      label: getOrderLabel(order),
+      description: joinDetails(
+        order.styleNo,
+        formatPieces(order.totalQty),
+        t('orderList.ships', { date: order.shipDate }),
+      ),
+      leading: <StyleThumbnail photoId={order.coverPhotoId} size={40} />,
+    }),
+    emptyMessage: t('orderList.pickerEmpty'),
+  };
+}
+
+function getOrderLabel(order: OrderReference): string {
+  return joinDetails(order.orderNo, order.customerName);
+}
+
+export function OrderPickerField(props: RecordFieldProps<OrderListItem> & OrderChoices) {
+  const { stages, customerId, value, onChange, onBlur: _onBlur, onSelect, ...frame } = props;
+  const sheet = useDisclosure();
+  const [pickedOrder, setPickedOrder] = useState<OrderListItem>();
+  const isPicked = pickedOrder?.id === value;
+  const presetOrder = useQuery({
+    ...getOrderOptions({ path: { id: value } }),
+    enabled: value !== '' && !isPicked,
+  }).data;
+  const order = isPicked ? pickedOrder : presetOrder;
+  return (
+    <>
+      <PickerButton {...frame} text={order && getOrderLabel(order)} onPress={sheet.open} onClear={() => onChange('')} />
+      <RecordSheet
+        {...sheet}
+        {...getOrderSource({ stages, customerId })}
+        title={frame.label}
+        selectedId={value}
+        onSelect={(item) => {
+          setPickedOrder(item);
+          onChange(item.id);
+          onSelect?.(item);
+        }}
+      />
+    </>
+  );
+}
