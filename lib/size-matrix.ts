@@ -87,8 +87,3 @@ export function listCommonRatios(sizeCount: number): number[][] {
   );
   return [...new Map(ratios.map((ratio) => [ratio.join(), ratio])).values()];
 }
-
-/** Sorts `sizes` as in `catalogue` if it has them all. Typed sizes have no known position, so they keep their order. */
-export function sortSizes(sizes: readonly string[], catalogue: readonly string[]): readonly string[] {
-  return sizes.every((size) => catalogue.includes(size)) ? catalogue.filter((size) => sizes.includes(size)) : sizes;
-}

@@ -1,26 +1,23 @@
-import { t } from 'i18next';
+import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColourSwatch } from '@/components/base-data/ColourLabel';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useColourList, useSizeList } from '@/hooks/base-data/useBaseData';
-import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { ColourSheet, SizeSheet } from '@/components/samples/NameListFields';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
 import { formatNumber } from '@/lib/numbers';
 import { MAX_ORDER_LINES } from '@/lib/order-form';
-import { type MatrixAxes, sortSizes, sumQuantities } from '@/lib/size-matrix';
+import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
 import { spacing } from '@/lib/tokens';
 import { formatPieces } from '@/lib/units';
 import { confirmAction, showSnackbar } from '@/services/feedback';
 
 import type { DescribeCell } from '../SizeMatrixCell';
 import { SizeMatrixEditor } from '../SizeMatrixEditor';
-import { AxisSheet } from './AxisSheet';
 import { RatioFillSheet } from './RatioFillSheet';
 
 type SheetName = 'colours' | 'sizes' | 'ratio';
@@ -28,8 +25,9 @@ type SheetName = 'colours' | 'sizes' | 'ratio';
 /** Returns whether `matrix` has a valid number of lines for an order, and tells the user if it does not. */
 export function validateOrderMatrix(matrix: SizeMatrix): boolean {
   const lineCount = matrix.getLines().length;
-  if (lineCount === 0) showSnackbar(t('orderEditor.quantityRequired'));
-  if (lineCount > MAX_ORDER_LINES) showSnackbar(t('orderEditor.tooManyLines', { max: formatNumber(MAX_ORDER_LINES) }));
+  if (lineCount === 0) showSnackbar(translate('orderEditor.quantityRequired'));
+  if (lineCount > MAX_ORDER_LINES)
+    showSnackbar(translate('orderEditor.tooManyLines', { max: formatNumber(MAX_ORDER_LINES) }));
   return lineCount > 0 && lineCount <= MAX_ORDER_LINES;
 }
 
@@ -45,9 +43,6 @@ export function QuantitiesCard({
 }) {
   const { t } = useTranslation();
   const axes = useMatrixAxes(matrix);
-  const getColourDisplay = useColourDisplay();
-  const colourCatalogue = useColourList().data?.map((colour) => colour.name) ?? [];
-  const sizeCatalogue = useSizeList().data?.map((size) => size.name) ?? [];
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const hasCells = axes.colours.length > 0 && axes.sizes.length > 0;
   const closeSheet = () => setOpenSheetName(null);
@@ -68,12 +63,6 @@ export function QuantitiesCard({
     };
     if (removedQty > 0 && !(await confirmAction(removal))) return;
     matrix.setAxes(changes);
-    closeSheet();
-  }
-
-  function describeColour(colour: string) {
-    const { label, hex } = getColourDisplay(colour);
-    return { label, leading: <ColourSwatch hex={hex} /> };
   }
 
   return (
@@ -96,27 +85,18 @@ export function QuantitiesCard({
         <Button variant="text" icon="plus" label={t('sizeMatrix.addSize')} onPress={() => openSheet('sizes')} />
       </Row>
       {openSheetName === 'ratio' && <RatioFillSheet matrix={matrix} close={closeSheet} />}
-      {openSheetName === 'colours' && (
-        <AxisSheet
-          title={t('sizeMatrix.colours')}
-          otherLabel={t('sizeMatrix.otherColour')}
-          values={axes.colours}
-          catalogue={colourCatalogue}
-          describeValue={describeColour}
-          onDone={(colours) => changeAxes({ colours })}
-          close={closeSheet}
-        />
-      )}
-      {openSheetName === 'sizes' && (
-        <AxisSheet
-          title={t('sizeMatrix.sizes')}
-          otherLabel={t('sizeMatrix.otherSize')}
-          values={axes.sizes}
-          catalogue={sizeCatalogue}
-          onDone={(sizes) => changeAxes({ sizes: sortSizes(sizes, sizeCatalogue) })}
-          close={closeSheet}
-        />
-      )}
+      <ColourSheet
+        isOpen={openSheetName === 'colours'}
+        close={closeSheet}
+        value={axes.colours}
+        onChange={(colours) => changeAxes({ colours })}
+      />
+      <SizeSheet
+        isOpen={openSheetName === 'sizes'}
+        close={closeSheet}
+        value={axes.sizes}
+        onChange={(sizes) => changeAxes({ sizes })}
+      />
     </Card>
   );
 }

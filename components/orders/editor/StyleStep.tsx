@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+
+import { PartyPickerField } from '@/components/base-data/PickerFields';
+import { Card } from '@/components/common/Card';
+import { Chip, ChipGroup } from '@/components/common/Chip';
+import { Column } from '@/components/common/Stack';
+import { DateField } from '@/components/form/DateField';
+import { SwitchField } from '@/components/form/SwitchField';
+import { TextField } from '@/components/form/TextField';
+import { SamplePickerField } from '@/components/samples/SamplePickerField';
+import { useToday } from '@/hooks/useAccount';
+import type { Form } from '@/hooks/useForm';
+import type { SizeMatrix } from '@/hooks/useSizeMatrix';
+import { shiftDate } from '@/lib/dates';
+import type { OrderFormValues } from '@/lib/order-form';
+import type { SampleSummary } from '@/services/generated';
+
+const COMMON_LEAD_DAYS = [45, 60, 90, 120];
+
+interface StyleStepProps {
+  form: Form<OrderFormValues>;
+  matrix: SizeMatrix;
+  /** The number of the order that this one repeats. */
+  repeatOfOrderNo: string | null | undefined;
+}
+
+export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { customerId, orderDate, shipDate, unitPrice } = form.values;
+
+  function changeCustomer(newCustomerId: string): void {
+    // Once a price is typed, its currency stays.
+    form.setValues({ customerId: newCustomerId, ...(unitPrice === '' && { currency: '', exchangeRate: '' }) });
+  }
+
+  function applySample(sample: SampleSummary): void {
+    const lines = matrix.getLines();
+    matrix.setAxes({
+      colours: [...new Set([...sample.colours, ...lines.map((line) => line.colour)])],
+      sizes: [...new Set([...sample.sizes, ...lines.map((line) => line.size)])],
+    });
+    if (sample.customerId && customerId === '') changeCustomer(sample.customerId);
+  }
+
+  return (
+    <>
+      {repeatOfOrderNo ? (
+        <Card title={t('orderEditor.repeatOf', { orderNo: repeatOfOrderNo })}>
+          <SwitchField
+            {...form.getField('skipSampleApprovals')}
+            label={t('orderEditor.skipSampleApprovals')}
+            hint={t('orderEditor.skipSampleApprovalsHint')}
+          />
+        </Card>
+      ) : null}
+      <Card>
+        <SamplePickerField
+          {...form.getField('sampleId')}
+          label={t('orderEditor.style')}
+          hint={t('orderEditor.styleHint')}
+          onSelect={applySample}
+          isOptional
+        />
+        <PartyPickerField
+          {...form.getField('customerId')}
+          type="customer"
+          label={t('orderEditor.customer')}
+          onChange={changeCustomer}
+        />
+        <TextField
+          {...form.getField('customerPoNo')}
+          label={t('orderEditor.customerPoNo')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isOptional
+        />
+      </Card>
+      <Card>
+        <Column gap="xs">
+          <DateField
+            {...form.getField('shipDate')}
+            label={t('orderEditor.shipDate')}
+            minDate={orderDate}
+            shortcuts={[]}
+          />
+          <ChipGroup>
+            {COMMON_LEAD_DAYS.map((dayCount) => (
+              <Chip
+                key={dayCount}
+                label={t('orderEditor.leadDays', { dayCount })}
+                isSelected={shipDate === shiftDate(orderDate, dayCount)}
+                onPress={() => form.setValues({ shipDate: shiftDate(orderDate, dayCount) })}
+              />
+            ))}
+          </ChipGroup>
+        </Column>
+        <DateField
+          {...form.getField('orderDate')}
+          label={t('orderEditor.orderDate')}
+          maxDate={shipDate !== '' && shipDate < today ? shipDate : today}
+        />
+      </Card>
+    </>
+  );
+}

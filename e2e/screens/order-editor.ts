@@ -1,0 +1,95 @@
+import type { TFunction } from 'i18next';
+
+import type { ApprovalRead } from '../../services/generated';
+import type { ApiUser } from '../support/api';
+import type { App } from '../support/app';
+import { captureScreen } from '../support/screens';
+
+function buildOrderRoute(customerPoNo: string, buildRoute: (orderId: string) => string) {
+  return async (user: ApiUser) => buildRoute((await user.get(`/orders?search=${customerPoNo}`)).items[0].id);
+}
+
+function buildApprovalRoute(entityType: ApprovalRead['entityType']) {
+  return async (user: ApiUser) => {
+    const approvals: ApprovalRead[] = (await user.get('/approvals?limit=200')).items;
+    return `/approvals/${approvals.find((approval) => approval.entityType === entityType)?.id}`;
+  };
+}
+
+async function getJacketRoute(user: ApiUser) {
+  return `/orders/new?sampleId=${(await user.get('/samples?search=K2710')).items[0].id}`;
+}
+
+async function openQuantitiesStep(app: App, t: TFunction) {
+  await app.tapButton(t('orderEditor.leadDays', { dayCount: 90 }));
+  await app.tapButton(t('common.next'));
+}
+
+const repeatRoute = buildOrderRoute('45001', (id) => `/orders/new?repeatOfId=${id}`);
+
+captureScreen('order-editor-1-style', getJacketRoute, { user: 'sales' });
+captureScreen('order-editor-1-repeat', repeatRoute);
+captureScreen('order-editor-2-keypad', repeatRoute, {
+  prepare: async (app, t) => {
+    await openQuantitiesStep(app, t);
+    await app.tapButton(/ L$/);
+  },
+});
+captureScreen('order-editor-2-quantities', getJacketRoute, { prepare: openQuantitiesStep });
+captureScreen('order-editor-2-ratio', getJacketRoute, {
+  prepare: async (app, t) => {
+    await openQuantitiesStep(app, t);
+    await app.tapButton(t('sizeMatrix.ratioFill'));
+    await app.fill(t('sizeMatrix.totalPieces'), '10000');
+  },
+});
+captureScreen('order-editor-2-size-prices', repeatRoute, {
+  prepare: async (app, t) => {
+    await openQuantitiesStep(app, t);
+    await app.tapText(t('orderEditor.pricesBySize'));
+    await app.fill('XL', '9.20');
+  },
+});
+captureScreen('order-editor-3-terms', repeatRoute, {
+  height: 1000,
+  prepare: async (app, t) => {
+    await openQuantitiesStep(app, t);
+    await app.tapButton(t('common.next'));
+  },
+});
+captureScreen(
+  'order-editor-details',
+  buildOrderRoute('45001', (id) => `/orders/${id}/details`),
+);
+captureScreen(
+  'order-editor-bom',
+  buildOrderRoute('45001', (id) => `/orders/${id}/bom`),
+);
+captureScreen(
+  'order-editor-locked',
+  buildOrderRoute('45001', (id) => `/orders/${id}/edit`),
+);
+captureScreen(
+  'amendment-new',
+  buildOrderRoute('MA-2402', (id) => `/orders/${id}/amend`),
+  {
+    prepare: async (app, t) => {
+      await app.tapButton(/ M$/);
+      for (const key of ['2', '00', t('sizeMatrix.nextCell'), '1', '5', '00', t('sizeMatrix.hideKeypad')])
+        await app.tapButton(key);
+    },
+  },
+);
+captureScreen(
+  'amendment-history',
+  buildOrderRoute('45077', (id) => `/orders/${id}/amendments`),
+);
+captureScreen('approvals', '/approvals', { prepare: (app, t) => app.tapTab(t('approvals.views.all')) });
+captureScreen('approvals-empty', '/approvals', { user: 'new_company' });
+captureScreen('approval-order', buildApprovalRoute('order'));
+captureScreen('approval-rejection', buildApprovalRoute('order'), {
+  prepare: (app, t) => app.tapButton(t('approvals.reject')),
+});
+captureScreen('approval-amendment', buildApprovalRoute('amendment'));
+captureScreen('approval-purchase-order', buildApprovalRoute('purchase_order'));
+captureScreen('approval-no-approver', '/approvals/no-approver', { user: 'new_company' });
