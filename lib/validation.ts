@@ -66,3 +66,5 @@ export function optional<Output>(schema: z.ZodType<Output, string>): z.ZodType<O
     .transform((input) => (input.trim() === '' ? null : input))
     .pipe(schema.nullable());
 }
+
+export const newPassword = z.string().min(8).max(200);

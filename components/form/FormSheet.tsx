@@ -9,11 +9,13 @@ import { FormError, FormFields, SubmitButton, type SubmitButtonProps } from './F
 interface FormSheetProps extends SubmitButtonProps {
   title: string;
   close: () => void;
+  /** Shown left of the submit button. */
+  footerStart?: ReactNode;
   children: ReactNode;
 }
 
 /** A short form in a sheet. Mount the component that owns `form` only while it is open, so that it starts fresh. */
-export function FormSheet({ title, close, children, ...submitProps }: FormSheetProps) {
+export function FormSheet({ title, close, footerStart, children, ...submitProps }: FormSheetProps) {
   const { form } = submitProps;
 
   async function closeAfterConfirmation(): Promise<void> {
@@ -28,7 +30,8 @@ export function FormSheet({ title, close, children, ...submitProps }: FormSheetP
       footer={
         <>
           <FormError form={form} />
-          <Row>
+          <Row gap="md">
+            {footerStart}
             <SubmitButton {...submitProps} />
           </Row>
         </>

@@ -7,3 +7,18 @@ captureScreen('server-address', '/sign-in', {
 });
 captureScreen('home', '/');
 captureScreen('home-empty', '/', { user: 'new_company' });
+captureScreen('create-company', '/create-company', { user: 'signed_out' });
+captureScreen('join', '/join', { user: 'signed_out' });
+captureScreen('reset-password', '/reset-password', { user: 'signed_out' });
+captureScreen('me', '/me', { height: 1100 });
+captureScreen('change-password', '/me', { prepare: (app, t) => app.tapText(t('account.changePassword')) });
+captureScreen('company', '/company', { height: 1300 });
+captureScreen('staff', '/staff');
+captureScreen('staff-no-permission', '/staff', { user: 'warehouse' });
+captureScreen('staff-invite', '/staff', {
+  user: 'new_company',
+  prepare: async (app, t) => {
+    await app.choose(t('staff.invite'), t('roles.sales'));
+    await app.expectText(t('staff.revoke'));
+  },
+});

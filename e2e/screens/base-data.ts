@@ -7,3 +7,14 @@ captureScreen('customer-new', '/parties/new?type=customer', { prepare: (app, t) 
 captureScreen('currency-picker', '/parties/new?type=customer', {
   prepare: (app, t) => app.tapButton(t('common.currency')),
 });
+captureScreen('base-data', '/base-data');
+captureScreen('suppliers', '/parties?type=supplier');
+captureScreen('materials', '/materials');
+captureScreen('material-new', '/materials/new');
+captureScreen('material-edit', async (user) => `/materials/${(await user.get('/materials')).items[0].id}`, {
+  height: 950,
+});
+captureScreen('sizes', '/base-data/sizes', { prepare: (app) => app.tapText('XXL') });
+captureScreen('colours', '/base-data/colours', { prepare: (app) => app.tapText('Brick') });
+captureScreen('workshops', '/base-data/workshops', { prepare: (app, t) => app.tapButton(t('baseData.workshop.add')) });
+captureScreen('workers', '/base-data/workers', { prepare: (app) => app.tapText('张秀英') });

@@ -9,7 +9,7 @@ export default function NewPartyScreen() {
   const { t } = useTranslation();
   const { type = 'customer' } = useLocalSearchParams<{ type?: PartyType }>();
   return (
-    <RoleGate roles={type === 'customer' ? ['sales'] : []} title={t(`baseData.${type}.add`)}>
+    <RoleGate roles={type === 'customer' ? ['sales'] : ['admin']} title={t(`baseData.${type}.add`)}>
       <PartyForm type={type} />
     </RoleGate>
   );

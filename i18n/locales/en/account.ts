@@ -73,8 +73,6 @@ export const company = {
 export const staff = {
   title: 'Staff',
   invite: 'Invite a colleague',
-  createCode: 'Create invite code',
-  role: 'Role',
   you: 'You',
   openInvites: 'Unused invite codes',
   expires: 'Expires {{date}}',
@@ -83,9 +81,9 @@ export const staff = {
     'Your colleague chooses “Join by code” on the sign-in screen. The code works once, until {{date}}.',
   inviteShareText: 'Join {{company}} on Seamport.\nServer address: {{server}}\nInvite code: {{code}}',
   revoke: 'Revoke',
+  revokeTitle: 'Revoke this invite code?',
   revoked: 'Invite code revoked',
   changeRole: 'Change role',
-  roleChanged: 'Role changed',
   issueSignInCode: 'Issue a sign-in code',
   issueSignInCodeHint: 'For a forgotten password',
   signInCodeExplanation:

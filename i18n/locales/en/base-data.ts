@@ -77,6 +77,8 @@ export const baseData = {
   code: 'Code',
   kind: 'Kind',
   unit: 'Unit',
+  otherUnit: 'Other',
+  unitName: 'Unit name',
   purchasing: 'Stock and purchasing',
   safetyStock: 'Safety stock',
   safetyStockHint: 'You are alerted when stock falls below this.',

@@ -8,7 +8,9 @@ import { home } from './home';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
+import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
+import { timeZones } from './time-zones';
 import { tradeDocs, packing, tradeDocErrors, tradeDocActivity, countdown } from './trade-docs';
 
 export const en = {
@@ -38,9 +40,11 @@ export const en = {
   orderEditor,
   amendments,
   printouts,
+  salesPlan,
   samples,
   samplePhotos,
   bomEditor,
+  timeZones,
   tradeDocs,
   packing,
   countdown,
@@ -53,6 +57,7 @@ export const en = {
     ...followUpErrors,
     ...creditErrors,
     ...orderEditorErrors,
+    ...salesPlanErrors,
     ...samplesErrors,
     ...tradeDocErrors,
   },

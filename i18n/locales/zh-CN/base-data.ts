@@ -79,6 +79,8 @@ export const baseData: Translation<typeof en.baseData> = {
   code: '编码',
   kind: '类别',
   unit: '单位',
+  otherUnit: '其他',
+  unitName: '单位名称',
   purchasing: '库存与采购',
   safetyStock: '安全库存',
   safetyStockHint: '库存低于此数量时发出预警。',

@@ -10,7 +10,7 @@ export default function EditPartyScreen() {
   const { t } = useTranslation();
   const query = useParty(useLocalSearchParams<{ id: string }>().id);
   return (
-    <RoleGate roles={[]} title={t('common.edit')}>
+    <RoleGate roles={['admin']} title={t('common.edit')}>
       <QueryScreen title={t('common.edit')} query={query}>
         {(party) => <PartyForm type={party.type} party={party} />}
       </QueryScreen>

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { SheetEditedListScreen } from '@/components/base-data/SheetEditedListScreen';
+import { WorkerSheet } from '@/components/base-data/WorkerSheet';
+import { Avatar } from '@/components/common/Avatar';
+import { useWorkerList } from '@/hooks/base-data/useBaseData';
+import { useAccount } from '@/hooks/useAccount';
+import { formatPrice } from '@/lib/numbers';
+
+export default function WorkerListScreen() {
+  const { t } = useTranslation();
+  const { baseCurrency } = useAccount().company;
+  return (
+    <SheetEditedListScreen
+      kind="worker"
+      useRecords={useWorkerList}
+      EditorSheet={WorkerSheet}
+      getRowProps={({ name, workshopName, pieceRate }) => ({
+        leading: <Avatar name={name} />,
+        title: name,
+        subtitle: workshopName,
+        value: pieceRate === null ? undefined : t('baseData.perPiece', { price: formatPrice(pieceRate, baseCurrency) }),
+      })}
+    />
+  );
+}

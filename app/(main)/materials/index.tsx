@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { BaseDataListScreen } from '@/components/base-data/BaseDataListScreen';
+import { IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { useMaterialList } from '@/hooks/base-data/useBaseData';
+import { useHasRole } from '@/hooks/useAccount';
+import { joinDetails } from '@/lib/units';
+
+export default function MaterialListScreen() {
+  const { t } = useTranslation();
+  const isAdmin = useHasRole('admin');
+  return (
+    <BaseDataListScreen
+      kind="material"
+      useRecords={useMaterialList}
+      onAdd={isAdmin && (() => router.push('/materials/new'))}
+      renderItem={({ id, code, name, kind, supplierName }) => (
+        <ListRow
+          leading={kind === 'fabric' ? <IconTile name="layers-outline" /> : <IconTile name="tag-outline" tone="info" />}
+          title={name}
+          subtitle={joinDetails(code, t(`baseData.materialKinds.${kind}`), supplierName)}
+          onPress={() => router.push(isAdmin ? `/materials/${id}` : `/stock/${id}`)}
+        />
+      )}
+    />
+  );
+}
