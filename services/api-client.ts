@@ -1,6 +1,7 @@
 import axios, { type AxiosResponse, isAxiosError } from 'axios';
 
 import { useSessionStore } from '@/stores/session';
+import { useSyncQueueStore } from '@/stores/sync-queue';
 
 import { client } from './generated/client.gen';
 import { queryClient } from './query-client';
@@ -22,6 +23,8 @@ export function setServerUrl(serverUrl: string): void {
 
 // One write can change many figures (a receipt moves stock, payables, steps and risks), so every query goes stale.
 function invalidateQueriesAfterWrite(response: AxiosResponse): AxiosResponse {
+  // A replay invalidates once when it ends, instead of once per record.
+  if (useSyncQueueStore.getState().isReplaying) return response;
   const { method, url } = response.config;
   if (method !== 'get' && method !== 'head' && !url?.includes('/auth/')) void queryClient.invalidateQueries();
   return response;

@@ -6,6 +6,7 @@ import { useSessionStore } from '@/stores/session';
 import type { SecureStore } from './device/secure-store';
 import type { AccountRead, SessionRead } from './generated';
 import { clearQueryCache, queryClient } from './query-client';
+import { clearStoredQueries } from './query-persistence';
 
 const TOKEN_KEY = 'token';
 const ACCOUNT_KEY = 'account';
@@ -34,10 +35,19 @@ export async function updateAccount(account: AccountRead): Promise<void> {
   useSessionStore.setState({ session: { ...account, token: session.token } });
   await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
   // Cached responses may hold figures that the new role must not see.
-  if (account.user.role !== session.user.role) await queryClient.resetQueries();
+  if (account.user.role !== session.user.role) {
+    await clearStoredQueries();
+    await queryClient.resetQueries();
+  }
 }
 
+/** Clears the session and the cached responses. The sync queue stays stored for this user's next sign-in. */
 export async function endSession(secureStore: SecureStore, reason: 'signed_out' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: reason === 'expired' });
-  await Promise.all([secureStore.removeItem(TOKEN_KEY), AsyncStorage.removeItem(ACCOUNT_KEY), clearQueryCache()]);
+  await Promise.all([
+    secureStore.removeItem(TOKEN_KEY),
+    AsyncStorage.removeItem(ACCOUNT_KEY),
+    clearQueryCache(),
+    clearStoredQueries(),
+  ]);
 }

@@ -6,10 +6,22 @@ import { Chip, ChipBar } from '@/components/common/Chip';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
 import { BASE_DATA_ICONS, type BaseDataKind } from './kinds';
+
+const PENDING_FILTERS: Record<BaseDataKind, PendingFilter> = {
+  customer: { operations: ['createParty'], where: { type: 'customer' } },
+  supplier: { operations: ['createParty'], where: { type: 'supplier' } },
+  material: { operations: ['createMaterial'] },
+  size: { operations: ['createSize'] },
+  colour: { operations: ['createColour'] },
+  workshop: { operations: ['createWorkshop'] },
+  worker: { operations: ['createWorker'] },
+};
 
 interface BaseDataListScreenProps<Item> {
   kind: BaseDataKind;
@@ -26,6 +38,7 @@ export function BaseDataListScreen<Item extends { id: string }>(props: BaseDataL
   const search = useSearch();
   const [archived, setArchived] = useState(false);
   const query = useRecords({ search: search.term, archived });
+  const hasPendingRecords = usePendingRecords(PENDING_FILTERS[kind]).length > 0;
   const addAction = onAdd && { label: t(`baseData.${kind}.add`), onPress: onAdd };
 
   function clearFilters(): void {
@@ -51,6 +64,7 @@ export function BaseDataListScreen<Item extends { id: string }>(props: BaseDataL
         query={query}
         layout="rows"
         renderItem={renderItem}
+        header={hasPendingRecords && !archived && <PendingRecords {...PENDING_FILTERS[kind]} />}
         hasFloatingButton
         onClearFilters={(search.term !== '' || archived) && clearFilters}
         empty={{

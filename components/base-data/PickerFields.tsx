@@ -6,6 +6,7 @@ import { type RecordFieldProps, RecordPickerField } from '@/components/form/Reco
 import { useUser } from '@/hooks/account/useUsers';
 import { useMaterial, useParty, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
 import { useHasRole } from '@/hooks/useAccount';
+import { useQueuedParties, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
 
 import { getMaterialSource, getPartySource, getUserSource, getWorkerSource, getWorkshopSource } from './record-sources';
@@ -30,13 +31,15 @@ function buildAddFooter(label: string, route: string) {
 export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead> & { type?: PartyType }) {
   const { t } = useTranslation();
   const canAdd = useHasRole(type === 'customer' ? 'sales' : 'admin');
+  const queuedParty = useQueuedParties().find((party) => party.id === props.value);
+  const storedParty = useRecordOrOfflineCopy('parties', props.value, useParty(queuedParty ? '' : props.value).data);
   const renderFooter =
     type && canAdd ? buildAddFooter(t(`baseData.${type}.add`), `/parties/new?type=${type}`) : undefined;
   return (
     <RecordPickerField
       {...props}
       {...getPartySource(type)}
-      record={useParty(props.value).data}
+      record={queuedParty ?? storedParty}
       renderFooter={renderFooter}
     />
   );
@@ -44,25 +47,22 @@ export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead>
 
 export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
   const { t } = useTranslation();
+  const material = useRecordOrOfflineCopy('materials', props.value, useMaterial(props.value).data);
   const renderFooter = useHasRole('admin') ? buildAddFooter(t('baseData.material.add'), '/materials/new') : undefined;
-  return (
-    <RecordPickerField
-      {...props}
-      {...getMaterialSource()}
-      record={useMaterial(props.value).data}
-      renderFooter={renderFooter}
-    />
-  );
+  return <RecordPickerField {...props} {...getMaterialSource()} record={material} renderFooter={renderFooter} />;
 }
 
 export function WorkshopPickerField(props: RecordFieldProps<WorkshopRead>) {
-  return <RecordPickerField {...props} {...getWorkshopSource()} record={useWorkshop(props.value).data} />;
+  const workshop = useRecordOrOfflineCopy('workshops', props.value, useWorkshop(props.value).data);
+  return <RecordPickerField {...props} {...getWorkshopSource()} record={workshop} />;
 }
 
 export function WorkerPickerField({ workshopId, ...props }: RecordFieldProps<WorkerRead> & { workshopId?: string }) {
-  return <RecordPickerField {...props} {...getWorkerSource(workshopId)} record={useWorker(props.value).data} />;
+  const worker = useRecordOrOfflineCopy('workers', props.value, useWorker(props.value).data);
+  return <RecordPickerField {...props} {...getWorkerSource(workshopId)} record={worker} />;
 }
 
 export function UserPickerField(props: RecordFieldProps<UserRead>) {
-  return <RecordPickerField {...props} {...getUserSource()} record={useUser(props.value).data} />;
+  const user = useRecordOrOfflineCopy('users', props.value, useUser(props.value).data);
+  return <RecordPickerField {...props} {...getUserSource()} record={user} />;
 }

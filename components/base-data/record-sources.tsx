@@ -5,15 +5,19 @@ import { Avatar } from '@/components/common/Avatar';
 import type { RecordSource } from '@/components/common/RecordSheet';
 import { useUserList } from '@/hooks/account/useUsers';
 import { useMaterialList, usePartyList, useWorkerList, useWorkshopList } from '@/hooks/base-data/useBaseData';
+import { QUEUED_VERSION, useOfflineFallback, useWithQueuedParties } from '@/hooks/useOfflineRecords';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
 
 export function getPartySource(type: PartyType | undefined): RecordSource<PartyRead> {
   return {
-    useRecords: (search) => usePartyList({ type, search }),
+    useRecords: function useParties(search) {
+      const filters = { type, search };
+      return useWithQueuedParties(useOfflineFallback('parties', usePartyList(filters), filters), filters);
+    },
     describeRecord: (party) => ({
       label: party.name,
-      description: joinDetails(party.country, party.currency),
+      description: joinDetails(party.version === QUEUED_VERSION && t('sync.pending'), party.country, party.currency),
       leading: <Avatar name={party.name} size={36} />,
     }),
     emptyMessage: t('baseData.pickerEmpty'),
@@ -22,7 +26,9 @@ export function getPartySource(type: PartyType | undefined): RecordSource<PartyR
 
 export function getMaterialSource(): RecordSource<MaterialRead> {
   return {
-    useRecords: (search) => useMaterialList({ search }),
+    useRecords: function useMaterials(search) {
+      return useOfflineFallback('materials', useMaterialList({ search }), { search });
+    },
     describeRecord: (material) => ({
       label: material.name,
       description: joinDetails(
@@ -37,7 +43,9 @@ export function getMaterialSource(): RecordSource<MaterialRead> {
 
 export function getWorkshopSource(): RecordSource<WorkshopRead> {
   return {
-    useRecords: (search) => useWorkshopList({ search }),
+    useRecords: function useWorkshops(search) {
+      return useOfflineFallback('workshops', useWorkshopList({ search }), { search });
+    },
     describeRecord: (workshop) => ({
       label: workshop.name,
       description: workshop.isOutsideFactory ? t('baseData.outsideFactory') : undefined,
@@ -48,7 +56,10 @@ export function getWorkshopSource(): RecordSource<WorkshopRead> {
 
 export function getWorkerSource(workshopId?: string): RecordSource<WorkerRead> {
   return {
-    useRecords: (search) => useWorkerList({ search, workshopId: workshopId || undefined }),
+    useRecords: function useWorkers(search) {
+      const filters = { search, workshopId: workshopId || undefined };
+      return useOfflineFallback('workers', useWorkerList(filters), filters);
+    },
     describeRecord: (worker) => ({
       label: worker.name,
       description: worker.workshopName,
@@ -60,7 +71,10 @@ export function getWorkerSource(workshopId?: string): RecordSource<WorkerRead> {
 
 export function getUserSource(): RecordSource<UserRead> {
   return {
-    useRecords: (search) => useUserList({ search, active: true }),
+    useRecords: function useUsers(search) {
+      const filters = { search, active: true };
+      return useOfflineFallback('users', useUserList(filters), filters);
+    },
     describeRecord: (user) => ({
       label: user.name,
       description: t(`roles.${user.role}`),

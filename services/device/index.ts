@@ -1,16 +1,22 @@
+import { attachmentStore } from './attachment-store';
 import { connectivity } from './connectivity';
 import { documentViewer } from './document-viewer';
 import { filePicker } from './file-picker';
 import { fileStore } from './file-store';
+import { liveSocket } from './live-socket';
+import { notifier } from './notifier';
 import { printer } from './printer';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 
 export const deviceServices = {
+  attachmentStore,
   connectivity,
   documentViewer,
   filePicker,
   fileStore,
+  liveSocket,
+  notifier,
   printer,
   secureStore,
   shareSheet,

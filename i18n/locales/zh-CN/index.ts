@@ -5,13 +5,17 @@ import { common, tabs, roles, orderStages, formats, units, validation, currencie
 import { customs, customsErrors } from './customs';
 import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErrors, followUpActivity } from './follow-up';
 import { home } from './home';
+import { inbox, inboxErrors } from './inbox';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
+import { sync, syncErrors } from './sync';
+import { tasks, taskErrors } from './tasks';
 import { timeZones } from './time-zones';
 import { tradeDocs, packing, tradeDocErrors, tradeDocActivity, countdown } from './trade-docs';
+import { workLogs, workLogErrors } from './work-logs';
 
 export const zhCN = {
   auth,
@@ -35,6 +39,7 @@ export const zhCN = {
   risks,
   globalSearch,
   home,
+  inbox,
   credits,
   sizeMatrix,
   orderEditor,
@@ -44,10 +49,13 @@ export const zhCN = {
   samples,
   samplePhotos,
   bomEditor,
+  sync,
+  tasks,
   timeZones,
   tradeDocs,
   packing,
   countdown,
+  workLogs,
   errors: {
     ...accountErrors,
     ...approvalErrors,
@@ -55,11 +63,15 @@ export const zhCN = {
     ...commonErrors,
     ...customsErrors,
     ...followUpErrors,
+    ...inboxErrors,
     ...creditErrors,
     ...orderEditorErrors,
     ...salesPlanErrors,
     ...samplesErrors,
+    ...syncErrors,
+    ...taskErrors,
     ...tradeDocErrors,
+    ...workLogErrors,
   },
   activityEvents: {
     ...followUpActivity,

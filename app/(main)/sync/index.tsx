@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { BottomBar, Screen } from '@/components/common/Screen';
+import { SectionedList } from '@/components/common/SectionedList';
+import { Text } from '@/components/common/Text';
+import { QueuedRecordRow } from '@/components/sync/QueuedRecordRow';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { findBlockingRecord } from '@/services/sync/references';
+import { replaySyncQueue } from '@/services/sync/replay';
+import { useConnectivityStore } from '@/stores/connectivity';
+import { type QueuedRecord, useSyncQueueStore } from '@/stores/sync-queue';
+
+function buildLoadedQuery(data: QueuedRecord[]): PagedQuery<QueuedRecord> {
+  return {
+    data,
+    dataUpdatedAt: 0,
+    error: null,
+    refetch: async () => undefined,
+    isLoadingMore: false,
+    loadMore: () => undefined,
+  };
+}
+
+export default function SyncScreen() {
+  const { t } = useTranslation();
+  const { records, isReplaying } = useSyncQueueStore();
+  const isOnline = useConnectivityStore((state) => state.isOnline);
+  const rejectedRecords = records.filter((record) => record.rejection);
+  const pendingRecords = records.filter((record) => !record.rejection);
+  const hasSendableRecord = pendingRecords.some((record) => !findBlockingRecord(record, records));
+  return (
+    <Screen title={t('sync.title')}>
+      <SectionedList
+        query={buildLoadedQuery([...rejectedRecords, ...pendingRecords])}
+        getSectionLabel={(record) =>
+          record.rejection
+            ? `${t('sync.needsAttention')} · ${rejectedRecords.length}`
+            : `${t('sync.pending')} · ${pendingRecords.length}`
+        }
+        renderItem={(record) => (
+          <QueuedRecordRow record={record} blockingRecord={findBlockingRecord(record, records)} />
+        )}
+        empty={{
+          icon: 'cloud-check-outline',
+          tone: 'success',
+          title: t('sync.emptyTitle'),
+          message: t('sync.emptyMessage'),
+        }}
+      />
+      {hasSendableRecord && (
+        <BottomBar
+          above={
+            !isOnline && (
+              <Text variant="secondary" align="center">
+                {t('sync.offlineHint')}
+              </Text>
+            )
+          }
+        >
+          <Button
+            flex
+            icon="sync"
+            label={t('sync.syncNow')}
+            disabled={!isOnline}
+            isLoading={isReplaying}
+            onPress={replaySyncQueue}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryScreen } from '@/components/common/QueryView';
+import { WorkLogForm } from '@/components/work-logs/WorkLogForm';
+import { useWorkLog } from '@/hooks/work-logs/useWorkLogs';
+
+export default function EditWorkLogScreen() {
+  const { t } = useTranslation();
+  const query = useWorkLog(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <QueryScreen title={t('workLogs.edit')} query={query}>
+      {(log) => <WorkLogForm log={log} />}
+    </QueryScreen>
+  );
+}

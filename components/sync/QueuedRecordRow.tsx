@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useDiscardRecord } from '@/hooks/useDiscardRecord';
+import { formatTimestamp } from '@/lib/dates';
+import { spacing } from '@/lib/tokens';
+import { joinDetails } from '@/lib/units';
+import { retryRecord } from '@/services/sync/queue';
+import type { QueuedRecord } from '@/stores/sync-queue';
+
+import { describeQueuedRecord } from './describe-record';
+import { translateRejection } from './rejection';
+
+interface QueuedRecordRowProps {
+  record: QueuedRecord;
+  /** The queued record that must sync before this one. */
+  blockingRecord: QueuedRecord | undefined;
+}
+
+export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps) {
+  const { t } = useTranslation();
+  const discard = useDiscardRecord();
+  const { icon, kind, title, details } = describeQueuedRecord(record);
+  const openRecord = () => router.push(`/sync/${record.id}`);
+  const waitText =
+    blockingRecord?.rejection && t('sync.waitsFor', { title: describeQueuedRecord(blockingRecord).title });
+  return (
+    <>
+      <ListRow
+        leading={<IconTile name={icon} tone={record.rejection ? 'danger' : 'warning'} />}
+        title={title}
+        subtitle={joinDetails(kind, waitText ?? details)}
+        trailing={<Text variant="caption">{formatTimestamp(record.queuedAt)}</Text>}
+        onPress={openRecord}
+      />
+      {record.rejection && (
+        <Column style={{ paddingBottom: spacing.lg }}>
+          <Notice tone="danger" title={translateRejection(record.rejection)} />
+          <Row>
+            <Button compact flex variant="outline" label={t('common.discard')} onPress={() => void discard(record)} />
+            <Button
+              compact
+              flex
+              variant="outline"
+              label={t('sync.retry')}
+              onPress={() => void retryRecord(record.id)}
+            />
+            {!record.attachment && <Button compact flex label={t('common.edit')} onPress={openRecord} />}
+          </Row>
+        </Column>
+      )}
+    </>
+  );
+}

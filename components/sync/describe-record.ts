@@ -1,0 +1,80 @@
+/** Summarises a queued record from its request body. */
+import { t } from 'i18next';
+
+import type { IconName } from '@/components/common/Icon';
+import { formatDate } from '@/lib/dates';
+import { formatMoney, formatNumber, sumIntegers } from '@/lib/numbers';
+import type { QueuedOperation } from '@/lib/queued-operations';
+import { formatPieces, joinDetails } from '@/lib/units';
+import type { QueuedRecord, RecordBody } from '@/stores/sync-queue';
+
+const ICONS: Record<QueuedOperation, IconName> = {
+  createColour: 'palette-outline',
+  createCostItem: 'calculator-variant-outline',
+  createCustomsContract: 'file-certificate-outline',
+  createCustomsEntry: 'file-certificate-outline',
+  createLedgerEntry: 'cash-multiple',
+  createLetterOfCredit: 'bank-outline',
+  createMaterial: 'layers-outline',
+  createMilestone: 'flag-outline',
+  createOrder: 'clipboard-text-outline',
+  createOrderComment: 'comment-text-outline',
+  createParty: 'storefront-outline',
+  createProductionRecord: 'factory',
+  createPurchaseOrder: 'cart-outline',
+  createSample: 'hanger',
+  createShipment: 'ferry',
+  createSize: 'ruler',
+  createTask: 'checkbox-marked-circle-outline',
+  createTradeDoc: 'file-document-outline',
+  createWorker: 'account-hard-hat-outline',
+  createWorkLog: 'notebook-outline',
+  createWorkshop: 'factory',
+  receivePurchaseOrder: 'tray-arrow-down',
+  receiveStock: 'tray-arrow-down',
+  returnStock: 'keyboard-return',
+  sendMessage: 'message-text-outline',
+  uploadSamplePhoto: 'image-outline',
+};
+const NAME_FIELDS = ['title', 'text', 'lcNo', 'contractNo', 'styleNo', 'name'];
+const DATE_FIELDS = ['date', 'shipDate', 'dueDate', 'expiry'];
+const MAX_NAME_COUNT = 3;
+
+export interface RecordSummary {
+  icon: IconName;
+  /** The kind of record, such as "Sales order". */
+  kind: string;
+  title: string;
+  details: string;
+}
+
+function listTexts(body: RecordBody, fields: string[]): string[] {
+  return fields
+    .map((field) => body[field])
+    .filter((value): value is string => typeof value === 'string' && value !== '');
+}
+
+function formatFigure({ amount, currency, qty, lines }: RecordBody): string | undefined {
+  if (typeof amount === 'string')
+    return typeof currency === 'string' ? formatMoney(amount, currency) : formatNumber(amount);
+  if (typeof qty === 'number') return formatPieces(qty);
+  if (typeof qty === 'string') return t('sync.quantity', { qty: formatNumber(qty) });
+  if (!Array.isArray(lines)) return undefined;
+  // Pieces are integers; material quantities are decimal strings, in units that cannot be added.
+  const pieceCounts = lines.map((line: RecordBody) => line.qty).filter((value) => typeof value === 'number');
+  if (pieceCounts.length === 0) return t('sync.lineCount', { count: lines.length });
+  return formatPieces(sumIntegers(pieceCounts));
+}
+
+export function describeQueuedRecord({ operation, body, referencedIds, labels }: QueuedRecord): RecordSummary {
+  const kind = t(`sync.operations.${operation}`);
+  const referenceNames = referencedIds.flatMap((id) => labels[id] ?? []);
+  const [title = kind, ...otherNames] = [...listTexts(body, NAME_FIELDS), ...referenceNames].slice(0, MAX_NAME_COUNT);
+  const [date] = listTexts(body, DATE_FIELDS);
+  return {
+    icon: ICONS[operation],
+    kind,
+    title,
+    details: joinDetails(...otherNames, formatFigure(body), date && formatDate(date)),
+  };
+}

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAccount } from '@/hooks/useAccount';
+import { prependQueuedItems } from '@/hooks/useOfflineRecords';
+import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
+import { useQueuedRecords } from '@/hooks/useQueuedRecords';
+import type { CompareWorkLogsData, WorkLogCreate, WorkLogRead } from '@/services/generated';
+import {
+  compareWorkLogsOptions,
+  getWorkLogOptions,
+  listWorkLogsInfiniteOptions,
+} from '@/services/generated/@tanstack/react-query.gen';
+import type { QueuedRecord } from '@/stores/sync-queue';
+
+export type WorkLogListItem = Omit<WorkLogRead, 'version'> & { queuedRecord?: QueuedRecord<WorkLogCreate> };
+
+/** The entries of `userId`, or of everyone, newest first, including those in the sync queue. */
+export function useWorkLogList(userId: string | undefined, search: string): PagedQuery<WorkLogListItem> {
+  const { user } = useAccount();
+  const serverQuery = usePagedQuery(listWorkLogsInfiniteOptions({ query: { userId, search } }));
+  const queuedLogs = useQueuedRecords('createWorkLog')
+    .filter(({ body }) => body.text.toLowerCase().includes(search.toLowerCase()))
+    .map((queuedRecord) => ({
+      ...queuedRecord.body,
+      id: queuedRecord.id,
+      userId: user.id,
+      userName: user.name,
+      queuedRecord,
+    }));
+  const query = prependQueuedItems<WorkLogListItem>(serverQuery, queuedLogs);
+  return {
+    ...query,
+    data: query.data && [...query.data].sort((first, second) => second.date.localeCompare(first.date)),
+  };
+}
+
+export function useWorkLog(id: string) {
+  return useQuery(getWorkLogOptions({ path: { id } }));
+}
+
+export function useWorkLogComparison(query: CompareWorkLogsData['query']) {
+  return useQuery(compareWorkLogsOptions({ query }));
+}
+
+/** The screen on which the author changes `log`. */
+export function getWorkLogRoute(log: WorkLogListItem): string {
+  return log.queuedRecord ? `/sync/${log.id}` : `/work-logs/${log.id}`;
+}

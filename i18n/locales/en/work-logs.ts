@@ -1,0 +1,31 @@
+export const workLogs = {
+  title: 'Work log',
+  segments: { mine: 'Mine', team: 'Team', compare: 'Compare' },
+  add: 'New entry',
+  edit: 'Edit entry',
+  writeToday: 'Write today’s entry',
+  emptyTitle: 'No entries yet',
+  emptyMessage: 'Note what you did each day, then compare days or colleagues side by side.',
+  text: 'What did you work on?',
+  textPlaceholder: 'Progress, problems and what comes next',
+  textHint: 'Everyone in the company can read it.',
+  existsTitle: 'You have an entry for this date',
+  existsMessage: 'Tap to edit it, or choose another date.',
+  compareBy: 'Compare',
+  modes: { dates: 'Two dates', users: 'Two people' },
+  user: 'Person',
+  firstUser: 'First person',
+  secondUser: 'Second person',
+  firstDate: 'First date',
+  secondDate: 'Second date',
+  chooseSecondUser: 'Choose a second person to compare',
+  noEntry: 'No entry for this day.',
+  completedTasks_one: '1 task done',
+  completedTasks_other: '{{count}} tasks done',
+};
+
+export const workLogErrors = {
+  not_work_log_author: 'Only its author can change a work log entry.',
+  work_log_exists: 'You already have an entry for this date. Edit that one, or choose another date.',
+  work_log_in_future: 'Choose today or an earlier date.',
+};
