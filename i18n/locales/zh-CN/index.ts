@@ -3,6 +3,7 @@ import { approvals, approvalErrors } from './approvals';
 import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
 import { customs, customsErrors } from './customs';
+import { finance, ledger, payments, cashBook, payroll, costs, reports, financeErrors, financeActivity } from './finance';
 import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErrors, followUpActivity } from './follow-up';
 import { home } from './home';
 import { inbox, inboxErrors } from './inbox';
@@ -33,6 +34,13 @@ export const zhCN = {
   validation,
   currencies,
   customs,
+  finance,
+  ledger,
+  payments,
+  cashBook,
+  payroll,
+  costs,
+  reports,
   orderList,
   followUp,
   followUpTemplate,
@@ -62,6 +70,7 @@ export const zhCN = {
     ...baseDataErrors,
     ...commonErrors,
     ...customsErrors,
+    ...financeErrors,
     ...followUpErrors,
     ...inboxErrors,
     ...creditErrors,
@@ -74,6 +83,7 @@ export const zhCN = {
     ...workLogErrors,
   },
   activityEvents: {
+    ...financeActivity,
     ...followUpActivity,
     ...creditActivity,
     ...orderEditorActivity,

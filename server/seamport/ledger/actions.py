@@ -27,7 +27,7 @@ def get_allowed_actions(entry: LedgerEntry) -> list[EntryAction]:
         EntryAction.PAY: is_open and not is_payment,
         EntryAction.WRITE_OFF: is_open and not is_payment,
         EntryAction.REVERSE_WRITE_OFF: entry.written_off_amount > ZERO,
-        EntryAction.ALLOCATE: is_open and is_payment,
+        EntryAction.ALLOCATE: is_deposit,
         EntryAction.MOVE_DEPOSIT: is_deposit and entry.party_id is not None,
         EntryAction.REFUND: is_deposit,
         # An entry that a document posted is voided with that document.

@@ -1,0 +1,64 @@
+import Big from 'big.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Card, CardLink } from '@/components/common/Card';
+import { QueryView } from '@/components/common/QueryView';
+import { Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useCostSheet } from '@/hooks/finance/useCosts';
+import { useHasRole } from '@/hooks/useAccount';
+import type { OrderRead } from '@/services/generated';
+
+import { CostBreakdown } from './CostBreakdown';
+
+/** An order's unit cost and profit. Sales sees the totals; admin and finance can also open their sources. */
+export function OrderCostCard({ order }: { order: OrderRead }) {
+  const canReadCosts = useHasRole('sales', 'finance');
+  const isConfirmed = order.stage !== 'draft' && order.stage !== 'pending_approval';
+  return canReadCosts && isConfirmed ? <CostCard orderId={order.id} /> : null;
+}
+
+function CostCard({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const isFinance = useHasRole('finance');
+  return (
+    <QueryView query={useCostSheet(orderId)} isInline>
+      {(sheet) => (
+        <Card
+          title={t('costs.cardTitle')}
+          accessory={
+            isFinance && (
+              <CardLink label={t('costs.details')} onPress={() => router.push(`/finance/costs/${orderId}`)} />
+            )
+          }
+        >
+          {sheet.isProvisional && Big(sheet.totalCost).eq(0) ? (
+            <Text variant="secondary">{t('costs.noCosts')}</Text>
+          ) : (
+            <CostBreakdown sheet={sheet} />
+          )}
+          {isFinance && (
+            <Row>
+              <Button
+                compact
+                flex
+                variant="outline"
+                label={t('costs.add')}
+                onPress={() => router.push(`/finance/costs/new?orderId=${orderId}`)}
+              />
+              <Button
+                compact
+                flex
+                variant="outline"
+                label={t('ledger.receivable.pay')}
+                onPress={() => router.push(`/finance/payments/new?kind=cash_in&orderId=${orderId}`)}
+              />
+            </Row>
+          )}
+        </Card>
+      )}
+    </QueryView>
+  );
+}

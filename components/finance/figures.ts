@@ -1,0 +1,18 @@
+import Big, { type BigSource } from 'big.js';
+
+import { formatNumber } from '@/lib/numbers';
+import type { ColorName } from '@/lib/tokens';
+
+/** `1,284,500`, for summaries and report tables. */
+export function formatWholeAmount(value: BigSource): string {
+  return formatNumber(value, 0);
+}
+
+export function getLossColor(value: BigSource): ColorName | undefined {
+  return Big(value).lt(0) ? 'danger' : undefined;
+}
+
+/** `part` as a percentage of `total`, or zero if the total is not positive. */
+export function calculateShare(part: BigSource, total: BigSource): Big {
+  return Big(total).gt(0) ? Big(part).times(100).div(total) : Big(0);
+}
