@@ -9,6 +9,7 @@ import { getOrderOptions } from '@/services/generated/@tanstack/react-query.gen'
 import { t } from 'i18next';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useOrderList } from '@/hooks/follow-up/useTracking';
+import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -22,8 +23,10 @@ interface OrderChoices {
 export function getOrderSource({ stages, customerId }: OrderChoices = {}): RecordSource<OrderListItem> {
   const descending = !stages?.every((stage) => UNSHIPPED_STAGES.includes(stage));
   return {
-    useRecords: (search) =>
-      useOrderList({ search, stage: stages && [...stages], customerId: customerId || undefined, descending }),
+    useRecords: function useOrders(search) {
+      const filters = { search, stage: stages && [...stages], customerId: customerId || undefined };
+      return useOfflineFallback('sales_orders', useOrderList({ ...filters, descending }), filters);
+    },
     describeRecord: (order) => ({
       label: getOrderLabel(order),
       description: joinDetails(
@@ -50,7 +53,7 @@ export function OrderPickerField(props: RecordFieldProps<OrderListItem> & OrderC
     ...getOrderOptions({ path: { id: value } }),
     enabled: value !== '' && !isPicked,
   }).data;
-  const order = isPicked ? pickedOrder : presetOrder;
+  const order = useRecordOrOfflineCopy('sales_orders', value, isPicked ? pickedOrder : presetOrder);
   return (
     <>
       <PickerButton {...frame} text={order && getOrderLabel(order)} onPress={sheet.open} onClear={() => onChange('')} />
