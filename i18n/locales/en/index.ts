@@ -10,6 +10,7 @@ import { inbox, inboxErrors } from './inbox';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
+import { supply, suggestions, purchasing, receipts, orderMaterials, purchasingErrors, purchasingActivity } from './purchasing';
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
 import { sync, syncErrors } from './sync';
@@ -53,6 +54,11 @@ export const en = {
   orderEditor,
   amendments,
   printouts,
+  supply,
+  suggestions,
+  purchasing,
+  receipts,
+  orderMaterials,
   salesPlan,
   samples,
   samplePhotos,
@@ -75,6 +81,7 @@ export const en = {
     ...inboxErrors,
     ...creditErrors,
     ...orderEditorErrors,
+    ...purchasingErrors,
     ...salesPlanErrors,
     ...samplesErrors,
     ...syncErrors,
@@ -87,6 +94,7 @@ export const en = {
     ...followUpActivity,
     ...creditActivity,
     ...orderEditorActivity,
+    ...purchasingActivity,
     ...tradeDocActivity,
   },
 };

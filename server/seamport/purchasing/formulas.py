@@ -65,6 +65,7 @@ def calculate_suggested_qty(demand: Decimal, safety_stock: Decimal, on_hand: Dec
     return round_up_to_unit(max(demand + safety_stock - on_hand - on_order, ZERO))
 
 
-def calculate_receipt_limit(ordered_qty: Decimal, over_receipt_pct: Decimal) -> Decimal:
-    """Return the largest cumulative quantity that a purchase order line may receive."""
-    return round_half_up(ordered_qty * (100 + over_receipt_pct) / 100, QUANTITY_PLACES).normalize()
+def calculate_receivable_qty(ordered_qty: Decimal, received_qty: Decimal, over_receipt_pct: Decimal) -> Decimal:
+    """Return the largest quantity that the next receipt of a purchase order line may have."""
+    limit = round_half_up(ordered_qty * (100 + over_receipt_pct) / 100, QUANTITY_PLACES)
+    return max(limit - received_qty, ZERO).normalize()

@@ -1,14 +1,14 @@
 """One sales order's materials: its requirements, their readiness and its linked purchase orders."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
-from seamport.base_data.models import Material
+from seamport.base_data.models import Material, Party
 from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO
-from seamport.core.records import get_record, get_records
+from seamport.core.records import get_record
 from seamport.inventory.requirements import list_order_requirements
 from seamport.purchasing.formulas import Coverage, round_up_to_unit
 from seamport.purchasing.readiness import MaterialReadiness, calculate_readiness
@@ -30,41 +30,53 @@ def get_order_materials(session: Session, actor: Actor, order_id: UUID) -> Order
 def list_material_reads(session: Session, actor: Actor, order: SalesOrder) -> list[OrderMaterialRead]:
     if order.stage in OPEN_STAGES:
         return build_material_reads(session, actor, calculate_readiness(session, actor, [order.id]).get(order.id, []))
-    requirements = list_order_requirements(session, actor, order.id)
-    materials = get_records(session, actor, Material, (requirement.material_id for requirement in requirements))
-    return [
-        _build_material_read(
-            materials[requirement.material_id],
+    sources = {
+        requirement.material_id: (
             Coverage(requirement.required_qty, requirement.issued_qty, ZERO, ZERO, ZERO, ZERO),
-            status=None,
+            None,
         )
-        for requirement in requirements
-    ]
+        for requirement in list_order_requirements(session, actor, order.id)
+    }
+    return _build_reads(session, actor, sources)
 
 
 def build_material_reads(
     session: Session, actor: Actor, readiness: Sequence[MaterialReadiness]
 ) -> list[OrderMaterialRead]:
     """Build the responses for one open order's `readiness`. `issuedQty` includes any excess over the requirement."""
-    materials = get_records(session, actor, Material, (demand.material_id for demand in readiness))
-    return [
-        _build_material_read(
-            materials[demand.material_id],
+    sources = {
+        demand.material_id: (
             demand.with_wastage._replace(issued_qty=demand.issued_qty),
             _get_status(demand.without_wastage),
         )
         for demand in readiness
-    ]
+    }
+    return _build_reads(session, actor, sources)
 
 
-def _build_material_read(material: Material, coverage: Coverage, status: ReadinessStatus | None) -> OrderMaterialRead:
-    return OrderMaterialRead.from_row(
-        material,
-        material_id=material.id,
-        status=status,
-        purchase_qty=round_up_to_unit(coverage.shortage_qty),
-        **coverage._asdict(),
+def _build_reads(
+    session: Session, actor: Actor, sources: Mapping[UUID, tuple[Coverage, ReadinessStatus | None]]
+) -> list[OrderMaterialRead]:
+    statement = (
+        select(Material, col(Party.id))
+        .outerjoin(Party, (col(Party.id) == Material.supplier_id) & ~col(Party.archived))
+        .where(Material.company_id == actor.company_id, col(Material.id).in_(sources))
     )
+    materials = {material.id: (material, supplier_id) for material, supplier_id in session.exec(statement)}
+    reads = []
+    for material_id, (coverage, status) in sources.items():
+        material, supplier_id = materials[material_id]
+        reads.append(
+            OrderMaterialRead.from_row(
+                material,
+                material_id=material_id,
+                supplier_id=supplier_id,
+                status=status,
+                purchase_qty=round_up_to_unit(coverage.shortage_qty),
+                **coverage._asdict(),
+            )
+        )
+    return reads
 
 
 def _get_status(coverage: Coverage) -> ReadinessStatus:

@@ -15,6 +15,7 @@ from seamport.core.decimals import ZERO, round_amount
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_records, select_records
 from seamport.identity.models import Company, User
+from seamport.purchasing.formulas import calculate_receivable_qty
 from seamport.purchasing.models import (
     PLACED_STATUSES,
     PurchaseOrder,
@@ -86,7 +87,7 @@ def build_purchase_order_summaries(
     if not purchase_orders:
         return []
     suppliers = get_records(session, actor, Party, (purchase_order.supplier_id for purchase_order in purchase_orders))
-    lines = _load_lines(session, purchase_orders)
+    lines = _load_lines(session, actor, purchase_orders)
     orders = _load_linked_orders(session, purchase_orders)
     today = actor.today
     summaries = []
@@ -115,7 +116,6 @@ def build_purchase_order_read(session: Session, actor: Actor, purchase_order: Pu
         notes=purchase_order.notes,
         end_reason=purchase_order.end_reason,
         created_by_name=session.get_one(User, purchase_order.created_by_id).name,
-        over_receipt_pct=session.get_one(Company, actor.company_id).over_receipt_pct,
         needs_approval=is_approval_required(actor, purchase_order.base_amount),
         approval=approval,
         receipts=_load_receipts(session, purchase_order),
@@ -136,7 +136,10 @@ def _list_allowed_actions(
     return actions
 
 
-def _load_lines(session: Session, purchase_orders: Sequence[PurchaseOrder]) -> dict[UUID, list[PurchaseOrderLineRead]]:
+def _load_lines(
+    session: Session, actor: Actor, purchase_orders: Sequence[PurchaseOrder]
+) -> dict[UUID, list[PurchaseOrderLineRead]]:
+    over_receipt_pct = session.get_one(Company, actor.company_id).over_receipt_pct
     currencies = {purchase_order.id: purchase_order.currency for purchase_order in purchase_orders}
     statement = (
         select(PurchaseOrderLine, col(Material.code), col(Material.name), col(Material.unit))
@@ -154,6 +157,7 @@ def _load_lines(session: Session, purchase_orders: Sequence[PurchaseOrder]) -> d
                 unit=unit,
                 amount=round_amount(line.qty * line.price, currencies[line.purchase_order_id]),
                 unreceived_qty=max(line.qty - line.received_qty, ZERO),
+                receivable_qty=calculate_receivable_qty(line.qty, line.received_qty, over_receipt_pct),
             )
         )
     return lines

@@ -15,7 +15,7 @@ from seamport.identity.models import Company
 from seamport.inventory.movements import ReceivedMaterial, post_receipt_movements, reverse_receipt_movements
 from seamport.ledger.postings import post_receipt_payable, void_receipt_payable
 from seamport.purchasing.documents import list_lines, record_purchase_activity, validate_distinct_materials
-from seamport.purchasing.formulas import calculate_receipt_limit
+from seamport.purchasing.formulas import calculate_receivable_qty
 from seamport.purchasing.lifecycle import change_status, lock_purchase_order
 from seamport.purchasing.models import (
     PLACED_STATUSES,
@@ -106,7 +106,7 @@ def _validate_received_quantities(
                 {"materialName": material.name},
                 field=f"lines.{index}.materialId",
             )
-        receivable_qty = max(calculate_receipt_limit(line.qty, over_receipt_pct) - line.received_qty, ZERO)
+        receivable_qty = calculate_receivable_qty(line.qty, line.received_qty, over_receipt_pct)
         if received.qty > receivable_qty:
             raise RuleError(
                 "over_receipt",

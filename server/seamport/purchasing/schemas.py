@@ -108,6 +108,7 @@ class PurchaseOrderLineRead(Schema):
     amount: DecimalString
     received_qty: DecimalString
     unreceived_qty: DecimalString
+    receivable_qty: DecimalString = Field(description="unreceivedQty plus the over-receipt allowance.")
 
 
 class LinkedOrderRead(Schema):
@@ -162,7 +163,6 @@ class PurchaseOrderRead(PurchaseOrderSummary):
     notes: str
     end_reason: str
     created_by_name: str
-    over_receipt_pct: DecimalString
     needs_approval: bool = Field(description="Whether the total is above the approval threshold.")
     approval: ApprovalSummary | None
     receipts: list[PurchaseReceiptRead]
@@ -214,7 +214,7 @@ class OrderMaterialRead(Schema):
     name: str
     kind: MaterialKind
     unit: str
-    supplier_id: UUID | None
+    supplier_id: UUID | None = Field(description="The default supplier, unless it is archived.")
     status: ReadinessStatus | None
     required_qty: DecimalString
     issued_qty: DecimalString

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.base_data.factories import create_material
+from tests.base_data.factories import create_material, create_supplier
 from tests.inventory.factories import create_stocked_material, issue_stock
 from tests.purchasing.factories import (
     build_purchase_line,
@@ -166,3 +166,12 @@ def test_cancelling_reopens_the_materials_ordered_milestone(company):
     company.admin.post(f"/purchase-orders/{purchase_order['id']}/cancel")
 
     assert not is_completed(company, order, "materials_ordered")
+
+
+def test_archived_supplier_is_not_offered_for_the_shortage(company):
+    supplier = create_supplier(company)
+    order = create_order_needing(company, create_material(company, supplierId=supplier["id"]))
+
+    company.admin.patch(f"/parties/{supplier['id']}", {"version": supplier["version"], "archived": True})
+
+    assert get_readiness(company, order)["supplierId"] is None

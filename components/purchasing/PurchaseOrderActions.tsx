@@ -1,0 +1,181 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '@/components/common/ActionMenu';
+import { Button, IconButton } from '@/components/common/Button';
+import { BottomBar } from '@/components/common/Screen';
+import { DateSheet } from '@/components/form/DateField';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { useHasRole, useToday } from '@/hooks/useAccount';
+import { useApiAction } from '@/hooks/useApiAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useNoApproverOffer } from '@/hooks/useNoApproverOffer';
+import { shiftDate } from '@/lib/dates';
+import { showSnackbar } from '@/services/feedback';
+import {
+  cancelPurchaseOrder,
+  closePurchaseOrder,
+  type PurchaseOrderRead,
+  submitPurchaseOrder,
+  updatePurchaseOrder,
+  withdrawPurchaseOrder,
+} from '@/services/generated';
+
+const SHORTCUT_DAY_COUNTS = [3, 7, 14];
+
+interface ActionsProps {
+  purchaseOrder: PurchaseOrderRead;
+}
+
+/** The header's print button and menu. */
+export function PurchaseOrderMenu({ purchaseOrder }: ActionsProps) {
+  const { t } = useTranslation();
+  const { id, poNo, status, orderedDate, allowedActions } = purchaseOrder;
+  const canPay = useHasRole('finance') && orderedDate !== null && status !== 'cancelled';
+  const closeSheet = useDisclosure();
+  const cancelSheet = useDisclosure();
+  return (
+    <>
+      <IconButton
+        icon="printer-outline"
+        label={t('purchasing.print')}
+        onPress={() => router.push(`/purchase-orders/${id}/print`)}
+      />
+      <ActionMenu
+        title={poNo}
+        actions={[
+          canPay && {
+            label: t('purchasing.recordDeposit'),
+            icon: 'cash-minus',
+            onPress: () => router.push(`/finance/payments/new?kind=cash_out&purchaseOrderId=${id}`),
+          },
+          allowedActions.includes('close') && {
+            label: t('purchasing.close'),
+            icon: 'package-variant-closed-check',
+            onPress: closeSheet.open,
+          },
+          allowedActions.includes('cancel') && {
+            label: t('purchasing.cancel'),
+            icon: 'cancel',
+            isDestructive: true,
+            onPress: cancelSheet.open,
+          },
+        ]}
+      />
+      <ReasonSheet
+        {...closeSheet}
+        title={t('purchasing.close')}
+        message={t('purchasing.closeMessage')}
+        submitLabel={t('purchasing.close')}
+        isDestructive={false}
+        onSubmit={async (reason) => {
+          await closePurchaseOrder({ path: { id }, body: { reason } });
+          showSnackbar(t('purchasing.closed'));
+        }}
+      />
+      <ReasonSheet
+        {...cancelSheet}
+        title={t('purchasing.cancel')}
+        message={t('purchasing.cancelMessage')}
+        submitLabel={t('purchasing.cancel')}
+        onSubmit={async (reason) => {
+          await cancelPurchaseOrder({ path: { id }, body: { reason } });
+          showSnackbar(t('purchasing.cancelled'));
+        }}
+      />
+    </>
+  );
+}
+
+/** The next steps that the user's role may take. Renders nothing when there is none. */
+export function PurchaseOrderActionBar({ purchaseOrder }: ActionsProps) {
+  const { t } = useTranslation();
+  const { id, allowedActions } = purchaseOrder;
+  const buttons = [
+    allowedActions.includes('edit') && (
+      <Button
+        key="edit"
+        variant="outline"
+        label={t('common.edit')}
+        onPress={() => router.push(`/purchase-orders/${id}/edit`)}
+      />
+    ),
+    allowedActions.includes('submit') && <SubmitButton key="submit" purchaseOrder={purchaseOrder} />,
+    allowedActions.includes('withdraw') && <WithdrawButton key="withdraw" purchaseOrder={purchaseOrder} />,
+    allowedActions.includes('reschedule') && <RescheduleButton key="reschedule" purchaseOrder={purchaseOrder} />,
+    allowedActions.includes('receive') && (
+      <Button
+        key="receive"
+        flex
+        icon="tray-arrow-down"
+        label={t('receipts.receive')}
+        onPress={() => router.push(`/purchase-orders/${id}/receive`)}
+      />
+    ),
+  ];
+  return buttons.some(Boolean) ? <BottomBar>{buttons}</BottomBar> : null;
+}
+
+function SubmitButton({ purchaseOrder: { id, poNo, needsApproval } }: ActionsProps) {
+  const { t } = useTranslation();
+  const submit = useApiAction(() => submitPurchaseOrder({ path: { id } }), {
+    onSuccess: ({ data }) => {
+      if (data.status === 'pending_approval') return showSnackbar(t('purchasing.submitted', { poNo }));
+      showSnackbar(t('purchasing.placed', { poNo }), {
+        label: t('common.share'),
+        onPress: () => router.push(`/purchase-orders/${id}/print`),
+      });
+    },
+    onError: useNoApproverOffer(),
+  });
+  const label = t(needsApproval ? 'purchasing.submitForApproval' : 'purchasing.submit');
+  return <Button flex label={label} isLoading={submit.isPending} onPress={submit.run} />;
+}
+
+function WithdrawButton({ purchaseOrder: { id } }: ActionsProps) {
+  const { t } = useTranslation();
+  const withdraw = useApiAction(() => withdrawPurchaseOrder({ path: { id } }), {
+    successMessage: t('purchasing.withdrawn'),
+  });
+  return (
+    <Button
+      flex
+      variant="outline"
+      icon="undo"
+      label={t('purchasing.withdraw')}
+      isLoading={withdraw.isPending}
+      onPress={withdraw.run}
+    />
+  );
+}
+
+function RescheduleButton({ purchaseOrder: { id, version, expectedDate } }: ActionsProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sheet = useDisclosure();
+  const reschedule = useApiAction(
+    (date: string) => updatePurchaseOrder({ path: { id }, body: { version, expectedDate: date } }),
+    { successMessage: t('purchasing.dateChanged') },
+  );
+  return (
+    <>
+      <Button
+        variant="outline"
+        label={t('purchasing.changeDate')}
+        isLoading={reschedule.isPending}
+        onPress={sheet.open}
+      />
+      <DateSheet
+        {...sheet}
+        title={t('purchasing.expectedDate')}
+        value={expectedDate ?? ''}
+        minDate={today}
+        shortcuts={SHORTCUT_DAY_COUNTS.map((count) => ({
+          label: t('purchasing.inDays', { count }),
+          date: shiftDate(today, count),
+        }))}
+        onChange={reschedule.run}
+      />
+    </>
+  );
+}

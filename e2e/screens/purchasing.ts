@@ -1,0 +1,49 @@
+import type { ApiUser } from '../support/api';
+import type { App } from '../support/app';
+import { captureScreen } from '../support/screens';
+
+const KNIT_MILL = '柯桥针织面料厂';
+
+function getPurchaseOrderRoute(filter: string, suffix = '') {
+  return async (user: ApiUser) =>
+    `/purchase-orders/${(await user.get(`/purchase-orders?${filter}`)).items[0].id}${suffix}`;
+}
+
+function getMaterialsRoute(customerPoNo: string) {
+  return async (user: ApiUser) =>
+    `/orders/${(await user.get(`/orders?search=${customerPoNo}`)).items[0].id}?tab=materials`;
+}
+
+function selectKnitMill(app: App) {
+  return app.tap(app.page.getByRole('checkbox', { name: KNIT_MILL }));
+}
+
+captureScreen('supply-suggestions', '/supply', { user: 'buyer', prepare: selectKnitMill });
+captureScreen('supply-suggestions-empty', '/supply', { user: 'new_company' });
+captureScreen('supply-suggestion', '/supply', { user: 'buyer', prepare: (app) => app.tapText('罗纹 1×1') });
+captureScreen('supply-purchase-orders', '/supply?segment=purchase-orders', { user: 'buyer', height: 1100 });
+captureScreen('purchase-order-partly-received', getPurchaseOrderRoute('status=partly_received'), {
+  user: 'buyer',
+  height: 1100,
+});
+captureScreen('purchase-order-overdue', getPurchaseOrderRoute('overdue=true'), { user: 'buyer' });
+captureScreen('purchase-order-pending', getPurchaseOrderRoute('status=pending_approval'), { user: 'buyer' });
+captureScreen('purchase-order-receive', getPurchaseOrderRoute('status=partly_received', '/receive'), {
+  user: 'warehouse',
+});
+captureScreen('purchase-order-reverse', getPurchaseOrderRoute('status=partly_received'), {
+  user: 'warehouse',
+  prepare: (app, t) => app.tapButton(t('receipts.reverse')),
+});
+captureScreen('purchase-order-new', '/purchase-orders/new', {
+  user: 'buyer',
+  height: 1100,
+  prepare: async (app, t) => {
+    const name = '全棉珠地 藏青';
+    await app.choose(t('purchasing.addMaterial'), name);
+    await app.fill(t('purchasing.lineField', { field: t('purchasing.qty'), name }), '1260');
+    await app.choose(t('purchasing.linkOrder'), 'Nordvik Apparel');
+  },
+});
+captureScreen('order-materials-short', getMaterialsRoute('MA-2455'), { user: 'buyer', height: 1100 });
+captureScreen('order-materials-on-order', getMaterialsRoute('KO-8015'), { height: 1100 });

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApiAction } from '@/hooks/useApiAction';
+import { useCreateRecord } from '@/hooks/useCreateRecord';
+import { showSnackbar } from '@/services/feedback';
+import { createSuggestedPurchaseOrders } from '@/services/generated';
+
+export interface PurchaseLine {
+  materialId: string;
+  name: string;
+  qty: string;
+  supplierId: string | null;
+}
+
+export interface SuggestedPurchase {
+  /** Creates the drafts, after asking for a supplier if a line has none. */
+  start: (lines: PurchaseLine[]) => void;
+  isPending: boolean;
+  /** The lines that wait for `chooseSupplier`. */
+  linesWithoutSupplier: PurchaseLine[];
+  chooseSupplier: (supplierId: string) => void;
+  dismissSupplierPrompt: () => void;
+}
+
+interface SuggestedPurchaseOptions {
+  /** Links the drafts to this order only. */
+  orderId?: string;
+  onCreated?: (draftCount: number) => void;
+}
+
+/** Creates one draft purchase order per supplier, and opens it when there is only one. */
+export function useSuggestedPurchase({ orderId, onCreated }: SuggestedPurchaseOptions): SuggestedPurchase {
+  const { t } = useTranslation();
+  const create = useCreateRecord(createSuggestedPurchaseOrders);
+  const [waitingLines, setWaitingLines] = useState<PurchaseLine[]>([]);
+  const action = useApiAction(
+    (lines: PurchaseLine[]) =>
+      create({
+        body: { orderId, lines: lines.map(({ materialId, qty, supplierId }) => ({ materialId, qty, supplierId })) },
+      }),
+    {
+      onSuccess: ({ record }) => {
+        const drafts = record?.items ?? [];
+        const [firstDraft] = drafts;
+        if (!firstDraft) return;
+        showSnackbar(t('suggestions.created', { count: drafts.length, poNo: firstDraft.poNo }));
+        onCreated?.(drafts.length);
+        if (drafts.length === 1) router.push(`/purchase-orders/${firstDraft.id}`);
+      },
+    },
+  );
+  return {
+    start: (lines) => (lines.every((line) => line.supplierId) ? action.run(lines) : setWaitingLines(lines)),
+    isPending: action.isPending,
+    linesWithoutSupplier: waitingLines.filter((line) => !line.supplierId),
+    chooseSupplier: (supplierId) =>
+      action.run(waitingLines.map((line) => ({ ...line, supplierId: line.supplierId ?? supplierId }))),
+    dismissSupplierPrompt: () => setWaitingLines([]),
+  };
+}

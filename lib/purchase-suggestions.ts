@@ -1,0 +1,60 @@
+/** Grouping, filtering and totals of purchase suggestions. */
+import Big from 'big.js';
+
+import type { NamedReference, PurchaseSuggestionRead } from '@/services/generated';
+
+import { roundAmount, sumDecimals } from './numbers';
+
+/** What the buyer changed on a suggestion. */
+export interface SuggestionEdit {
+  qty: string;
+  supplier: NamedReference | null;
+}
+
+/** A suggestion with the quantity and supplier that a purchase order would take. */
+export type Suggestion = PurchaseSuggestionRead & SuggestionEdit;
+
+export type SuggestionListItem =
+  | { type: 'supplier'; key: string; supplier: NamedReference | null; suggestions: Suggestion[] }
+  | { type: 'material'; key: string; suggestion: Suggestion; isLast: boolean };
+
+export function applySuggestionEdit(suggestion: PurchaseSuggestionRead, edit?: SuggestionEdit): Suggestion {
+  const { supplierId, supplierName, suggestedQty } = suggestion;
+  const supplier = supplierId && supplierName ? { id: supplierId, name: supplierName } : null;
+  return { ...suggestion, qty: suggestedQty, supplier, ...edit };
+}
+
+export function filterSuggestions(suggestions: Suggestion[], search: string): Suggestion[] {
+  const term = search.toLowerCase();
+  return suggestions.filter(({ code, name, supplier, orders }) =>
+    [code, name, supplier?.name, ...orders.map((order) => order.orderNo)].some((text) =>
+      text?.toLowerCase().includes(term),
+    ),
+  );
+}
+
+/** Returns a heading per supplier, each followed by its materials, in the order of first appearance. */
+export function groupSuggestionsBySupplier(suggestions: Suggestion[]): SuggestionListItem[] {
+  const groups = new Map<string, Suggestion[]>();
+  for (const suggestion of suggestions) {
+    const supplierId = suggestion.supplier?.id ?? '';
+    groups.set(supplierId, [...(groups.get(supplierId) ?? []), suggestion]);
+  }
+  return [...groups].flatMap(([supplierId, group]): SuggestionListItem[] => [
+    { type: 'supplier', key: `supplier:${supplierId}`, supplier: group[0]?.supplier ?? null, suggestions: group },
+    ...group.map((suggestion, index) => ({
+      type: 'material' as const,
+      key: suggestion.materialId,
+      suggestion,
+      isLast: index === group.length - 1,
+    })),
+  ]);
+}
+
+export function countSuppliers(suggestions: Suggestion[]): number {
+  return new Set(suggestions.map(({ supplier }) => supplier?.id)).size;
+}
+
+export function estimateAmount(suggestions: Suggestion[], currency: string): Big {
+  return sumDecimals(suggestions.map(({ qty, price }) => roundAmount(Big(qty).times(price), currency)));
+}
