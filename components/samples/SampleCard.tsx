@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+
+import { Card } from '@/components/common/Card';
+import { Column, Row } from '@/components/common/Stack';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { Text } from '@/components/common/Text';
+import { spacing } from '@/lib/tokens';
+import { joinDetails } from '@/lib/units';
+import type { SampleSummary } from '@/services/generated';
+
+import { ColourSwatches } from './ColourSwatches';
+import { SampleStatusTag } from './SampleStatusTag';
+
+export function SampleCard({ sample }: { sample: SampleSummary }) {
+  return (
+    <Card onPress={() => router.push(`/samples/${sample.id}`)} style={{ padding: spacing.md }}>
+      <Row gap="md">
+        <StyleThumbnail photoId={sample.coverPhotoId} size={76} />
+        <Column gap="xs" flex>
+          <Row>
+            <Text variant="title" numberOfLines={1} flex>
+              {sample.name}
+            </Text>
+            <SampleStatusTag status={sample.status} />
+          </Row>
+          <Text variant="secondary" numberOfLines={1}>
+            {joinDetails(sample.styleNo, sample.customerName)}
+          </Text>
+          <Row>
+            <ColourSwatches colours={sample.colours} />
+            <Text variant="caption" numberOfLines={1} flex>
+              {sample.sizes.join(' / ')}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+
+import { encodePhoto } from '../photo-encoding';
+import type { LocalFile } from './file-store';
+
+export interface PhotoLibrary {
+  /** Asks the first time, and resolves to whether access is granted. */
+  requestPermission: () => Promise<boolean>;
+  /** Resolves to at most `maxCount` JPEG files, or to none when the user cancels. */
+  pickPhotos: (maxCount: number) => Promise<LocalFile[]>;
+}
+
+export const photoLibrary: PhotoLibrary = {
+  requestPermission: async () => (await requestMediaLibraryPermissionsAsync()).granted,
+  async pickPhotos(maxCount) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    const files: LocalFile[] = [];
+    // One at a time, because each decoded photo takes tens of megabytes. Some Android pickers ignore selectionLimit.
+    for (const asset of assets?.slice(0, maxCount) ?? []) files.push(await encodePhoto(asset.uri));
+    return files;
+  },
+};
