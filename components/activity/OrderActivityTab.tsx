@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '@/components/common/PagedList';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Column } from '@/components/common/Stack';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { useOrderActivity } from '@/hooks/activity/useOrderActivity';
+import type { OrderRead } from '@/services/generated';
+
+import { ActivityRow } from './ActivityRow';
+import { CommentBar } from './CommentBar';
+
+const FILTERS = ['all', 'comments'] as const;
+
+export function OrderActivityTab({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const query = useOrderActivity(order.id, filter === 'comments');
+  const options = FILTERS.map((value) => ({ value, label: t(`activity.filters.${value}`) }));
+  return (
+    <>
+      <Column flex>
+        <PagedList
+          query={query}
+          layout="rows"
+          header={
+            <>
+              <SegmentedControl options={options} value={filter} onChange={setFilter} />
+              <PendingRecords operations={['createOrderComment']} referencedId={order.id} />
+            </>
+          }
+          renderItem={(entry) => <ActivityRow entry={entry} />}
+          empty={{ icon: 'comment-text-outline', title: t('activity.emptyTitle'), message: t('activity.emptyMessage') }}
+        />
+      </Column>
+      <CommentBar orderId={order.id} />
+    </>
+  );
+}

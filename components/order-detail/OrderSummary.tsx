@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { OrderStageTag } from '@/components/common/OrderStageTag';
+import { Column, Row } from '@/components/common/Stack';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useToday } from '@/hooks/useAccount';
+import { countDaysBetween, formatDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/units';
+import type { OrderRead } from '@/services/generated';
+
+// The Incoterms C and D groups name the destination; the others name the origin.
+function describeTradeTerms({ tradeTerms, portOfLoading, portOfDischarge }: OrderRead): string {
+  if (tradeTerms === '' || tradeTerms.includes(' ')) return tradeTerms;
+  return `${tradeTerms} ${/^[CD]/i.test(tradeTerms) ? portOfDischarge : portOfLoading}`.trim();
+}
+
+function describeShipDate(t: TFunction, order: OrderRead, today: string): string {
+  if (order.stage === 'cancelled' && order.endedDate)
+    return t('orderDetail.cancelledOn', { date: formatDate(order.endedDate) });
+  if (order.shippedDate) return t('orderDetail.shippedOn', { date: formatDate(order.shippedDate) });
+  const dueDate = order.balanceShipDate ?? order.shipDate;
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount === 0) return t('orderDetail.shipsToday');
+  return t(dayCount > 0 ? 'orderDetail.shipsIn' : 'orderDetail.shipOverdue', {
+    date: formatDate(dueDate),
+    count: Math.abs(dayCount),
+  });
+}
+
+/** Who ordered what, and when it ships. */
+export function OrderSummary({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const thumbnail = <StyleThumbnail photoId={order.coverPhotoId} size={60} />;
+  const styleLine = joinDetails(
+    order.styleNo && `${order.styleNo} ${order.styleName}`,
+    order.customerPoNo && t('orderDetail.customerPo', { number: order.customerPoNo }),
+  );
+  return (
+    <Row gap="md">
+      {order.sampleId ? (
+        <Touchable aria-label={t('orderDetail.openSample')} onPress={() => router.push(`/samples/${order.sampleId}`)}>
+          {thumbnail}
+        </Touchable>
+      ) : (
+        thumbnail
+      )}
+      <Column gap="none" flex>
+        <Row>
+          <Text variant="header" numberOfLines={1} flex>
+            {order.customerName}
+          </Text>
+          <OrderStageTag stage={order.stage} />
+        </Row>
+        {styleLine ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {styleLine}
+          </Text>
+        ) : null}
+        <Text variant="secondary" numberOfLines={2}>
+          {joinDetails(describeTradeTerms(order), describeShipDate(t, order, today))}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useColors } from '@/hooks/useColors';
+import { formatDate } from '@/lib/dates';
+import { buildStageTimeline, type TimelineStep } from '@/lib/stage-timeline';
+import { spacing } from '@/lib/tokens';
+import { joinDetails } from '@/lib/units';
+import type { OrderRead } from '@/services/generated';
+
+const MARKER_STYLES = {
+  done: { fill: 'success', border: 'success', icon: 'check' },
+  current: { fill: 'brand', border: 'text', icon: null },
+  upcoming: { fill: 'card', border: 'border', icon: null },
+  cancelled: { fill: 'danger', border: 'danger', icon: 'close' },
+} as const;
+
+/** Half of the line between two markers. It is coloured once the later of the two, `step`, is reached. */
+function Connector({ step }: { step: TimelineStep | undefined }) {
+  const colors = useColors();
+  const backgroundColor = step && (step.state === 'upcoming' ? colors.divider : colors.success);
+  return <View style={[styles.connector, { backgroundColor }]} />;
+}
+
+function Marker({ state }: Pick<TimelineStep, 'state'>) {
+  const colors = useColors();
+  const { fill, border, icon } = MARKER_STYLES[state];
+  return (
+    <View style={[styles.marker, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
+      {icon && <Icon name={icon} size={14} color="card" />}
+    </View>
+  );
+}
+
+export function StageTimeline({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const steps = buildStageTimeline(order);
+  return (
+    <Card style={styles.card}>
+      <Row gap="none" align="flex-start">
+        {steps.map((step, index) => {
+          const { stage, state, date } = step;
+          const label = t(`orderDetail.timeline.${stage}`);
+          const dateText = date && formatDate(date);
+          return (
+            <View
+              key={stage}
+              accessible
+              aria-label={joinDetails(label, t(`orderDetail.stepStates.${state}`), dateText)}
+              style={styles.step}
+            >
+              <Row gap="none" style={styles.track}>
+                <Connector step={index > 0 ? step : undefined} />
+                <Marker state={state} />
+                <Connector step={steps[index + 1]} />
+              </Row>
+              <Text
+                variant="caption"
+                color={state === 'upcoming' ? 'secondary' : 'text'}
+                weight={state === 'current' ? 'semibold' : 'regular'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
+              {dateText ? (
+                <Text variant="caption" align="center" style={styles.date}>
+                  {dateText}
+                </Text>
+              ) : null}
+            </View>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  step: { flexGrow: 1, flexShrink: 1 },
+  track: { marginBottom: spacing.xs },
+  connector: { flex: 1, height: 2 },
+  marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  date: { fontSize: 11 },
+});

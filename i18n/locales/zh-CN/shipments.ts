@@ -1,0 +1,61 @@
+import type { Translation } from '../../types';
+import type * as en from '../en/shipments';
+
+export const shipments: Translation<typeof en.shipments> = {
+  title: '出货记录',
+  shipment: '出货',
+  ordered: '订单数',
+  shipped: '已出',
+  remaining: '未出',
+  toleranceLimit: '溢短装 {{percent}}，最多可出 {{pieces}}',
+  balanceShipsOn: '余数交期 {{date}}',
+  emptyTitle: '还没有出货',
+  emptyMessage: '每批货发出后在这里登记，应收款会自动生成。',
+  awaitsReplacement: '有一笔出货已作废，请重新登记。',
+  kind: '出货类型',
+  kinds: { partial: '分批出货', final: '最后一批' },
+  partialHint: '订单继续执行，还剩 {{pieces}}。',
+  finalHint: '订单将变为“已出货”。',
+  date: '出货日期',
+  balanceShipDate: '余数交期',
+  balanceShipDateHint: '跟单和预警将按此日期计算。',
+  transport: '运输信息',
+  vessel: '船名航次',
+  billOfLadingNo: '提单号',
+  notEntered: '未填写',
+  receivable: '应收金额',
+  recordedBy: '登记人',
+  matrixHint: '已按未出数量预填，点按数字即可修改。',
+  fillRemaining: '填入',
+  excessCells_other: '{{count}} 个色码超出溢装范围',
+  excessCellsMessage: '总数未超限，仍可保存。',
+  endShortTitle: '短装 {{pieces}}并结束出货？',
+  endShortMessage: '这已超出溢短装范围，最后一批之后不能再登记出货。',
+  endShort: '确认短装',
+  recorded: '{{shipmentNo}} 已登记',
+  createInvoice: '制作发票',
+  void: '作废',
+  voided: '已作废',
+  voidTitle: '作废 {{shipmentNo}}？',
+  voidMessage: '出货数量和应收款将被冲回。记录会保留，订单阶段不变。',
+  voidSubmit: '确认作废',
+  voidDone: '{{shipmentNo}} 已作废',
+  voidedBy: '{{name}}于 {{time}} 作废',
+  recordAgain: '重新登记',
+};
+
+export const shipmentsErrors: Translation<typeof en.shipmentsErrors> = {
+  balance_before_shipment: '余数交期不能早于本次出货日期。',
+  cell_not_ordered: '订单中没有 {{colour}} {{size}}。',
+  final_shipment_has_balance: '最后一批不需要余数交期。',
+  order_fully_shipped: '{{orderNo}} 已出货完毕。如需更正，请先作废原出货记录。',
+  shipment_above_tolerance: '最多还能出 {{availableQty, decimal}} 件，本单上限为 {{maxQty, decimal}} 件。',
+  shipment_before_confirmation: '订单确认后才能登记出货。',
+};
+
+export const shipmentsActivity: Translation<typeof en.shipmentsActivity> = {
+  shipment_recorded: '出货 {{qty, decimal}} 件（{{shipmentNo}}）',
+  shipment_updated: '修改了 {{shipmentNo}} 的运输信息',
+  shipment_voided: '作废了出货记录 {{shipmentNo}}',
+  balance_date_set: '将余数交期定为 {{date, day}}',
+};
