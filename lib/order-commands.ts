@@ -4,7 +4,15 @@ import type { OrderAction, OrderRead, Role } from '@/services/generated';
 import { hasRole } from './roles';
 
 export type OrderCommand =
-  OrderAction | 'review' | 'record_output' | 'amendments' | 'proforma' | 'status_report' | 'invoice';
+  | OrderAction
+  | 'review'
+  | 'record_output'
+  | 'amendments'
+  | 'proforma'
+  | 'status_report'
+  | 'invoice'
+  | 'packing_list'
+  | 'assign_task';
 
 const PRIMARY_COMMANDS: OrderCommand[] = ['review', 'submit', 'record_shipment', 'close', 'record_output', 'repeat'];
 const SECONDARY_COMMANDS: OrderCommand[] = ['edit', 'withdraw', 'amend', 'repeat'];
@@ -29,6 +37,8 @@ export function listOrderCommands(order: OrderRead, role: Role): OrderCommand[] 
     ['proforma', hasDocumentRole && order.stage !== 'cancelled'],
     ['status_report', isActive],
     ['invoice', hasDocumentRole && isActive],
+    ['packing_list', hasDocumentRole && isActive],
+    ['assign_task', order.endedDate === null],
     ['repeat', isAllowed('repeat')],
     ['start_production', isAllowed('start_production')],
     ['mark_shipped', isAllowed('mark_shipped')],

@@ -21,6 +21,8 @@ const COMMAND_ICONS: Record<OrderCommand, IconName> = {
   proforma: 'file-document-outline',
   status_report: 'share-variant-outline',
   invoice: 'receipt-text-outline',
+  packing_list: 'package-variant-closed',
+  assign_task: 'account-arrow-right-outline',
   repeat: 'repeat',
   start_production: 'play-circle-outline',
   mark_shipped: 'flag-checkered',

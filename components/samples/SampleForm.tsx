@@ -52,7 +52,7 @@ export function SampleForm({ sample, returnAfterSave = false }: SampleFormProps)
     const { id, record } = await create({ body: fields });
     try {
       await uploadPhotos(id, photos);
-      if (record) showSnackbar(t('samples.saved'));
+      showSnackbar(t(record ? 'samples.saved' : 'sync.queued'));
     } catch (error) {
       // The sample exists by now, so staying on the form would invite a duplicate.
       showSnackbar(t('samplePhotos.uploadFailed', { cause: translateError(error) }));

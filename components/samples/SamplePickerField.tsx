@@ -5,11 +5,12 @@ import { Button } from '@/components/common/Button';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useSample, useSampleList } from '@/hooks/samples/useSamples';
+import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { joinDetails } from '@/lib/units';
 import type { SampleSummary } from '@/services/generated';
 
 function useSamples(search: string) {
-  return useSampleList({ search });
+  return useOfflineFallback('samples', useSampleList({ search }), { search });
 }
 
 export function SamplePickerField(props: RecordFieldProps<SampleSummary>) {
@@ -17,7 +18,7 @@ export function SamplePickerField(props: RecordFieldProps<SampleSummary>) {
   return (
     <RecordPickerField<SampleSummary>
       {...props}
-      record={useSample(props.value).data}
+      record={useRecordOrOfflineCopy('samples', props.value, useSample(props.value).data)}
       useRecords={useSamples}
       describeRecord={(sample) => ({
         label: `${sample.styleNo} ${sample.name}`,

@@ -142,7 +142,7 @@ function ShipmentActionBar({ shipment: { id, shipmentNo, order, voidedAt, allowe
             flex
             icon="receipt-text-outline"
             label={t('shipments.createInvoice')}
-            onPress={() => router.push(`/trade-docs/new?orderId=${order.id}&shipmentId=${id}`)}
+            onPress={() => router.push(`/trade-docs/new-invoice?orderId=${order.id}&shipmentId=${id}`)}
           />
         </BottomBar>
       )}

@@ -77,6 +77,8 @@ export function ShipmentForm({ order }: { order: OrderRead }) {
           label: t('common.open'),
           onPress: openShipment,
         });
+      } else {
+        showSnackbar(t('sync.queued'));
       }
     },
   });

@@ -9,6 +9,7 @@ export const shipments = {
   emptyTitle: 'Nothing has shipped yet',
   emptyMessage: 'Record each shipment as it leaves. Its receivable is posted for you.',
   awaitsReplacement: 'A shipment was voided. Record its replacement.',
+  unavailable: 'This order cannot take a shipment',
   kind: 'Shipment type',
   kinds: { partial: 'Partial', final: 'Final' },
   partialHint: 'The order stays open, with {{pieces}} to go.',

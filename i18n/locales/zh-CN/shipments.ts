@@ -12,6 +12,7 @@ export const shipments: Translation<typeof en.shipments> = {
   emptyTitle: '还没有出货',
   emptyMessage: '每批货发出后在这里登记，应收款会自动生成。',
   awaitsReplacement: '有一笔出货已作废，请重新登记。',
+  unavailable: '该订单当前不能登记出货',
   kind: '出货类型',
   kinds: { partial: '分批出货', final: '最后一批' },
   partialHint: '订单继续执行，还剩 {{pieces}}。',
