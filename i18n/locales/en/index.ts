@@ -8,11 +8,13 @@ import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErr
 import { home } from './home';
 import { inbox, inboxErrors } from './inbox';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
+import { orderDetail, activity } from './order-detail';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
 import { supply, suggestions, purchasing, receipts, orderMaterials, purchasingErrors, purchasingActivity } from './purchasing';
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
+import { shipments, shipmentsErrors, shipmentsActivity } from './shipments';
 import { sync, syncErrors } from './sync';
 import { tasks, taskErrors } from './tasks';
 import { timeZones } from './time-zones';
@@ -50,6 +52,8 @@ export const en = {
   home,
   inbox,
   credits,
+  orderDetail,
+  activity,
   sizeMatrix,
   orderEditor,
   amendments,
@@ -63,6 +67,7 @@ export const en = {
   samples,
   samplePhotos,
   bomEditor,
+  shipments,
   sync,
   tasks,
   timeZones,
@@ -84,6 +89,7 @@ export const en = {
     ...purchasingErrors,
     ...salesPlanErrors,
     ...samplesErrors,
+    ...shipmentsErrors,
     ...syncErrors,
     ...taskErrors,
     ...tradeDocErrors,
@@ -95,6 +101,7 @@ export const en = {
     ...creditActivity,
     ...orderEditorActivity,
     ...purchasingActivity,
+    ...shipmentsActivity,
     ...tradeDocActivity,
   },
 };
