@@ -97,7 +97,6 @@ export const packing = {
   pack: 'Pack',
   packCartons_one: 'Pack {{count}} carton',
   packCartons_other: 'Pack {{count, decimal}} cartons',
-  rangesRequired: 'Add at least one carton.',
   dateAndRemarks: 'Date and remarks',
 };
 

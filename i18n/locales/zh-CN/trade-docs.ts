@@ -98,7 +98,6 @@ export const packing: Translation<typeof en.packing> = {
   mixRemaindersHint: '同一颜色的尾数合并装箱。',
   pack: '装箱',
   packCartons_other: '生成 {{count, decimal}} 箱',
-  rangesRequired: '请至少添加一箱。',
   dateAndRemarks: '日期和备注',
 };
 

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { InvoiceDetail } from '@/components/trade/InvoiceDetail';
+import { PackingListDetail } from '@/components/trade/PackingListDetail';
+import { LetterheadNotice } from '@/components/trade/PreviewScreen';
+import { SendBar } from '@/components/trade/SendBar';
+import { TradeDocActions } from '@/components/trade/TradeDocParts';
+import { useTradeDoc } from '@/hooks/trade/useTradeRecords';
+
+export default function TradeDocScreen() {
+  const { t } = useTranslation();
+  const query = useTradeDoc(useLocalSearchParams<{ id: string }>().id);
+  const title = query.data ? `${t(`tradeDocs.${query.data.type}`)} ${query.data.docNo}` : t('tradeDocs.documents');
+  return (
+    <Screen title={title} actions={query.data && <TradeDocActions document={query.data} />}>
+      <QueryView query={query}>
+        {(document) => (
+          <>
+            {document.type === 'invoice' ? (
+              <InvoiceDetail invoice={document} />
+            ) : (
+              <PackingListDetail packingList={document} />
+            )}
+            <SendBar document={document} above={<LetterheadNotice />} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

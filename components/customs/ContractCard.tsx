@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { IconTile } from '@/components/common/Icon';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { CountdownTag } from '@/components/trade/CountdownTag';
+import { CONTRACT_WARNING_DAYS, listContractLines } from '@/lib/customs';
+import { formatDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/units';
+import type { CustomsContractRead } from '@/services/generated';
+
+export function ContractCard({ contract, onPress }: { contract: CustomsContractRead; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const lines = listContractLines(contract);
+  const balancedCount = lines.filter((line) => line.isBalanced).length;
+  const balanceText = t('customs.balancedLines', { balancedCount, lineCount: lines.length });
+  const { writtenOffDate } = contract;
+  const styles = contract.productAllowances.map((line) => line.styleNo).join(', ');
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <IconTile name="book-check-outline" size={44} />
+        <Column gap="none" flex>
+          <Row>
+            <Text variant="title" numberOfLines={1} flex>
+              {contract.contractNo}
+            </Text>
+            <StatusTag tone={writtenOffDate ? 'success' : 'info'} label={t(`customs.status.${contract.status}`)} />
+          </Row>
+          <Text variant="secondary" numberOfLines={2}>
+            {joinDetails(styles, balanceText)}
+          </Text>
+        </Column>
+      </Row>
+      <ProgressBar
+        label={balanceText}
+        percent={(100 * balancedCount) / lines.length}
+        color={balancedCount === lines.length ? 'success' : 'progress'}
+      />
+      <Row>
+        <Text variant="secondary" flex>
+          {writtenOffDate
+            ? t('customs.writtenOffOn', { date: formatDate(writtenOffDate) })
+            : t('customs.expiresOn', { date: formatDate(contract.expiry) })}
+        </Text>
+        {!writtenOffDate && <CountdownTag date={contract.expiry} warningDays={CONTRACT_WARNING_DAYS} />}
+      </Row>
+    </Card>
+  );
+}

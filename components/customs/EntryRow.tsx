@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { type IconName, IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Text } from '@/components/common/Text';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { formatDate } from '@/lib/dates';
+import { formatPieces, formatQuantity, joinDetails } from '@/lib/units';
+import { type CustomsEntryKind, type CustomsEntryRead, voidCustomsEntry } from '@/services/generated';
+
+const KIND_ICONS: Record<CustomsEntryKind, IconName> = {
+  usage: 'content-cut',
+  export: 'ferry',
+  carried_forward: 'arrow-right-top',
+  sold_domestically: 'storefront-outline',
+  re_exported: 'keyboard-return',
+  destroyed: 'delete-outline',
+};
+
+function describeEntry(entry: CustomsEntryRead): { name: string; qty: string } {
+  const qty = entry.unit === null ? formatPieces(Number(entry.qty)) : formatQuantity(entry.qty, entry.unit);
+  return { name: entry.materialName ?? entry.styleNo ?? '', qty };
+}
+
+export function EntryRow({ entry, onPress }: { entry: CustomsEntryRead; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { name, qty } = describeEntry(entry);
+  const isVoided = entry.voidedAt !== null;
+  const note = isVoided ? t('customs.voidedBecause', { reason: entry.voidReason }) : entry.declarationNo;
+  return (
+    <ListRow
+      leading={<IconTile name={KIND_ICONS[entry.kind]} tone={isVoided ? 'neutral' : 'brand'} />}
+      title={name}
+      subtitle={[joinDetails(t(`customs.kinds.${entry.kind}`), formatDate(entry.date)), note]
+        .filter(Boolean)
+        .join('\n')}
+      color={isVoided ? 'secondary' : undefined}
+      trailing={
+        <Text
+          weight="semibold"
+          color={isVoided ? 'secondary' : 'text'}
+          tabular
+          style={isVoided && { textDecorationLine: 'line-through' }}
+        >
+          {qty}
+        </Text>
+      }
+      onPress={isVoided ? undefined : onPress}
+    />
+  );
+}
+
+export function VoidEntrySheet({ entry, close }: { entry: CustomsEntryRead; close: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ReasonSheet
+      isOpen
+      close={close}
+      title={t('customs.voidEntry')}
+      message={t('customs.voidEntryMessage', describeEntry(entry))}
+      submitLabel={t('customs.voidEntry')}
+      onSubmit={(reason) => voidCustomsEntry({ path: { id: entry.id }, body: { reason } })}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/common/Card';
+import { IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { CountdownTag } from '@/components/trade/CountdownTag';
+import { formatDate } from '@/lib/dates';
+import { CREDIT_WARNING_DAYS, getNextDeadline } from '@/lib/letters-of-credit';
+import { formatMoney } from '@/lib/numbers';
+import type { Tone } from '@/lib/tokens';
+import { joinDetails } from '@/lib/units';
+import type { LetterOfCreditRead, LetterOfCreditStatus } from '@/services/generated';
+
+const STATUS_TONES: Record<LetterOfCreditStatus, Tone> = {
+  received: 'brand',
+  presented: 'info',
+  paid: 'success',
+  expired: 'danger',
+};
+
+export function CreditStatusTag({ status }: { status: LetterOfCreditStatus }) {
+  const { t } = useTranslation();
+  return <StatusTag tone={STATUS_TONES[status]} label={t(`credits.status.${status}`)} />;
+}
+
+/** `Latest shipment 15 Mar`, or the date of the last step once no deadline remains. */
+function useKeyDate(credit: LetterOfCreditRead): string {
+  const { t } = useTranslation();
+  const field = getNextDeadline(credit) ?? (credit.paidDate ? 'paidDate' : 'presentedDate');
+  return `${t(`credits.${field}`)} ${formatDate(credit[field] ?? credit.expiry)}`;
+}
+
+function CreditAlertTag({ credit }: { credit: LetterOfCreditRead }) {
+  const { t } = useTranslation();
+  const deadline = getNextDeadline(credit);
+  if (credit.warnings.length > 0)
+    return <StatusTag tone="danger" icon="alert-circle" label={t('credits.outsideTerms')} />;
+  return deadline && <CountdownTag date={credit[deadline]} warningDays={CREDIT_WARNING_DAYS} />;
+}
+
+export function LetterOfCreditCard({ credit }: { credit: LetterOfCreditRead }) {
+  return (
+    <Card onPress={() => router.push(`/letters-of-credit/${credit.id}`)}>
+      <Row gap="md" align="flex-start">
+        <IconTile name="bank-outline" size={44} />
+        <Column gap="none" flex>
+          <Row>
+            <Text variant="title" numberOfLines={1} flex>
+              {credit.customerName}
+            </Text>
+            <CreditStatusTag status={credit.status} />
+          </Row>
+          <Text variant="secondary" numberOfLines={1}>
+            {joinDetails(credit.lcNo, credit.orderNo)}
+          </Text>
+          <Text weight="semibold" tabular>
+            {formatMoney(credit.amount, credit.currency)}
+          </Text>
+        </Column>
+      </Row>
+      <Divider />
+      <Row>
+        <Text variant="secondary" flex>
+          {useKeyDate(credit)}
+        </Text>
+        <CreditAlertTag credit={credit} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The compact form, for the documents of an order. */
+export function LetterOfCreditRow({ credit }: { credit: LetterOfCreditRead }) {
+  const needsAttention = credit.status === 'received' || credit.warnings.length > 0;
+  return (
+    <ListRow
+      leading={<IconTile name="bank-outline" tone="success" />}
+      title={credit.lcNo}
+      subtitle={`${formatMoney(credit.amount, credit.currency)}\n${useKeyDate(credit)}`}
+      trailing={needsAttention ? <CreditAlertTag credit={credit} /> : <CreditStatusTag status={credit.status} />}
+      hasChevron={false}
+      onPress={() => router.push(`/letters-of-credit/${credit.id}`)}
+    />
+  );
+}

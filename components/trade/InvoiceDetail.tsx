@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListCard } from '@/components/common/Card';
+import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { HeadlineAmount } from '@/components/common/Metrics';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { Column } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { SizeMatrixTable } from '@/components/orders/SizeMatrixTable';
+import { formatFullDate } from '@/lib/dates';
+import { formatPieces, joinDetails } from '@/lib/units';
+import type { InvoiceRead } from '@/services/generated';
+
+import { OrderLinkRow } from './OrderLinkRow';
+import { TradeDocLinkRow, TradeDocNotice } from './TradeDocParts';
+
+const DETAIL_SECTIONS = [
+  {
+    title: 'shipping',
+    fields: ['consignee', 'lcNo', 'tradeTerms', 'portOfLoading', 'portOfDischarge', 'vessel', 'shippingMarks'],
+  },
+  { title: 'goods', fields: ['description', 'composition', 'hsCode', 'origin'] },
+] as const;
+
+export function InvoiceDetail({ invoice }: { invoice: InvoiceRead }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollContent>
+      <TradeDocNotice document={invoice} />
+      <Card>
+        <Column gap="xs">
+          <Text variant="caption">{invoice.customerName}</Text>
+          <HeadlineAmount value={invoice.totalAmount} currency={invoice.currency} />
+          <Text variant="secondary">{joinDetails(formatPieces(invoice.totalQty), formatFullDate(invoice.date))}</Text>
+        </Column>
+      </Card>
+      <ListCard>
+        {invoice.allowedActions.includes('create_packing_list') && (
+          <ListRow
+            icon="plus"
+            color="brandText"
+            title={t('tradeDocs.createPackingList')}
+            onPress={() => router.push(`/trade-docs/new-packing-list?invoiceId=${invoice.id}`)}
+          />
+        )}
+        {invoice.packingLists.map((packingList) => (
+          <TradeDocLinkRow key={packingList.id} type="packing_list" document={packingList} />
+        ))}
+        <OrderLinkRow {...invoice} />
+      </ListCard>
+      <Card title={t('tradeDocs.coloursAndSizes')}>
+        <SizeMatrixTable colours={invoice.colours} sizes={invoice.sizes} lines={invoice.lines} />
+      </Card>
+      {DETAIL_SECTIONS.filter(({ fields }) => fields.some((field) => invoice[field])).map(({ title, fields }) => (
+        <Card key={title} title={t(`tradeDocs.${title}`)}>
+          {fields.map((field) => (
+            <DetailRow key={field} label={t(`tradeDocs.${field}`)} value={invoice[field]} />
+          ))}
+        </Card>
+      ))}
+      {invoice.notes !== '' && (
+        <Card title={t('tradeDocs.remarks')}>
+          <Text>{invoice.notes}</Text>
+        </Card>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { QueryView } from '@/components/common/QueryView';
+import { LetterOfCreditRow } from '@/components/letters-of-credit/LetterOfCreditCard';
+import { useLetterOfCreditList, useTradeDocList } from '@/hooks/trade/useTradeRecords';
+import { useHasRole } from '@/hooks/useAccount';
+import type { OrderRead, TradeDocSummary } from '@/services/generated';
+
+import { TradeDocRow } from './TradeDocRow';
+
+const MAX_PAGE_SIZE = 200;
+
+/** The invoices, packing lists and letters of credit of `order`. Renders nothing for roles that cannot read them. */
+export function OrderDocumentsCard({ order }: { order: OrderRead }) {
+  return useHasRole('sales', 'finance') ? <OrderDocuments order={order} /> : null;
+}
+
+function listUnpackedInvoices(documents: TradeDocSummary[]): TradeDocSummary[] {
+  const currentDocuments = documents.filter((document) => !document.voidedAt);
+  return currentDocuments.filter(
+    ({ id, type }) => type === 'invoice' && !currentDocuments.some(({ invoiceId }) => invoiceId === id),
+  );
+}
+
+function OrderDocuments({ order }: { order: OrderRead }) {
+  const { t } = useTranslation();
+  const documentQuery = useTradeDocList({ orderId: order.id, limit: MAX_PAGE_SIZE });
+  const creditQuery = useLetterOfCreditList({ orderId: order.id });
+  const isWritable = order.stage !== 'closed' && order.stage !== 'cancelled';
+  const canInvoice = isWritable && order.stage !== 'draft' && order.stage !== 'pending_approval';
+  const canRecordCredit = useHasRole('finance') && isWritable && order.paymentMethod === 'lc';
+  return (
+    <QueryView query={creditQuery} isInline>
+      {(credits) => (
+        <QueryView query={documentQuery} isInline>
+          {(documents) => (
+            <ListCard title={t('tradeDocs.documents')}>
+              {credits.map((credit) => (
+                <LetterOfCreditRow key={credit.id} credit={credit} />
+              ))}
+              {documents.map((document) => (
+                <TradeDocRow key={document.id} document={document} />
+              ))}
+              <ListRow
+                icon="file-eye-outline"
+                title={t('printouts.proforma')}
+                onPress={() => router.push(`/orders/${order.id}/proforma`)}
+              />
+              {isWritable &&
+                listUnpackedInvoices(documents).map(({ id, docNo }) => (
+                  <AddRow
+                    key={id}
+                    label={t('tradeDocs.packingListFor', { docNo })}
+                    route={`/trade-docs/new-packing-list?invoiceId=${id}`}
+                  />
+                ))}
+              {canInvoice && (
+                <AddRow
+                  label={t('tradeDocs.newInvoice')}
+                  hint={documents.length === 0 ? t('tradeDocs.noDocuments') : undefined}
+                  route={`/trade-docs/new-invoice?orderId=${order.id}`}
+                />
+              )}
+              {canRecordCredit && (
+                <AddRow label={t('credits.add')} route={`/letters-of-credit/new?orderId=${order.id}`} />
+              )}
+            </ListCard>
+          )}
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}
+
+function AddRow({ label, hint, route }: { label: string; hint?: string; route: string }) {
+  return (
+    <ListRow
+      icon="plus"
+      color="brandText"
+      title={label}
+      subtitle={hint}
+      hasChevron={false}
+      onPress={() => router.push(route)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FloatingButton } from '@/components/common/Button';
+import { Chip, ChipBar } from '@/components/common/Chip';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
+import type { EmptyListViewProps } from '@/components/common/StateViews';
+import { useHasRole } from '@/hooks/useAccount';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { useSearch } from '@/hooks/useSearch';
+
+interface StatusListScreenProps<Item, Status> {
+  title: string;
+  searchPlaceholder: string;
+  statuses: { value: Status; label: string }[];
+  useRecords: (query: { search: string; status?: Status }) => PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: Omit<EmptyListViewProps, 'action'>;
+  addLabel: string;
+  addRoute: string;
+}
+
+/** A searchable list, filtered by status, of records that finance adds. */
+export function StatusListScreen<Item extends { id: string }, Status extends string>(
+  props: StatusListScreenProps<Item, Status>,
+) {
+  const { title, searchPlaceholder, statuses, useRecords, renderItem, empty, addLabel, addRoute } = props;
+  const { t } = useTranslation();
+  const search = useSearch();
+  const [status, setStatus] = useState<Status>();
+  const query = useRecords({ search: search.term, status });
+  const addAction = useHasRole('finance') && { label: addLabel, onPress: () => router.push(addRoute) };
+
+  function clearFilters(): void {
+    search.setText('');
+    setStatus(undefined);
+  }
+
+  return (
+    <Screen
+      title={title}
+      header={
+        <>
+          <SearchField search={search} placeholder={searchPlaceholder} />
+          <ChipBar>
+            {[{ value: undefined, label: t('common.all') }, ...statuses].map(({ value, label }) => (
+              <Chip key={label} label={label} isSelected={value === status} onPress={() => setStatus(value)} />
+            ))}
+          </ChipBar>
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={renderItem}
+        hasFloatingButton
+        onClearFilters={(search.term !== '' || status !== undefined) && clearFilters}
+        empty={{ ...empty, action: addAction }}
+      />
+      {addAction && query.data?.length !== 0 && <FloatingButton {...addAction} />}
+    </Screen>
+  );
+}
