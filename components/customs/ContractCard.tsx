@@ -18,7 +18,7 @@ export function ContractCard({ contract, onPress }: { contract: CustomsContractR
   const balancedCount = lines.filter((line) => line.isBalanced).length;
   const balanceText = t('customs.balancedLines', { balancedCount, lineCount: lines.length });
   const { writtenOffDate } = contract;
-  const styles = contract.productAllowances.map((line) => line.styleNo).join(', ');
+  const styleNos = contract.productAllowances.map((line) => line.styleNo).join(', ');
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
@@ -31,15 +31,20 @@ export function ContractCard({ contract, onPress }: { contract: CustomsContractR
             <StatusTag tone={writtenOffDate ? 'success' : 'info'} label={t(`customs.status.${contract.status}`)} />
           </Row>
           <Text variant="secondary" numberOfLines={2}>
-            {joinDetails(styles, balanceText)}
+            {joinDetails(styleNos, t('customs.filedOn', { date: formatDate(contract.filingDate) }))}
           </Text>
         </Column>
       </Row>
-      <ProgressBar
-        label={balanceText}
-        percent={(100 * balancedCount) / lines.length}
-        color={balancedCount === lines.length ? 'success' : 'progress'}
-      />
+      <Row gap="md">
+        <Column flex>
+          <ProgressBar
+            label={balanceText}
+            percent={(100 * balancedCount) / lines.length}
+            color={balancedCount === lines.length ? 'success' : 'progress'}
+          />
+        </Column>
+        <Text variant="caption">{balanceText}</Text>
+      </Row>
       <Row>
         <Text variant="secondary" flex>
           {writtenOffDate

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card, ListCard } from '@/components/common/Card';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { Card, ListCard, SectionLabel } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { QueryView } from '@/components/common/QueryView';
+import { PagedList } from '@/components/common/PagedList';
 import { BottomBar } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
 import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useCustomsEntryList } from '@/hooks/trade/useTradeRecords';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { type ContractLine, listContractLines, listMaterialLines, listProductLines } from '@/lib/customs';
-import { formatFullDate } from '@/lib/dates';
 import { confirmAction } from '@/services/feedback';
 import { type CustomsContractRead, type CustomsEntryRead, writeOffCustomsContract } from '@/services/generated';
 
@@ -25,7 +24,9 @@ import { EntrySheet } from './EntrySheet';
 
 export function ContractDetail({ contract }: { contract: CustomsContractRead }) {
   const { t } = useTranslation();
+  const entryQuery = useCustomsEntryList(contract.id);
   const refusalSheet = useDisclosure();
+  const [entryToVoid, setEntryToVoid] = useState<CustomsEntryRead | null>(null);
   // Null while the entry form is closed, and `''` while it is open with no line chosen.
   const [entryLineKey, setEntryLineKey] = useState<string | null>(null);
   const writeOff = useApiAction(() => writeOffCustomsContract({ path: { id: contract.id } }), {
@@ -33,6 +34,7 @@ export function ContractDetail({ contract }: { contract: CustomsContractRead }) 
   });
   const unbalancedLines = listContractLines(contract).filter((line) => !line.isBalanced);
   const canRecord = contract.allowedActions.includes('record_entry') && unbalancedLines.length > 0;
+  const canVoid = contract.allowedActions.includes('void_entry');
   const sections = [
     { title: t('customs.materials'), lines: listMaterialLines(contract) },
     { title: t('customs.products'), lines: listProductLines(contract) },
@@ -59,24 +61,35 @@ export function ContractDetail({ contract }: { contract: CustomsContractRead }) 
     );
   }
 
+  const header = (
+    <>
+      <ContractCard contract={contract} />
+      {contract.notes !== '' && (
+        <Card title={t('common.notes')}>
+          <Text>{contract.notes}</Text>
+        </Card>
+      )}
+      {sections
+        .filter(({ lines }) => lines.length > 0)
+        .map(({ title, lines }) => (
+          <ListCard key={title} title={title}>
+            {lines.map(renderLine)}
+          </ListCard>
+        ))}
+      <SectionLabel label={t('customs.entries')} />
+      <PendingRecords operations={['createCustomsEntry']} referencedId={contract.id} />
+    </>
+  );
+
   return (
     <>
-      <ScrollContent>
-        <ContractCard contract={contract} />
-        {sections
-          .filter(({ lines }) => lines.length > 0)
-          .map(({ title, lines }) => (
-            <ListCard key={title} title={title}>
-              {lines.map(renderLine)}
-            </ListCard>
-          ))}
-        <EntriesCard contract={contract} />
-        <Card>
-          <DetailRow label={t('customs.filingDate')} value={formatFullDate(contract.filingDate)} />
-          <DetailRow label={t('customs.expiry')} value={formatFullDate(contract.expiry)} />
-          <DetailRow label={t('common.notes')} value={contract.notes} />
-        </Card>
-      </ScrollContent>
+      <PagedList
+        query={entryQuery}
+        layout="rows"
+        header={header}
+        renderItem={(entry) => <EntryRow entry={entry} onPress={canVoid ? () => setEntryToVoid(entry) : undefined} />}
+        empty={{ icon: 'text-box-outline', title: t('customs.noEntries'), message: t('customs.noEntriesMessage') }}
+      />
       {contract.allowedActions.includes('write_off') && (
         <BottomBar>
           <Button
@@ -104,6 +117,7 @@ export function ContractDetail({ contract }: { contract: CustomsContractRead }) 
         />
         <View>{unbalancedLines.map(renderLine)}</View>
       </Sheet>
+      {entryToVoid && <VoidEntrySheet entry={entryToVoid} close={() => setEntryToVoid(null)} />}
       {entryLineKey !== null && (
         <EntrySheet
           contractId={contract.id}
@@ -113,41 +127,5 @@ export function ContractDetail({ contract }: { contract: CustomsContractRead }) 
         />
       )}
     </>
-  );
-}
-
-function EntriesCard({ contract }: { contract: CustomsContractRead }) {
-  const { t } = useTranslation();
-  const query = useCustomsEntryList(contract.id);
-  const [entryToVoid, setEntryToVoid] = useState<CustomsEntryRead | null>(null);
-  const canVoid = contract.allowedActions.includes('void_entry');
-  return (
-    <QueryView query={query} isInline>
-      {(entries) => (
-        <>
-          <ListCard title={t('customs.entries')}>
-            {entries.length === 0 && (
-              <ListRow
-                icon="text-box-outline"
-                title={t('customs.noEntries')}
-                subtitle={t('customs.noEntriesMessage')}
-              />
-            )}
-            {entries.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} onPress={canVoid ? () => setEntryToVoid(entry) : undefined} />
-            ))}
-            {query.hasMore && (
-              <Button
-                variant="text"
-                label={t('customs.showEarlier')}
-                isLoading={query.isLoadingMore}
-                onPress={query.loadMore}
-              />
-            )}
-          </ListCard>
-          {entryToVoid && <VoidEntrySheet entry={entryToVoid} close={() => setEntryToVoid(null)} />}
-        </>
-      )}
-    </QueryView>
   );
 }

@@ -72,9 +72,9 @@ export function ContractForm({ contract }: { contract?: CustomsContractRead }) {
         return goBack();
       }
       const { record } = await create({ body: fields });
-      if (!record) return goBack();
-      showSnackbar(t('common.saved'));
-      router.replace(`/customs-contracts/${record.id}`);
+      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
+      if (record) router.replace(`/customs-contracts/${record.id}`);
+      else goBack();
     },
   });
   const { materialAllowances, productAllowances } = form.values;

@@ -46,7 +46,7 @@ export function EntrySheet({ contractId, lines, initialLineKey, close }: EntrySh
       const kind = reference && 'styleNo' in reference ? 'export' : materialKind;
       const { record } = await create({ path: { id: contractId }, body: { ...fields, ...reference, kind } });
       close();
-      if (record) showSnackbar(t('customs.entryRecorded'));
+      showSnackbar(t(record ? 'customs.entryRecorded' : 'sync.queued'));
     },
   });
   const selectedLine = lines.find((line) => line.key === form.values.lineKey);

@@ -89,9 +89,9 @@ export function LetterOfCreditForm({ credit, order }: { credit?: LetterOfCreditR
         return goBack();
       }
       const { record } = await create({ body: fields });
-      if (!record) return goBack();
-      showSnackbar(t('common.saved'));
-      router.replace(`/letters-of-credit/${record.id}`);
+      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
+      if (record) router.replace(`/letters-of-credit/${record.id}`);
+      else goBack();
     },
   });
   return (

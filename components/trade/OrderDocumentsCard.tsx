@@ -5,6 +5,7 @@ import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryView } from '@/components/common/QueryView';
 import { LetterOfCreditRow } from '@/components/letters-of-credit/LetterOfCreditCard';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useLetterOfCreditList, useTradeDocList } from '@/hooks/trade/useTradeRecords';
 import { useHasRole } from '@/hooks/useAccount';
 import type { OrderRead, TradeDocSummary } from '@/services/generated';
@@ -15,7 +16,13 @@ const MAX_PAGE_SIZE = 200;
 
 /** The invoices, packing lists and letters of credit of `order`. Renders nothing for roles that cannot read them. */
 export function OrderDocumentsCard({ order }: { order: OrderRead }) {
-  return useHasRole('sales', 'finance') ? <OrderDocuments order={order} /> : null;
+  if (!useHasRole('sales', 'finance')) return null;
+  return (
+    <>
+      <OrderDocuments order={order} />
+      <PendingRecords operations={['createTradeDoc', 'createLetterOfCredit']} referencedId={order.id} />
+    </>
+  );
 }
 
 function listUnpackedInvoices(documents: TradeDocSummary[]): TradeDocSummary[] {

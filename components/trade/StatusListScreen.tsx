@@ -8,8 +8,10 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useHasRole } from '@/hooks/useAccount';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
 interface StatusListScreenProps<Item, Status> {
@@ -21,17 +23,21 @@ interface StatusListScreenProps<Item, Status> {
   empty: Omit<EmptyListViewProps, 'action'>;
   addLabel: string;
   addRoute: string;
+  /** Its queued records are listed first. */
+  createOperation: 'createLetterOfCredit' | 'createCustomsContract';
 }
 
 /** A searchable list, filtered by status, of records that finance adds. */
 export function StatusListScreen<Item extends { id: string }, Status extends string>(
   props: StatusListScreenProps<Item, Status>,
 ) {
-  const { title, searchPlaceholder, statuses, useRecords, renderItem, empty, addLabel, addRoute } = props;
+  const { title, searchPlaceholder, statuses, useRecords, renderItem, empty, addLabel, addRoute, createOperation } =
+    props;
   const { t } = useTranslation();
   const search = useSearch();
   const [status, setStatus] = useState<Status>();
   const query = useRecords({ search: search.term, status });
+  const hasPendingRecords = usePendingRecords({ operations: [createOperation] }).length > 0;
   const addAction = useHasRole('finance') && { label: addLabel, onPress: () => router.push(addRoute) };
 
   function clearFilters(): void {
@@ -56,6 +62,7 @@ export function StatusListScreen<Item extends { id: string }, Status extends str
       <PagedList
         query={query}
         renderItem={renderItem}
+        header={hasPendingRecords && <PendingRecords operations={[createOperation]} />}
         hasFloatingButton
         onClearFilters={(search.term !== '' || status !== undefined) && clearFilters}
         empty={{ ...empty, action: addAction }}

@@ -11,8 +11,8 @@ export function useCreateTradeDoc(onQueued: () => void): (body: InvoiceCreate | 
   const create = useCreateRecord(createTradeDoc);
   return async (body) => {
     const { record } = await create({ body });
-    if (!record) return onQueued();
-    showSnackbar(t('tradeDocs.created', { docNo: record.docNo }));
-    router.replace(`/trade-docs/${record.id}`);
+    showSnackbar(record ? t('tradeDocs.created', { docNo: record.docNo }) : t('sync.queued'));
+    if (record) router.replace(`/trade-docs/${record.id}`);
+    else onQueued();
   };
 }

@@ -23,6 +23,7 @@ export default function CustomsContractListScreen() {
         empty={{ icon: 'book-check-outline', title: t('customs.emptyTitle'), message: t('customs.emptyMessage') }}
         addLabel={t('customs.add')}
         addRoute="/customs-contracts/new"
+        createOperation="createCustomsContract"
       />
     </RoleGate>
   );

@@ -20,6 +20,7 @@ export default function LetterOfCreditListScreen() {
         empty={{ icon: 'bank-outline', title: t('credits.emptyTitle'), message: t('credits.emptyMessage') }}
         addLabel={t('credits.add')}
         addRoute="/letters-of-credit/new"
+        createOperation="createLetterOfCredit"
       />
     </RoleGate>
   );

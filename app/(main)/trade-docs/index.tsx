@@ -8,8 +8,10 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { TradeDocRow } from '@/components/trade/TradeDocRow';
 import { useTradeDocList } from '@/hooks/trade/useTradeRecords';
+import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
 const ALL_DOCUMENTS = { labelKey: 'common.all', query: {} } as const;
@@ -34,6 +36,7 @@ function TradeDocList() {
   const search = useSearch();
   const [activeFilter, setActiveFilter] = useState<(typeof FILTERS)[number]>(ALL_DOCUMENTS);
   const query = useTradeDocList({ search: search.term, ...activeFilter.query });
+  const hasPendingRecords = usePendingRecords({ operations: ['createTradeDoc'] }).length > 0;
   const addAction = { label: t('tradeDocs.newInvoice'), onPress: () => router.push('/trade-docs/new-invoice') };
 
   function clearFilters(): void {
@@ -63,6 +66,7 @@ function TradeDocList() {
       <PagedList
         query={query}
         layout="rows"
+        header={hasPendingRecords && <PendingRecords operations={['createTradeDoc']} />}
         renderItem={(document) => <TradeDocRow document={document} showsOrder />}
         hasFloatingButton
         onClearFilters={(search.term !== '' || activeFilter !== ALL_DOCUMENTS) && clearFilters}
