@@ -3,6 +3,7 @@ import { approvals, approvalErrors } from './approvals';
 import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
 import { customs, customsErrors } from './customs';
+import { dateRanges, dateErrors } from './date-ranges';
 import { finance, ledger, payments, cashBook, payroll, costs, reports, financeErrors, financeActivity } from './finance';
 import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErrors, followUpActivity } from './follow-up';
 import { home } from './home';
@@ -11,10 +12,12 @@ import { credits, creditErrors, creditActivity } from './letters-of-credit';
 import { orderDetail, activity } from './order-detail';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
+import { processes, production, productionErrors, productionActivity } from './production';
 import { supply, suggestions, purchasing, receipts, orderMaterials, purchasingErrors, purchasingActivity } from './purchasing';
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
 import { shipments, shipmentsErrors, shipmentsActivity } from './shipments';
+import { stock, stockErrors, stockActivity } from './stock';
 import { sync, syncErrors } from './sync';
 import { tasks, taskErrors } from './tasks';
 import { timeZones } from './time-zones';
@@ -37,6 +40,7 @@ export const en = {
   validation,
   currencies,
   customs,
+  dateRanges,
   finance,
   ledger,
   payments,
@@ -58,6 +62,8 @@ export const en = {
   orderEditor,
   amendments,
   printouts,
+  processes,
+  production,
   supply,
   suggestions,
   purchasing,
@@ -68,6 +74,7 @@ export const en = {
   samplePhotos,
   bomEditor,
   shipments,
+  stock,
   sync,
   tasks,
   timeZones,
@@ -81,15 +88,18 @@ export const en = {
     ...baseDataErrors,
     ...commonErrors,
     ...customsErrors,
+    ...dateErrors,
     ...financeErrors,
     ...followUpErrors,
     ...inboxErrors,
     ...creditErrors,
     ...orderEditorErrors,
+    ...productionErrors,
     ...purchasingErrors,
     ...salesPlanErrors,
     ...samplesErrors,
     ...shipmentsErrors,
+    ...stockErrors,
     ...syncErrors,
     ...taskErrors,
     ...tradeDocErrors,
@@ -100,8 +110,10 @@ export const en = {
     ...followUpActivity,
     ...creditActivity,
     ...orderEditorActivity,
+    ...productionActivity,
     ...purchasingActivity,
     ...shipmentsActivity,
+    ...stockActivity,
     ...tradeDocActivity,
   },
 };

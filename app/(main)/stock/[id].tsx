@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionLabel } from '@/components/common/Card';
+import { PagedList } from '@/components/common/PagedList';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { Column } from '@/components/common/Stack';
+import { MovementRow } from '@/components/stock/MovementRow';
+import { MovementSheet } from '@/components/stock/MovementSheet';
+import { StockActionBar } from '@/components/stock/StockActionBar';
+import { StockOverview } from '@/components/stock/StockOverview';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { useStockItem, useStockMovements } from '@/hooks/stock/useStock';
+import type { StockMovementRead } from '@/services/generated';
+
+export default function StockItemScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const itemQuery = useStockItem(id);
+  const movementsQuery = useStockMovements(id);
+  const [selectedMovement, setSelectedMovement] = useState<StockMovementRead>();
+  return (
+    <Screen title={t('stock.title')}>
+      <QueryView query={itemQuery}>
+        {(item) => (
+          <>
+            <Column gap="none" flex>
+              <PagedList
+                query={movementsQuery}
+                layout="rows"
+                header={
+                  <>
+                    <StockOverview item={item} />
+                    <SectionLabel label={t('stock.movements')} />
+                    <PendingRecords operations={['receiveStock', 'returnStock']} referencedId={id} />
+                  </>
+                }
+                renderItem={(movement) => (
+                  <MovementRow movement={movement} onPress={() => setSelectedMovement(movement)} />
+                )}
+                empty={{
+                  icon: 'swap-vertical',
+                  title: t('stock.noMovementsTitle'),
+                  message: t('stock.noMovementsMessage'),
+                }}
+              />
+            </Column>
+            <StockActionBar materialId={id} />
+          </>
+        )}
+      </QueryView>
+      {selectedMovement && <MovementSheet movement={selectedMovement} close={() => setSelectedMovement(undefined)} />}
+    </Screen>
+  );
+}

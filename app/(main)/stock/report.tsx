@@ -1,0 +1,5 @@
+import { StockReportView } from '@/components/stock/StockReportView';
+
+export default function StockReportScreen() {
+  return <StockReportView />;
+}

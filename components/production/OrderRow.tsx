@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { formatPieces, joinDetails } from '@/lib/units';
+import type { OrderReference } from '@/services/generated';
+
+/** An order's style, customer and number. Pressing it opens the order. */
+export function OrderRow({ order, trailing }: { order: OrderReference; trailing?: ReactNode }) {
+  return (
+    <ListRow
+      leading={<StyleThumbnail photoId={order.coverPhotoId} size={44} />}
+      title={order.customerName}
+      subtitle={joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}
+      trailing={trailing}
+      onPress={() => router.push(`/orders/${order.id}`)}
+    />
+  );
+}

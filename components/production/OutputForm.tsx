@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WorkerPickerField, WorkshopPickerField } from '@/components/base-data/PickerFields';
+import { getWorkerSource } from '@/components/base-data/record-sources';
+import { Card } from '@/components/common/Card';
+import { RecordSheet } from '@/components/common/RecordSheet';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { FormScreen } from '@/components/form/FormScreen';
+import { IntegerField } from '@/components/form/TextField';
+import { OrderPickerField } from '@/components/orders/OrderPickerField';
+import { useOrderProduction } from '@/hooks/production/useProduction';
+import { useRecordOutput } from '@/hooks/production/useRecordOutput';
+import { useToday } from '@/hooks/useAccount';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { type Form, useForm } from '@/hooks/useForm';
+import { formatProcess, getProcessQty } from '@/lib/processes';
+import type { WorkerRead } from '@/services/generated';
+
+import { outputSchema, type OutputValues, RECORDABLE_STAGES } from './output-form';
+import { ProcessField } from './ProcessField';
+import { type SavedOutput, SavedOutputScreen } from './SavedOutputScreen';
+
+export function OutputForm({ orderId }: { orderId: string }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const recordOutput = useRecordOutput();
+  const workerSheet = useDisclosure();
+  const [savedOutput, setSavedOutput] = useState<SavedOutput>();
+  const initialValues: OutputValues = {
+    orderId,
+    workshopId: '',
+    isOutsideFactory: false,
+    workerId: '',
+    process: '',
+    qty: '',
+    date: today,
+  };
+  const form: Form<OutputValues> = useForm({
+    schema: outputSchema,
+    initialValues,
+    onSubmit: async ({ isOutsideFactory: _isOutsideFactory, ...body }) => {
+      const result = await recordOutput(body, production);
+      if (result) setSavedOutput({ ...body, record: result.record });
+    },
+  });
+  const { values } = form;
+  const production = useOrderProduction(values.orderId).data;
+  const hasProducer = values.isOutsideFactory || values.workerId !== '';
+
+  function selectWorker({ id, workshopId }: WorkerRead): void {
+    form.setValues({ workerId: id, workshopId: values.workshopId || workshopId });
+  }
+
+  /** Keeps the order, workshop, process and date, and goes straight to choosing the next worker. */
+  function startNextRecord(): void {
+    form.reset({ ...values, workerId: '', qty: '' });
+    setSavedOutput(undefined);
+    if (!values.isOutsideFactory) workerSheet.open();
+  }
+
+  if (savedOutput) {
+    return (
+      <SavedOutputScreen
+        output={savedOutput}
+        production={production}
+        onRecordAnother={startNextRecord}
+        onVoided={() => setSavedOutput(undefined)}
+      />
+    );
+  }
+  return (
+    // The other fields are context that is quick to choose again, so only a typed quantity is worth a question.
+    <FormScreen form={{ ...form, isDirty: values.qty !== '' }} title={t('production.record')}>
+      <Card>
+        <OrderPickerField {...form.getField('orderId')} label={t('production.order')} stages={RECORDABLE_STAGES} />
+        <ProcessField
+          {...form.getField('process')}
+          usedProcesses={production?.processes.map(({ process }) => process) ?? []}
+        />
+      </Card>
+      <Card>
+        <FieldRow>
+          <WorkshopPickerField
+            {...form.getField('workshopId')}
+            flex
+            label={t('production.workshop')}
+            hint={values.isOutsideFactory ? t('production.outsideFactoryHint') : undefined}
+            onSelect={({ isOutsideFactory }) => form.setValues({ isOutsideFactory, workerId: '' })}
+          />
+          {!values.isOutsideFactory && (
+            <WorkerPickerField
+              {...form.getField('workerId')}
+              flex
+              label={t('production.worker')}
+              workshopId={values.workshopId}
+              onSelect={selectWorker}
+            />
+          )}
+        </FieldRow>
+        <IntegerField
+          {...form.getField('qty')}
+          // Remounted for each workshop and worker, so that choosing one opens the keypad.
+          key={values.workerId || values.workshopId}
+          autoFocus={hasProducer && values.qty === ''}
+          label={t('production.qty')}
+          suffix={t('production.pieces')}
+          hint={
+            production && values.process
+              ? t('production.recordedSoFar', {
+                  process: formatProcess(values.process),
+                  qty: getProcessQty(production.processes, values.process),
+                  orderQty: production.order.totalQty,
+                })
+              : undefined
+          }
+        />
+        <DateField {...form.getField('date')} label={t('common.date')} maxDate={production?.endedDate ?? today} />
+      </Card>
+      <RecordSheet
+        {...workerSheet}
+        {...getWorkerSource(values.workshopId)}
+        title={t('production.nextWorker')}
+        onSelect={selectWorker}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { PagedList } from '@/components/common/PagedList';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { type OutputFilter, useProductionRecords } from '@/hooks/production/useProduction';
+import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
+import { formatDate } from '@/lib/dates';
+import { formatNumber } from '@/lib/numbers';
+import { formatProcess } from '@/lib/processes';
+import { joinDetails } from '@/lib/units';
+import type { ProductionRecordRead } from '@/services/generated';
+
+import { OutputRecordSheet } from './OutputRecordSheet';
+
+interface OutputRecordListProps {
+  filter: OutputFilter;
+  onClearFilters: (() => void) | false;
+}
+
+export function OutputRecordList({ filter, onClearFilters }: OutputRecordListProps) {
+  const { t } = useTranslation();
+  const query = useProductionRecords(filter);
+  const pendingFilter: PendingFilter = {
+    operations: ['createProductionRecord'],
+    referencedId: filter.orderId ?? undefined,
+  };
+  const hasPendingRecords = usePendingRecords(pendingFilter).length > 0;
+  const [selectedRecord, setSelectedRecord] = useState<ProductionRecordRead>();
+  return (
+    <>
+      <PagedList
+        query={query}
+        layout="rows"
+        header={hasPendingRecords && <PendingRecords {...pendingFilter} />}
+        renderItem={(record) => <OutputRecordRow record={record} onPress={() => setSelectedRecord(record)} />}
+        empty={{ icon: 'factory', title: t('production.noOutput'), message: t('production.noOutputMessage') }}
+        onClearFilters={onClearFilters}
+      />
+      {selectedRecord && <OutputRecordSheet record={selectedRecord} close={() => setSelectedRecord(undefined)} />}
+    </>
+  );
+}
+
+function OutputRecordRow({ record, onPress }: { record: ProductionRecordRead; onPress: () => void }) {
+  const { t } = useTranslation();
+  const isVoided = record.voidedAt !== null;
+  return (
+    <ListRow
+      leading={
+        record.workerName ? <Avatar name={record.workerName} size={36} /> : <IconTile name="factory" size={36} />
+      }
+      title={record.workerName ?? record.workshopName}
+      subtitle={joinDetails(record.orderNo, formatProcess(record.process))}
+      color={isVoided ? 'secondary' : 'text'}
+      trailing={
+        <Row>
+          {isVoided && <StatusTag tone="neutral" label={t('production.voided')} />}
+          <Column gap="none" align="flex-end">
+            <Text variant="title" color={isVoided ? 'secondary' : 'text'} tabular style={isVoided && styles.voided}>
+              {formatNumber(record.qty)}
+            </Text>
+            <Text variant="caption">{formatDate(record.date)}</Text>
+          </Column>
+        </Row>
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ voided: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getWorkerSource, getWorkshopSource } from '@/components/base-data/record-sources';
+import { Button } from '@/components/common/Button';
+import { ChipBar } from '@/components/common/Chip';
+import { DateRangeChip } from '@/components/common/DateRangeChip';
+import { RecordFilterChip } from '@/components/common/RecordFilterChip';
+import { BottomBar, Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Column } from '@/components/common/Stack';
+import { getOrderSource } from '@/components/orders/OrderPickerField';
+import { useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
+import { useOrderProduction } from '@/hooks/production/useProduction';
+import { useHasRole } from '@/hooks/useAccount';
+import type { DateRange } from '@/lib/date-ranges';
+
+import { RECORDABLE_STAGES } from './output-form';
+import { OutputRecordList } from './OutputRecordList';
+import { ProgressList } from './ProgressList';
+
+const VIEWS = ['order', 'workshop', 'worker', 'records'] as const;
+const NO_IDS: FilterIds = { orderId: '', workshopId: '', workerId: '' };
+
+/** An id is `''` while its filter is off. */
+export interface FilterIds {
+  orderId: string;
+  workshopId: string;
+  workerId: string;
+}
+
+export function ProductionView({ initialIds }: { initialIds: FilterIds }) {
+  const { t } = useTranslation();
+  const canRecord = useHasRole('production');
+  const [view, setView] = useState<(typeof VIEWS)[number]>(initialIds.workerId ? 'records' : 'order');
+  const [range, setRange] = useState<DateRange | null>(null);
+  const [ids, setIds] = useState(initialIds);
+  const order = useOrderProduction(ids.orderId).data?.order;
+  const workshop = useWorkshop(ids.workshopId).data;
+  const worker = useWorker(ids.workerId).data;
+  const filter = {
+    orderId: ids.orderId || undefined,
+    workshopId: ids.workshopId || undefined,
+    workerId: ids.workerId || undefined,
+  };
+  const isFiltered = range !== null || Object.values(ids).some(Boolean);
+  const setFilterId = (name: keyof FilterIds, record: { id: string } | null) =>
+    setIds({ ...ids, [name]: record?.id ?? '' });
+
+  function clearFilters(): void {
+    setRange(null);
+    setIds(NO_IDS);
+  }
+
+  return (
+    <Screen
+      title={t('production.title')}
+      header={
+        <>
+          <SegmentedControl
+            options={VIEWS.map((value) => ({ value, label: t(`production.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          <ChipBar>
+            <DateRangeChip
+              value={range}
+              onChange={setRange}
+              noRange={{ label: t('production.anyDate'), onSelect: () => setRange(null) }}
+            />
+            <RecordFilterChip
+              label={t('production.order')}
+              source={getOrderSource({ stages: RECORDABLE_STAGES })}
+              value={order && { id: order.id, name: order.orderNo }}
+              onChange={(record) => setFilterId('orderId', record)}
+            />
+            <RecordFilterChip
+              label={t('production.workshop')}
+              source={getWorkshopSource()}
+              value={workshop}
+              onChange={(record) => setFilterId('workshopId', record)}
+            />
+            <RecordFilterChip
+              label={t('production.worker')}
+              source={getWorkerSource(ids.workshopId)}
+              value={worker}
+              onChange={(record) => setFilterId('workerId', record)}
+            />
+          </ChipBar>
+        </>
+      }
+    >
+      <Column gap="none" flex>
+        {view === 'records' ? (
+          <OutputRecordList filter={{ ...filter, ...range }} onClearFilters={isFiltered && clearFilters} />
+        ) : (
+          <ProgressList
+            groupBy={view}
+            filter={filter}
+            range={range}
+            onClearFilters={isFiltered && clearFilters}
+            onShowRecords={(item) => {
+              setFilterId(`${view}Id`, item);
+              setView('records');
+            }}
+          />
+        )}
+      </Column>
+      {canRecord && (
+        <BottomBar>
+          <Button
+            flex
+            icon="plus"
+            label={t('production.record')}
+            onPress={() => router.push({ pathname: '/production/new', params: { orderId: ids.orderId } })}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}

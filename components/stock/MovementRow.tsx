@@ -1,0 +1,62 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { type IconName, IconTile } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Column } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { formatDate } from '@/lib/dates';
+import { formatNumber } from '@/lib/numbers';
+import { formatSignedNumber } from '@/lib/stock-quantities';
+import { joinDetails } from '@/lib/units';
+import type { MovementType, StockMovementRead } from '@/services/generated';
+
+const ICONS: Record<MovementType, IconName> = {
+  receive: 'tray-arrow-down',
+  issue: 'tray-arrow-up',
+  return: 'keyboard-return',
+  adjust: 'scale-balance',
+};
+
+export function useMovementTitle(movement: StockMovementRead): string {
+  const { t } = useTranslation();
+  return t(movement.reversalOfId ? `stock.reversals.${movement.type}` : `stock.types.${movement.type}`);
+}
+
+export function MovementRow({ movement, onPress }: { movement: StockMovementRead; onPress: () => void }) {
+  const { t } = useTranslation();
+  const title = useMovementTitle(movement);
+  const isCancelled = movement.isReversed || movement.reversalOfId !== null;
+  const isInbound = Big(movement.qty).gt(0);
+  const tone = isInbound ? 'success' : 'warning';
+  const qtyColor = isInbound ? 'success' : 'text';
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          name={movement.reversalOfId ? 'undo-variant' : ICONS[movement.type]}
+          tone={isCancelled ? 'neutral' : tone}
+          size={36}
+        />
+      }
+      title={joinDetails(title, movement.orderNo ?? movement.poNo)}
+      subtitle={joinDetails(
+        formatDate(movement.date),
+        movement.isReversed && t('stock.reversed'),
+        movement.reason || movement.userName,
+      )}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <Text variant="title" color={isCancelled ? 'secondary' : qtyColor} tabular>
+            {formatSignedNumber(movement.qty)}
+          </Text>
+          <Text variant="caption" tabular>
+            {t('stock.balanceQty', { qty: formatNumber(movement.onHandAfter) })}
+          </Text>
+        </Column>
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}

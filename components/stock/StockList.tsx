@@ -1,0 +1,148 @@
+import Big from 'big.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, CardLink } from '@/components/common/Card';
+import { Chip, ChipBar } from '@/components/common/Chip';
+import { ListRow } from '@/components/common/ListRow';
+import { HeadlineAmount } from '@/components/common/Metrics';
+import { Notice } from '@/components/common/Notice';
+import { PagedList } from '@/components/common/PagedList';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { Column, Row } from '@/components/common/Stack';
+import { EmptyListView } from '@/components/common/StateViews';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { useStockList, useStockSummary } from '@/hooks/stock/useStock';
+import { useAccount, useHasRole } from '@/hooks/useAccount';
+import { useColors } from '@/hooks/useColors';
+import { formatNumber } from '@/lib/numbers';
+import { spacing } from '@/lib/tokens';
+import { formatQuantity, joinDetails } from '@/lib/units';
+import type { MaterialKind, StockItemRead, StockSummary } from '@/services/generated';
+
+import { MaterialKindChips } from './MaterialKindChips';
+import { MaterialTile } from './MaterialTile';
+import { StockActionBar } from './StockActionBar';
+
+interface StockListProps {
+  search: string;
+  onClearSearch: () => void;
+}
+
+export function StockList({ search, onClearSearch }: StockListProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isAdmin = useHasRole('admin');
+  const [kind, setKind] = useState<MaterialKind | null>(null);
+  const [lowStock, setLowStock] = useState(false);
+  const query = useStockList({ search, kind: kind ?? undefined, lowStock });
+  const summary = useStockSummary().data;
+  const hasChipFilter = kind !== null || lowStock;
+  const isFiltered = hasChipFilter || search !== '';
+
+  function clearChipFilters(): void {
+    setKind(null);
+    setLowStock(false);
+  }
+
+  function clearFilters(): void {
+    clearChipFilters();
+    onClearSearch();
+  }
+
+  if (summary?.materialCount === 0) {
+    return (
+      <ScrollContent>
+        <EmptyListView
+          icon="warehouse"
+          title={t('stock.emptyTitle')}
+          message={t(isAdmin ? 'stock.emptyMessage' : 'baseData.pickerEmpty')}
+          action={isAdmin && { label: t('baseData.material.add'), onPress: () => router.push('/materials/new') }}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <View style={[styles.filters, { backgroundColor: colors.card }]}>
+        <ChipBar>
+          <Chip label={t('common.all')} isSelected={!hasChipFilter} onPress={clearChipFilters} />
+          <MaterialKindChips value={kind} onChange={setKind} />
+          <Chip label={t('stock.lowStock')} isSelected={lowStock} onPress={() => setLowStock(!lowStock)} />
+        </ChipBar>
+      </View>
+      <View style={styles.list}>
+        <PagedList
+          query={query}
+          layout="rows"
+          header={
+            !isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={() => setLowStock(true)} />
+          }
+          renderItem={(item) => <StockRow item={item} />}
+          empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
+          onClearFilters={isFiltered && clearFilters}
+        />
+      </View>
+      <StockActionBar />
+    </>
+  );
+}
+
+function StockListHeader({ summary, onShowLowStock }: { summary: StockSummary; onShowLowStock: () => void }) {
+  const { t } = useTranslation();
+  const { baseCurrency } = useAccount().company;
+  return (
+    <>
+      <Card>
+        <Column gap="none">
+          <Row justify="space-between">
+            <Text variant="caption" flex>
+              {t('stock.totalValue', { count: summary.materialCount })}
+            </Text>
+            <CardLink label={t('stock.report.link')} onPress={() => router.push('/stock/report')} />
+          </Row>
+          <HeadlineAmount value={summary.stockValue} currency={baseCurrency} />
+        </Column>
+      </Card>
+      {summary.lowStockCount > 0 && (
+        <Notice
+          tone="danger"
+          title={t('stock.lowStockCount', { count: summary.lowStockCount })}
+          onPress={onShowLowStock}
+        />
+      )}
+      <PendingRecords operations={['receiveStock', 'returnStock']} />
+    </>
+  );
+}
+
+function StockRow({ item }: { item: StockItemRead }) {
+  const { t } = useTranslation();
+  const onOrder = Big(item.onOrder).gt(0) && t('stock.onOrderQty', { qty: formatNumber(item.onOrder) });
+  return (
+    <ListRow
+      leading={<MaterialTile kind={item.kind} isLowStock={item.isLowStock} />}
+      title={item.name}
+      subtitle={joinDetails(item.code, onOrder, item.archived && t('baseData.archived'))}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Text variant="title" color={Big(item.onHand).gt(0) ? 'text' : 'secondary'} tabular>
+            {formatQuantity(item.onHand, item.unit)}
+          </Text>
+          {item.isLowStock && <StatusTag tone="danger" label={t('stock.lowStock')} />}
+        </Column>
+      }
+      hasChevron={false}
+      onPress={() => router.push(`/stock/${item.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  list: { flex: 1 },
+});

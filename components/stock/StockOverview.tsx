@@ -1,0 +1,105 @@
+import Big from 'big.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardLink, Divider, ListCard } from '@/components/common/Card';
+import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { MetricRow } from '@/components/common/Metrics';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { Text } from '@/components/common/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { formatDate } from '@/lib/dates';
+import { formatMoney, formatNumber, formatPrice, sumDecimals } from '@/lib/numbers';
+import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
+import type { StockDemandRead, StockDetailRead } from '@/services/generated';
+
+import { MaterialTile } from './MaterialTile';
+
+const COLLAPSED_DEMAND_COUNT = 4;
+
+/** A material's balance and the orders that need it. */
+export function StockOverview({ item }: { item: StockDetailRead }) {
+  const { t } = useTranslation();
+  const { baseCurrency } = useAccount().company;
+  const demandQty = sumDecimals(item.demands.map((demand) => demand.remainingQty));
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <MaterialTile kind={item.kind} isLowStock={item.isLowStock} size={48} />
+          <Column gap="none" flex>
+            <Text variant="header">{item.name}</Text>
+            <Text variant="secondary">{joinDetails(item.code, t(`baseData.materialKinds.${item.kind}`))}</Text>
+          </Column>
+        </Row>
+        <Row align="flex-end">
+          <Column gap="none" flex>
+            <Text variant="caption">{t('stock.onHand')}</Text>
+            <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+              {formatNumber(item.onHand)}
+              <Text variant="title"> {formatUnit(item.unit)}</Text>
+            </Text>
+          </Column>
+          {item.isLowStock && <StatusTag tone="danger" icon="alert" label={t('stock.lowStock')} />}
+          {item.archived && <StatusTag tone="neutral" label={t('baseData.archived')} />}
+        </Row>
+        <MetricRow
+          metrics={[
+            { label: t('stock.safetyStock'), value: formatNumber(item.safetyStock) },
+            { label: t('stock.onOrder'), value: formatNumber(item.onOrder) },
+            { label: t('stock.demand'), value: formatNumber(demandQty) },
+          ]}
+        />
+        {Big(item.unplacedQty).gt(0) && (
+          <Text variant="caption" color="warning">
+            {t('stock.unplacedQty', { qty: formatQuantity(item.unplacedQty, item.unit) })}
+          </Text>
+        )}
+        <Divider />
+        <DetailRow label={t('stock.avgCost')} value={formatPrice(item.avgCost, baseCurrency)} />
+        <DetailRow label={t('stock.stockValue')} value={formatMoney(item.stockValue, baseCurrency)} />
+      </Card>
+      {item.demands.length > 0 && <DemandCard demands={item.demands} unit={item.unit} />}
+    </>
+  );
+}
+
+function DemandCard({ demands, unit }: { demands: StockDemandRead[]; unit: string }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && demands.length > COLLAPSED_DEMAND_COUNT;
+  const expandLink = (
+    <CardLink label={t('stock.allOrders', { count: demands.length })} onPress={() => setIsExpanded(true)} />
+  );
+  return (
+    <ListCard title={t('stock.demandByOrder')} accessory={isCollapsed && expandLink}>
+      {(isCollapsed ? demands.slice(0, COLLAPSED_DEMAND_COUNT) : demands).map(
+        ({ order, requiredQty, remainingQty }) => (
+          <ListRow
+            key={order.id}
+            title={joinDetails(order.orderNo, order.customerName)}
+            subtitle={joinDetails(
+              t('stock.needsQty', { qty: formatQuantity(requiredQty, unit) }),
+              t('stock.shipsOn', { date: formatDate(order.shipDate) }),
+            )}
+            trailing={
+              Big(remainingQty).gt(0) ? (
+                <Column gap="none" align="flex-end">
+                  <Text weight="semibold" tabular>
+                    {formatNumber(remainingQty)}
+                  </Text>
+                  <Text variant="caption">{t('stock.toIssue')}</Text>
+                </Column>
+              ) : (
+                <StatusTag tone="success" label={t('stock.fullyIssued')} />
+              )
+            }
+            onPress={() => router.push(`/orders/${order.id}`)}
+          />
+        ),
+      )}
+    </ListCard>
+  );
+}

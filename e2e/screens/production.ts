@@ -1,0 +1,53 @@
+import { type ApiUser, getDate } from '../support/api';
+import { captureScreen } from '../support/screens';
+
+async function getFormRoute(user: ApiUser) {
+  return `/production/new?orderId=${(await user.get('/orders?search=45001')).items[0].id}`;
+}
+
+async function createEmptyOrderFormRoute({ post }: ApiUser) {
+  const customer = await post('/parties', {
+    type: 'customer',
+    name: 'Nordvik Apparel',
+    country: '',
+    currency: 'CNY',
+    paymentTermsDays: 30,
+  });
+  const lines = [{ colour: 'Navy', size: 'M', qty: 1000, unitPrice: '10' }];
+  const order = await post('/orders', { customerId: customer.id, currency: 'CNY', shipDate: getDate(60), lines });
+  await post(`/orders/${order.id}/submit`);
+  const workshop = await post('/workshops', { name: '后整车间' });
+  await post('/workers', { name: '徐晓红', workshopId: workshop.id, pieceRate: '0.9' });
+  return `/production/new?orderId=${order.id}`;
+}
+
+captureScreen('production-orders', '/production', { user: 'production', height: 1100 });
+captureScreen('production-empty', '/production', { user: 'new_company' });
+captureScreen('production-workshops', '/production', {
+  prepare: (app, t) => app.tapTab(t('production.views.workshop')),
+});
+captureScreen('production-workers', '/production', { prepare: (app, t) => app.tapTab(t('production.views.worker')) });
+captureScreen('production-records', '/production', { prepare: (app, t) => app.tapTab(t('production.views.records')) });
+captureScreen('production-record', '/production', {
+  prepare: async (app, t) => {
+    await app.tapTab(t('production.views.records'));
+    await app.tap(app.getText('徐晓红').first());
+  },
+});
+captureScreen('production-new', getFormRoute, {
+  prepare: async (app, t) => {
+    await app.tapButton(t('processes.sewing'));
+    await app.choose(t('production.worker'), '张秀英');
+    await app.fill(t('production.qty'), '180');
+  },
+});
+captureScreen('production-saved', createEmptyOrderFormRoute, {
+  user: 'new_company',
+  prepare: async (app, t) => {
+    await app.tapButton(t('processes.packing'));
+    await app.choose(t('production.worker'), '徐晓红');
+    await app.fill(t('production.qty'), '400');
+    await app.tapButton(t('common.save'));
+    await app.expectText('40%');
+  },
+});
