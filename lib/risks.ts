@@ -1,4 +1,4 @@
-import type { LateForecastRisk, OrderTracking } from '@/services/generated';
+import type { LateForecastRisk, NextStep, OrderTracking } from '@/services/generated';
 import { formatQuantity } from './units';
 import { getStepName } from './milestones';
 import { t } from 'i18next';
@@ -9,9 +9,11 @@ export function isScheduleRisk({ code }: Risk): boolean {
   return code === 'forecast_late' || code === 'lc_ship_date_exceeded';
 }
 
-/** The short label of a list card. */
-export function getRiskLabel(risk: Risk): string {
-  return risk.code === 'forecast_late' ? t('followUp.daysLate', { count: risk.days }) : t(`risks.labels.${risk.code}`);
+/** The short label that a list card shows beside `nextStep`. */
+export function getRiskLabel(risk: Risk, nextStep: NextStep | null): string {
+  if (risk.code !== 'forecast_late') return t(`risks.labels.${risk.code}`);
+  const isNextStepLate = nextStep?.code === risk.stepCode && nextStep.dueInDays === -risk.days;
+  return t(isNextStepLate ? 'followUp.daysLate' : 'risks.forecastDelay', { count: risk.days });
 }
 
 /** One sentence that names the cause. */

@@ -48,7 +48,7 @@ export function RescheduleSheet({ milestone, close }: MilestoneFormProps) {
   });
   const startDate = milestone.plannedDate > today ? milestone.plannedDate : today;
   return (
-    <FormSheet form={form} title={getStepName(milestone)} submitLabel={t('followUp.reschedule')} close={close}>
+    <FormSheet form={form} title={getStepName(milestone)} close={close}>
       <Column gap="xs">
         <DateField
           {...form.getField('plannedDate')}
@@ -102,8 +102,10 @@ export function AddMilestoneSheet({ order, close }: { order: OrderRead; close: (
     schema: addSchema,
     initialValues: { name: '', plannedDate: '', ownerId: order.ownerId, isCritical: false, note: '' },
     onSubmit: async ({ ownerId, ...fields }) => {
-      await create({ body: { ...fields, orderId: order.id, ownerId: ownerId === order.ownerId ? null : ownerId } });
-      showSnackbar(t('followUp.addedMessage'));
+      const { record } = await create({
+        body: { ...fields, orderId: order.id, ownerId: ownerId === order.ownerId ? null : ownerId },
+      });
+      showSnackbar(t(record ? 'followUp.addedMessage' : 'sync.queued'));
       close();
     },
   });

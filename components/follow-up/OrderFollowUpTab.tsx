@@ -1,3 +1,4 @@
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { AddMilestoneSheet } from './MilestoneForms';
 import { BottomBar } from '@/components/common/Screen';
 import { Button } from '@/components/common/Button';
@@ -43,6 +44,7 @@ function FollowUpContent({ order, tracking }: { order: OrderRead; tracking: Orde
     <>
       <ScrollContent>
         <ForecastCard order={order} tracking={tracking} />
+        <PendingRecords operations={['createMilestone']} referencedId={order.id} />
         <MilestoneTimeline order={order} tracking={tracking} />
         {tracking.canAddMilestone && (
           <Button variant="text" icon="plus" label={t('followUp.addStep')} onPress={addSheet.open} />

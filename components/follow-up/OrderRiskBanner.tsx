@@ -1,3 +1,4 @@
+import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import type { OrderRead } from '@/services/generated';
@@ -19,14 +20,24 @@ export function OrderRiskBanner({ order }: { order: OrderRead }) {
   const backgroundColor = useColors().dangerTint;
   const expansion = useDisclosure();
   const risks = useOrderTracking(order.id).data?.risks ?? [];
+  const getColourDisplay = useColourDisplay();
   if (risks.length === 0) return null;
+
+  function translateColours(risk: Risk): Risk {
+    return 'colours' in risk ? { ...risk, colours: risk.colours.map((name) => getColourDisplay(name).label) } : risk;
+  }
 
   const isCollapsed = !expansion.isOpen && risks.length > COLLAPSED_RISK_COUNT + 1;
   const visibleRisks = isCollapsed ? risks.slice(0, COLLAPSED_RISK_COUNT) : risks;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       {visibleRisks.map((risk, index) => (
-        <BannerRow key={index} icon="alert-circle" label={describeRisk(risk)} onPress={() => openRiskSource(risk)} />
+        <BannerRow
+          key={index}
+          icon="alert-circle"
+          label={describeRisk(translateColours(risk))}
+          onPress={() => openRiskSource(risk)}
+        />
       ))}
       {isCollapsed && (
         <BannerRow

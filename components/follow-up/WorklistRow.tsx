@@ -1,3 +1,5 @@
+import { Column } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
@@ -17,8 +19,17 @@ export function WorklistRow({ item, showsOwner = false, onPress }: WorklistRowPr
     <ListRow
       leading={<StyleThumbnail photoId={order.coverPhotoId} size={40} />}
       title={getStepName(item)}
-      subtitle={joinDetails(order.orderNo, order.customerName, showsOwner && owner.name)}
-      trailing={dueInDays !== null && <StatusTag {...describeDueDays(dueInDays)} />}
+      subtitle={joinDetails(order.orderNo, order.customerName)}
+      trailing={
+        <Column gap="none" align="flex-end">
+          {dueInDays !== null && <StatusTag {...describeDueDays(dueInDays)} />}
+          {showsOwner && (
+            <Text variant="caption" numberOfLines={1}>
+              {owner.name}
+            </Text>
+          )}
+        </Column>
+      }
       hasChevron={false}
       onPress={onPress}
     />

@@ -109,7 +109,7 @@ function describeStatus(
   isInProgress: boolean,
 ): { label: string; tone: Tone } | null {
   const [mainRisk] = risks;
-  if (mainRisk) return { label: getRiskLabel(mainRisk), tone: 'danger' };
+  if (mainRisk) return { label: getRiskLabel(mainRisk, nextStep), tone: 'danger' };
   // A step that is due without moving the forecast needs attention, but is not a risk.
   if (nextStep && nextStep.dueInDays <= 0) return { ...describeDueDays(nextStep.dueInDays), tone: 'warning' };
   if (isInProgress) return { label: t('orderList.onTrack'), tone: 'success' };

@@ -33,8 +33,9 @@ export function SearchResultList({ results }: { results: SearchResults }) {
           <ListRow
             key={order.id}
             leading={<StyleThumbnail photoId={order.coverPhotoId} size={40} />}
-            title={joinDetails(order.orderNo, order.customerName)}
+            title={order.customerName}
             subtitle={joinDetails(
+              order.orderNo,
               order.styleNo,
               order.customerPoNo && t('globalSearch.customerPo', { number: order.customerPoNo }),
             )}

@@ -1,3 +1,4 @@
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import {
   CLEARED_FILTERS,
   type OrderFilters,
@@ -62,13 +63,16 @@ export default function OrderListScreen() {
         query={orders}
         hasFloatingButton={canCreate}
         header={
-          totals?.orderCount ? (
-            <OrderListHeader
-              totals={totals}
-              isDescending={request.descending === true}
-              onReverse={() => router.setParams({ sort: request.descending ? 'earliest' : 'latest' })}
-            />
-          ) : null
+          <>
+            <PendingRecords operations={['createOrder']} />
+            {totals?.orderCount ? (
+              <OrderListHeader
+                totals={totals}
+                isDescending={request.descending === true}
+                onReverse={() => router.setParams({ sort: request.descending ? 'earliest' : 'latest' })}
+              />
+            ) : null}
+          </>
         }
         renderItem={(order) => <OrderCard order={order} showsRiskCauses={request.atRisk && order.risks.length > 0} />}
         onClearFilters={(search.term !== '' || hasNarrowingFilter(filters)) && clearFilters}

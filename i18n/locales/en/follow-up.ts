@@ -138,7 +138,7 @@ export const followUp = {
     today: 'Nothing due today',
     week: 'Nothing due in the next six days',
   },
-  worklistEmptyMessage: 'Steps of confirmed orders appear here as they fall due.',
+  worklistEmptyMessage: 'Steps of confirmed orders appear here in the week before they are due.',
   showEveryone: 'Show everyone’s steps',
 };
 
@@ -178,6 +178,8 @@ export const risks = {
   purchaseOverdue_one: '{{poNo}} is {{count}} day overdue',
   purchaseOverdue_other: '{{poNo}} is {{count}} days overdue',
   missingFabric: 'No fabric in the bill of materials for {{colours}}',
+  forecastDelay_one: 'Forecast +{{count}} day',
+  forecastDelay_other: 'Forecast +{{count}} days',
   more: '{{count}} more',
   labels: {
     lc_ship_date_exceeded: 'Past L/C date',
@@ -198,7 +200,7 @@ export const globalSearch = {
   purchaseOrders: 'Purchase orders',
   materials: 'Materials',
   partyTypes: { customer: 'Customer', supplier: 'Supplier' },
-  customerPo: 'Customer PO {{number}}',
+  customerPo: 'PO {{number}}',
   archived: 'Archived',
   showMore: 'Show more',
   narrowSearch: 'Type more to narrow the search.',

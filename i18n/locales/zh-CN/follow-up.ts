@@ -165,6 +165,7 @@ export const risks: Translation<typeof en.risks> = {
   shortage: '{{name}} 缺 {{quantity}}',
   purchaseOverdue_other: '{{poNo}} 已逾期 {{count}} 天',
   missingFabric: '物料清单中缺少{{colours}}的面料',
+  forecastDelay_other: '预计晚 {{count}} 天',
   more: '另有 {{count}} 项',
   labels: {
     lc_ship_date_exceeded: '超最迟装运日',
@@ -185,7 +186,7 @@ export const globalSearch: Translation<typeof en.globalSearch> = {
   purchaseOrders: '采购单',
   materials: '物料',
   partyTypes: { customer: '客户', supplier: '供应商' },
-  customerPo: '客户 PO {{number}}',
+  customerPo: 'PO {{number}}',
   archived: '已归档',
   showMore: '显示更多',
   narrowSearch: '输入更多内容可缩小范围。',
