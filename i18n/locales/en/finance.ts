@@ -125,7 +125,7 @@ export const ledger = {
     cash_out: 'Move to another purchase order',
   },
   depositMoved: 'Deposit moved',
-  noDocuments: 'There is none for this name in this currency.',
+  noDocuments: 'There is none for this customer or supplier.',
 };
 
 export const payments = {
@@ -158,7 +158,7 @@ export const cashBook = {
   shortcut: 'Cash book',
   title: 'Cash book',
   balance: 'Balance',
-  runningBalance: 'Balance {{amount}}',
+  amountAndBalance: 'Amount and balance, {{currency}}',
   monthIn: 'In this month',
   monthOut: 'Out this month',
   emptyTitle: 'No money in or out yet',

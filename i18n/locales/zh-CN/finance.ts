@@ -125,7 +125,7 @@ export const ledger: Translation<typeof en.ledger> = {
     cash_out: '转到其他采购单',
   },
   depositMoved: '定金已转移',
-  noDocuments: '该往来单位没有此币种的单据。',
+  noDocuments: '该往来单位还没有单据。',
 };
 
 export const payments: Translation<typeof en.payments> = {
@@ -158,7 +158,7 @@ export const cashBook: Translation<typeof en.cashBook> = {
   shortcut: '日记账',
   title: '出纳日记账',
   balance: '余额',
-  runningBalance: '余额 {{amount}}',
+  amountAndBalance: '金额及余额（{{currency}}）',
   monthIn: '本月收入',
   monthOut: '本月支出',
   emptyTitle: '还没有收付款记录',

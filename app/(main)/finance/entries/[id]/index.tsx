@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { EntryBottomBar, EntryMenu } from '@/components/finance/EntryActions';
+import { EntryDetail } from '@/components/finance/EntryDetail';
+import { useLedgerEntry } from '@/hooks/finance/useLedger';
+
+export default function LedgerEntryScreen() {
+  const { t } = useTranslation();
+  const query = useLedgerEntry(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen title={query.data?.entryNo ?? t('ledger.entry')} actions={query.data && <EntryMenu entry={query.data} />}>
+      <QueryView query={query}>
+        {(entry) => (
+          <>
+            <EntryDetail entry={entry} />
+            <EntryBottomBar entry={entry} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

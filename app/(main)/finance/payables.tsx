@@ -1,0 +1,5 @@
+import { EntryListScreen } from '@/components/finance/EntryListScreen';
+
+export default function PayablesScreen() {
+  return <EntryListScreen kind="payable" />;
+}

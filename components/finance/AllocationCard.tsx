@@ -1,0 +1,130 @@
+import type Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BaseTextInput } from '@/components/common/BaseTextInput';
+import { Card, Divider } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { MetricRow } from '@/components/common/Metrics';
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useInputBoxStyle } from '@/components/form/FieldFrame';
+import type { FieldProps, Form } from '@/hooks/useForm';
+import { allocateInOrder, type AllocationLine, sumTypedAmounts } from '@/lib/allocations';
+import { formatDate } from '@/lib/dates';
+import { formatAmount } from '@/lib/numbers';
+import { joinDetails } from '@/lib/units';
+import type { LedgerEntryRow } from '@/services/generated';
+
+import { getLossColor } from './figures';
+
+interface AllocationCardProps {
+  /** `lines` is null while the payment follows the default, oldest first. */
+  form: Pick<Form<{ lines: AllocationLine[] | null }>, 'getNestedField'>;
+  entries: LedgerEntryRow[];
+  total: Big;
+  currency: string;
+  /** What the unallocated part is called. */
+  remainderLabel: string;
+}
+
+export function AllocationCard({ form, entries, total, currency, remainderLabel }: AllocationCardProps) {
+  const { t } = useTranslation();
+  const field = form.getNestedField<AllocationLine[] | null>('lines');
+  const lines = field.value
+    ? entries.map(({ id, openAmount }) => ({
+        entryId: id,
+        openAmount,
+        amount: field.value?.find((line) => line.entryId === id)?.amount ?? '',
+      }))
+    : allocateInOrder(total, entries);
+  const allocatedAmount = sumTypedAmounts(lines.map((line) => line.amount));
+  const remainder = total.minus(allocatedAmount);
+
+  if (entries.length === 0) {
+    return (
+      <Card title={t('payments.allocation')}>
+        <Text variant="secondary">{t('payments.nothingOpen', { currency })}</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card
+      title={t('payments.allocation')}
+      accessory={
+        <View style={styles.chip}>
+          <Chip label={t('payments.oldestFirst')} isSelected={!field.value} onPress={() => field.onChange(null)} />
+        </View>
+      }
+    >
+      {entries.map((entry, index) => (
+        <AllocationLineField
+          key={entry.id}
+          entry={entry}
+          value={lines[index]?.amount ?? ''}
+          error={form.getNestedField(`lines.${index}.amount`).error}
+          onChange={(amount) =>
+            field.onChange(lines.map((line) => (line.entryId === entry.id ? { ...line, amount } : line)))
+          }
+        />
+      ))}
+      <Divider />
+      <MetricRow
+        metrics={[
+          { label: t('ledger.allocatedAmount'), value: formatAmount(allocatedAmount, currency) },
+          { label: remainderLabel, value: formatAmount(remainder, currency), color: getLossColor(remainder) },
+        ]}
+      />
+      {field.error && <FieldError message={field.error} />}
+    </Card>
+  );
+}
+
+function AllocationLineField({ entry, value, onChange, error }: FieldProps<string> & { entry: LedgerEntryRow }) {
+  const { t } = useTranslation();
+  const boxStyle = useInputBoxStyle(error !== undefined);
+  const isOverdue = entry.overdueDays > 0;
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column gap="none" flex>
+          <Text weight="semibold">{joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo)}</Text>
+          <Text variant="caption">
+            {t('payments.openAmount', { amount: formatAmount(entry.openAmount, entry.currency) })}
+          </Text>
+          <Text variant="caption" color={isOverdue ? 'danger' : 'secondary'}>
+            {isOverdue
+              ? t('ledger.daysOverdue', { count: entry.overdueDays })
+              : t('ledger.dueOn', { date: formatDate(entry.dueDate) })}
+          </Text>
+        </Column>
+        <View style={[boxStyle, styles.inputBox]}>
+          <BaseTextInput
+            aria-label={t('payments.allocateTo', { number: entry.entryNo })}
+            inputMode="decimal"
+            selectTextOnFocus
+            placeholder="0"
+            value={value}
+            onChange={onChange}
+            style={styles.input}
+          />
+        </View>
+      </Row>
+      {error && <FieldError message={error} />}
+    </Column>
+  );
+}
+
+function FieldError({ message }: { message: string }) {
+  return (
+    <Text variant="caption" color="danger" role="alert" align="right">
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { marginVertical: -8 },
+  inputBox: { width: '42%' },
+  input: { textAlign: 'right' },
+});

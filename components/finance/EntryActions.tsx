@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '@/components/common/ActionMenu';
+import { Button } from '@/components/common/Button';
+import { RecordSheet } from '@/components/common/RecordSheet';
+import { BottomBar } from '@/components/common/Screen';
+import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { useApiAction } from '@/hooks/useApiAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatMoney } from '@/lib/numbers';
+import { showSnackbar } from '@/services/feedback';
+import {
+  type LedgerEntryRead,
+  moveDeposit,
+  reverseLedgerWriteOff,
+  voidLedgerEntry,
+  writeOffLedgerEntry,
+} from '@/services/generated';
+
+import { getDocumentSource } from './DocumentPickerField';
+import { isPaymentKind } from './entry-kinds';
+
+/** The header menu of an entry, with the sheets that it opens. */
+export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
+  const { t } = useTranslation();
+  const voidSheet = useDisclosure();
+  const writeOffSheet = useDisclosure();
+  const moveSheet = useDisclosure();
+  const { allowedActions } = entry;
+  const path = { id: entry.id };
+  const isReceipt = entry.kind === 'cash_in';
+  const moveLabel = t(isReceipt ? 'ledger.moveDeposit.cash_in' : 'ledger.moveDeposit.cash_out');
+  const reverseWriteOff = useApiAction(() => reverseLedgerWriteOff({ path }), {
+    successMessage: t('ledger.writeOffReversed'),
+  });
+  const move = useApiAction(
+    (documentId: string) =>
+      moveDeposit({ path, body: isReceipt ? { orderId: documentId } : { purchaseOrderId: documentId } }),
+    { successMessage: t('ledger.depositMoved') },
+  );
+  return (
+    <>
+      <ActionMenu
+        title={entry.entryNo}
+        actions={[
+          allowedActions.includes('move_deposit') && {
+            icon: 'swap-horizontal',
+            label: moveLabel,
+            onPress: moveSheet.open,
+          },
+          allowedActions.includes('write_off') && {
+            icon: 'eraser',
+            label: t('ledger.writeOff'),
+            description: t('ledger.writeOffHint'),
+            onPress: writeOffSheet.open,
+          },
+          allowedActions.includes('reverse_write_off') && {
+            icon: 'undo',
+            label: t('ledger.reverseWriteOff'),
+            onPress: reverseWriteOff.run,
+          },
+          allowedActions.includes('void') && {
+            icon: 'cancel',
+            label: t('finance.void'),
+            isDestructive: true,
+            onPress: voidSheet.open,
+          },
+        ]}
+      />
+      <RecordSheet
+        {...moveSheet}
+        {...getDocumentSource(isReceipt ? 'order' : 'purchaseOrder', entry.partyId ?? undefined)}
+        title={moveLabel}
+        selectedId={entry.orderId ?? entry.purchaseOrderId}
+        onSelect={(document) => move.run(document.id)}
+      />
+      <ReasonSheet
+        {...writeOffSheet}
+        title={t('ledger.writeOff')}
+        message={t('ledger.writeOffMessage', { amount: formatMoney(entry.openAmount, entry.currency) })}
+        submitLabel={t('ledger.writeOff')}
+        onSubmit={async (reason) => {
+          await writeOffLedgerEntry({ path, body: { reason } });
+          showSnackbar(t('ledger.writeOffDone'));
+        }}
+      />
+      <ReasonSheet
+        {...voidSheet}
+        title={t('ledger.voidTitle', { number: entry.entryNo })}
+        message={t(isPaymentKind(entry.kind) ? 'ledger.voidPaymentMessage' : 'ledger.voidEntryMessage')}
+        submitLabel={t('finance.void')}
+        onSubmit={async (reason) => {
+          await voidLedgerEntry({ path, body: { reason } });
+          showSnackbar(t('finance.voided'));
+        }}
+      />
+    </>
+  );
+}
+
+export function EntryBottomBar({ entry }: { entry: LedgerEntryRead }) {
+  const { t } = useTranslation();
+  const { id, kind, allowedActions } = entry;
+  const openSettlementForm = () => router.push(`/finance/entries/${id}/settle`);
+  if (!isPaymentKind(kind) && allowedActions.includes('pay')) {
+    return (
+      <BottomBar>
+        <Button
+          flex
+          icon={kind === 'receivable' ? 'cash-plus' : 'cash-minus'}
+          label={t(`ledger.${kind}.pay`)}
+          onPress={openSettlementForm}
+        />
+      </BottomBar>
+    );
+  }
+  if (!allowedActions.includes('allocate')) return null;
+  return (
+    <BottomBar>
+      {allowedActions.includes('refund') && (
+        <Button variant="outline" label={t('ledger.refund')} onPress={openSettlementForm} />
+      )}
+      <Button flex label={t('ledger.allocate')} onPress={() => router.push(`/finance/entries/${id}/allocate`)} />
+    </BottomBar>
+  );
+}

@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { PagedList } from '@/components/common/PagedList';
+import type { EmptyListViewProps } from '@/components/common/StateViews';
+import { Text } from '@/components/common/Text';
+import { toSinglePage } from '@/hooks/finance/list-queries';
+import { usePartyBalances } from '@/hooks/finance/useLedger';
+import { useAccount } from '@/hooks/useAccount';
+import type { Search } from '@/hooks/useSearch';
+import { formatAmount, formatMoney } from '@/lib/numbers';
+import { joinDetails } from '@/lib/units';
+import type { PartyBalance } from '@/services/generated';
+
+import { AmountRow } from './AmountRow';
+import type { OwedKind } from './entry-kinds';
+import { HeadlineFigure } from './HeadlineFigure';
+
+interface PartyBalanceListProps {
+  kind: OwedKind;
+  search: Search;
+  empty: EmptyListViewProps;
+  onSelect: (partyId: string | undefined) => void;
+}
+
+export function PartyBalanceList({ kind, search, empty, onSelect }: PartyBalanceListProps) {
+  const { t } = useTranslation();
+  const { baseCurrency } = useAccount().company;
+  const query = usePartyBalances({ kind, search: search.term });
+  const totals = query.data?.items.length ? query.data : undefined;
+  return (
+    <PagedList
+      query={toSinglePage(query, ({ items }) => items.map((row) => ({ ...row, id: `${row.partyId}:${row.currency}` })))}
+      layout="rows"
+      empty={empty}
+      onClearFilters={search.term !== '' && (() => search.setText(''))}
+      header={
+        totals && (
+          <Card>
+            <HeadlineFigure
+              label={t(`ledger.${kind}.total`)}
+              value={totals.openBaseAmount}
+              accessory={<OverdueCaption amount={totals.overdueBaseAmount} currency={baseCurrency} />}
+            />
+          </Card>
+        )
+      }
+      renderItem={(row) => <PartyBalanceRow row={row} onPress={() => onSelect(row.partyId ?? undefined)} />}
+    />
+  );
+}
+
+function PartyBalanceRow({ row, onPress }: { row: PartyBalance; onPress: () => void }) {
+  const { t } = useTranslation();
+  const name = row.partyName ?? t('finance.noParty');
+  return (
+    <AmountRow
+      leading={<Avatar name={name} size={36} />}
+      title={name}
+      subtitle={joinDetails(
+        row.entryCount > 0 && t('ledger.openCount', { count: row.entryCount }),
+        Big(row.unallocatedAmount).gt(0) &&
+          t('ledger.prepaidAmount', { amount: formatAmount(row.unallocatedAmount, row.currency) }),
+      )}
+      amount={formatMoney(row.openAmount, row.currency)}
+      detail={<OverdueCaption amount={row.overdueAmount} currency={row.currency} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function OverdueCaption({ amount, currency }: { amount: string; currency: string }) {
+  const { t } = useTranslation();
+  if (Big(amount).eq(0)) return null;
+  return (
+    <Text variant="caption" weight="medium" color="danger" align="right" tabular>
+      {t('ledger.overdueAmount', { amount: formatAmount(amount, currency) })}
+    </Text>
+  );
+}
