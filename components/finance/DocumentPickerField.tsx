@@ -2,40 +2,47 @@ import { t } from 'i18next';
 
 import type { RecordSource } from '@/components/common/RecordSheet';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
+import { OrderPickerField } from '@/components/orders/OrderPickerField';
 import {
   type FinanceDocument,
-  useOrderDocument,
-  useOrderDocuments,
+  toFinanceDocument,
+  usePurchaseOrderChoices,
   usePurchaseOrderDocument,
-  usePurchaseOrderDocuments,
 } from '@/hooks/finance/useDocuments';
 import { formatMoney } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
+import type { PurchaseOrderSummary } from '@/services/generated';
 
-type DocumentType = 'order' | 'purchaseOrder';
+import type { PaymentKind } from './entry-kinds';
 
-export function getDocumentSource(type: DocumentType, partyId: string | undefined): RecordSource<FinanceDocument> {
-  const useDocuments = type === 'order' ? useOrderDocuments : usePurchaseOrderDocuments;
+export function getPurchaseOrderSource(supplierId: string | undefined): RecordSource<PurchaseOrderSummary> {
   return {
-    useRecords: (search) => useDocuments(search, partyId),
-    describeRecord: ({ number, styleNo, partyName, totalAmount, currency }) => ({
-      label: joinDetails(number, styleNo),
-      description: joinDetails(partyName, totalAmount && formatMoney(totalAmount, currency)),
+    useRecords: (search) => usePurchaseOrderChoices({ search, supplierId }),
+    describeRecord: ({ poNo, supplierName, totalAmount, currency }) => ({
+      label: joinDetails(poNo, supplierName),
+      description: formatMoney(totalAmount, currency),
     }),
-    emptyMessage: partyId && t('ledger.noDocuments'),
+    emptyMessage: t('ledger.noPurchaseOrders'),
   };
 }
 
 interface DocumentPickerFieldProps extends RecordFieldProps<FinanceDocument> {
-  type: DocumentType;
+  kind: PaymentKind;
   /** Limits the list to one party's documents, unless it is `''`. */
-  partyId?: string;
+  partyId: string;
 }
 
-export function DocumentPickerField({ type, partyId, ...props }: DocumentPickerFieldProps) {
-  const order = useOrderDocument(type === 'order' ? props.value : '').data;
-  const purchaseOrder = usePurchaseOrderDocument(type === 'purchaseOrder' ? props.value : '').data;
-  return (
-    <RecordPickerField {...props} {...getDocumentSource(type, partyId || undefined)} record={order ?? purchaseOrder} />
+/** Chooses the sales order of money in, or the purchase order of money out. */
+export function DocumentPickerField({ kind, partyId, onSelect, ...props }: DocumentPickerFieldProps) {
+  const purchaseOrder = usePurchaseOrderDocument(kind === 'cash_out' ? props.value : '').data;
+  return kind === 'cash_in' ? (
+    <OrderPickerField {...props} customerId={partyId} onSelect={(order) => onSelect?.(toFinanceDocument(order))} />
+  ) : (
+    <RecordPickerField<PurchaseOrderSummary>
+      {...props}
+      {...getPurchaseOrderSource(partyId || undefined)}
+      record={purchaseOrder}
+      onSelect={(item) => onSelect?.(toFinanceDocument(item))}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { RecordSheet } from '@/components/common/RecordSheet';
 import { BottomBar } from '@/components/common/Screen';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { getOrderSource } from '@/components/orders/OrderPickerField';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatMoney } from '@/lib/numbers';
@@ -18,8 +19,10 @@ import {
   writeOffLedgerEntry,
 } from '@/services/generated';
 
-import { getDocumentSource } from './DocumentPickerField';
+import { getPurchaseOrderSource } from './DocumentPickerField';
 import { isPaymentKind } from './entry-kinds';
+
+const DEPOSIT_STAGES = ['draft', 'pending_approval', 'confirmed', 'in_production'] as const;
 
 /** The header menu of an entry, with the sheets that it opens. */
 export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
@@ -39,6 +42,13 @@ export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
       moveDeposit({ path, body: isReceipt ? { orderId: documentId } : { purchaseOrderId: documentId } }),
     { successMessage: t('ledger.depositMoved') },
   );
+  const partyId = entry.partyId ?? undefined;
+  const moveSheetProps = {
+    ...moveSheet,
+    title: moveLabel,
+    selectedId: entry.orderId ?? entry.purchaseOrderId,
+    onSelect: (document: { id: string }) => move.run(document.id),
+  };
   return (
     <>
       <ActionMenu
@@ -68,13 +78,11 @@ export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
           },
         ]}
       />
-      <RecordSheet
-        {...moveSheet}
-        {...getDocumentSource(isReceipt ? 'order' : 'purchaseOrder', entry.partyId ?? undefined)}
-        title={moveLabel}
-        selectedId={entry.orderId ?? entry.purchaseOrderId}
-        onSelect={(document) => move.run(document.id)}
-      />
+      {isReceipt ? (
+        <RecordSheet {...moveSheetProps} {...getOrderSource({ stages: DEPOSIT_STAGES, customerId: partyId })} />
+      ) : (
+        <RecordSheet {...moveSheetProps} {...getPurchaseOrderSource(partyId)} />
+      )}
       <ReasonSheet
         {...writeOffSheet}
         title={t('ledger.writeOff')}

@@ -12,13 +12,14 @@ import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { type EmptyListViewProps, RoleGate } from '@/components/common/StateViews';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useParty } from '@/hooks/base-data/useBaseData';
 import { useLedgerEntryList } from '@/hooks/finance/useLedger';
+import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 import type { AgeingBucketCode, EntryStatus, ListLedgerEntriesData } from '@/services/generated';
-import { zAgeingBucketCode } from '@/services/generated/zod.gen';
 
-import { type OwedKind, PARTY_TYPES } from './entry-kinds';
+import { AGEING_BUCKETS, type OwedKind, PARTY_TYPES } from './entry-kinds';
 import { EntryRow } from './EntryRow';
 import { PartyBalanceList } from './PartyBalanceList';
 
@@ -74,7 +75,8 @@ export function EntryListScreen({ kind }: { kind: OwedKind }) {
       >
         {view === 'entries' ? (
           <EntryList
-            query={{ ...filters, kind, search: search.term }}
+            kind={kind}
+            query={{ ...filters, search: search.term }}
             empty={empty}
             onClearFilters={isFiltered && (() => showEntries())}
             addButton={<FloatingButton {...addAction} />}
@@ -106,7 +108,7 @@ function EntryFilters({ kind, filters, onChange }: EntryFiltersProps) {
       />
       <FilterChip
         label={t('ledger.ageing')}
-        options={zAgeingBucketCode.options.map((code) => ({ value: code, label: t(`ledger.bucketNames.${code}`) }))}
+        options={AGEING_BUCKETS.map((code) => ({ value: code, label: t(`ledger.bucketNames.${code}`) }))}
         value={filters.bucket ?? null}
         onChange={(bucket) => onChange({ ...filters, status: 'open', bucket: bucket ?? undefined })}
       />
@@ -123,14 +125,17 @@ function EntryFilters({ kind, filters, onChange }: EntryFiltersProps) {
 }
 
 interface EntryListProps {
+  kind: OwedKind;
   query: ListLedgerEntriesData['query'];
   empty: EmptyListViewProps;
   onClearFilters: (() => void) | false;
   addButton: ReactNode;
 }
 
-function EntryList({ query, addButton, ...listProps }: EntryListProps) {
-  const entries = useLedgerEntryList(query);
+function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
+  const entries = useLedgerEntryList({ ...query, kind });
+  const pendingFilter: PendingFilter = { operations: ['createLedgerEntry'], where: { kind } };
+  const hasPendingRecords = usePendingRecords(pendingFilter).length > 0;
   return (
     <>
       <PagedList
@@ -138,6 +143,7 @@ function EntryList({ query, addButton, ...listProps }: EntryListProps) {
         query={entries}
         layout="rows"
         hasFloatingButton
+        header={hasPendingRecords && <PendingRecords {...pendingFilter} />}
         renderItem={(entry) => <EntryRow entry={entry} />}
       />
       {entries.data?.length !== 0 && addButton}

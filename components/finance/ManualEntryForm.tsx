@@ -9,6 +9,7 @@ import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, TextField } from '@/components/form/TextField';
+import { OrderPickerField } from '@/components/orders/OrderPickerField';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
@@ -17,7 +18,6 @@ import { optional, requiredChoice } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
 import { createLedgerEntry } from '@/services/generated';
 
-import { DocumentPickerField } from './DocumentPickerField';
 import { type OwedKind, PARTY_TYPES } from './entry-kinds';
 import { moneyFields, validateMoney } from './form-schemas';
 
@@ -48,7 +48,7 @@ export function ManualEntryForm({ kind }: { kind: OwedKind }) {
     },
     onSubmit: async (body) => {
       const { record } = await create({ body: { ...body, kind } });
-      showSnackbar(t('common.saved'));
+      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
       if (record) router.replace(`/finance/entries/${record.id}`);
       else goBack();
     },
@@ -68,13 +68,13 @@ export function ManualEntryForm({ kind }: { kind: OwedKind }) {
           onSelect={(party) => setCounterparty(party.id, '', party.currency)}
         />
         {kind === 'receivable' && (
-          <DocumentPickerField
+          <OrderPickerField
             {...form.getField('orderId')}
-            type="order"
-            partyId={form.values.partyId}
+            stages={['confirmed', 'in_production', 'shipped']}
+            customerId={form.values.partyId}
             label={t('finance.order')}
             isOptional
-            onSelect={(order) => setCounterparty(order.partyId, order.id, order.currency)}
+            onSelect={(order) => setCounterparty(order.customerId, order.id, order.currency)}
           />
         )}
         <DecimalField {...form.getField('amount')} label={t('finance.amount')} suffix={form.values.currency} />

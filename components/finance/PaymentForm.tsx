@@ -23,11 +23,10 @@ import { type AllocationLine, sumTypedAmounts } from '@/lib/allocations';
 import { decimal, optional } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
 import { type CashCategory, createLedgerEntry } from '@/services/generated';
-import { zCashCategory } from '@/services/generated/zod.gen';
 
 import { AllocationCard } from './AllocationCard';
 import { DocumentPickerField } from './DocumentPickerField';
-import { PARTY_TYPES, type PaymentKind, SETTLED_KINDS } from './entry-kinds';
+import { CASH_CATEGORIES, PARTY_TYPES, type PaymentKind, SETTLED_KINDS } from './entry-kinds';
 import { allocationLines, moneyFields, toAllocations, validateAllocatedTotal, validateMoney } from './form-schemas';
 
 // Wages are paid from a payroll run, and a refund from the payment that it returns.
@@ -35,7 +34,6 @@ const CATEGORIES = {
   cash_in: ['customer_payment', 'tax_rebate', 'currency_exchange', 'opening_balance', 'other'],
   cash_out: ['supplier_payment', 'rent', 'utilities', 'tax', 'currency_exchange', 'other'],
 } as const;
-const DOCUMENT_TYPES = { cash_in: 'order', cash_out: 'purchaseOrder' } as const;
 
 interface PaymentValues {
   category: CashCategory;
@@ -58,7 +56,7 @@ function buildSchema(baseCurrency: string) {
   return z
     .object({
       ...moneyFields,
-      category: zCashCategory,
+      category: z.enum(CASH_CATEGORIES),
       partyId: z.string(),
       documentId: z.string(),
       bankCharge: optional(decimal()),
@@ -80,8 +78,9 @@ function getDocumentFields(kind: PaymentKind, documentId: string) {
 }
 
 export function showPaymentSaved(kind: PaymentKind, paymentId: string | undefined): void {
+  if (!paymentId) return showSnackbar(t('sync.queued'));
   const openPayment = () => router.push(`/finance/entries/${paymentId}`);
-  showSnackbar(t(`payments.${kind}.saved`), paymentId ? { label: t('common.open'), onPress: openPayment } : undefined);
+  showSnackbar(t(`payments.${kind}.saved`), { label: t('common.open'), onPress: openPayment });
 }
 
 interface PaymentFormProps {
@@ -156,9 +155,9 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
             />
             <DocumentPickerField
               {...form.getField('documentId')}
-              type={DOCUMENT_TYPES[kind]}
+              kind={kind}
               partyId={values.partyId}
-              label={t(`finance.${DOCUMENT_TYPES[kind]}`)}
+              label={t(kind === 'cash_in' ? 'finance.order' : 'finance.purchaseOrder')}
               hint={t(`payments.${kind}.documentHint`)}
               isOptional
               onChange={(documentId) => form.setValues({ documentId, lines: null })}

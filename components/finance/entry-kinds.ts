@@ -23,3 +23,10 @@ export const SETTLED_KINDS = { cash_in: 'receivable', cash_out: 'payable' } as c
 export function isPaymentKind(kind: EntryKind): kind is PaymentKind {
   return kind === 'cash_in' || kind === 'cash_out';
 }
+
+export const AGEING_BUCKETS = ['not_due', 'days_1_30', 'days_31_60', 'days_61_90', 'over_90'] as const;
+
+export const CASH_CATEGORIES = [
+  ...(['customer_payment', 'supplier_payment', 'refund', 'payroll', 'tax_rebate', 'tax'] as const),
+  ...(['rent', 'utilities', 'currency_exchange', 'opening_balance', 'other'] as const),
+];

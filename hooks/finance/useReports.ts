@@ -19,7 +19,7 @@ export function useAgeingReport() {
   return useQuery(getAgeingReportOptions());
 }
 
-export function useSalesByMonthReport(endPeriod: string | undefined) {
+export function useSalesByMonthReport(endPeriod: string) {
   return useQuery({ ...getSalesByMonthReportOptions({ query: { endPeriod } }), placeholderData: keepPreviousData });
 }
 

@@ -13,13 +13,14 @@ import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
 import { CashBookRow } from '@/components/finance/CashBookRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
+import { CASH_CATEGORIES } from '@/components/finance/entry-kinds';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useCashBalances, useCashBook } from '@/hooks/finance/useLedger';
 import { useAccount } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
 import { formatAmount } from '@/lib/numbers';
 import type { CashBalance, CashCategory } from '@/services/generated';
-import { zCashCategory } from '@/services/generated/zod.gen';
 
 export default function CashBookScreen() {
   const { t } = useTranslation();
@@ -63,7 +64,7 @@ function CashBook() {
             ))}
             <FilterChip
               label={t('finance.category')}
-              options={zCashCategory.options.map((value) => ({ value, label: t(`ledger.categories.${value}`) }))}
+              options={CASH_CATEGORIES.map((value) => ({ value, label: t(`ledger.categories.${value}`) }))}
               value={category}
               onChange={setCategory}
             />
@@ -74,7 +75,12 @@ function CashBook() {
       <PagedList
         query={query}
         layout="rows"
-        header={balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
+        header={
+          <>
+            <PendingRecords operations={['createLedgerEntry']} where={{ kind: ['cash_in', 'cash_out'] }} />
+            {balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
+          </>
+        }
         renderItem={(payment) => <CashBookRow payment={payment} />}
         onClearFilters={(search.term !== '' || category !== null) && clearFilters}
         empty={{

@@ -125,7 +125,7 @@ export const ledger = {
     cash_out: 'Move to another purchase order',
   },
   depositMoved: 'Deposit moved',
-  noDocuments: 'There is none for this customer or supplier.',
+  noPurchaseOrders: 'Purchase orders are created on the Supply tab.',
 };
 
 export const payments = {
@@ -212,6 +212,7 @@ export const costs = {
   details: 'Details',
   searchPlaceholder: 'Order, customer or style',
   unitCost: 'Unit cost',
+  unitCostAndMargin: 'Unit cost and margin, {{currency}}',
   material: 'Material',
   labour: 'Labour',
   other: 'Other',
@@ -257,12 +258,10 @@ export const reports = {
   month: 'Month',
   pieces: 'Pieces',
   shipped: 'Shipped',
-  shipments: 'Shipments',
   range: '{{first}} – {{last}}',
   earlier: 'Earlier 12 months',
   later: 'Later 12 months',
   byShipDate: 'Profit, by ship date',
-  orders: 'Orders',
   profitAndMargin: 'Profit and margin, {{currency}}',
   provisionalCount_one: 'Includes {{count}} provisional order that has not finished shipping.',
   provisionalCount_other: 'Includes {{count}} provisional orders that have not finished shipping.',

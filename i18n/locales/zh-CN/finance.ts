@@ -125,7 +125,7 @@ export const ledger: Translation<typeof en.ledger> = {
     cash_out: '转到其他采购单',
   },
   depositMoved: '定金已转移',
-  noDocuments: '该往来单位还没有单据。',
+  noPurchaseOrders: '采购单在“供应”页创建。',
 };
 
 export const payments: Translation<typeof en.payments> = {
@@ -211,6 +211,7 @@ export const costs: Translation<typeof en.costs> = {
   details: '明细',
   searchPlaceholder: '订单号、客户或款号',
   unitCost: '单件成本',
+  unitCostAndMargin: '单件成本及利润率（{{currency}}）',
   material: '物料',
   labour: '人工',
   other: '其他费用',
@@ -256,12 +257,10 @@ export const reports: Translation<typeof en.reports> = {
   month: '月份',
   pieces: '件数',
   shipped: '出货金额',
-  shipments: '出货次数',
   range: '{{first}} – {{last}}',
   earlier: '前 12 个月',
   later: '后 12 个月',
   byShipDate: '利润（按交期）',
-  orders: '订单数',
   profitAndMargin: '利润及利润率（{{currency}}）',
   provisionalCount_other: '含 {{count}} 个尚未出货完毕的暂估订单。',
   fabric: '面料',

@@ -5,8 +5,8 @@ import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import type { PaymentKind } from '@/components/finance/entry-kinds';
 import { PaymentForm } from '@/components/finance/PaymentForm';
-import { useOrderDocument, usePurchaseOrderDocument } from '@/hooks/finance/useDocuments';
-import type { CashCategory } from '@/services/generated';
+import { toFinanceDocument, useOrderDocument, usePurchaseOrderDocument } from '@/hooks/finance/useDocuments';
+import type { CashCategory, OrderRead, PurchaseOrderRead } from '@/services/generated';
 
 export default function NewPaymentScreen() {
   const { t } = useTranslation();
@@ -24,8 +24,8 @@ export default function NewPaymentScreen() {
   return (
     <RoleGate roles={['finance']} title={title}>
       {orderId || purchaseOrderId ? (
-        <QueryScreen title={title} query={orderId ? orderQuery : purchaseOrderQuery}>
-          {(document) => <PaymentForm kind={kind} document={document} />}
+        <QueryScreen<OrderRead | PurchaseOrderRead> title={title} query={orderId ? orderQuery : purchaseOrderQuery}>
+          {(document) => <PaymentForm kind={kind} document={toFinanceDocument(document)} />}
         </QueryScreen>
       ) : (
         <PaymentForm kind={kind} category={category} currency={currency} />

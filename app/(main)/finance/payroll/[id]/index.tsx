@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Card, Divider } from '@/components/common/Card';
+import { DetailRow } from '@/components/common/ListRow';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { AmountRow } from '@/components/finance/AmountRow';
+import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
+import { DeletePayrollRunButton, PayrollBottomBar } from '@/components/finance/PayrollActions';
+import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
+import { toSinglePage } from '@/hooks/finance/list-queries';
+import { usePayrollRun } from '@/hooks/finance/usePayroll';
+import { useAccount } from '@/hooks/useAccount';
+import { formatFullDate, formatPeriod } from '@/lib/dates';
+import { formatAmount, formatNumber } from '@/lib/numbers';
+import { formatPieces, joinDetails } from '@/lib/units';
+import type { PayrollRunRead } from '@/services/generated';
+
+export default function PayrollRunScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { baseCurrency } = useAccount().company;
+  const query = usePayrollRun(id);
+  const run = query.data;
+  return (
+    <Screen
+      title={run ? formatPeriod(run.period) : t('payroll.title')}
+      actions={run && <DeletePayrollRunButton run={run} />}
+    >
+      <PagedList
+        query={toSinglePage(query, ({ lines }) => lines.map((line) => ({ ...line, id: line.workerId })))}
+        layout="rows"
+        header={run && <RunSummary run={run} />}
+        empty={{ icon: 'tray-remove', title: t('payroll.noOutputTitle'), message: t('payroll.noOutputMessage') }}
+        renderItem={(line) => (
+          <AmountRow
+            leading={<Avatar name={line.workerName} size={36} />}
+            title={line.workerName}
+            subtitle={line.workshopName}
+            amount={formatAmount(line.amount, baseCurrency)}
+            detail={formatPieces(line.pieces)}
+            onPress={() => router.push(`/finance/payroll/${id}/records?workerId=${line.workerId}`)}
+          />
+        )}
+      />
+      {run && <PayrollBottomBar run={run} />}
+    </Screen>
+  );
+}
+
+function RunSummary({ run }: { run: PayrollRunRead }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <HeadlineFigure
+        label={joinDetails(t('payroll.title'), run.runNo)}
+        value={run.totalAmount}
+        accessory={<PayrollStatusTag status={run.status} />}
+      />
+      <Divider />
+      <DetailRow label={t('payroll.workers')} value={formatNumber(run.workerCount)} />
+      <DetailRow label={t('payroll.pieces')} value={formatNumber(run.totalPieces)} />
+      <DetailRow label={t('payroll.approvedOn')} value={run.approvedDate && formatFullDate(run.approvedDate)} />
+      <DetailRow label={t('payroll.paidOn')} value={run.paidDate && formatFullDate(run.paidDate)} />
+      <DetailRow
+        label={t('payroll.cashBookEntry')}
+        value={run.paymentId && t('common.open')}
+        onPress={() => router.push(`/finance/entries/${run.paymentId}`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
+
+interface TableRowProps {
+  /** A label, a short figure and an amount. */
+  cells: [string, string, string];
+  variant?: 'heading' | 'total';
+  onPress?: () => void;
+}
+
+/** A row of a report table, for use in a `ListCard`. */
+export function TableRow({ cells: [label, figure, amount], variant, onPress }: TableRowProps) {
+  const textProps = {
+    variant: variant === 'heading' ? 'caption' : 'secondary',
+    color: variant === 'heading' ? 'secondary' : 'text',
+    weight: variant === 'total' ? 'semibold' : undefined,
+  } as const;
+  const content = (
+    <>
+      <Text {...textProps} style={styles.label}>
+        {label}
+      </Text>
+      <Text {...textProps} align="right" tabular style={styles.figure}>
+        {figure}
+      </Text>
+      <Text {...textProps} align="right" tabular style={styles.amount}>
+        {amount}
+      </Text>
+      <View style={styles.chevron}>{onPress && <Icon name="chevron-right" size={16} color="secondary" />}</View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 7 },
+  figure: { flex: 4 },
+  amount: { flex: 7 },
+  chevron: { width: 16, marginRight: -spacing.sm },
+});
