@@ -11,6 +11,7 @@ import { OrderCostCard } from '@/components/finance/OrderCostCard';
 import type { OrderProfitReport, Role, SalesByMonthReport, StockValueReport } from '@/services/generated';
 
 import { buildCostSheet, buildCostSources, buildPayrollRun } from '../fixtures/finance';
+import { buildOrder } from '../fixtures/orders';
 import {
   api,
   currentRoute,
@@ -24,7 +25,9 @@ import {
 describe('order cost card', () => {
   function renderCard(role: Role, sheet = buildCostSheet()) {
     api.respond('GET /cost-sheets/{orderId}', sheet);
-    return renderWithProviders(<OrderCostCard order={{ id: sheet.orderId, stage: sheet.stage }} />, { role });
+    return renderWithProviders(<OrderCostCard order={buildOrder({ id: sheet.orderId, stage: sheet.stage })} />, {
+      role,
+    });
   }
 
   it('shows a unit cost of 30.00 for 30,000 on 1,000 shipped pieces', async () => {

@@ -14,7 +14,7 @@ import type { OrderRead } from '@/services/generated';
 import { CostBreakdown } from './CostBreakdown';
 
 /** An order's unit cost and profit. Sales sees the totals; admin and finance can also open their sources. */
-export function OrderCostCard({ order }: { order: Pick<OrderRead, 'id' | 'stage'> }) {
+export function OrderCostCard({ order }: { order: OrderRead }) {
   const canReadCosts = useHasRole('sales', 'finance');
   const isConfirmed = order.stage !== 'draft' && order.stage !== 'pending_approval';
   return canReadCosts && isConfirmed ? <CostCard orderId={order.id} /> : null;
