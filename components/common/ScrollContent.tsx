@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, type ViewStyle } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -9,7 +9,7 @@ import { queryClient } from '@/services/query-client';
 import { FLOATING_BUTTON_CLEARANCE } from './Button';
 
 /** Pull to refresh, which reloads every query in use. */
-export function useRefreshControl(): React.ReactElement<RefreshControlProps> {
+export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -34,10 +34,17 @@ export function useContentPadding(hasFloatingButton = false): ViewStyle {
   return { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom };
 }
 
+interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
+  hasFloatingButton?: boolean;
+  children: ReactNode;
+}
+
 /** The scrolling column of cards on a screen, with pull to refresh. */
-export function ScrollContent({ hasFloatingButton, children }: { hasFloatingButton?: boolean; children: ReactNode }) {
+export function ScrollContent({ ref, hasFloatingButton, children }: ScrollContentProps) {
   return (
     <ScrollView
+      ref={ref}
       refreshControl={useRefreshControl()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useContentPadding(hasFloatingButton), { gap: spacing.md }]}

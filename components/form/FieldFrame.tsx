@@ -12,6 +12,8 @@ export interface FieldFrameProps {
   hint?: string;
   error?: string;
   isOptional?: boolean;
+  /** For a field in a table, whose column heading names it. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
   /** Takes an equal share of a `FieldRow`. */
   flex?: boolean;
 }
@@ -22,18 +24,21 @@ export function FieldFrame({
   hint,
   error,
   isOptional,
+  isLabelHidden,
   flex,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <Column flex={flex} style={styles.frame}>
-      <Row>
-        <Text variant="secondary" weight="semibold" color="text" style={styles.label}>
-          {label}
-        </Text>
-        {isOptional && <Text variant="caption">{t('common.optional')}</Text>}
-      </Row>
+      {!isLabelHidden && (
+        <Row>
+          <Text variant="secondary" weight="semibold" color="text" style={styles.label}>
+            {label}
+          </Text>
+          {isOptional && <Text variant="caption">{t('common.optional')}</Text>}
+        </Row>
+      )}
       {children}
       {error || hint ? (
         <Text variant="caption" color={error ? 'danger' : 'secondary'} role={error ? 'alert' : undefined}>

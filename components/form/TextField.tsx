@@ -21,6 +21,7 @@ export function TextField({
   hint,
   error,
   isOptional,
+  isLabelHidden,
   flex,
   suffix,
   accessory,
@@ -30,7 +31,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(error !== undefined, isFocused);
   return (
-    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} flex={flex}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      isOptional={isOptional}
+      isLabelHidden={isLabelHidden}
+      flex={flex}
+    >
       <View style={boxStyle}>
         <BaseTextInput
           aria-label={label}
