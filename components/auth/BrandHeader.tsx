@@ -1,8 +1,9 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/common/Icon';
+import logo from '@/assets/splash-icon.png';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
@@ -15,9 +16,7 @@ export function BrandHeader() {
   return (
     <View style={{ backgroundColor: colors.brand, paddingTop: useSafeAreaInsets().top }}>
       <Column gap="xs" style={styles.content}>
-        <View style={[styles.logo, { backgroundColor: colors.onBrand }]}>
-          <Icon name="hanger" size={38} color="brand" />
-        </View>
+        <Image source={logo} alt="" style={styles.logo} />
         <Row align="baseline" role="heading">
           <Text variant="amount" color="onBrand" style={styles.name}>
             {t('common.appName', { lng: 'en' })}
@@ -35,14 +34,7 @@ export function BrandHeader() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: 64, paddingBottom: 36 },
-  logo: {
-    width: 64,
-    height: 64,
-    borderRadius: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-  },
+  logo: { width: 64, height: 64, marginBottom: spacing.md },
   name: { fontSize: 34, lineHeight: 42 },
   edge: { height: spacing.xl, marginBottom: -1, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },
 });

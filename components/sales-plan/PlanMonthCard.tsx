@@ -10,7 +10,7 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { type PlanScope, usePlanOrders } from '@/hooks/sales-plan/useSalesPlan';
 import { formatDate, formatPeriod } from '@/lib/dates';
-import { formatNumber } from '@/lib/numbers';
+import { formatNumber, sumIntegers } from '@/lib/numbers';
 import { spacing } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { PlanMonth } from '@/services/generated';
@@ -53,7 +53,7 @@ export function PlanMonthCard({ month, scope }: { month: PlanMonth; scope: PlanS
                   />
                 </Fragment>
               ))}
-              {orders.hasMore && (
+              {sumIntegers(items.map((order) => order.totalQty)) < month.bookedQty && (
                 <Button
                   variant="text"
                   label={t('salesPlan.showMore')}
