@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { formatDate } from '@/lib/dates';
 import { formatNumber } from '@/lib/numbers';
+import { formatProcess } from '@/lib/processes';
 import { formatUnit } from '@/lib/units';
 
 import { en } from './locales/en';
@@ -30,5 +31,6 @@ i18n.services.formatter?.add('day', formatDate);
 i18n.services.formatter?.add('decimal', (value: string | number) => formatNumber(value));
 i18n.services.formatter?.add('money', (value: string) => formatNumber(value, 4, value.split('.')[1]?.length));
 i18n.services.formatter?.add('unit', formatUnit);
+i18n.services.formatter?.add('process', formatProcess);
 
 export { i18n };

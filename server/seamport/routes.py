@@ -24,6 +24,7 @@ from seamport.purchasing.router import router as purchasing_router
 from seamport.reports.router import router as reports_router
 from seamport.sales_orders.amendments_router import router as sales_orders_amendments_router
 from seamport.sales_orders.router import router as sales_orders_router
+from seamport.sales_plan.router import router as sales_plan_router
 from seamport.samples.photo_router import router as samples_photo_router
 from seamport.samples.router import router as samples_router
 from seamport.shipments.router import router as shipments_router
@@ -57,6 +58,7 @@ api_router.include_router(purchasing_router)
 api_router.include_router(reports_router)
 api_router.include_router(sales_orders_amendments_router)
 api_router.include_router(sales_orders_router)
+api_router.include_router(sales_plan_router)
 api_router.include_router(samples_photo_router)
 api_router.include_router(samples_router)
 api_router.include_router(shipments_router)

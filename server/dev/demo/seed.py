@@ -11,6 +11,7 @@ from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
 from dev.demo.production import plan_production_events
 from dev.demo.purchasing import plan_purchasing_events
+from dev.demo.sales_plan import plan_sales_plan_events
 from dev.demo.samples import plan_samples_events
 from dev.demo.shipments import plan_shipments_events
 from dev.demo.stock import plan_stock_events
@@ -36,6 +37,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
     events: list[Event] = [
         *plan_samples_events(demo),
         *plan_orders_events(demo),
+        *plan_sales_plan_events(demo),
         *plan_purchasing_events(demo),
         *plan_stock_events(demo),
         *plan_production_events(demo),

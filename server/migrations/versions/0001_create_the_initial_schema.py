@@ -385,6 +385,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchase_orders_supplier_id"), "purchase_orders", ["supplier_id"], unique=False)
     op.create_table(
+        "sales_targets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("customer_id IS NULL OR owner_id IS NULL", name=op.f("ck_sales_targets_single_scope")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sales_targets_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_sales_targets_created_by_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["parties.id"], name=op.f("fk_sales_targets_customer_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_sales_targets_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_targets")),
+    )
+    op.create_index(
+        "uq_sales_targets_scope",
+        "sales_targets",
+        ["company_id", "period", sa.literal_column("coalesce(customer_id, owner_id, company_id)")],
+        unique=True,
+    )
+    op.create_table(
         "samples",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1283,6 +1308,8 @@ def downgrade() -> None:
     op.drop_index("uq_samples_style_no", table_name="samples")
     op.drop_index(op.f("ix_samples_company_id_created_at"), table_name="samples")
     op.drop_table("samples")
+    op.drop_index("uq_sales_targets_scope", table_name="sales_targets")
+    op.drop_table("sales_targets")
     op.drop_index(op.f("ix_purchase_orders_supplier_id"), table_name="purchase_orders")
     op.drop_index(op.f("ix_purchase_orders_company_id_status"), table_name="purchase_orders")
     op.drop_index(op.f("ix_purchase_orders_company_id_created_at_po_no"), table_name="purchase_orders")
