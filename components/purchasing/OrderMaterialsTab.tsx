@@ -49,6 +49,15 @@ export function OrderMaterialsTab({ order }: { order: OrderRead }) {
             )}
             <LinkedPurchaseOrdersCard order={order} supply={supply} />
             {order.bom.length > 0 && <BomCard order={order} />}
+            {supply.allowedActions.includes('return') && (
+              <ListCard>
+                <ListRow
+                  icon="keyboard-return"
+                  title={t('orderMaterials.return')}
+                  onPress={() => router.push(`/stock/return?orderId=${order.id}`)}
+                />
+              </ListCard>
+            )}
           </ScrollContent>
           <MaterialsActionBar order={order} supply={supply} />
         </>

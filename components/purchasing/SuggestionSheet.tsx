@@ -10,6 +10,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { FormSheet } from '@/components/form/FormSheet';
 import { DecimalField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
+import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
 import { formatDecimalInput } from '@/lib/numbers';
 import type { Suggestion, SuggestionEdit } from '@/lib/purchase-suggestions';
 import { formatQuantity, formatUnit } from '@/lib/units';
@@ -68,15 +69,20 @@ export function SuggestionFormSheet({
         label={t('purchasing.supplier')}
         onSelect={(supplier) => form.setValues({ supplierName: supplier.name })}
       />
-      <SuggestionLinks suggestion={suggestion} close={close} />
+      <SuggestionLinks suggestion={suggestion} close={close} hasUnsavedChanges={form.isDirty} />
     </FormSheet>
   );
 }
 
-function SuggestionLinks({ suggestion, close }: SuggestionSheetProps) {
+function SuggestionLinks({
+  suggestion,
+  close,
+  hasUnsavedChanges,
+}: SuggestionSheetProps & { hasUnsavedChanges?: boolean }) {
   const { t } = useTranslation();
 
-  function openRoute(route: string): void {
+  async function openRoute(route: string): Promise<void> {
+    if (hasUnsavedChanges && !(await confirmDiscard())) return;
     close();
     router.push(route);
   }

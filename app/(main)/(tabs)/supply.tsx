@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EMPTY_FILTER, PurchaseOrderFilters } from '@/components/purchasing/PurchaseOrderFilters';
 import { PurchaseOrderList } from '@/components/purchasing/PurchaseOrderList';
 import { SuggestionList } from '@/components/purchasing/SuggestionList';
+import { StockList } from '@/components/stock/StockList';
 import { useAccount } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSearch } from '@/hooks/useSearch';
@@ -70,6 +71,7 @@ export default function SupplyScreen() {
       {segment === 'purchase-orders' && (
         <PurchaseOrderList search={search.term} filter={filter} onClearFilters={clearFilters} />
       )}
+      {segment === 'stock' && <StockList search={search.term} onClearSearch={closeSearch} />}
     </Screen>
   );
 }

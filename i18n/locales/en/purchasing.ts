@@ -156,6 +156,7 @@ export const orderMaterials = {
   addBom: 'Add materials',
   purchaseShortage: 'Create PO for the shortage',
   issue: 'Issue materials',
+  return: 'Return materials to stock',
 };
 
 export const purchasingErrors = {

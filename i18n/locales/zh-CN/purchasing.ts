@@ -150,6 +150,7 @@ export const orderMaterials: Translation<typeof en.orderMaterials> = {
   addBom: '添加物料',
   purchaseShortage: '按缺口生成采购单',
   issue: '领料',
+  return: '退料',
 };
 
 export const purchasingErrors: Translation<typeof en.purchasingErrors> = {

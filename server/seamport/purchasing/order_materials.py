@@ -91,10 +91,11 @@ def _list_allowed_actions(
     actor: Actor, order: SalesOrder, materials: Sequence[OrderMaterialRead]
 ) -> list[OrderMaterialsAction]:
     is_buyer = actor.has_role(Role.BUYER)
+    is_warehouse = actor.has_role(Role.WAREHOUSE)
     conditions = {
         OrderMaterialsAction.PURCHASE_SHORTAGE: is_buyer and any(material.shortage_qty for material in materials),
         OrderMaterialsAction.CREATE_PURCHASE_ORDER: is_buyer and order.stage not in ENDED_STAGES,
-        OrderMaterialsAction.ISSUE: actor.has_role(Role.WAREHOUSE)
-        and any(material.stock_qty for material in materials),
+        OrderMaterialsAction.ISSUE: is_warehouse and any(material.stock_qty for material in materials),
+        OrderMaterialsAction.RETURN: is_warehouse and any(material.issued_qty for material in materials),
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]

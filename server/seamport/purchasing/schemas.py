@@ -229,6 +229,7 @@ class OrderMaterialsAction(StrEnum):
     PURCHASE_SHORTAGE = "purchase_shortage"
     CREATE_PURCHASE_ORDER = "create_purchase_order"
     ISSUE = "issue"
+    RETURN = "return"
 
 
 class OrderMaterialsRead(Schema):

@@ -136,6 +136,15 @@ def test_allowed_actions_follow_the_role(company, role, expected_actions):
     assert get_order_materials(company.get_user(role), order)["allowedActions"] == expected_actions
 
 
+def test_return_is_offered_once_material_is_issued(company):
+    material = create_stocked_material(company, 100)
+    order = create_order_needing(company, material)
+
+    issue_stock(company, material, 100, order)
+
+    assert get_order_materials(company.get_user("warehouse"), order)["allowedActions"] == ["return"]
+
+
 def test_receipt_completes_the_fabric_milestone_of_an_unlinked_order(company):
     material = create_material(company)
     order = create_order_needing(company, material)
