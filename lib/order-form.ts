@@ -8,7 +8,7 @@ import { extractPricing, type Pricing } from './order-pricing';
 import { decimal, longText, optional, requiredChoice, text } from './validation';
 
 export const MAX_ORDER_LINES = 2000;
-export const TRADE_TERMS = ['FOB', 'CIF', 'CFR', 'FCA', 'EXW', 'DDP'];
+export const TRADE_TERMS = ['FOB', 'CIF', 'CFR', 'FCA', 'EXW', 'DAP', 'DDP'] as const;
 
 export const unitPriceSchema = decimal({ max: 99_999_999 });
 const percentageSchema = decimal({ max: 100 });

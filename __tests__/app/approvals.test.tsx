@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import ApprovalListScreen from '@/app/(main)/approvals';
 import ApprovalScreen from '@/app/(main)/approvals/[id]';
 import NoApproverScreen from '@/app/(main)/approvals/no-approver';
 import { buildPage } from '@/dev/fakes/api';
 import type { ApprovalDetail } from '@/services/generated';
+import { queryClient } from '@/services/query-client';
 
 import { buildAmendment, buildApproval } from '../fixtures/orders';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
@@ -15,6 +16,7 @@ async function renderApproval(overrides?: Partial<ApprovalDetail>) {
   api.respond('GET /approvals/{id}', buildApproval(overrides));
   await renderScreen(ApprovalScreen, { params: { id: 'approval-1' } });
   await screen.findByText('Nordvik Apparel');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 describe('approvals inbox', () => {
@@ -70,7 +72,7 @@ describe('approval request', () => {
 
     await pressButton('Reject');
     await fillField('What should change?', 'Ask for 9.00');
-    await pressButton('Reject');
+    fireEvent.press(within(screen.getByLabelText('Reject SO-0001')).getByRole('button', { name: 'Reject' }));
 
     await screen.findByText('SO-0001 rejected');
     expect(api.getRequests(DECIDE_ROUTE)[0]?.body).toEqual({ decision: 'rejected', comment: 'Ask for 9.00' });

@@ -11,7 +11,7 @@ import type { OrderCreate, SampleRead } from '@/services/generated';
 
 import { buildParty } from '../fixtures/base-data';
 import { buildAmendment, buildOrder, buildOrderLine } from '../fixtures/orders';
-import { api, currentRoute, fillField, pressButton, pressText, renderScreen } from '../support/render';
+import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 
 const ORDER_PARAMS = { params: { id: 'order-1' } };
 const SAMPLE: SampleRead = {
@@ -154,6 +154,15 @@ describe('new order', () => {
     await pressButton('Submit');
 
     await waitFor(() => expect(currentRoute.pathname).toBe('/approvals/no-approver'));
+  });
+
+  it('queues a draft when it is submitted without a connection', async () => {
+    await openTermsStep();
+    await setOnline(false);
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText(/It syncs as a draft/)).toBeOnTheScreen();
   });
 
   it('repeats the lines and terms of an order, without its PO number and rate', async () => {

@@ -9,7 +9,10 @@ import { useColors } from '@/hooks/useColors';
 import { RevealViewContext } from '@/hooks/useRevealedView';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';
 import { type Cell, getCellKey, isSameCell } from '@/lib/size-matrix';
-import { radius, type Tone, tones } from '@/lib/tokens';
+import { radius, type Tone, tones, typography } from '@/lib/tokens';
+
+const HORIZONTAL_INSETS = 14;
+const DIGIT_WIDTH_PER_FONT_SIZE = 0.65;
 
 /** Returns a short caption under the quantity, such as the ordered pieces, and a tone that marks the cell. */
 export type DescribeCell = (cell: Cell, qty: number) => { caption?: string; tone?: Tone } | undefined;
@@ -18,12 +21,14 @@ interface SizeMatrixCellProps extends Cell {
   matrix: SizeMatrix;
   colourLabel: string;
   width: number;
+  fontScale: number;
   describeCell?: DescribeCell;
 }
 
-/** Four digits fit the narrowest cell at the full font size. */
-function getFontSize(qty: number): number {
-  return Math.min(14, 58 / String(qty).length);
+/** Shrinks the font of a long quantity until it fits a cell of `width`. */
+function getFontSize(qty: number, width: number, fontScale: number): number {
+  const digitWidth = (width - HORIZONTAL_INSETS) / String(qty).length;
+  return Math.min(typography.body.fontSize * fontScale, digitWidth / DIGIT_WIDTH_PER_FONT_SIZE);
 }
 
 export const SizeMatrixCell = memo(function SizeMatrixCell({
@@ -32,6 +37,7 @@ export const SizeMatrixCell = memo(function SizeMatrixCell({
   size,
   colourLabel,
   width,
+  fontScale,
   describeCell,
 }: SizeMatrixCellProps) {
   const { t } = useTranslation();
@@ -76,8 +82,8 @@ export const SizeMatrixCell = memo(function SizeMatrixCell({
             weight="medium"
             tabular
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={{ fontSize: getFontSize(qty) }}
+            allowFontScaling={false}
+            style={{ fontSize: getFontSize(qty, width, fontScale) }}
           >
             {qty}
           </Text>

@@ -138,6 +138,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
                   size={size}
                   colourLabel={describeColour(colour).label}
                   width={cellWidth}
+                  fontScale={scale}
                   describeCell={describeCell}
                 />
               ))}

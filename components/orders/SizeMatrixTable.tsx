@@ -29,7 +29,7 @@ interface FigureColumnProps {
 
 function FigureColumn({ title, quantities, total, isTotal }: FigureColumnProps) {
   return (
-    <View style={!isTotal && styles.sizeColumn}>
+    <View style={isTotal ? styles.totalColumn : styles.sizeColumn}>
       <TableCell isHeader>
         <CellText variant="caption" color="secondary" style={styles.figure}>
           {title}
@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
   table: { marginVertical: -spacing.xs },
   labels: { maxWidth: '32%' },
   sizes: { flexGrow: 1 },
-  sizeColumn: { flexGrow: 1 },
+  sizeColumn: { flexGrow: 1, minWidth: 42 },
+  totalColumn: { minWidth: 52 },
   headerCell: { height: 28, justifyContent: 'center' },
   cell: { height: 38, justifyContent: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', paddingLeft: spacing.sm },

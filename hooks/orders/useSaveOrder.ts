@@ -43,7 +43,8 @@ export function useSaveOrder(draft: OrderRead | undefined): SaveOrder {
     onSaved();
     if (!order) {
       showSnackbar(t('orderEditor.queued'));
-      router.dismissTo('/orders');
+      if (router.canGoBack()) router.back();
+      else router.replace('/orders');
     } else if (shouldSubmit) {
       await submitAndOpenOrder(order);
     } else {

@@ -18,6 +18,7 @@ import { buildOrderSchema, type OrderFormValues } from '@/lib/order-form';
 import { applyPricing } from '@/lib/order-pricing';
 import type { MatrixAxes, MatrixLine } from '@/lib/size-matrix';
 import { joinDetails } from '@/lib/units';
+import { showSnackbar } from '@/services/feedback';
 import type { OrderRead } from '@/services/generated';
 
 import { MatrixFormScreen } from '../MatrixFormScreen';
@@ -95,7 +96,10 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
 
   function completeQuantitiesStep(): void {
     matrix.selectCell(null);
-    if (validateOrderMatrix(matrix) && form.validateFields(['unitPrice', 'exchangeRate'])) openStep(TERMS_STEP);
+    if (!validateOrderMatrix(matrix)) return;
+    if (form.validateFields(['unitPrice', 'exchangeRate'])) openStep(TERMS_STEP);
+    // A long matrix pushes these fields and their errors out of view.
+    else showSnackbar(t('orderEditor.checkPrice'));
   }
 
   function saveForm(withSubmission: boolean): void {

@@ -89,13 +89,13 @@ export function QuantitiesCard({
         isOpen={openSheetName === 'colours'}
         close={closeSheet}
         value={axes.colours}
-        onChange={(colours) => changeAxes({ colours })}
+        onChange={(colours) => void changeAxes({ colours })}
       />
       <SizeSheet
         isOpen={openSheetName === 'sizes'}
         close={closeSheet}
         value={axes.sizes}
-        onChange={(sizes) => changeAxes({ sizes })}
+        onChange={(sizes) => void changeAxes({ sizes })}
       />
     </Card>
   );

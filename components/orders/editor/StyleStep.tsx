@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
+import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
 import { Chip, ChipGroup } from '@/components/common/Chip';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { SamplePickerField } from '@/components/samples/SamplePickerField';
+import { useSample } from '@/hooks/samples/useSamples';
 import { useToday } from '@/hooks/useAccount';
 import type { Form } from '@/hooks/useForm';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';
 import { shiftDate } from '@/lib/dates';
 import type { OrderFormValues } from '@/lib/order-form';
+import { joinDetails } from '@/lib/units';
 import type { SampleSummary } from '@/services/generated';
 
 const COMMON_LEAD_DAYS = [45, 60, 90, 120];
@@ -24,9 +29,28 @@ interface StyleStepProps {
   repeatOfOrderNo: string | null | undefined;
 }
 
+function SamplePreview({ sample }: { sample: SampleSummary }) {
+  return (
+    <Row gap="md">
+      <StyleThumbnail photoId={sample.coverPhotoId} />
+      <Column gap="xs" flex>
+        <Row gap="md" wrap style={{ rowGap: 0 }}>
+          {sample.colours.map((colour) => (
+            <ColourLabel key={colour} name={colour} />
+          ))}
+        </Row>
+        <Text variant="secondary" numberOfLines={2}>
+          {joinDetails(...sample.sizes)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const sample = useSample(form.values.sampleId).data;
   const { customerId, orderDate, shipDate, unitPrice } = form.values;
 
   function changeCustomer(newCustomerId: string): void {
@@ -34,13 +58,13 @@ export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
     form.setValues({ customerId: newCustomerId, ...(unitPrice === '' && { currency: '', exchangeRate: '' }) });
   }
 
-  function applySample(sample: SampleSummary): void {
+  function applySample({ colours, sizes, customerId: sampleCustomerId }: SampleSummary): void {
     const lines = matrix.getLines();
     matrix.setAxes({
-      colours: [...new Set([...sample.colours, ...lines.map((line) => line.colour)])],
-      sizes: [...new Set([...sample.sizes, ...lines.map((line) => line.size)])],
+      colours: [...new Set([...colours, ...lines.map((line) => line.colour)])],
+      sizes: [...new Set([...sizes, ...lines.map((line) => line.size)])],
     });
-    if (sample.customerId && customerId === '') changeCustomer(sample.customerId);
+    if (sampleCustomerId && customerId === '') changeCustomer(sampleCustomerId);
   }
 
   return (
@@ -58,10 +82,11 @@ export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
         <SamplePickerField
           {...form.getField('sampleId')}
           label={t('orderEditor.style')}
-          hint={t('orderEditor.styleHint')}
+          hint={sample ? undefined : t('orderEditor.styleHint')}
           onSelect={applySample}
           isOptional
         />
+        {sample && <SamplePreview sample={sample} />}
         <PartyPickerField
           {...form.getField('customerId')}
           type="customer"

@@ -8,6 +8,7 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FieldRow } from '@/components/form/FieldFrame';
+import { PickerField } from '@/components/form/PickerField';
 import { DecimalField, TextField } from '@/components/form/TextField';
 import { useAccount } from '@/hooks/useAccount';
 import type { Form } from '@/hooks/useForm';
@@ -57,8 +58,11 @@ function OrderSummaryCard({ form: { values }, matrix, description }: TermsStepPr
 export function TermsStep(props: TermsStepProps) {
   const { form } = props;
   const { t } = useTranslation();
-  // An imported order may have terms outside the usual ones.
-  const tradeTerms = [...new Set([...TRADE_TERMS, form.values.tradeTerms])].filter(Boolean);
+  const tradeTerms = TRADE_TERMS.map((value) => ({
+    value,
+    label: value,
+    description: t(`orderEditor.tradeTermNames.${value}`),
+  }));
   const paymentMethods = (['tt', 'lc'] as const).map((value) => ({
     value,
     label: t(`orderEditor.paymentMethods.${value}`),
@@ -67,10 +71,10 @@ export function TermsStep(props: TermsStepProps) {
     <>
       <OrderSummaryCard {...props} />
       <Card>
-        <ChoiceField
+        <PickerField<string>
           {...form.getField('tradeTerms')}
           label={t('orderEditor.tradeTerms')}
-          options={tradeTerms.map((value) => ({ value, label: value }))}
+          options={tradeTerms}
         />
         <FieldRow>
           <TextField

@@ -20,6 +20,7 @@ from seamport.workflows.approvals import decide_approval
 from seamport.workflows.orders import advance_order, amend_order, submit_order
 
 DEPOSIT_PCT = Decimal(30)
+QTY_STEP = 10
 PORT_OF_LOADING = "Ningbo"
 PORTS_BY_COUNTRY = {
     "Sweden": "Gothenburg",
@@ -58,12 +59,12 @@ def _build_lines(plan: OrderPlan, total_qty: int) -> list[OrderLineInput]:
         for colour in style.colours
         for size in style.sizes
     }
-    unit_qty, remainder = divmod(total_qty, sum(weights.values()))
+    unit_qty = total_qty // sum(weights.values()) // QTY_STEP * QTY_STEP
     lines = [
         OrderLineInput(colour=colour, size=size, qty=unit_qty * weight, unit_price=style.unit_price)
         for (colour, size), weight in weights.items()
     ]
-    lines[1].qty += remainder
+    lines[len(style.sizes) // 2].qty += total_qty - sum(line.qty for line in lines)
     return lines
 
 
