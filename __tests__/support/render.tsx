@@ -43,9 +43,14 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
-  stopApp?.();
+  stopTestApp();
   await clearQueryCache();
 });
+
+export function stopTestApp() {
+  stopApp?.();
+  stopApp = undefined;
+}
 
 interface StartOptions {
   /** Null starts signed out. */
@@ -55,7 +60,7 @@ interface StartOptions {
 
 /** Starts the services outside React, as `registerApp` does. */
 export async function startTestApp({ role = 'admin', language = 'en' }: StartOptions = {}) {
-  stopApp?.();
+  stopTestApp();
   usePreferencesStore.setState({ language });
   stopApp = await startApp(device, SERVER_URL);
   if (role) await startSession(device.secureStore, buildSession({ role, language }));

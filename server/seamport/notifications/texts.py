@@ -13,6 +13,8 @@ from seamport.core.actor import Language
 LOCALES = {Language.EN: "en_GB", Language.ZH: "zh_CN"}
 DATE_PARAMS = frozenset({"date"})
 QUANTITY_PARAMS = frozenset({"onHand", "safetyStock"})
+# The units that the app offers. Any other unit is shown as it was typed.
+CHINESE_UNITS = {"m": "米", "yd": "码", "kg": "公斤", "pcs": "个", "set": "套", "roll": "卷", "cone": "筒"}
 
 
 @dataclass(frozen=True)
@@ -38,9 +40,9 @@ TEMPLATES = {
         "lc_latest_shipment": NotificationText(
             "L/C latest shipment", "L/C {lcNo} requires {orderNo} to ship by {date}."
         ),
-        "lc_expiry": NotificationText("L/C expiry", "L/C {lcNo} for {orderNo} has its expiry date on {date}."),
+        "lc_expiry": NotificationText("L/C expiry", "L/C {lcNo} for {orderNo} is valid until {date}."),
         "customs_expiry": NotificationText(
-            "Customs contract expiry", "Contract {contractNo} has its expiry date on {date} and is not written off."
+            "Customs contract expiry", "Contract {contractNo} is valid until {date} and is not written off."
         ),
         "task_assigned": NotificationText("New task", "{userName} assigned you “{title}”, due {date}."),
         "task_completed": NotificationText("Task done", "{userName} completed “{title}”."),
@@ -77,6 +79,8 @@ def format_param(name: str, value: object, language: Language) -> object:
         return format_date(date.fromisoformat(str(value)), locale=LOCALES[language])
     if name in QUANTITY_PARAMS:
         return format_decimal(Decimal(str(value)), "#,##0.####", locale=LOCALES[language])
+    if name == "unit" and language is Language.ZH:
+        return CHINESE_UNITS.get(str(value), value)
     return value
 
 

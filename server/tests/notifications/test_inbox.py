@@ -13,7 +13,7 @@ from tests.support.api import get_error
     ("language", "expected_text"),
     [
         ("en", "Cotton piqué is down to 90.5 m, below its safety stock of 1,200 m."),
-        ("zh", "Cotton piqué 库存仅剩 90.5 m，低于安全库存 1,200 m。"),
+        ("zh", "Cotton piqué 库存仅剩 90.5 米，低于安全库存 1,200 米。"),
     ],
 )
 def test_alert_is_rendered_in_the_language_of_its_reader(company, language, expected_text):
