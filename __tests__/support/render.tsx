@@ -105,12 +105,12 @@ export function renderApp(url: string, options?: StartOptions) {
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function pressText(text: string | RegExp) {
   const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function fillField(label: string, text: string) {
