@@ -1,0 +1,33 @@
+import { expect, test } from './support/test';
+
+test('a sample with a photo and a bill of materials becomes an order', async ({ app, company, page }) => {
+  await company.createCustomer();
+  await company.createMaterial();
+  await app.open(company.admin, '/samples');
+
+  await app.tapButton('New sample');
+  await app.tapButton('Add photo');
+  await app.tapButton('Take photo');
+  await app.tapButton('Take photo');
+  await app.fill('Style no.', 'P2701');
+  await app.fill('Style name', 'Piqué polo');
+  await app.choose('Customer', 'Nordvik Apparel');
+  await app.tapButton('Colours');
+  await app.tapButton('Navy');
+  await app.tapButton('Done');
+  await app.tapButton('Size range');
+  await app.fill('Other sizes', '00, 3-4');
+  await app.tapButton('Done');
+  await app.tapText('Add material');
+  await app.choose('Material', 'Cotton jersey');
+  await app.fill('Usage per piece', '1.2');
+  await app.tapButton('Done');
+  await app.tapButton('Save');
+
+  await expect(app.getButton('Enlarge photo').locator('img')).toHaveJSProperty('naturalWidth', 900);
+
+  await app.tapButton('Convert to order');
+  await app.tapButton('Next');
+
+  await expect(page).toHaveURL(/orders/);
+});
