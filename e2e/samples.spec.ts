@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-test('a sample with a photo and a bill of materials becomes an order', async ({ app, company, page }) => {
+test('a sample with a photo and a bill of materials becomes an order', async ({ app, company }) => {
   await company.createCustomer();
   await company.createMaterial();
   await app.open(company.admin, '/samples');
@@ -27,7 +27,15 @@ test('a sample with a photo and a bill of materials becomes an order', async ({ 
   await expect(app.getButton('Enlarge photo').locator('img')).toHaveJSProperty('naturalWidth', 900);
 
   await app.tapButton('Convert to order');
+  await app.tapButton('90 days');
   await app.tapButton('Next');
+  await expect(app.getButton('Navy 00')).toBeVisible();
+  for (const name of ['Navy 3-4', '5', '00']) await app.tapButton(name);
+  await app.fill('Unit price', '8.50');
+  await app.tapButton('Next');
+  await app.tapButton('Submit');
 
-  await expect(page).toHaveURL(/orders/);
+  await app.expectText('SO-0001 is confirmed');
+  await app.tapTab('Materials');
+  await app.expectText(/Needs 600 m/);
 });

@@ -6,18 +6,18 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useOrderActivity } from '@/hooks/activity/useOrderActivity';
-import type { OrderRead } from '@/services/generated';
+import type { ActivityScope, OrderRead } from '@/services/generated';
 
 import { ActivityRow } from './ActivityRow';
 import { CommentBar } from './CommentBar';
 
-const FILTERS = ['all', 'comments'] as const;
+const SCOPES: ActivityScope[] = ['highlights', 'comments', 'all'];
 
 export function OrderActivityTab({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const query = useOrderActivity(order.id, filter === 'comments');
-  const options = FILTERS.map((value) => ({ value, label: t(`activity.filters.${value}`) }));
+  const [scope, setScope] = useState<ActivityScope>('highlights');
+  const query = useOrderActivity(order.id, scope);
+  const options = SCOPES.map((value) => ({ value, label: t(`activity.scopes.${value}`) }));
   return (
     <>
       <Column flex>
@@ -26,7 +26,7 @@ export function OrderActivityTab({ order }: { order: OrderRead }) {
           layout="rows"
           header={
             <>
-              <SegmentedControl options={options} value={filter} onChange={setFilter} />
+              <SegmentedControl options={options} value={scope} onChange={setScope} />
               <PendingRecords operations={['createOrderComment']} referencedId={order.id} />
             </>
           }

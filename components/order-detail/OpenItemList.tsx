@@ -74,7 +74,11 @@ function OpenItemRows({ items, onNavigate }: { items: OrderOpenItems; onNavigate
   if (rows.length === 0) return <Notice tone="success" title={t('orderDetail.openItems.none')} />;
   return (
     <View>
-      <Notice tone="warning" title={t('orderDetail.openItems.title')} />
+      {/* Issued material alone is the normal state of a finished order. */}
+      <Notice
+        tone={rows.length > items.issuedMaterials.length ? 'warning' : 'info'}
+        title={t('orderDetail.openItems.title')}
+      />
       {rows}
     </View>
   );

@@ -6,6 +6,8 @@ import { Notice } from '@/components/common/Notice';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { OrderCostCard } from '@/components/finance/OrderCostCard';
 import { OrderRiskBanner } from '@/components/follow-up/OrderRiskBanner';
+import { OrderProductionCard } from '@/components/production/OrderProductionCard';
+import { OrderPlanCard } from '@/components/sales-plan/OrderPlanCard';
 import type { OrderRead } from '@/services/generated';
 
 import { OrderLinesCard } from './OrderLinesCard';
@@ -32,8 +34,10 @@ export function OrderOverviewTab({ order }: { order: OrderRead }) {
       <StageTimeline order={order} />
       <OrderValueCard order={order} />
       <OrderLinesCard order={order} />
+      {isConfirmed && <OrderProductionCard order={order} />}
       {isConfirmed && <OrderCostCard order={order} />}
       <OrderTermsCard order={order} />
+      <OrderPlanCard order={order} />
     </ScrollContent>
   );
 }

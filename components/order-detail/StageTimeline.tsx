@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +8,6 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
-import { formatDate } from '@/lib/dates';
 import { buildStageTimeline, type TimelineStep } from '@/lib/stage-timeline';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
@@ -45,7 +46,8 @@ export function StageTimeline({ order }: { order: OrderRead }) {
         {steps.map((step, index) => {
           const { stage, state, date } = step;
           const label = t(`orderDetail.timeline.${stage}`);
-          const dateText = date && formatDate(date);
+          // Without the year, which five columns have no room for.
+          const dateText = date && format(parseISO(date), t('formats.day'));
           return (
             <View
               key={stage}
@@ -83,7 +85,7 @@ export function StageTimeline({ order }: { order: OrderRead }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: 14 },
-  step: { flexGrow: 1, flexShrink: 1 },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '16%' },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },
   marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },

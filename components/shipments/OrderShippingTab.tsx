@@ -9,6 +9,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
+import { OrderDocumentsCard } from '@/components/trade/OrderDocumentsCard';
 import { useOrderTracking } from '@/hooks/follow-up/useTracking';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
@@ -32,6 +33,7 @@ export function OrderShippingTab({ order }: { order: OrderRead }) {
           shipments.length > 0 ? <ShipmentList shipments={shipments} /> : <NoShipmentsCard order={order} />
         }
       </QueryView>
+      <OrderDocumentsCard order={order} />
     </ScrollContent>
   );
 }

@@ -1,6 +1,7 @@
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { ActivityScope } from '@/services/generated';
 import { listOrderActivityInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 
-export function useOrderActivity(orderId: string, commentsOnly: boolean) {
-  return usePagedQuery(listOrderActivityInfiniteOptions({ path: { id: orderId }, query: { commentsOnly } }));
+export function useOrderActivity(orderId: string, scope: ActivityScope) {
+  return usePagedQuery(listOrderActivityInfiniteOptions({ path: { id: orderId }, query: { scope } }));
 }

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryView';
@@ -15,28 +16,27 @@ export default function NewShipmentScreen() {
   return (
     <RoleGate roles={['sales']} title={title}>
       <QueryScreen title={title} query={query}>
-        {(order) =>
-          order.allowedActions.includes('record_shipment') ? (
-            <ShipmentForm order={order} />
-          ) : (
-            <Screen title={title}>
-              <UnavailableView order={order} />
-            </Screen>
-          )
-        }
+        {(order) => <NewShipment order={order} />}
       </QueryScreen>
     </RoleGate>
   );
 }
 
-function UnavailableView({ order: { orderNo, stage } }: { order: OrderRead }) {
+function NewShipment({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
+  const { orderNo, stage, allowedActions } = order;
+  const isAllowed = allowedActions.includes('record_shipment');
+  // Saving a final shipment removes the action while the form is still on screen.
+  const [wasAllowed] = useState(isAllowed);
+  if (isAllowed || wasAllowed) return <ShipmentForm order={order} />;
   return (
-    <EmptyListView
-      icon="lock-outline"
-      title={t('shipments.unavailable')}
-      message={t('orderEditor.unavailableMessage', { orderNo, stage: t(`orderStages.${stage}`) })}
-      action={{ label: t('orderEditor.backToOrder'), onPress: goBack }}
-    />
+    <Screen title={t('orderDetail.actions.record_shipment')}>
+      <EmptyListView
+        icon="lock-outline"
+        title={t('shipments.unavailable')}
+        message={t('orderEditor.unavailableMessage', { orderNo, stage: t(`orderStages.${stage}`) })}
+        action={{ label: t('orderEditor.backToOrder'), onPress: goBack }}
+      />
+    </Screen>
   );
 }

@@ -94,7 +94,7 @@ export const orderDetail = {
 };
 
 export const activity = {
-  filters: { all: 'Everything', comments: 'Comments' },
+  scopes: { highlights: 'Highlights', all: 'All', comments: 'Comments' },
   comment: 'Comment',
   commentPlaceholder: 'Write a comment',
   send: 'Send',

@@ -23,7 +23,7 @@ export const shipments = {
   notEntered: 'Not entered',
   receivable: 'Receivable',
   recordedBy: 'Recorded by',
-  matrixHint: 'Starts with what remains to ship. Tap a figure to change it.',
+  matrixHint: 'Prefilled with what remains. Tap a figure to edit.',
   fillRemaining: 'Fill',
   excessCells_one: '{{count}} line is above its tolerance',
   excessCells_other: '{{count}} lines are above their tolerance',

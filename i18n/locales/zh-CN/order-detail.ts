@@ -84,7 +84,7 @@ export const orderDetail: Translation<typeof en.orderDetail> = {
 };
 
 export const activity: Translation<typeof en.activity> = {
-  filters: { all: '全部动态', comments: '留言' },
+  scopes: { highlights: '重点', all: '全部', comments: '留言' },
   comment: '留言',
   commentPlaceholder: '写留言',
   send: '发送',

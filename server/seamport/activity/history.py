@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import Session, col
 
 from seamport.activity.models import ActivityEntry
-from seamport.activity.schemas import ActivityEntryRead, ActivityQuery, CommentCreate
+from seamport.activity.schemas import ActivityEntryRead, ActivityQuery, ActivityScope, CommentCreate
 from seamport.core.actor import Actor
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import find_replayed_record, get_record, get_records, insert_record, select_records
@@ -14,6 +14,8 @@ from seamport.identity.models import User
 from seamport.sales_orders.models import SalesOrder
 
 COMMENT_CODE = "comment"
+# An order in production has hundreds of these, which would bury its other entries.
+ROUTINE_CODES = ("output_recorded", "material_issued")
 
 
 def build_activity_reads(session: Session, actor: Actor, entries: Sequence[ActivityEntry]) -> list[ActivityEntryRead]:
@@ -34,7 +36,9 @@ def list_activity(session: Session, actor: Actor, order_id: UUID, query: Activit
     statement = select_records(actor, ActivityEntry).where(
         ActivityEntry.order_id == order.id, match_search(query.search, col(ActivityEntry.params)["text"].astext)
     )
-    if query.comments_only:
+    if query.scope is ActivityScope.HIGHLIGHTS:
+        statement = statement.where(col(ActivityEntry.code).not_in(ROUTINE_CODES))
+    elif query.scope is ActivityScope.COMMENTS:
         statement = statement.where(ActivityEntry.code == COMMENT_CODE)
     entries, next_cursor = paginate(session, statement, query, (col(ActivityEntry.sequence),), descending=True)
     return Page(items=build_activity_reads(session, actor, entries), next_cursor=next_cursor)

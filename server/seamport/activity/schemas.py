@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -9,8 +10,16 @@ from seamport.core.pagination import ListQuery
 from seamport.core.schemas import CreateSchema, RequiredLongText, Schema
 
 
+class ActivityScope(StrEnum):
+    ALL = "all"
+    HIGHLIGHTS = "highlights"
+    COMMENTS = "comments"
+
+
 class ActivityQuery(ListQuery):
-    comments_only: bool = False
+    scope: ActivityScope = Field(
+        default=ActivityScope.ALL, description="`highlights` omits output records and material issues."
+    )
 
 
 class CommentCreate(CreateSchema):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.production.factories import record_output
 from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
 from tests.support.api import generate_id, get_error
@@ -43,7 +44,7 @@ def test_replayed_comment_is_stored_once(company, order):
     add_comment(company.admin, order, id=comment_id)
     add_comment(company.admin, order, id=comment_id)
 
-    assert [entry["id"] for entry in list_activity(company.admin, order, commentsOnly=True)] == [comment_id]
+    assert [entry["id"] for entry in list_activity(company.admin, order, scope="comments")] == [comment_id]
 
 
 def test_blank_comment_returns_422(company, order):
@@ -68,6 +69,16 @@ def test_search_matches_comment_text(company, order):
 @pytest.mark.parametrize(("role", "expected_amount"), [("sales", "10000.00"), ("finance", "10000.00"), ("buyer", None)])
 def test_price_params_are_withheld_by_role(company, order, role, expected_amount):
     assert list_activity(company.get_user(role), order)[0]["params"]["amount"] == expected_amount
+
+
+@pytest.mark.parametrize(("scope", "expected_count"), [("all", 1), ("highlights", 0)])
+def test_only_the_full_history_lists_output_records(company, scope, expected_count):
+    order = create_confirmed_order(company)
+    record_output(company, order, 100)
+
+    codes = [entry["code"] for entry in list_activity(company.admin, order, scope=scope)]
+
+    assert codes.count("output_recorded") == expected_count
 
 
 def test_shipment_entry_refers_to_the_shipment(company):

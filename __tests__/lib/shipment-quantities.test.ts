@@ -1,0 +1,23 @@
+import { getRemainingQty, isAboveTolerance, previewShipment } from '@/lib/shipment-quantities';
+
+import { buildOrder, buildOrderLine } from '../fixtures/orders';
+
+describe('shipment quantities', () => {
+  it('leaves nothing remaining of an over-shipped line', () => {
+    expect(getRemainingQty(buildOrderLine({ qty: 500, shippedQty: 510 }))).toBe(0);
+  });
+
+  it.each([
+    [630, false],
+    [631, true],
+  ])('with 400 of 1,000 shipped at 3%%, %i more is above the tolerance: %s', (qty, expected) => {
+    expect(isAboveTolerance(buildOrderLine({ qty: 1000, shippedQty: 400 }), qty, '3')).toBe(expected);
+  });
+
+  it.each([
+    [1940, true],
+    [1939, false],
+  ])('%i of 2,000 at 3%% is within the tolerance: %s', (qty, expected) => {
+    expect(previewShipment(buildOrder(), [{ colour: 'Navy', size: 'S', qty }]).isWithinTolerance).toBe(expected);
+  });
+});
