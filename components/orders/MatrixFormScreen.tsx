@@ -37,7 +37,7 @@ export function MatrixFormScreen(props: MatrixFormScreenProps) {
   const colors = useColors();
   const bottomInset = useBottomInset();
   const [barHeight, setBarHeight] = useState(0);
-  const { viewportRef, scrollRef, revealView, scrollToRevealedView, recordScrollOffset } =
+  const { viewportRef, scrollRef, contentRef, revealView, scrollToRevealedView } =
     useRevealedView<KeyboardAwareScrollViewRef>();
   const isMatrixDirty = useStore(matrix.store, (state) => state.isDirty);
   const hasActiveCell = useStore(matrix.store, (state) => state.activeCell !== null);
@@ -57,14 +57,14 @@ export function MatrixFormScreen(props: MatrixFormScreenProps) {
           ref={scrollRef}
           bottomOffset={barHeight + spacing.lg}
           keyboardShouldPersistTaps="handled"
-          onScroll={recordScrollOffset}
-          contentContainerStyle={styles.content}
         >
-          <RevealViewContext value={revealView}>
-            <FormFields form={form} gap="md">
-              {children}
-            </FormFields>
-          </RevealViewContext>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <RevealViewContext value={revealView}>
+              <FormFields form={form} gap="md">
+                {children}
+              </FormFields>
+            </RevealViewContext>
+          </View>
         </KeyboardAwareScrollView>
       </View>
       <KeyboardStickyView

@@ -76,7 +76,7 @@ export const SizeMatrixCell = memo(function SizeMatrixCell({
       onPress={() => matrix.selectCell(cell)}
       style={[styles.target, { width }]}
     >
-      <View ref={boxRef} style={[styles.box, boxColors]}>
+      <View ref={boxRef} collapsable={false} style={[styles.box, boxColors]}>
         {qty > 0 && (
           <Text
             weight="medium"
