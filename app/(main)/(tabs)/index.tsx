@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { useRefreshControl } from '@/components/common/ScrollContent';
 import { Column } from '@/components/common/Stack';
+import { TodayFollowUpCard } from '@/components/follow-up/TodayFollowUpCard';
 import { GettingStartedCard } from '@/components/home/GettingStartedCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { MetricCard } from '@/components/home/MetricCard';
@@ -33,6 +34,7 @@ export default function HomeScreen() {
         <Column style={styles.content}>
           {error && !home && <Notice tone="warning" icon="refresh" title={translateError(error)} onPress={refetch} />}
           {home?.hasCustomerOrSample === false ? <GettingStartedCard /> : <QuickActions />}
+          <TodayFollowUpCard />
           <ModuleShortcuts />
         </Column>
       </ScrollView>
