@@ -1,10 +1,10 @@
 """Company-scoped reads, row locks, idempotent creates and versioned updates."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, col, func, insert, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from seamport.core.actor import Actor
@@ -97,3 +97,12 @@ def mark_voided(actor: Actor, record: VoidableRecord, reason: str) -> None:
     record.voided_at = get_now()
     record.voided_by_id = actor.user_id
     record.void_reason = reason
+
+
+def insert_rows(session: Session, actor: Actor, model: type[CompanyRow], rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert many rows of `model` for the company of `actor`, without building an object for each."""
+    owner = {"company_id": actor.company_id}
+    if issubclass(model, Record):
+        owner["created_by_id"] = actor.user_id
+    if rows:
+        session.exec(insert(model).execution_options(render_nulls=True), params=[{**row, **owner} for row in rows])

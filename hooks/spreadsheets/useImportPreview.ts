@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useDeviceServices } from '@/hooks/useDeviceServices';
+import type { LocalFile } from '@/services/device/file-store';
+import type { ImportKind } from '@/services/generated';
+import { uploadFile } from '@/services/upload';
+
+export type ImportSubject = ImportKind | 'orders';
+
+export interface ImportPreviewState<Preview> {
+  file: LocalFile | undefined;
+  preview: Preview | undefined;
+  error: unknown;
+  isReading: boolean;
+  chooseFile: () => Promise<void>;
+}
+
+/** Lets the user pick a file, and has the server read it without saving anything. */
+export function useImportPreview<Preview>(subject: ImportSubject): ImportPreviewState<Preview> {
+  const { filePicker, fileStore } = useDeviceServices();
+  const read = useMutation({
+    mutationFn: (file: LocalFile) => uploadFile<Preview>(fileStore, `/imports/${subject}/preview`, file),
+  });
+  return {
+    file: read.variables,
+    preview: read.data,
+    error: read.error,
+    isReading: read.isPending,
+    chooseFile: async () => {
+      const file = await filePicker.pickFile();
+      if (file) read.mutate(file);
+    },
+  };
+}
