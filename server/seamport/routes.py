@@ -8,10 +8,12 @@ from seamport.base_data.router import router as base_data_router
 from seamport.core.router import router as core_router
 from seamport.costing.router import router as costing_router
 from seamport.customs.router import router as customs_router
+from seamport.exports.router import router as exports_router
 from seamport.follow_up.router import router as follow_up_router
 from seamport.home.router import router as home_router
 from seamport.identity.auth_router import router as identity_auth_router
 from seamport.identity.router import router as identity_router
+from seamport.imports.router import router as imports_router
 from seamport.inventory.router import router as inventory_router
 from seamport.ledger.router import router as ledger_router
 from seamport.letters_of_credit.router import router as letters_of_credit_router
@@ -42,10 +44,12 @@ api_router.include_router(base_data_router)
 api_router.include_router(core_router)
 api_router.include_router(costing_router)
 api_router.include_router(customs_router)
+api_router.include_router(exports_router)
 api_router.include_router(follow_up_router)
 api_router.include_router(home_router)
 api_router.include_router(identity_auth_router)
 api_router.include_router(identity_router)
+api_router.include_router(imports_router)
 api_router.include_router(inventory_router)
 api_router.include_router(ledger_router)
 api_router.include_router(letters_of_credit_router)

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SheetEditedListScreen } from '@/components/base-data/SheetEditedListScreen';
 import { WorkerSheet } from '@/components/base-data/WorkerSheet';
 import { Avatar } from '@/components/common/Avatar';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { useWorkerList } from '@/hooks/base-data/useBaseData';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPrice } from '@/lib/numbers';
@@ -13,6 +14,7 @@ export default function WorkerListScreen() {
   return (
     <SheetEditedListScreen
       kind="worker"
+      actions={<ImportButton subject="workers" />}
       useRecords={useWorkerList}
       EditorSheet={WorkerSheet}
       getRowProps={({ name, workshopName, pieceRate }) => ({

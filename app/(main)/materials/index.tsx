@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BaseDataListScreen } from '@/components/base-data/BaseDataListScreen';
 import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { useMaterialList } from '@/hooks/base-data/useBaseData';
 import { useHasRole } from '@/hooks/useAccount';
 import { joinDetails } from '@/lib/units';
@@ -14,6 +15,7 @@ export default function MaterialListScreen() {
   return (
     <BaseDataListScreen
       kind="material"
+      actions={<ImportButton subject="materials" />}
       useRecords={useMaterialList}
       onAdd={isAdmin && (() => router.push('/materials/new'))}
       renderItem={({ id, code, name, kind, supplierName }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BaseDataListScreen } from '@/components/base-data/BaseDataListScreen';
 import { Avatar } from '@/components/common/Avatar';
 import { ListRow } from '@/components/common/ListRow';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { usePartyList } from '@/hooks/base-data/useBaseData';
 import { useHasRole } from '@/hooks/useAccount';
 import { joinDetails } from '@/lib/units';
@@ -16,6 +17,7 @@ export default function PartyListScreen() {
   return (
     <BaseDataListScreen
       kind={type}
+      actions={<ImportButton subject={`${type}s`} />}
       useRecords={function useParties(query) {
         return usePartyList({ ...query, type });
       }}

@@ -17,6 +17,7 @@ import { supply, suggestions, purchasing, receipts, orderMaterials, purchasingEr
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
 import { shipments, shipmentsErrors, shipmentsActivity } from './shipments';
+import { spreadsheets, spreadsheetErrors } from './spreadsheets';
 import { stock, stockErrors, stockActivity } from './stock';
 import { sync, syncErrors } from './sync';
 import { tasks, taskErrors } from './tasks';
@@ -74,6 +75,7 @@ export const en = {
   samplePhotos,
   bomEditor,
   shipments,
+  spreadsheets,
   stock,
   sync,
   tasks,
@@ -99,6 +101,7 @@ export const en = {
     ...salesPlanErrors,
     ...samplesErrors,
     ...shipmentsErrors,
+    ...spreadsheetErrors,
     ...stockErrors,
     ...syncErrors,
     ...taskErrors,

@@ -47,6 +47,8 @@ export const spreadsheets = {
   totalsDiffer: 'A stated total differs from the cells',
   noStyle: 'No style number',
   noSample: 'No sample',
+  styleNote: 'Style no. {{styleNo}}',
+  customer: 'Customer',
   sampleMatched: 'Sample found',
   customerPo: 'PO {{number}}',
   terms: 'For every order',

@@ -45,6 +45,8 @@ export const spreadsheets: Translation<typeof en.spreadsheets> = {
   totalsDiffer: '文件中的合计与明细不符',
   noStyle: '无款号',
   noSample: '未匹配样衣',
+  styleNote: '款号 {{styleNo}}',
+  customer: '客户',
   sampleMatched: '已匹配样衣',
   customerPo: 'PO {{number}}',
   terms: '订单信息',

@@ -4,10 +4,10 @@ from collections.abc import Mapping, Sequence
 
 from sqlmodel import Session, select
 
-from seamport.base_data.models import Colour, Size
+from seamport.base_data.models import Colour, Party, Size
 from seamport.core.actor import Actor
 from seamport.core.errors import RuleError, TooLargeError
-from seamport.core.records import select_records
+from seamport.core.records import get_record, select_records
 from seamport.imports.order_layout import ORDER_COLUMNS, find_order_layout
 from seamport.imports.order_rows import OrderSheetReader
 from seamport.imports.schemas import ImportedOrder, ImportIssue, OrderImportPreview
@@ -42,6 +42,8 @@ def preview_order_import(session: Session, actor: Actor, sheets: Sequence[Sheet]
                 "import_too_many_lines", f"An order exceeds {MAX_ORDER_LINES} lines", {"limit": MAX_ORDER_LINES}
             )
         _match_sample(order, samples.get((order.style_no or "").lower()), chinese_names)
+        if order.customer_id:
+            order.currency = get_record(session, actor, Party, order.customer_id).currency
     preview.ignored_columns = list(dict.fromkeys(preview.ignored_columns))
     return preview
 

@@ -53,7 +53,9 @@ class ImportedOrder(Schema):
     sample_id: UUID | None = None
     style_name: str | None = None
     cover_photo_id: UUID | None = None
+    # The sample's customer and that customer's currency.
     customer_id: UUID | None = None
+    currency: str | None = None
     lines: list[ImportedLine]
 
 

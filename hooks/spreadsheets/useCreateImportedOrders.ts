@@ -1,0 +1,29 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+
+import { generateRecordId } from '@/lib/ids';
+import { isNetworkError, UnconfirmedCreateError } from '@/services/api-errors';
+import { createOrder, type ImportedOrder, type OrderCreate } from '@/services/generated';
+
+interface SharedTerms extends Pick<OrderCreate, 'customerId' | 'currency' | 'exchangeRate' | 'shipDate'> {
+  /** For lines that have no price in the file. */
+  unitPrice: string | null;
+}
+
+/** Returns a function that saves `orders` as drafts and resolves to their ids. A retry creates none of them twice. */
+export function useCreateImportedOrders(orders: ImportedOrder[]): (terms: SharedTerms) => Promise<string[]> {
+  const [drafts] = useState(() => orders.map((order) => ({ ...order, id: generateRecordId() })));
+  return async ({ unitPrice, ...terms }) => {
+    try {
+      for (const { id, sampleId, styleNo, customerPoNo, lines } of drafts) {
+        const pricedLines = lines.map((line) => ({ ...line, unitPrice: line.unitPrice ?? unitPrice ?? '' }));
+        // Without a sample, the notes are the only place that can keep the style number.
+        const notes = !sampleId && styleNo ? t('spreadsheets.styleNote', { styleNo }) : '';
+        await createOrder({ body: { ...terms, id, sampleId, customerPoNo, notes, lines: pricedLines } });
+      }
+    } catch (error) {
+      throw isNetworkError(error) ? new UnconfirmedCreateError(error.message, { cause: error }) : error;
+    }
+    return drafts.map((draft) => draft.id);
+  };
+}
