@@ -14,14 +14,15 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { type EmptyListViewProps, RoleGate } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useParty } from '@/hooks/base-data/useBaseData';
-import { useLedgerEntryList } from '@/hooks/finance/useLedger';
+import { useLedgerEntryList, useOpenEntries } from '@/hooks/finance/useLedger';
 import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 import type { AgeingBucketCode, EntryStatus, ListLedgerEntriesData } from '@/services/generated';
 
-import { AGEING_BUCKETS, type OwedKind, PARTY_TYPES } from './entry-kinds';
+import { AGEING_BUCKETS, type OwedKind, PARTY_TYPES, SETTLING_KINDS } from './entry-kinds';
 import { EntryRow } from './EntryRow';
 import { PartyBalanceList } from './PartyBalanceList';
+import { UnallocatedPayments } from './UnallocatedPayments';
 
 const STATUS_FILTERS = ['open', 'overdue', 'settled', undefined] as const;
 
@@ -134,6 +135,8 @@ interface EntryListProps {
 
 function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
   const entries = useLedgerEntryList({ ...query, kind });
+  const partyId = query?.partyId;
+  const payments = useOpenEntries({ kind: SETTLING_KINDS[kind], partyId }, partyId !== undefined).data ?? [];
   const pendingFilter: PendingFilter = { operations: ['createLedgerEntry'], where: { kind } };
   const hasPendingRecords = usePendingRecords(pendingFilter).length > 0;
   return (
@@ -143,7 +146,14 @@ function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
         query={entries}
         layout="rows"
         hasFloatingButton
-        header={hasPendingRecords && <PendingRecords {...pendingFilter} />}
+        header={
+          (hasPendingRecords || payments.length > 0) && (
+            <>
+              <PendingRecords {...pendingFilter} />
+              {payments.length > 0 && <UnallocatedPayments payments={payments} />}
+            </>
+          )
+        }
         renderItem={(entry) => <EntryRow entry={entry} />}
       />
       {entries.data?.length !== 0 && addButton}

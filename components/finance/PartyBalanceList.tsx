@@ -11,7 +11,6 @@ import { usePartyBalances } from '@/hooks/finance/useLedger';
 import { useAccount } from '@/hooks/useAccount';
 import type { Search } from '@/hooks/useSearch';
 import { formatAmount, formatMoney } from '@/lib/numbers';
-import { joinDetails } from '@/lib/units';
 import type { PartyBalance } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
@@ -55,15 +54,15 @@ export function PartyBalanceList({ kind, search, empty, onSelect }: PartyBalance
 function PartyBalanceRow({ row, onPress }: { row: PartyBalance; onPress: () => void }) {
   const { t } = useTranslation();
   const name = row.partyName ?? t('finance.noParty');
+  const countText = row.entryCount > 0 && t('ledger.openCount', { count: row.entryCount });
+  const depositText =
+    Big(row.unallocatedAmount).gt(0) &&
+    t('ledger.prepaidAmount', { amount: formatAmount(row.unallocatedAmount, row.currency) });
   return (
     <AmountRow
       leading={<Avatar name={name} size={36} />}
       title={name}
-      subtitle={joinDetails(
-        row.entryCount > 0 && t('ledger.openCount', { count: row.entryCount }),
-        Big(row.unallocatedAmount).gt(0) &&
-          t('ledger.prepaidAmount', { amount: formatAmount(row.unallocatedAmount, row.currency) }),
-      )}
+      subtitle={[countText, depositText].filter(Boolean).join('\n')}
       amount={formatMoney(row.openAmount, row.currency)}
       detail={<OverdueCaption amount={row.overdueAmount} currency={row.currency} />}
       onPress={onPress}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Card, CardLink, ListCard } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
@@ -13,6 +14,8 @@ import { AgeingChart } from '@/components/finance/AgeingChart';
 import { FinanceSummaryCard } from '@/components/finance/FinanceSummaryCard';
 import { NewEntryMenu } from '@/components/finance/NewEntryMenu';
 import { useFinanceSummary } from '@/hooks/finance/useReports';
+
+const MIN_SINGLE_ROW_WIDTH = 370;
 
 export default function FinanceScreen() {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ function buildShortcut(label: string, icon: IconName, path: string): Shortcut {
 function FinanceOverview() {
   const { t } = useTranslation();
   const query = useFinanceSummary();
+  const { width, fontScale } = useWindowDimensions();
   const shortcuts = [
     buildShortcut(t('ledger.receivable.title'), 'tray-arrow-down', 'receivables'),
     buildShortcut(t('ledger.payable.title'), 'tray-arrow-up', 'payables'),
@@ -50,7 +54,10 @@ function FinanceOverview() {
         {(summary) => <FinanceSummaryCard summary={summary} />}
       </QueryView>
       <Card>
-        <ShortcutGrid shortcuts={shortcuts} columnCount={shortcuts.length} />
+        <ShortcutGrid
+          shortcuts={shortcuts}
+          columnCount={width / fontScale >= MIN_SINGLE_ROW_WIDTH ? shortcuts.length : 3}
+        />
       </Card>
       {query.data && (
         <Card

@@ -29,8 +29,10 @@ PAY_DAY_OF_MONTH = 8
 DEPOSIT_DAY = -78
 TESTING_DAY = -45
 SUBCONTRACTING_DAY = -18
+TAX_REBATE_DAY = 41
 
 BANK_CHARGE = Decimal(35)
+TAX_REBATE_SHARE = Decimal("0.07")
 RATE_CHANGES = tuple(Decimal(change) for change in ("0.06", "-0.03", "0.04", "0.09", "-0.05"))
 PAYMENT_TERMS = {name: terms_days for name, _, _, terms_days, *_ in catalogue.CUSTOMERS}
 OUTSOURCED_STYLE_NO = "K2710"
@@ -39,7 +41,7 @@ PARTLY_PAID_ORDER, PARTLY_PAID_DAY = "KO-7902", -60
 
 
 def plan_finance_events(demo: Demo) -> list[Event]:
-    opening = partial(_post_cash, demo, EntryKind.CASH_IN, CashCategory.OPENING_BALANCE, Decimal(600_000), "基本户期初")
+    opening = partial(_post_cash, demo, EntryKind.CASH_IN, CashCategory.OPENING_BALANCE, Decimal(900_000), "基本户期初")
     events = [Event(OPENING_DAY, opening)]
     for index, plan in enumerate(ORDER_PLANS):
         events += _plan_order_events(demo, plan, RATE_CHANGES[index % len(RATE_CHANGES)])
@@ -66,6 +68,7 @@ def _plan_order_events(demo: Demo, plan: OrderPlan, rate_change: Decimal) -> lis
         Event(plan.ship_day + TESTING_DAY, partial(add_cost, CostCategory.TESTING, Decimal(1800), "面料理化测试")),
         Event(plan.ship_day, partial(add_cost, CostCategory.FREIGHT, 2400 + qty * Decimal("0.45"), "拖车及港杂费")),
         Event(plan.ship_day, partial(add_cost, CostCategory.COMMISSION, qty * Decimal("1.2"), "买手佣金")),
+        Event(plan.ship_day + TAX_REBATE_DAY, partial(_receive_tax_rebate, demo, plan)),
     ]
     if not plan.pays_by_lc:
         events.append(Event(plan.ship_day + DEPOSIT_DAY, partial(_receive_deposit, demo, plan)))
@@ -128,6 +131,11 @@ def _receive_balance(demo: Demo, plan: OrderPlan, rate_change: Decimal, share: D
     note = f"{order.order_no} 结汇"
     _post_cash(demo, EntryKind.CASH_OUT, CashCategory.CURRENCY_EXCHANGE, amount, note, order.currency, rate)
     _post_cash(demo, EntryKind.CASH_IN, CashCategory.CURRENCY_EXCHANGE, amount * rate, note)
+
+
+def _receive_tax_rebate(demo: Demo, plan: OrderPlan) -> None:
+    order = _get_order(demo, plan)
+    _post_cash(demo, EntryKind.CASH_IN, CashCategory.TAX_REBATE, order.base_amount * TAX_REBATE_SHARE, order.order_no)
 
 
 def _add_cost_item(demo: Demo, plan: OrderPlan, category: CostCategory, amount: Decimal, note: str) -> None:

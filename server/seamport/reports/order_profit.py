@@ -14,10 +14,10 @@ from seamport.core.periods import get_period, get_period_range, shift_period
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
 from seamport.costing.cost_sheets import build_cost_sheets, fetch_cost_sheets, match_order_search
-from seamport.costing.figures import select_order_figures
+from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct
 from seamport.costing.schemas import CostSheetRead
-from seamport.reports.ranges import ReportRange, build_period_column, get_report_range
+from seamport.reports.ranges import build_period_column, get_report_range
 from seamport.reports.schemas import OrderProfitQuery, OrderProfitReport, ProfitMonth, ProfitTotals
 from seamport.sales_orders.models import BOOKED_STAGES, SalesOrder
 
@@ -27,11 +27,13 @@ MAX_DEFAULT_MONTHS_AHEAD = 6
 def build_order_profit_report(session: Session, actor: Actor, query: OrderProfitQuery) -> OrderProfitReport:
     """Return the totals of twelve months and one page of their orders, latest ship date first."""
     report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
-    month_rows = _fetch_month_rows(session, actor, report_range)
-    row_range = get_period_range(query.period) if query.period else (report_range.first_day, report_range.last_day)
-    statement = select_records(actor, SalesOrder).where(
-        _match_booked_orders(*row_range), match_order_search(actor, query.search)
-    )
+    is_in_report = _match_booked_orders(report_range.first_day, report_range.last_day)
+    if query.finished_only:
+        is_in_report &= col(SalesOrder.stage).in_(FINISHED_STAGES)
+    month_rows = _fetch_month_rows(session, actor, is_in_report)
+    statement = select_records(actor, SalesOrder).where(is_in_report, match_order_search(actor, query.search))
+    if query.period:
+        statement = statement.where(col(SalesOrder.ship_date).between(*get_period_range(query.period)))
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     months = [
@@ -66,8 +68,7 @@ def _match_booked_orders(first_day: dt.date, last_day: dt.date) -> ColumnElement
     return col(SalesOrder.stage).in_(BOOKED_STAGES) & col(SalesOrder.ship_date).between(first_day, last_day)
 
 
-def _fetch_month_rows(session: Session, actor: Actor, report_range: ReportRange) -> Sequence[Row[Any]]:
-    is_in_report = _match_booked_orders(report_range.first_day, report_range.last_day)
+def _fetch_month_rows(session: Session, actor: Actor, is_in_report: ColumnElement[bool]) -> Sequence[Row[Any]]:
     figures = select_order_figures(actor).where(is_in_report).subquery().c
     period = build_period_column(figures.ship_date)
     statement = select(

@@ -93,6 +93,8 @@ class StockValueReport(Schema):
 class OrderProfitQuery(ListQuery, ReportRangeQuery):
     # Limits the rows, and not the totals, to one of the twelve months.
     period: Period | None = None
+    # Leaves out the orders that have not finished shipping, whose costs are still incomplete.
+    finished_only: bool = False
 
 
 class ProfitTotals(Schema):

@@ -150,3 +150,12 @@ def test_order_profit_ends_with_the_ship_month_of_the_last_open_order(company):
     months = company.admin.get("/reports/order-profit")["months"]
 
     assert (months[-1]["period"], months[-1]["provisionalCount"]) == (get_period(90), 1)
+
+
+def test_order_profit_can_leave_out_orders_that_have_not_finished_shipping(company):
+    create_confirmed_order(company)
+    create_shipment(company, create_costed_order(company, shipDate=get_date()), isFinal=True)
+
+    report = company.admin.get("/reports/order-profit", finishedOnly=True)
+
+    assert (len(report["items"]), report["totals"]["profit"]) == (1, "10000.00")

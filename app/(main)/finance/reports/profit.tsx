@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { MetricRow } from '@/components/common/Metrics';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { CostSheetRow } from '@/components/finance/CostSheetRow';
@@ -24,14 +25,27 @@ export default function OrderProfitScreen() {
   const { t } = useTranslation();
   // Without an endPeriod, the server ends the report with the last ship month of the orders in progress.
   const [range, setRange] = useState<{ endPeriod?: string; period?: string }>({});
-  const query = useOrderProfitReport(range);
+  const [scope, setScope] = useState<'all' | 'finished'>('all');
+  const query = useOrderProfitReport({ ...range, finishedOnly: scope === 'finished' });
   const report = query.firstPage;
   const endPeriod = range.endPeriod ?? report?.months.at(-1)?.period;
   return (
     <Screen
       title={t('reports.profit')}
       header={
-        endPeriod && <MonthRangeStepper endPeriod={endPeriod} onChange={(value) => setRange({ endPeriod: value })} />
+        endPeriod && (
+          <>
+            <SegmentedControl
+              value={scope}
+              onChange={setScope}
+              options={[
+                { value: 'all', label: t('reports.allOrders') },
+                { value: 'finished', label: t('costs.final') },
+              ]}
+            />
+            <MonthRangeStepper endPeriod={endPeriod} onChange={(value) => setRange({ endPeriod: value })} />
+          </>
+        )
       }
     >
       <PagedList

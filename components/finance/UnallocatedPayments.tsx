@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/common/Card';
+import { formatDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/numbers';
+import { joinDetails } from '@/lib/units';
+import type { LedgerEntryRow } from '@/services/generated';
+
+import { AmountRow } from './AmountRow';
+
+export function UnallocatedPayments({ payments }: { payments: LedgerEntryRow[] }) {
+  const { t } = useTranslation();
+  return (
+    <ListCard title={t('ledger.unallocatedPayments')}>
+      {payments.map((payment) => (
+        <AmountRow
+          key={payment.id}
+          title={payment.entryNo}
+          subtitle={joinDetails(formatDate(payment.date), payment.orderNo ?? payment.poNo)}
+          amount={formatMoney(payment.openAmount, payment.currency)}
+          onPress={() => router.push(`/finance/entries/${payment.id}`)}
+        />
+      ))}
+    </ListCard>
+  );
+}
