@@ -52,7 +52,7 @@ test('an order is invoiced, packed by size and previewed', async ({ app, company
   await app.open(await company.addUser('sales'), '/trade-docs');
 
   await app.tapButton('New invoice');
-  await app.choose('Order', 'SO-0001');
+  await app.tapText('SO-0001');
   await app.fill('Vessel and voyage', 'Anna V.12');
   await app.tapButton('Save');
   await app.tapText('Create packing list');

@@ -1,7 +1,7 @@
 /** Pure calculations of the packing list editor. The server recomputes the totals and the mismatch on save. */
 import Big from 'big.js';
 
-import type { CartonItem, CartonRange, MismatchedCell } from '@/services/generated';
+import type { CartonItem, CartonRange, MismatchedCell, TradeDocSummary } from '@/services/generated';
 
 import { sumDecimals, sumIntegers } from './numbers';
 import { getCellKey, getCellQty, indexQuantities } from './size-matrix';
@@ -135,4 +135,11 @@ function buildRange(cartonCount: number, contents: CartonItem[], rule: PackingRu
 /** Returns the range with the most pieces per carton, whose measures prefill the next cartons. */
 export function findFullestRange(ranges: readonly CartonRange[]): CartonRange | undefined {
   return [...ranges].sort((first, second) => countPieces(second.contents) - countPieces(first.contents))[0];
+}
+
+/** Returns the invoices in `documents` that have no packing list in it, ignoring voided documents. */
+export function listUnpackedInvoices(documents: readonly TradeDocSummary[]): TradeDocSummary[] {
+  const currentDocuments = documents.filter((document) => !document.voidedAt);
+  const packedInvoiceIds = new Set(currentDocuments.map((document) => document.invoiceId));
+  return currentDocuments.filter(({ id, type }) => type === 'invoice' && !packedInvoiceIds.has(id));
 }

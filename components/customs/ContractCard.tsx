@@ -22,7 +22,7 @@ export function ContractCard({ contract, onPress }: { contract: CustomsContractR
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile name="book-check-outline" size={44} />
+        <IconTile name="stamper" size={44} />
         <Column gap="none" flex>
           <Row>
             <Text variant="title" numberOfLines={1} flex>

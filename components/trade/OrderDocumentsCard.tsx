@@ -6,13 +6,12 @@ import { ListRow } from '@/components/common/ListRow';
 import { QueryView } from '@/components/common/QueryView';
 import { LetterOfCreditRow } from '@/components/letters-of-credit/LetterOfCreditCard';
 import { PendingRecords } from '@/components/sync/PendingRecords';
-import { useLetterOfCreditList, useTradeDocList } from '@/hooks/trade/useTradeRecords';
+import { useLetterOfCreditList, useOrderTradeDocs } from '@/hooks/trade/useTradeRecords';
 import { useHasRole } from '@/hooks/useAccount';
-import type { OrderRead, TradeDocSummary } from '@/services/generated';
+import { listUnpackedInvoices } from '@/lib/packing';
+import type { OrderRead } from '@/services/generated';
 
 import { TradeDocRow } from './TradeDocRow';
-
-const MAX_PAGE_SIZE = 200;
 
 /** The invoices, packing lists and letters of credit of `order`. Renders nothing for roles that cannot read them. */
 export function OrderDocumentsCard({ order }: { order: OrderRead }) {
@@ -25,16 +24,9 @@ export function OrderDocumentsCard({ order }: { order: OrderRead }) {
   );
 }
 
-function listUnpackedInvoices(documents: TradeDocSummary[]): TradeDocSummary[] {
-  const currentDocuments = documents.filter((document) => !document.voidedAt);
-  return currentDocuments.filter(
-    ({ id, type }) => type === 'invoice' && !currentDocuments.some(({ invoiceId }) => invoiceId === id),
-  );
-}
-
 function OrderDocuments({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
-  const documentQuery = useTradeDocList({ orderId: order.id, limit: MAX_PAGE_SIZE });
+  const documentQuery = useOrderTradeDocs(order.id);
   const creditQuery = useLetterOfCreditList({ orderId: order.id });
   const isWritable = order.stage !== 'closed' && order.stage !== 'cancelled';
   const canInvoice = isWritable && order.stage !== 'draft' && order.stage !== 'pending_approval';

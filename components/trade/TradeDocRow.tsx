@@ -16,8 +16,15 @@ export const TRADE_DOC_ICONS: Record<TradeDocType, IconName> = {
 };
 const TONES: Record<TradeDocType, Tone> = { invoice: 'brand', packing_list: 'info' };
 
-/** With `showsOrder`, the subtitle names the customer and the order. */
-export function TradeDocRow({ document, showsOrder }: { document: TradeDocSummary; showsOrder?: boolean }) {
+interface TradeDocRowProps {
+  document: TradeDocSummary;
+  /** Also names the customer and the order. */
+  showsOrder?: boolean;
+  /** Defaults to opening the document. */
+  onPress?: () => void;
+}
+
+export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps) {
   const { t } = useTranslation();
   const { type } = document;
   const total =
@@ -41,7 +48,7 @@ export function TradeDocRow({ document, showsOrder }: { document: TradeDocSummar
         )
       }
       hasChevron={!document.voidedAt && !document.hasMismatch}
-      onPress={() => router.push(`/trade-docs/${document.id}`)}
+      onPress={onPress ?? (() => router.push(`/trade-docs/${document.id}`))}
     />
   );
 }

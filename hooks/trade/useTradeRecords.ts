@@ -14,8 +14,14 @@ import {
   listTradeDocsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
 
+const MAX_PAGE_SIZE = 200;
+
 export function useTradeDocList(query: ListTradeDocsData['query']) {
   return usePagedQuery(listTradeDocsInfiniteOptions({ query }));
+}
+
+export function useOrderTradeDocs(orderId: string) {
+  return useTradeDocList({ orderId, limit: MAX_PAGE_SIZE });
 }
 
 export function useTradeDoc(id: string) {

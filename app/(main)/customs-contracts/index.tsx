@@ -20,7 +20,7 @@ export default function CustomsContractListScreen() {
         renderItem={(contract) => (
           <ContractCard contract={contract} onPress={() => router.push(`/customs-contracts/${contract.id}`)} />
         )}
-        empty={{ icon: 'book-check-outline', title: t('customs.emptyTitle'), message: t('customs.emptyMessage') }}
+        empty={{ icon: 'stamper', title: t('customs.emptyTitle'), message: t('customs.emptyMessage') }}
         addLabel={t('customs.add')}
         addRoute="/customs-contracts/new"
         createOperation="createCustomsContract"

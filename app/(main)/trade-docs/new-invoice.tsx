@@ -1,15 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common/Card';
+import { SectionLabel } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { PagedList } from '@/components/common/PagedList';
 import { QueryScreen } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
+import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
-import { OrderPickerField } from '@/components/orders/OrderPickerField';
+import { getOrderSource } from '@/components/orders/OrderPickerField';
 import { InvoiceForm } from '@/components/trade/InvoiceForm';
 import { useCreateTradeDoc } from '@/hooks/trade/useCreateTradeDoc';
 import { useInvoiceDraft } from '@/hooks/trade/useTradeRecords';
+import { useSearch } from '@/hooks/useSearch';
 import { countPieces } from '@/lib/packing';
 import type { InvoiceDraft, OrderStage } from '@/services/generated';
 
@@ -27,19 +30,28 @@ export default function NewInvoiceScreen() {
 
 function OrderChoice() {
   const { t } = useTranslation();
+  const search = useSearch();
+  const { useRecords, describeRecord, emptyMessage } = getOrderSource({ stages: INVOICEABLE_STAGES });
   return (
-    <Screen title={t('tradeDocs.newInvoice')}>
-      <ScrollContent>
-        <Card title={t('tradeDocs.chooseOrder')}>
-          <OrderPickerField
-            label={t('tradeDocs.order')}
-            hint={t('tradeDocs.emptyMessage')}
-            stages={INVOICEABLE_STAGES}
-            value=""
-            onChange={(orderId) => router.setParams({ orderId })}
-          />
-        </Card>
-      </ScrollContent>
+    <Screen title={t('tradeDocs.newInvoice')} header={<SearchField search={search} />}>
+      <PagedList
+        query={useRecords(search.term)}
+        layout="rows"
+        header={<SectionLabel label={t('tradeDocs.chooseOrder')} />}
+        renderItem={(order) => {
+          const { label, description, leading } = describeRecord(order);
+          return (
+            <ListRow
+              title={label}
+              subtitle={description}
+              leading={leading}
+              onPress={() => router.setParams({ orderId: order.id })}
+            />
+          );
+        }}
+        onClearFilters={search.term !== '' && (() => search.setText(''))}
+        empty={{ icon: 'clipboard-text-outline', title: t('common.nothingToChoose'), message: emptyMessage }}
+      />
     </Screen>
   );
 }

@@ -38,41 +38,54 @@ def plan_trade_docs_events(demo: Demo) -> list[Event]:
             events.append(Event(plan.ship_day - DOCUMENT_DAYS_BEFORE_SHIPMENT, partial(prepare_documents, 100)))
         elif 0 < plan.shipped_pct < 100:
             events.append(Event(PARTIAL_SHIPMENT_DOCUMENT_DAY, partial(prepare_documents, plan.shipped_pct)))
-            events.append(Event(0, partial(prepare_documents, 100 - plan.shipped_pct, omits_last_range=True)))
+            events.append(Event(0, partial(prepare_documents, 100 - plan.shipped_pct, omits_one_carton=True)))
     return events
 
 
-def _prepare_documents(demo: Demo, plan: OrderPlan, share_pct: int, *, omits_last_range: bool = False) -> None:
-    """Invoice and pack `share_pct` of the order. With `omits_last_range`, the two documents do not match."""
+def _prepare_documents(demo: Demo, plan: OrderPlan, share_pct: int, *, omits_one_carton: bool = False) -> None:
+    """Invoice and pack `share_pct` of the order. With `omits_one_carton`, the two documents do not match."""
     owner, order_id = get_order_owner(demo, plan), demo.order_ids[plan.customer_po_no]
     lines = [InvoiceLine.from_row(line, qty=line.qty * share_pct // 100) for line in list_lines(demo.session, order_id)]
     invoice_request = InvoiceCreate(type=TradeDocType.INVOICE, order_id=order_id, vessel=VESSEL, lines=lines)
     invoice = create_invoice(demo.session, owner, invoice_request)
-    ranges = [carton_range for line in lines for carton_range in _pack_line(line)]
+    ranges = _pack_lines(lines)
+    if omits_one_carton:
+        ranges[1].carton_count -= 1
     packing_request = PackingListCreate(
         type=TradeDocType.PACKING_LIST,
         order_id=order_id,
         invoice_id=invoice.id,
-        lines=ranges[:-1] if omits_last_range else ranges,
+        lines=ranges,
     )
     create_packing_list(demo.session, owner, packing_request)
 
 
-def _pack_line(line: InvoiceLine) -> list[CartonRange]:
-    full_carton_count, remainder = divmod(line.qty, PIECES_PER_CARTON)
-    return [
-        CartonRange(
-            carton_count=carton_count,
-            net_kg=qty * PIECE_KG,
-            gross_kg=qty * PIECE_KG + EMPTY_CARTON_KG,
-            length_cm=60,
-            width_cm=40,
-            height_cm=30,
-            contents=[CartonItem.from_row(line, qty=qty)],
-        )
-        for carton_count, qty in ((full_carton_count, PIECES_PER_CARTON), (1, remainder))
-        if carton_count and qty
+def _pack_lines(lines: list[InvoiceLine]) -> list[CartonRange]:
+    """Return full cartons per colour and size, then assorted cartons of the remainders."""
+    ranges = [
+        _build_range(line.qty // PIECES_PER_CARTON, [CartonItem.from_row(line, qty=PIECES_PER_CARTON)])
+        for line in lines
     ]
+    cartons: list[list[CartonItem]] = []
+    for line in lines:
+        if remainder := line.qty % PIECES_PER_CARTON:
+            if not cartons or sum(item.qty for item in cartons[-1]) + remainder > PIECES_PER_CARTON:
+                cartons.append([])
+            cartons[-1].append(CartonItem.from_row(line, qty=remainder))
+    return ranges + [_build_range(1, contents) for contents in cartons]
+
+
+def _build_range(carton_count: int, contents: list[CartonItem]) -> CartonRange:
+    net_kg = sum(item.qty for item in contents) * PIECE_KG
+    return CartonRange(
+        carton_count=carton_count,
+        net_kg=net_kg,
+        gross_kg=net_kg + EMPTY_CARTON_KG,
+        length_cm=60,
+        width_cm=40,
+        height_cm=30,
+        contents=contents,
+    )
 
 
 def _receive_credit(demo: Demo, plan: OrderPlan) -> None:
