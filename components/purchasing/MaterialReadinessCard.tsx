@@ -14,7 +14,7 @@ import { formatDate } from '@/lib/dates';
 import { formatNumber, sumDecimals } from '@/lib/numbers';
 import { calculatePercent, findLastDeliveryDate } from '@/lib/purchase-orders';
 import { spacing, type Tone } from '@/lib/tokens';
-import { formatQuantity, joinDetails } from '@/lib/units';
+import { formatUnit, joinDetails } from '@/lib/units';
 import type { OrderMaterialRead, OrderMaterialsRead, ReadinessStatus } from '@/services/generated';
 
 const STATUS_TONES: Record<ReadinessStatus, Tone> = {
@@ -24,12 +24,17 @@ const STATUS_TONES: Record<ReadinessStatus, Tone> = {
   short: 'danger',
 };
 
+/** Shares of a large requirement are long fractions, so they keep one decimal. */
+function formatShare(qty: string): string {
+  return Big(qty).gte(100) ? formatNumber(qty, 1) : formatNumber(qty);
+}
+
 function describeSources(material: OrderMaterialRead, deliveryDate: string | undefined): string {
   const describePart = (key: 'issued' | 'inStock' | 'onOrder' | 'due' | 'unplaced' | 'wastageGap', qty: string) =>
     Big(qty).gt(0) &&
-    t(`orderMaterials.${key}`, { qty: formatNumber(qty), date: deliveryDate && formatDate(deliveryDate) });
+    t(`orderMaterials.${key}`, { qty: formatShare(qty), date: deliveryDate && formatDate(deliveryDate) });
   return joinDetails(
-    t('orderMaterials.needs', { qty: formatQuantity(material.requiredQty, material.unit) }),
+    t('orderMaterials.needs', { qty: `${formatShare(material.requiredQty)} ${formatUnit(material.unit)}` }),
     describePart('issued', material.issuedQty),
     describePart('inStock', material.stockQty),
     describePart(deliveryDate ? 'due' : 'onOrder', material.placedQty),
@@ -81,7 +86,7 @@ function MaterialRow({ material, deliveryDate }: { material: OrderMaterialRead; 
         {status && (
           <StatusTag
             tone={STATUS_TONES[status]}
-            label={t(`orderMaterials.statuses.${status}`, { qty: formatNumber(material.shortageQty) })}
+            label={t(`orderMaterials.statuses.${status}`, { qty: formatShare(material.shortageQty) })}
           />
         )}
       </Row>
