@@ -9,10 +9,12 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EMPTY_FILTER, PurchaseOrderFilters } from '@/components/purchasing/PurchaseOrderFilters';
 import { PurchaseOrderList } from '@/components/purchasing/PurchaseOrderList';
 import { SuggestionList } from '@/components/purchasing/SuggestionList';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { StockList } from '@/components/stock/StockList';
 import { useAccount } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSearch } from '@/hooks/useSearch';
+import { exportStock } from '@/services/generated';
 
 const SEGMENTS = ['suggestions', 'purchase-orders', 'stock'] as const;
 
@@ -45,11 +47,19 @@ export default function SupplyScreen() {
       isTab
       title={t('tabs.supply')}
       actions={
-        searchField.isOpen ? (
-          <IconButton icon="magnify-close" label={t('supply.closeSearch')} onPress={closeSearch} />
-        ) : (
-          <IconButton icon="magnify" label={t('common.search')} onPress={searchField.open} />
-        )
+        <>
+          {segment === 'stock' && (
+            <ExportButton
+              name={t('supply.segments.stock')}
+              request={(options) => exportStock({ ...options, query: { search: search.term } })}
+            />
+          )}
+          {searchField.isOpen ? (
+            <IconButton icon="magnify-close" label={t('supply.closeSearch')} onPress={closeSearch} />
+          ) : (
+            <IconButton icon="magnify" label={t('common.search')} onPress={searchField.open} />
+          )}
+        </>
       }
       header={
         <>
