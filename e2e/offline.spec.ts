@@ -2,11 +2,22 @@ import type { App } from './support/app';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/test';
 
-/** The copy is stored once the live socket is open, so the app is then ready to go offline or receive a push. */
-async function waitForOfflineCopy({ page }: App, resource: string) {
+const OFFLINE_QUERY_NAMES = [
+  '"users"',
+  '"parties"',
+  '"samples"',
+  '"sales_orders"',
+  '"workshops"',
+  '"workers"',
+  'listSizes',
+  'listColours',
+];
+
+/** The copies are stored once the live socket is open, so the app is then ready to go offline or receive a push. */
+async function waitForOfflineCopies({ page }: App) {
   await page.waitForFunction(
-    (name) => Object.keys(localStorage).some((key) => key.includes(`"offlineRecords","${name}"`)),
-    resource,
+    (names) => names.every((name) => Object.keys(localStorage).some((key) => key.includes(name))),
+    OFFLINE_QUERY_NAMES,
   );
 }
 
@@ -24,8 +35,8 @@ test('acceptance check 10: a task created offline syncs and notifies its assigne
 }) => {
   await secondApp.open(await company.addUser('sales', 'Li Wei'), '/tasks');
   await app.open(company.admin, '/tasks');
-  await waitForOfflineCopy(secondApp, 'users');
-  await waitForOfflineCopy(app, 'users');
+  await waitForOfflineCopies(secondApp);
+  await waitForOfflineCopies(app);
 
   await app.page.context().setOffline(true);
   await saveTask(app, 'Send PP sample by courier', 'Li Wei');
@@ -82,7 +93,7 @@ test('a rejected task is corrected on the sync screen', async ({ app, company })
   const { user } = (await company.addUser('sales', 'Li Wei')).session;
   await company.addUser('buyer', 'Chen Jianguo');
   await app.open(company.admin, '/tasks');
-  await waitForOfflineCopy(app, 'users');
+  await waitForOfflineCopies(app);
   await app.page.context().setOffline(true);
   await saveTask(app, 'Chase polybags', 'Li Wei');
   await app.expectText('Pending sync');
@@ -118,9 +129,53 @@ test('a deactivated user returns to the sign-in screen', async ({ app, company }
   const colleague = await company.addUser('sales');
   const { id, version } = colleague.session.user;
   await app.open(colleague, '/tasks');
-  await waitForOfflineCopy(app, 'users');
+  await waitForOfflineCopies(app);
 
   await company.admin.patch(`/users/${id}`, { version, active: false });
 
   await expect(app.getButton('Sign in')).toBeVisible();
+});
+
+test('a draft order refers to a customer created offline', async ({ app, company }) => {
+  await company.createSample();
+  await app.open(company.admin, '/orders/new');
+  await waitForOfflineCopies(app);
+  await app.page.context().setOffline(true);
+
+  await app.tapButton('Customer');
+  await app.tapButton('New customer');
+  await app.fill('Name', 'Maison Arlet');
+  await app.tapButton('Save');
+  await app.choose('Customer', 'Maison Arlet');
+  await app.choose('Sample', 'P2701');
+  for (const name of ['90 days', 'Next', 'Navy M', '6', '00']) await app.tapButton(name);
+  await app.tapButton('Hide keypad');
+  await app.fill('Unit price', '8.50');
+  await app.fill('Exchange rate', '7.10');
+  await app.tapButton('Next');
+  await app.tapButton('Save draft');
+  await app.expectText('2 pending');
+  await app.page.context().setOffline(false);
+
+  await app.expectText(/SO-0001/);
+  expect((await company.admin.get('/orders')).items).toMatchObject([
+    { customerName: 'Maison Arlet', stage: 'draft', totalQty: 600 },
+  ]);
+});
+
+test('a sample and its photo sync after being entered offline', async ({ app, company }) => {
+  await app.open(company.admin, '/samples');
+  await waitForOfflineCopies(app);
+  await app.page.context().setOffline(true);
+
+  for (const name of ['New sample', 'Add photo', 'Take photo', 'Take photo']) await app.tapButton(name);
+  await app.fill('Style no.', 'P2701');
+  await app.fill('Style name', 'Piqué polo');
+  for (const name of ['Colours', 'Navy', 'Done', 'Size range', 'M', 'Done', 'Save']) await app.tapButton(name);
+  await app.expectText('2 pending');
+  await app.page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await company.admin.get('/samples')).items)
+    .toMatchObject([{ styleNo: 'P2701', coverPhotoId: expect.any(String) }]);
 });

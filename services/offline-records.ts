@@ -2,6 +2,11 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import * as api from './generated';
+import {
+  getExchangeRatesOptions,
+  listColoursInfiniteOptions,
+  listSizesInfiniteOptions,
+} from './generated/@tanstack/react-query.gen';
 import { queryClient } from './query-client';
 
 const PAGE_SIZE = 200;
@@ -65,24 +70,42 @@ export function getOfflineRecordsOptions<Resource extends OfflineResource>(resou
   });
 }
 
-function isOfflineResource(resource: string): resource is OfflineResource {
-  return resource in SOURCES;
-}
+const FIRST_PAGE = { initialPageParam: '', getNextPageParam: () => null, staleTime: 0 };
+
+/** By table name. Sizes, colours and exchange rates are loaded whole by their forms, so those queries are the copy. */
+const PREFETCHERS: Partial<Record<string, () => Promise<void>>> = {
+  colours: () =>
+    queryClient.prefetchInfiniteQuery({
+      ...listColoursInfiniteOptions({ query: { limit: PAGE_SIZE } }),
+      ...FIRST_PAGE,
+    }),
+  materials: () => queryClient.prefetchQuery(getOfflineRecordsOptions('materials')),
+  parties: () => queryClient.prefetchQuery(getOfflineRecordsOptions('parties')),
+  sales_orders: () => queryClient.prefetchQuery(getOfflineRecordsOptions('sales_orders')),
+  samples: () => queryClient.prefetchQuery(getOfflineRecordsOptions('samples')),
+  sizes: () =>
+    queryClient.prefetchInfiniteQuery({ ...listSizesInfiniteOptions({ query: { limit: PAGE_SIZE } }), ...FIRST_PAGE }),
+  used_exchange_rates: () => queryClient.prefetchQuery({ ...getExchangeRatesOptions(), staleTime: 0 }),
+  users: () => queryClient.prefetchQuery(getOfflineRecordsOptions('users')),
+  workers: () => queryClient.prefetchQuery(getOfflineRecordsOptions('workers')),
+  workshops: () => queryClient.prefetchQuery(getOfflineRecordsOptions('workshops')),
+};
 
 export class OfflineRecordsRefresher {
-  private readonly intervalTimeouts = new Map<OfflineResource, ReturnType<typeof setTimeout>>();
-  private readonly outdatedResources = new Set<OfflineResource>();
+  private readonly intervalTimeouts = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly outdatedResources = new Set<string>();
 
   refreshAll(): void {
     this.stop();
-    Object.keys(SOURCES).forEach((resource) => this.refreshResource(resource));
+    Object.keys(PREFETCHERS).forEach((resource) => this.refreshResource(resource));
   }
 
   /** Refreshes the copy of `resource` now, or when its interval ends. Ignores a table that has no copy. */
   refreshResource(resource: string): void {
-    if (!isOfflineResource(resource)) return;
+    const prefetch = PREFETCHERS[resource];
+    if (!prefetch) return;
     if (this.intervalTimeouts.has(resource)) return void this.outdatedResources.add(resource);
-    void queryClient.prefetchQuery(getOfflineRecordsOptions(resource));
+    void prefetch();
     const timeout = setTimeout(() => {
       this.intervalTimeouts.delete(resource);
       if (this.outdatedResources.delete(resource)) this.refreshResource(resource);
