@@ -147,7 +147,7 @@ test('a draft order refers to a customer created offline', async ({ app, company
   await app.fill('Name', 'Maison Arlet');
   await app.tapButton('Save');
   await app.choose('Customer', 'Maison Arlet');
-  await app.choose('Sample', 'P2701');
+  await app.choose('Style', 'P2701');
   for (const name of ['90 days', 'Next', 'Navy M', '6', '00']) await app.tapButton(name);
   await app.tapButton('Hide keypad');
   await app.fill('Unit price', '8.50');

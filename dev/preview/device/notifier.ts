@@ -1,7 +1,7 @@
 import { lightColors } from '@/lib/tokens';
 import type { Notifier } from '@/services/device/notifier';
 
-const BANNER_DURATION_MS = 4_000;
+const BANNER_DURATION_MS = 6_000;
 const BANNER_STYLE = `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 1000; padding: 12px 16px; cursor: pointer;
   border-radius: 16px; font: 14px/20px Inter_400Regular, sans-serif; white-space: pre-line;
   background: ${lightColors.inverse}; color: ${lightColors.onInverse}; box-shadow: 0 4px 16px ${lightColors.shadow}`;
