@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useUser } from '@/hooks/account/useUsers';
-import { useMaterial, useParty, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
+import { useMaterial, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
+import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useHasRole } from '@/hooks/useAccount';
-import { useQueuedParties, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
+import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
 
 import { getMaterialSource, getPartySource, getUserSource, getWorkerSource, getWorkshopSource } from './record-sources';
@@ -31,18 +32,10 @@ function buildAddFooter(label: string, route: string) {
 export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead> & { type?: PartyType }) {
   const { t } = useTranslation();
   const canAdd = useHasRole(type === 'customer' ? 'sales' : 'admin');
-  const queuedParty = useQueuedParties().find((party) => party.id === props.value);
-  const storedParty = useRecordOrOfflineCopy('parties', props.value, useParty(queuedParty ? '' : props.value).data);
+  const party = useChosenParty(props.value);
   const renderFooter =
     type && canAdd ? buildAddFooter(t(`baseData.${type}.add`), `/parties/new?type=${type}`) : undefined;
-  return (
-    <RecordPickerField
-      {...props}
-      {...getPartySource(type)}
-      record={queuedParty ?? storedParty}
-      renderFooter={renderFooter}
-    />
-  );
+  return <RecordPickerField {...props} {...getPartySource(type)} record={party} renderFooter={renderFooter} />;
 }
 
 export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
