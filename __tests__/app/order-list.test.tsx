@@ -52,7 +52,7 @@ describe('order list', () => {
 
     await pressButton('At risk');
 
-    expect(await screen.findByText(/Inline inspection is 2 days late\s+Short of 1,200 m/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Inline inspection is 2 days late\s+At least 1,200 m short/)).toBeOnTheScreen();
     expect(getLastOrderQuery()).toMatchObject({ atRisk: 'true' });
   });
 

@@ -34,21 +34,21 @@ interface MilestoneFormProps {
 export function RescheduleSheet({ milestone, close }: MilestoneFormProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const startDate = milestone.plannedDate > today ? milestone.plannedDate : today;
   const form = useForm({
     schema: z.object({
       plannedDate: requiredChoice.refine((date) => date !== milestone.plannedDate, t('followUp.chooseAnotherDate')),
       reason: requiredLongText,
     }),
-    initialValues: { plannedDate: milestone.plannedDate, reason: '' },
+    initialValues: { plannedDate: startDate, reason: '' },
     onSubmit: async (body) => {
       await rescheduleMilestone({ path: { id: milestone.id }, body });
       showSnackbar(t('followUp.rescheduledMessage', { date: body.plannedDate }));
       close();
     },
   });
-  const startDate = milestone.plannedDate > today ? milestone.plannedDate : today;
   return (
-    <FormSheet form={form} title={getStepName(milestone)} close={close}>
+    <FormSheet form={form} title={t('followUp.rescheduleTitle', { name: getStepName(milestone) })} close={close}>
       <Column gap="xs">
         <DateField
           {...form.getField('plannedDate')}

@@ -65,13 +65,13 @@ function OrderSummary({ order }: { order: OrderListItem }) {
       <StyleThumbnail photoId={order.coverPhotoId} />
       <Column gap="none" flex>
         <Row>
-          <Text variant="title" numberOfLines={1} flex>
+          <Text variant="title" numberOfLines={2} flex>
             {order.customerName}
           </Text>
           <OrderStageTag stage={order.stage} />
         </Row>
         <Text variant="secondary">{joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}</Text>
-        <Row justify="space-between" wrap style={styles.figures}>
+        <Row gap="none" justify="space-between" wrap style={styles.figures}>
           {order.totalAmount !== null && (
             <Text weight="semibold" tabular>
               {formatMoney(order.totalAmount, order.currency)}
@@ -118,5 +118,5 @@ function describeStatus(
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
-  figures: { rowGap: 0 },
+  figures: { columnGap: spacing.xs },
 });

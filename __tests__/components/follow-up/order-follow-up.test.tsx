@@ -122,7 +122,7 @@ describe('OrderRiskBanner', () => {
   it('opens the Materials tab for a shortage', async () => {
     await renderBanner([buildShortageRisk()]);
 
-    await pressButton('Short of 1,200 m: Cotton piqué');
+    await pressButton('At least 1,200 m short: Cotton piqué');
 
     expect(currentRoute.params).toMatchObject({ tab: 'materials' });
   });
@@ -140,6 +140,6 @@ describe('OrderRiskBanner', () => {
 
     await pressButton('2 more');
 
-    expect(screen.getAllByText(/^Short of/)).toHaveLength(5);
+    expect(screen.getAllByText(/^At least/)).toHaveLength(5);
   });
 });

@@ -28,7 +28,7 @@ export const orderList: Translation<typeof en.orderList> = {
   stageHints: { draft: '下一步：提交订单', pending_approval: '等待审批', shipped: '下一步：结案' },
   empty: '还没有订单',
   noOpenOrders: '没有未出货的订单',
-  emptyMessage: '按颜色尺码录入客户订单，然后在这里一直跟到出货。',
+  emptyMessage: '按颜色尺码录入订单，在这里跟到出货。',
   pickerEmpty: '订单进入可办理此业务的阶段后会显示在这里。',
 };
 
@@ -110,6 +110,7 @@ export const followUp: Translation<typeof en.followUp> = {
   skip: '跳过此节点',
   reopen: '重新打开此节点',
   undo: '撤销',
+  rescheduleTitle: '改期：{{name}}',
   newDate: '新日期',
   addDays_other: '推迟 {{count}} 天',
   chooseAnotherDate: '请选择其他日期。',
@@ -162,7 +163,7 @@ export const risks: Translation<typeof en.risks> = {
   stepFinishedLate_other: '{{step}}比计划晚了 {{count}} 天',
   fabricExpectedLate_other: '{{poNo}} 的面料预计晚到 {{count}} 天',
   creditExceeded_other: '预计出货比信用证最迟装运日晚 {{count}} 天',
-  shortage: '{{name}} 缺 {{quantity}}',
+  shortage: '{{name}} 至少缺 {{quantity}}',
   purchaseOverdue_other: '{{poNo}} 已逾期 {{count}} 天',
   missingFabric: '物料清单中缺少{{colours}}的面料',
   forecastDelay_other: '预计晚 {{count}} 天',
