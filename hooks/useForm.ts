@@ -113,7 +113,8 @@ export function useForm<Values extends object, Output>({
     },
     getField: getNestedField,
     getNestedField,
-    setValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
+    // Field by field, because Formik's setValues starts from the last render and would undo a change of this event.
+    setValues: (changes) => Object.entries(changes).forEach(([name, value]) => void formik.setFieldValue(name, value)),
     reset: (values) => {
       setFailure(null);
       formik.resetForm({ values });
