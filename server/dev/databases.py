@@ -48,13 +48,14 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(purpose: str) -> Iterator[str]:
-    """Yield the URL of a new migrated database on the dev server, and drop it afterwards."""
+def create_temporary_database(purpose: str, *, migrate: bool = True) -> Iterator[str]:
+    """Yield the URL of a new database on the dev server, and drop it afterwards."""
     database_name = f"seamport_{purpose}_{uuid4().hex[:12]}"
     database_url = replace_database_name(get_dev_database_url(), database_name)
     create_database_if_missing(database_url)
     try:
-        migrate_database(database_url)
+        if migrate:
+            migrate_database(database_url)
         yield database_url
     finally:
         with connect_to_maintenance_database(database_url) as connection:

@@ -3,11 +3,10 @@
 import json
 import re
 from dataclasses import replace
-from importlib import import_module
-from pathlib import Path
 
 import pytest
 
+from tests.access.cases import ROUTE_CASES, UUID_PATTERN, for_each_case, send_request
 from tests.support.api import ROLES, ApiCompany, generate_id, get_error
 from tests.support.route_case import RouteRequest
 
@@ -20,19 +19,6 @@ PUBLIC_OPERATIONS = {
     "POST /auth/forgot-password",
     "POST /auth/reset-password",
 }
-UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-ROUTE_CASES = [
-    case
-    for path in sorted(Path(__file__).parent.parent.glob("*/route_cases.py"))
-    for case in import_module(f"tests.{path.parent.name}.route_cases").ROUTE_CASES
-]
-for_each_case = pytest.mark.parametrize("case", ROUTE_CASES, ids=lambda case: case.operation)
-
-
-def send_request(user, case, request):
-    method, path = case.operation.split()
-    options = {"params": request.query, "data": request.form, "files": request.files}
-    return user.request(method, path.format(**request.path), request.json, **options)
 
 
 def build_unknown_id_request(case):

@@ -51,7 +51,7 @@ ROUTE_CASES = [
     RouteCase("GET /materials/{id}", ALL_ROLES, build_record_request(create_material)),
     RouteCase("PATCH /materials/{id}", ADMIN, build_material_update),
     RouteCase("GET /sizes", ALL_ROLES),
-    RouteCase("POST /sizes", ADMIN, lambda company: RouteRequest(json={"name": "00"})),
+    RouteCase("POST /sizes", ADMIN, lambda company: RouteRequest(json={"name": "4XL"})),
     RouteCase("GET /sizes/{id}", ALL_ROLES, build_record_request(create_size)),
     RouteCase("PATCH /sizes/{id}", ADMIN, build_record_request(create_size, RENAME)),
     RouteCase("GET /colours", ALL_ROLES),
