@@ -16,12 +16,12 @@ export function TaskList({ segment, search, onAdd }: { segment: TaskSegment; sea
   const today = useToday();
   const query = useTaskList(segment, search.term);
   const addAction = { label: t('tasks.add'), onPress: onAdd };
+  const isDoneList = segment === 'done' || segment === 'teamDone';
   const lastTask = query.data?.at(-1);
-  const hasNothingLater =
-    segment !== 'done' && search.term === '' && lastTask !== undefined && lastTask.dueDate <= today;
+  const hasNothingLater = !isDoneList && search.term === '' && lastTask !== undefined && lastTask.dueDate <= today;
 
   function getSectionLabel({ dueDate }: TaskListItem): string {
-    if (segment === 'done') return formatPeriod(dueDate);
+    if (isDoneList) return formatPeriod(dueDate);
     if (dueDate === today) return t('common.today');
     return t(dueDate < today ? 'tasks.overdue' : 'tasks.later');
   }

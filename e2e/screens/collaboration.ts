@@ -33,6 +33,7 @@ async function openSyncWithRejection(app: App, t: TFunction) {
 
 captureScreen('tasks', '/tasks');
 captureScreen('tasks-assigned', '/tasks?segment=assigned');
+captureScreen('tasks-team', '/tasks?segment=teamOpen');
 captureScreen('tasks-done', '/tasks?segment=done');
 captureScreen('tasks-empty', '/tasks', { user: 'new_company' });
 captureScreen('tasks-offline', '/tasks', { user: 'sales', prepare: queueTaskOffline });

@@ -8,7 +8,7 @@ import type { ListTasksData, TaskCreate, TaskRead, UserRead } from '@/services/g
 import { getTaskOptions, listTasksInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 import type { QueuedRecord } from '@/stores/sync-queue';
 
-export type TaskSegment = 'mine' | 'assigned' | 'done' | 'all';
+export type TaskSegment = 'mine' | 'assigned' | 'done' | 'teamOpen' | 'teamDone';
 
 export type TaskListItem = Pick<
   TaskRead,
@@ -21,7 +21,8 @@ const SEGMENT_QUERIES: Record<TaskSegment, ListTasksData['query']> = {
   mine: { scope: 'mine', done: false },
   assigned: { scope: 'assigned_by_me', done: false },
   done: { scope: 'involving_me', done: true },
-  all: { done: false },
+  teamOpen: { done: false },
+  teamDone: { done: true },
 };
 
 function buildQueuedTask(queuedRecord: QueuedRecord<TaskCreate>, creator: UserRead): TaskListItem {
@@ -51,7 +52,7 @@ export function useTaskList(segment: TaskSegment, search: string): PagedQuery<Ta
   const serverQuery = usePagedQuery(listTasksInfiniteOptions({ query: { ...SEGMENT_QUERIES[segment], search } }));
   const queuedTasks = useQueuedRecords('createTask')
     .map((record) => buildQueuedTask(record, user))
-    .filter((task) => segment === 'all' || segment === getCreatorSegment(task.assigneeId, user.id))
+    .filter((task) => segment === 'teamOpen' || segment === getCreatorSegment(task.assigneeId, user.id))
     .filter((task) => task.title.toLowerCase().includes(search.toLowerCase()));
   const query = prependQueuedItems<TaskListItem>(serverQuery, queuedTasks);
   if (!query.data || queuedTasks.length === 0) return query;

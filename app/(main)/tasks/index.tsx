@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SearchToggle } from '@/components/common/SearchToggle';
@@ -10,18 +11,32 @@ import type { TaskSegment } from '@/hooks/tasks/useTasks';
 import { useHasRole } from '@/hooks/useAccount';
 import { useToggledSearch } from '@/hooks/useToggledSearch';
 
+const OWN_SEGMENTS: TaskSegment[] = ['mine', 'assigned', 'done'];
+const TEAM_SEGMENTS: TaskSegment[] = ['teamOpen', 'teamDone'];
+
 export default function TaskListScreen() {
   const { t } = useTranslation();
   const search = useToggledSearch();
-  const segments: TaskSegment[] = useHasRole('admin')
-    ? ['mine', 'assigned', 'all', 'done']
-    : ['mine', 'assigned', 'done'];
+  const isAdministrator = useHasRole('admin');
   const params = useLocalSearchParams<{ segment?: string }>();
-  const segment = segments.find((value) => value === params.segment) ?? 'mine';
+  const segment = [...OWN_SEGMENTS, ...TEAM_SEGMENTS].find((value) => value === params.segment) ?? 'mine';
+  const isTeamView = TEAM_SEGMENTS.includes(segment);
+  const segments = isTeamView ? TEAM_SEGMENTS : OWN_SEGMENTS;
   return (
     <Screen
-      title={t('tasks.title')}
-      actions={<SearchToggle search={search} />}
+      title={t(isTeamView ? 'tasks.teamTitle' : 'tasks.title')}
+      actions={
+        <>
+          {isAdministrator && !isTeamView && (
+            <IconButton
+              icon="account-group-outline"
+              label={t('tasks.teamTitle')}
+              onPress={() => router.push('/tasks?segment=teamOpen')}
+            />
+          )}
+          <SearchToggle search={search} />
+        </>
+      }
       header={
         <>
           {search.isVisible && <SearchField search={search} autoFocus />}

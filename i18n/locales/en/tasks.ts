@@ -1,13 +1,15 @@
 export const tasks = {
   title: 'Tasks',
+  teamTitle: 'Team tasks',
   detailTitle: 'Task',
   add: 'New task',
   edit: 'Edit task',
-  segments: { mine: 'Mine', assigned: 'Assigned by me', all: 'Team', done: 'Done' },
+  segments: { mine: 'Mine', assigned: 'Assigned by me', done: 'Done', teamOpen: 'Open', teamDone: 'Done' },
   empty: {
     mine: { title: 'Nothing to do', message: 'Tasks that are assigned to you appear here.' },
     assigned: { title: 'No tasks assigned', message: 'Assign a task and your colleague is notified.' },
-    all: { title: 'No open tasks', message: 'Every open task in the company appears here.' },
+    teamDone: { title: 'Nothing done yet', message: 'Every finished task in the company appears here.' },
+    teamOpen: { title: 'No open tasks', message: 'Every open task in the company appears here.' },
     done: { title: 'Nothing done yet', message: 'Tasks appear here once they are marked done.' },
   },
   overdue: 'Overdue',

@@ -3,14 +3,16 @@ import type * as en from '../en/tasks';
 
 export const tasks: Translation<typeof en.tasks> = {
   title: '任务',
+  teamTitle: '全公司任务',
   detailTitle: '任务详情',
   add: '新建任务',
   edit: '编辑任务',
-  segments: { mine: '我的', assigned: '我分配的', all: '全公司', done: '已完成' },
+  segments: { mine: '我的', assigned: '我分配的', done: '已完成', teamOpen: '未完成', teamDone: '已完成' },
   empty: {
     mine: { title: '没有待办任务', message: '分配给您的任务会显示在这里。' },
     assigned: { title: '还没有分配任务', message: '分配任务后，同事会收到通知。' },
-    all: { title: '没有未完成的任务', message: '公司所有未完成的任务都会显示在这里。' },
+    teamDone: { title: '还没有已完成的任务', message: '公司所有已完成的任务都会显示在这里。' },
+    teamOpen: { title: '没有未完成的任务', message: '公司所有未完成的任务都会显示在这里。' },
     done: { title: '还没有已完成的任务', message: '标记完成的任务会显示在这里。' },
   },
   overdue: '已逾期',
