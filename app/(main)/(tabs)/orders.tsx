@@ -1,3 +1,5 @@
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
+import { exportOrders } from '@/services/generated';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import {
   CLEARED_FILTERS,
@@ -50,6 +52,7 @@ export default function OrderListScreen() {
           {canReadPlan && (
             <IconButton icon="target" label={t('orderList.salesPlan')} onPress={() => router.push('/sales-plan')} />
           )}
+          <ExportButton name={t('tabs.orders')} request={(options) => exportOrders({ ...options, query: request })} />
         </>
       }
       header={
