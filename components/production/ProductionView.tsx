@@ -30,10 +30,12 @@ export interface FilterIds {
   workerId: string;
 }
 
-export function ProductionView({ initialIds }: { initialIds: FilterIds }) {
+export function ProductionView({ initialView, initialIds }: { initialView?: string; initialIds: FilterIds }) {
   const { t } = useTranslation();
   const canRecord = useHasRole('production');
-  const [view, setView] = useState<(typeof VIEWS)[number]>(initialIds.workerId ? 'records' : 'order');
+  const [view, setView] = useState(
+    VIEWS.find((name) => name === initialView) ?? (initialIds.workerId ? 'records' : 'order'),
+  );
   const [range, setRange] = useState<DateRange | null>(null);
   const [ids, setIds] = useState(initialIds);
   const order = useOrderProduction(ids.orderId).data?.order;
@@ -96,6 +98,7 @@ export function ProductionView({ initialIds }: { initialIds: FilterIds }) {
           <OutputRecordList filter={{ ...filter, ...range }} onClearFilters={isFiltered && clearFilters} />
         ) : (
           <ProgressList
+            key={view}
             groupBy={view}
             filter={filter}
             range={range}

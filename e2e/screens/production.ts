@@ -23,16 +23,11 @@ async function createEmptyOrderFormRoute({ post }: ApiUser) {
 
 captureScreen('production-orders', '/production', { user: 'production', height: 1100 });
 captureScreen('production-empty', '/production', { user: 'new_company' });
-captureScreen('production-workshops', '/production', {
-  prepare: (app, t) => app.tapTab(t('production.views.workshop')),
-});
-captureScreen('production-workers', '/production', { prepare: (app, t) => app.tapTab(t('production.views.worker')) });
-captureScreen('production-records', '/production', { prepare: (app, t) => app.tapTab(t('production.views.records')) });
-captureScreen('production-record', '/production', {
-  prepare: async (app, t) => {
-    await app.tapTab(t('production.views.records'));
-    await app.tap(app.getText('徐晓红').first());
-  },
+captureScreen('production-workshops', '/production?view=workshop');
+captureScreen('production-workers', '/production?view=worker');
+captureScreen('production-records', '/production?view=records');
+captureScreen('production-record', '/production?view=records', {
+  prepare: (app) => app.tap(app.getText('徐晓红').first()),
 });
 captureScreen('production-new', getFormRoute, {
   prepare: async (app, t) => {
