@@ -116,7 +116,7 @@ function ReportRow({ line, measure }: { line: StockReportLine; measure: Measure 
         </Text>
         <Text variant="caption">{joinDetails(code, measure === 'qty' ? formatUnit(unit) : baseCurrency)}</Text>
       </Row>
-      <Row gap="xs" wrap>
+      <Row gap="none" justify="flex-end" wrap>
         {FIGURE_NAMES.map((figureName) => (
           <Column key={figureName} gap="none" align="flex-end" style={styles.figure}>
             <Text variant="caption">{t(`stock.report.${figureName}`)}</Text>
@@ -137,5 +137,5 @@ function ReportRow({ line, measure }: { line: StockReportLine; measure: Measure 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, gap: spacing.xs },
-  figure: { minWidth: '23%', flexGrow: 1 },
+  figure: { minWidth: '25%', paddingLeft: spacing.xs },
 });

@@ -17,6 +17,7 @@ from seamport.inventory.schemas import (
     StockReturnRequest,
 )
 from seamport.inventory.stock_reads import get_order_stock, get_stock_detail
+from seamport.purchasing.formulas import round_up_to_unit
 from seamport.sales_orders.models import OrderStage
 from seamport.workflows.milestones import sync_material_milestones
 
@@ -53,7 +54,7 @@ def _receive_opening_stock(demo: Demo) -> None:
 def _issue_order_materials(demo: Demo, plan: OrderPlan) -> None:
     order_id = demo.order_ids[plan.customer_po_no]
     lines = [
-        OrderIssueLine(material_id=line.material.id, qty=line.remaining_qty)
+        OrderIssueLine(material_id=line.material.id, qty=round_up_to_unit(line.remaining_qty))
         for line in get_order_stock(demo.session, demo.warehouse, order_id).lines
     ]
     service.issue_order_materials(demo.session, demo.warehouse, OrderIssueRequest(order_id=order_id, lines=lines))
