@@ -87,7 +87,7 @@ export function OutputForm({ orderId }: { orderId: string }) {
             flex
             label={t('production.workshop')}
             hint={values.isOutsideFactory ? t('production.outsideFactoryHint') : undefined}
-            onSelect={({ isOutsideFactory }) => form.setValues({ isOutsideFactory, workerId: '' })}
+            onSelect={({ id, isOutsideFactory }) => form.setValues({ workshopId: id, isOutsideFactory, workerId: '' })}
           />
           {!values.isOutsideFactory && (
             <WorkerPickerField

@@ -2,33 +2,21 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getWorkerSource, getWorkshopSource } from '@/components/base-data/record-sources';
 import { Button } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { DateRangeChip } from '@/components/common/DateRangeChip';
-import { RecordFilterChip } from '@/components/common/RecordFilterChip';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
-import { getOrderSource } from '@/components/orders/OrderPickerField';
-import { useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
-import { useOrderProduction } from '@/hooks/production/useProduction';
 import { useHasRole } from '@/hooks/useAccount';
 import type { DateRange } from '@/lib/date-ranges';
 
-import { RECORDABLE_STAGES } from './output-form';
+import { type FilterIds, OutputFilterChips } from './OutputFilterChips';
 import { OutputRecordList } from './OutputRecordList';
 import { ProgressList } from './ProgressList';
 
 const VIEWS = ['order', 'workshop', 'worker', 'records'] as const;
 const NO_IDS: FilterIds = { orderId: '', workshopId: '', workerId: '' };
-
-/** An id is `''` while its filter is off. */
-export interface FilterIds {
-  orderId: string;
-  workshopId: string;
-  workerId: string;
-}
 
 export function ProductionView({ initialView, initialIds }: { initialView?: string; initialIds: FilterIds }) {
   const { t } = useTranslation();
@@ -38,9 +26,6 @@ export function ProductionView({ initialView, initialIds }: { initialView?: stri
   );
   const [range, setRange] = useState<DateRange | null>(null);
   const [ids, setIds] = useState(initialIds);
-  const order = useOrderProduction(ids.orderId).data?.order;
-  const workshop = useWorkshop(ids.workshopId).data;
-  const worker = useWorker(ids.workerId).data;
   const filter = {
     orderId: ids.orderId || undefined,
     workshopId: ids.workshopId || undefined,
@@ -71,24 +56,7 @@ export function ProductionView({ initialView, initialIds }: { initialView?: stri
               onChange={setRange}
               noRange={{ label: t('production.anyDate'), onSelect: () => setRange(null) }}
             />
-            <RecordFilterChip
-              label={t('production.order')}
-              source={getOrderSource({ stages: RECORDABLE_STAGES })}
-              value={order && { id: order.id, name: order.orderNo }}
-              onChange={(record) => setFilterId('orderId', record)}
-            />
-            <RecordFilterChip
-              label={t('production.workshop')}
-              source={getWorkshopSource()}
-              value={workshop}
-              onChange={(record) => setFilterId('workshopId', record)}
-            />
-            <RecordFilterChip
-              label={t('production.worker')}
-              source={getWorkerSource(ids.workshopId)}
-              value={worker}
-              onChange={(record) => setFilterId('workerId', record)}
-            />
+            <OutputFilterChips ids={ids} onChange={setFilterId} />
           </ChipBar>
         </>
       }

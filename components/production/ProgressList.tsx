@@ -89,7 +89,7 @@ function ProgressCard({ item, groupBy, onShowRecords }: ProgressCardProps) {
         <ListRow
           leading={groupBy === 'worker' ? <Avatar name={item.name} /> : <IconTile name="factory" />}
           title={item.name}
-          subtitle={joinDetails(item.workshopName, t('production.ofOrderedQty', { qty: item.orderQty }))}
+          subtitle={item.workshopName ?? t('production.ofOrderedQty', { qty: item.orderQty })}
           trailing={headline}
           onPress={onShowRecords}
         />

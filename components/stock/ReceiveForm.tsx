@@ -64,7 +64,7 @@ export function ReceiveForm({ initialMaterial }: { initialMaterial?: PricedMater
         <MaterialPickerField
           {...form.getField('materialId')}
           label={t('stock.material')}
-          onSelect={(selected) => form.setValues({ unitCost: getDefaultUnitCost(selected) })}
+          onSelect={(selected) => form.setValues({ materialId: selected.id, unitCost: getDefaultUnitCost(selected) })}
         />
         <FieldRow>
           <DecimalField

@@ -7,7 +7,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { ChipBar } from '@/components/common/Chip';
 import { DateRangeChip } from '@/components/common/DateRangeChip';
-import { HeadlineAmount, MetricRow } from '@/components/common/Metrics';
+import { DetailRow } from '@/components/common/ListRow';
+import { HeadlineAmount } from '@/components/common/Metrics';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -93,12 +94,9 @@ function TotalCard({ range, totals }: { range: DateRange; totals: PeriodFigures 
         <Text variant="caption">{t('stock.report.closingValue', { range: formatDateRange(range) })}</Text>
         <HeadlineAmount value={totals.closing} currency={baseCurrency} />
       </Column>
-      <MetricRow
-        metrics={FIGURE_NAMES.filter((name) => name !== 'closing').map((name) => ({
-          label: t(`stock.report.${name}`),
-          value: formatAmount(totals[name], baseCurrency),
-        }))}
-      />
+      {FIGURE_NAMES.filter((name) => name !== 'closing').map((name) => (
+        <DetailRow key={name} label={t(`stock.report.${name}`)} value={formatAmount(totals[name], baseCurrency)} />
+      ))}
     </Card>
   );
 }

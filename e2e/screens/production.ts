@@ -1,8 +1,12 @@
 import { type ApiUser, getDate } from '../support/api';
 import { captureScreen } from '../support/screens';
 
+async function findOrderId(user: ApiUser) {
+  return (await user.get('/orders?search=45001')).items[0].id;
+}
+
 async function getFormRoute(user: ApiUser) {
-  return `/production/new?orderId=${(await user.get('/orders?search=45001')).items[0].id}`;
+  return `/production/new?orderId=${await findOrderId(user)}`;
 }
 
 async function createEmptyOrderFormRoute({ post }: ApiUser) {
@@ -29,6 +33,7 @@ captureScreen('production-records', '/production?view=records');
 captureScreen('production-record', '/production?view=records', {
   prepare: (app) => app.tap(app.getText('徐晓红').first()),
 });
+captureScreen('production-worker-records', '/production?view=worker', { prepare: (app) => app.tapText('黄小梅') });
 captureScreen('production-new', getFormRoute, {
   prepare: async (app, t) => {
     await app.tapButton(t('processes.sewing'));
@@ -45,4 +50,8 @@ captureScreen('production-saved', createEmptyOrderFormRoute, {
     await app.tapButton(t('common.save'));
     await app.expectText('40%');
   },
+});
+captureScreen('production-order-card', async (user) => `/orders/${await findOrderId(user)}`, {
+  user: 'production',
+  height: 1200,
 });

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { type FilterIds, ProductionView } from '@/components/production/ProductionView';
+import type { FilterIds } from '@/components/production/OutputFilterChips';
+import { ProductionView } from '@/components/production/ProductionView';
 
 export default function ProductionScreen() {
   const {

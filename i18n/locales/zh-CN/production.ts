@@ -27,7 +27,7 @@ export const production: Translation<typeof en.production> = {
   finished: '成品',
   allProcesses: '全部工序',
   finishedOf: '成品 {{qty, decimal}} / {{orderQty, decimal}} 件',
-  ofOrderedQty: '参与订单共 {{qty, decimal}} 件',
+  ofOrderedQty: '订单共 {{qty, decimal}} 件',
   lastOutput: '最近记录 {{date}}',
   dailyOutput: '每日产量',
   dayDescription: '{{date}}：成品 {{finishedQty, decimal}} 件，全部工序 {{outputQty, decimal}} 件',

@@ -5,7 +5,7 @@ export const stock: Translation<typeof en.stock> = {
   title: '库存',
   searchPlaceholder: '物料名称或编码',
   emptyTitle: '还没有物料',
-  emptyMessage: '添加面料和辅料后，即可在这里查看库存。',
+  emptyMessage: '添加面料和辅料后即可查看库存。',
   totalValue_other: '库存金额，共 {{count}} 种物料',
   lowStock: '库存偏低',
   lowStockCount_other: '{{count}} 种物料低于安全库存',
