@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ColourLabel } from '@/components/base-data/ColourLabel';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
 import { formatNumber } from '@/lib/numbers';
@@ -58,6 +58,9 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
   const { t } = useTranslation();
   const quantities = indexQuantities(lines);
   const hasTotalRow = colours.length > 1;
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const hasHiddenSizes = viewportWidth > 0 && contentWidth > viewportWidth + 1;
 
   function sumColumn(columnSizes: readonly string[]): Pick<FigureColumnProps, 'quantities' | 'total'> {
     return {
@@ -67,27 +70,39 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
   }
 
   return (
-    <Row gap="none" align="flex-start" style={styles.table}>
-      <View style={styles.labels}>
-        <TableCell isHeader>{null}</TableCell>
-        {colours.map((colour) => (
-          <TableCell key={colour}>
-            <ColourLabel maxFontSizeMultiplier={1.3} name={colour} />
-          </TableCell>
-        ))}
-        {hasTotalRow && (
-          <TableCell>
-            <CellText weight="semibold">{t('common.total')}</CellText>
-          </TableCell>
-        )}
-      </View>
-      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.sizes}>
-        {sizes.map((size) => (
-          <FigureColumn key={size} title={size} {...sumColumn([size])} />
-        ))}
-      </ScrollView>
-      <FigureColumn isTotal title={t('common.total')} {...sumColumn(sizes)} />
-    </Row>
+    <Column gap="xs" style={styles.table}>
+      <Row gap="none" align="flex-start">
+        <View style={styles.labels}>
+          <TableCell isHeader>{null}</TableCell>
+          {colours.map((colour) => (
+            <TableCell key={colour}>
+              <ColourLabel maxFontSizeMultiplier={1.3} name={colour} />
+            </TableCell>
+          ))}
+          {hasTotalRow && (
+            <TableCell>
+              <CellText weight="semibold">{t('common.total')}</CellText>
+            </TableCell>
+          )}
+        </View>
+        <ScrollView
+          horizontal
+          onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={setContentWidth}
+          contentContainerStyle={styles.sizes}
+        >
+          {sizes.map((size) => (
+            <FigureColumn key={size} title={size} {...sumColumn([size])} />
+          ))}
+        </ScrollView>
+        <FigureColumn isTotal title={t('common.total')} {...sumColumn(sizes)} />
+      </Row>
+      {hasHiddenSizes && (
+        <Text variant="caption" align="center">
+          {t('sizeMatrix.swipeHint', { sizeCount: sizes.length })}
+        </Text>
+      )}
+    </Column>
   );
 }
 

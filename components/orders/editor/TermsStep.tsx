@@ -37,11 +37,11 @@ function OrderSummaryCard({ form: { values }, matrix, description }: TermsStepPr
       <Column gap="none">
         <Text variant="secondary">{description}</Text>
         <HeadlineAmount value={total} currency={values.currency} />
+        {values.currency !== baseCurrency && <Text variant="secondary">{formatMoney(baseTotal, baseCurrency)}</Text>}
         <Text variant="secondary">
           {joinDetails(
             formatPieces(sumIntegers(lines.map((line) => line.qty))),
             t('orderEditor.shipsOn', { date: formatDate(values.shipDate) }),
-            values.currency !== baseCurrency && formatMoney(baseTotal, baseCurrency),
           )}
         </Text>
       </Column>

@@ -1,6 +1,6 @@
 export const approvals = {
   title: 'Approvals',
-  detailTitle: 'Approval request',
+  detailTitle: 'Approval',
   searchPlaceholder: 'Document no., customer or supplier',
   views: {
     toDecide: 'To decide',

@@ -7,6 +7,7 @@ export const sizeMatrix = {
   chooseSizes: 'Now add the sizes.',
   removeTitle: 'Remove {{pieces}}?',
   removeMessage: 'This colour or size already has quantities.',
+  swipeHint: 'Swipe the table to see all {{sizeCount}} sizes',
   keypad: 'Quantity keypad',
   nextCell: 'Next cell',
   copyRowAbove: 'Copy row above',

@@ -10,6 +10,7 @@ export const sizeMatrix: Translation<typeof en.sizeMatrix> = {
   chooseSizes: '请再添加尺码。',
   removeTitle: '删除 {{pieces}}？',
   removeMessage: '该颜色或尺码已填有数量。',
+  swipeHint: '左右滑动查看全部 {{sizeCount}} 个尺码',
   keypad: '数量键盘',
   nextCell: '下一格',
   copyRowAbove: '复制上行',
@@ -30,7 +31,7 @@ export const orderEditor: Translation<typeof en.orderEditor> = {
   editTitle: '编辑 {{orderNo}}',
   detailsTitle: '编辑订单信息',
   bomTitle: '物料清单',
-  bomHint: '修改仅对 {{orderNo}} 生效，不影响样衣的物料清单。',
+  bomHint: '修改仅对 {{orderNo}} 生效，不影响样衣。',
   steps: {
     style: '客户与款式',
     quantities: '数量与价格',
@@ -60,7 +61,7 @@ export const orderEditor: Translation<typeof en.orderEditor> = {
   clearCellPricesMessage: '这些格将改用所属尺码的单价。',
   totalPieces: '合计 {{pieces}}',
   shipsOn: '交期 {{date}}',
-  needsApproval: '金额超过 {{threshold}}，提交后需审批。',
+  needsApproval: '超过 {{threshold}}，提交后需审批。',
   tradeTerms: '贸易条款',
   tradeTermNames: {
     FOB: '船上交货',
