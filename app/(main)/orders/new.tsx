@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import { OrderEditor } from '@/components/orders/editor/OrderEditor';
+import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { useOrder } from '@/hooks/orders/useOrders';
 import { useSample } from '@/hooks/samples/useSamples';
 import { useAccount, useToday } from '@/hooks/useAccount';
@@ -18,6 +19,7 @@ function NewOrderEditor({ sample }: { sample?: SampleRead }) {
       title={t('orderEditor.newTitle')}
       initialValues={{ ...defaults, sampleId: sample?.id ?? '', customerId: sample?.customerId ?? '' }}
       initialMatrix={{ colours: sample?.colours ?? [], sizes: sample?.sizes ?? [] }}
+      actions={<ImportButton subject="orders" />}
     />
   );
 }
