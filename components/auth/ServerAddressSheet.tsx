@@ -29,7 +29,7 @@ export function ServerAddressSheet({ close }: { close: () => void }) {
       <TextField
         {...field}
         error={field.value === unreachableAddress ? t('auth.serverUnreachable') : field.error}
-        label={t('auth.serverAddress')}
+        label={t('account.address')}
         hint={t('auth.serverAddressHint')}
         placeholder="erp.company.com"
         inputMode="url"
