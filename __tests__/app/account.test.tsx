@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildPage } from '@/dev/fakes/api';
 import { usePreferencesStore } from '@/stores/preferences';
@@ -116,7 +116,7 @@ describe('signed in', () => {
     await renderApp('/me');
 
     await pressButton('Sign out');
-    await pressButton('Sign out');
+    fireEvent.press(within(await screen.findByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
 
     await screen.findByRole('button', { name: 'Sign in' });
     expect(await device.secureStore.getItem('token')).toBeNull();

@@ -23,13 +23,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, surface]}>
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
+        const route = state.routes.find(({ name }) => name === routeName);
+        const isSelected = route === state.routes[state.index];
         return (
           <Touchable
             key={routeName}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => navigation.navigate(routeName, route?.params)}
             style={styles.tab}
           >
             <View style={[styles.pill, { backgroundColor: isSelected ? colors.brand : colors.card }]}>
