@@ -60,3 +60,10 @@ captureScreen('finance-report-shipments', async (user) => {
 });
 captureScreen('finance-report-profit', '/finance/reports/profit');
 captureScreen('finance-report-stock', '/finance/reports/stock');
+captureScreen('finance-cost-card', async (user) => `/orders/${(await user.get('/orders?search=45001')).items[0].id}`, {
+  prepare: (app, t) => app.getButton(t('costs.add')).scrollIntoViewIfNeeded(),
+});
+captureScreen(
+  'finance-customer-receivables',
+  async (user) => `/finance/receivables?partyId=${(await user.get('/parties?search=Maison')).items[0].id}`,
+);

@@ -41,7 +41,11 @@ def match_order_search(actor: Actor, search: str) -> ColumnElement[bool]:
     sample_ids = select(Sample.id).where(
         Sample.company_id == actor.company_id, match_search(search, col(Sample.style_no))
     )
-    return or_(matches_order, col(SalesOrder.customer_id).in_(customer_ids), col(SalesOrder.sample_id).in_(sample_ids))
+    return or_(
+        matches_order,
+        col(SalesOrder.customer_id).in_(customer_ids.correlate(None)),
+        col(SalesOrder.sample_id).in_(sample_ids.correlate(None)),
+    )
 
 
 def build_cost_sheets(session: Session, actor: Actor, orders: Sequence[SalesOrder]) -> list[CostSheetRead]:

@@ -17,7 +17,7 @@ from seamport.costing.cost_sheets import build_cost_sheets, fetch_cost_sheets, m
 from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct
 from seamport.costing.schemas import CostSheetRead
-from seamport.reports.ranges import build_period_column, get_report_range
+from seamport.reports.ranges import ReportRange, build_period_column, get_report_range
 from seamport.reports.schemas import OrderProfitQuery, OrderProfitReport, ProfitMonth, ProfitTotals
 from seamport.sales_orders.models import BOOKED_STAGES, SalesOrder
 
@@ -27,13 +27,9 @@ MAX_DEFAULT_MONTHS_AHEAD = 6
 def build_order_profit_report(session: Session, actor: Actor, query: OrderProfitQuery) -> OrderProfitReport:
     """Return the totals of twelve months and one page of their orders, latest ship date first."""
     report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
-    is_in_report = _match_booked_orders(report_range.first_day, report_range.last_day)
-    if query.finished_only:
-        is_in_report &= col(SalesOrder.stage).in_(FINISHED_STAGES)
+    is_in_report = _match_report_orders(report_range, query)
     month_rows = _fetch_month_rows(session, actor, is_in_report)
-    statement = select_records(actor, SalesOrder).where(is_in_report, match_order_search(actor, query.search))
-    if query.period:
-        statement = statement.where(col(SalesOrder.ship_date).between(*get_period_range(query.period)))
+    statement = select_records(actor, SalesOrder).where(is_in_report, _match_row_filters(actor, query))
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     months = [
@@ -48,11 +44,23 @@ def build_order_profit_report(session: Session, actor: Actor, query: OrderProfit
     )
 
 
-def list_order_profit_rows(session: Session, actor: Actor, end_period: str | None) -> list[CostSheetRead]:
-    """Return every order of the report in one list."""
-    report_range = get_report_range(actor, end_period or _get_default_end_period(session, actor))
-    is_in_report = _match_booked_orders(report_range.first_day, report_range.last_day)
-    return fetch_cost_sheets(session, actor, select_order_figures(actor).where(is_in_report))
+def list_order_profit_rows(session: Session, actor: Actor, query: OrderProfitQuery) -> list[CostSheetRead]:
+    """Return the rows of every page of the report."""
+    report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
+    conditions = (_match_report_orders(report_range, query), _match_row_filters(actor, query))
+    return fetch_cost_sheets(session, actor, select_order_figures(actor).where(*conditions))
+
+
+def _match_report_orders(report_range: ReportRange, query: OrderProfitQuery) -> ColumnElement[bool]:
+    is_booked = _match_booked_orders(report_range.first_day, report_range.last_day)
+    return is_booked & col(SalesOrder.stage).in_(FINISHED_STAGES) if query.finished_only else is_booked
+
+
+def _match_row_filters(actor: Actor, query: OrderProfitQuery) -> ColumnElement[bool]:
+    matches_search = match_order_search(actor, query.search)
+    if query.period is None:
+        return matches_search
+    return matches_search & col(SalesOrder.ship_date).between(*get_period_range(query.period))
 
 
 def _get_default_end_period(session: Session, actor: Actor) -> str:

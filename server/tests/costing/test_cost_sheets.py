@@ -1,6 +1,6 @@
 from decimal import Decimal
 
-from tests.base_data.factories import create_supplier, create_worker
+from tests.base_data.factories import create_customer, create_supplier, create_worker
 from tests.costing.factories import create_cost_item, create_costed_order, get_cost_sheet, void_cost_item
 from tests.inventory.factories import create_stocked_material, issue_stock, return_stock
 from tests.ledger.factories import get_entry, get_open_amount, list_posted_entries, pay_entry, write_off_entry
@@ -164,3 +164,10 @@ def test_list_filters_the_orders_that_have_finished_shipping(company):
     sheets = company.admin.list_items("/cost-sheets", isProvisional=False)
 
     assert [sheet["orderId"] for sheet in sheets] == [shipped_order["id"]]
+
+
+def test_list_search_matches_the_customer_name(company):
+    create_confirmed_order(company)
+    order = create_confirmed_order(company, customerId=create_customer(company, name="Maison Arlet")["id"])
+
+    assert [sheet["orderId"] for sheet in company.admin.list_items("/cost-sheets", search="arlet")] == [order["id"]]

@@ -12,19 +12,23 @@ import { calculateShare } from '@/components/finance/figures';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { OverdueCaption } from '@/components/finance/PartyBalanceList';
 import { TableRow } from '@/components/finance/TableRow';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { toSinglePage } from '@/hooks/finance/list-queries';
 import { useAgeingReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatAmount, formatPercent } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
-import type { AgeingReport } from '@/services/generated';
+import { exportReceivablesAgeing, type AgeingReport } from '@/services/generated';
 
 export default function AgeingReportScreen() {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const query = useAgeingReport();
   return (
-    <Screen title={t('reports.ageing')}>
+    <Screen
+      title={t('reports.ageing')}
+      actions={query.data && <ExportButton name={t('reports.ageing')} request={exportReceivablesAgeing} />}
+    >
       <PagedList
         query={toSinglePage(query, ({ rows }) => rows.map((row) => ({ ...row, id: row.partyId ?? '' })))}
         layout="rows"

@@ -13,25 +13,35 @@ import { CostSheetRow } from '@/components/finance/CostSheetRow';
 import { formatWholeAmount, getLossColor } from '@/components/finance/figures';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { mapItems } from '@/hooks/finance/list-queries';
 import { useOrderProfitReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPeriod } from '@/lib/dates';
 import { formatMoney, formatPercent } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
-import type { OrderProfitReport } from '@/services/generated';
+import { exportOrderProfit, type OrderProfitReport } from '@/services/generated';
 
 export default function OrderProfitScreen() {
   const { t } = useTranslation();
   // Without an endPeriod, the server ends the report with the last ship month of the orders in progress.
   const [range, setRange] = useState<{ endPeriod?: string; period?: string }>({});
   const [scope, setScope] = useState<'all' | 'finished'>('all');
-  const query = useOrderProfitReport({ ...range, finishedOnly: scope === 'finished' });
+  const filters = { ...range, finishedOnly: scope === 'finished' };
+  const query = useOrderProfitReport(filters);
   const report = query.firstPage;
   const endPeriod = range.endPeriod ?? report?.months.at(-1)?.period;
   return (
     <Screen
       title={t('reports.profit')}
+      actions={
+        report && (
+          <ExportButton
+            name={t('reports.profit')}
+            request={(options) => exportOrderProfit({ ...options, query: filters })}
+          />
+        )
+      }
       header={
         endPeriod && (
           <>

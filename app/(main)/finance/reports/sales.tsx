@@ -11,19 +11,31 @@ import { EmptyListView } from '@/components/common/StateViews';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
 import { TableRow } from '@/components/finance/TableRow';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { useSalesByMonthReport } from '@/hooks/finance/useReports';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { formatPeriod } from '@/lib/dates';
 import { formatAmount, formatMoney, formatNumber } from '@/lib/numbers';
 import { getPeriod } from '@/lib/periods';
-import type { SalesByMonthReport, SalesMonth } from '@/services/generated';
+import { exportSalesByMonth, type SalesByMonthReport, type SalesMonth } from '@/services/generated';
 
 export default function SalesByMonthScreen() {
   const { t } = useTranslation();
   const [endPeriod, setEndPeriod] = useState(getPeriod(useToday()));
   const query = useSalesByMonthReport(endPeriod);
   return (
-    <Screen title={t('reports.sales')} header={<MonthRangeStepper endPeriod={endPeriod} onChange={setEndPeriod} />}>
+    <Screen
+      title={t('reports.sales')}
+      actions={
+        query.data && (
+          <ExportButton
+            name={t('reports.sales')}
+            request={(options) => exportSalesByMonth({ ...options, query: { endPeriod } })}
+          />
+        )
+      }
+      header={<MonthRangeStepper endPeriod={endPeriod} onChange={setEndPeriod} />}
+    >
       <QueryView query={query}>
         {(report) => (
           <ScrollContent>

@@ -10,12 +10,13 @@ import { AmountRow } from '@/components/finance/AmountRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { calculateShare, formatWholeAmount } from '@/components/finance/figures';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { toSinglePage } from '@/hooks/finance/list-queries';
 import { useStockValueReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatAmount, formatMoney, formatNumber, formatPercent } from '@/lib/numbers';
 import { formatQuantity, joinDetails } from '@/lib/units';
-import type { StockValueReport } from '@/services/generated';
+import { exportStockValue, type StockValueReport } from '@/services/generated';
 
 const CHART_MATERIAL_COUNT = 4;
 
@@ -25,7 +26,10 @@ export default function StockValueScreen() {
   const query = useStockValueReport();
   const report = query.data;
   return (
-    <Screen title={t('reports.stock')}>
+    <Screen
+      title={t('reports.stock')}
+      actions={report && <ExportButton name={t('reports.stock')} request={exportStockValue} />}
+    >
       <PagedList
         query={toSinglePage(query, ({ rows }) => rows.map((row) => ({ ...row, id: row.materialId })))}
         layout="rows"

@@ -10,13 +10,14 @@ import { AmountRow } from '@/components/finance/AmountRow';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { DeletePayrollRunButton, PayrollBottomBar } from '@/components/finance/PayrollActions';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { toSinglePage } from '@/hooks/finance/list-queries';
 import { usePayrollRun } from '@/hooks/finance/usePayroll';
 import { useAccount } from '@/hooks/useAccount';
 import { formatFullDate, formatPeriod } from '@/lib/dates';
 import { formatAmount, formatNumber } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
-import type { PayrollRunRead } from '@/services/generated';
+import { exportPayrollRun, type PayrollRunRead } from '@/services/generated';
 
 export default function PayrollRunScreen() {
   const { t } = useTranslation();
@@ -27,7 +28,17 @@ export default function PayrollRunScreen() {
   return (
     <Screen
       title={run ? formatPeriod(run.period) : t('payroll.title')}
-      actions={run && <DeletePayrollRunButton run={run} />}
+      actions={
+        run && (
+          <>
+            <DeletePayrollRunButton run={run} />
+            <ExportButton
+              name={`${t('payroll.title')} ${run.runNo}`}
+              request={(options) => exportPayrollRun({ ...options, path: { id } })}
+            />
+          </>
+        )
+      }
     >
       <PagedList
         query={toSinglePage(query, ({ lines }) => lines.map((line) => ({ ...line, id: line.workerId })))}
