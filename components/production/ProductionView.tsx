@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { DateRangeChip } from '@/components/common/DateRangeChip';
 import { BottomBar, Screen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { TabStrip } from '@/components/common/SegmentedControl';
 import { Column } from '@/components/common/Stack';
 import { useHasRole } from '@/hooks/useAccount';
 import type { DateRange } from '@/lib/date-ranges';
@@ -45,11 +45,6 @@ export function ProductionView({ initialView, initialIds }: { initialView?: stri
       title={t('production.title')}
       header={
         <>
-          <SegmentedControl
-            options={VIEWS.map((value) => ({ value, label: t(`production.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
           <ChipBar>
             <DateRangeChip
               value={range}
@@ -58,6 +53,11 @@ export function ProductionView({ initialView, initialIds }: { initialView?: stri
             />
             <OutputFilterChips ids={ids} onChange={setFilterId} />
           </ChipBar>
+          <TabStrip
+            options={VIEWS.map((value) => ({ value, label: t(`production.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
         </>
       }
     >

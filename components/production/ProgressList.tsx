@@ -32,6 +32,7 @@ interface ProgressListProps {
 export function ProgressList({ groupBy, filter, range, onClearFilters, onShowRecords }: ProgressListProps) {
   const { t } = useTranslation();
   const query = useProductionProgress(groupBy, { ...filter, ...range });
+  const undatedLabel = t(filter.orderId ? 'production.outputToDate' : 'production.outputOnCurrentOrders');
   const hasOutput = query.data?.some((item) => item.outputQty > 0);
   return (
     <PagedList
@@ -43,9 +44,7 @@ export function ProgressList({ groupBy, filter, range, onClearFilters, onShowRec
             <>
               <DailyOutputCard filter={filter} range={range} />
               <SectionLabel
-                label={
-                  range ? t('production.outputIn', { range: formatDateRange(range) }) : t('production.outputToDate')
-                }
+                label={range ? t('production.outputIn', { range: formatDateRange(range) }) : undatedLabel}
               />
             </>
           )}

@@ -29,6 +29,7 @@ export const production = {
   dailyOutput: 'Daily output',
   dayDescription: '{{date}}: {{finishedQty, decimal}} finished, {{outputQty, decimal}} in all processes',
   outputIn: 'Output, {{range}}',
+  outputOnCurrentOrders: 'Output on orders not yet closed',
   outputToDate: 'Output to date',
   noOrdersTitle: 'No orders to produce',
   noOrdersMessage: 'Confirmed orders appear here with their progress.',

@@ -32,6 +32,7 @@ export const production: Translation<typeof en.production> = {
   dailyOutput: '每日产量',
   dayDescription: '{{date}}：成品 {{finishedQty, decimal}} 件，全部工序 {{outputQty, decimal}} 件',
   outputIn: '{{range}}的产量',
+  outputOnCurrentOrders: '未结案订单的累计产量',
   outputToDate: '累计产量',
   noOrdersTitle: '没有待生产的订单',
   noOrdersMessage: '订单确认后，会在这里显示生产进度。',
