@@ -105,3 +105,26 @@ test("buys an order's shortage and receives it in two parts", async ({ app, comp
   await app.tapButton('Back');
   await app.expectText('Needs 1,260 m · 1,260 in stock');
 });
+
+test('edits a draft, receives it and reverses the receipt', async ({ app, company }) => {
+  const lines = [{ materialId: (await company.createMaterial()).id, qty: '100', price: '10' }];
+  const draft = await company.admin.post('/purchase-orders', {
+    supplierId: (await company.createSupplier()).id,
+    lines,
+  });
+  await app.open(company.admin, `/purchase-orders/${draft.id}`);
+  await app.tapButton('Edit');
+  await app.fill('Quantity, Cotton jersey', '120');
+  await app.tapButton('Save');
+  await app.tapButton('Submit');
+  await app.tapButton('Receive');
+  await app.tapButton('Receive into stock');
+  await app.expectText('120 of 120 m received');
+
+  await app.tapButton('Reverse');
+  await app.fill('Reason', 'Wrong shade');
+  await app.tapButton('Reverse receipt');
+
+  await app.expectText(/^0 of 120 m received/);
+  await expect(app.getButton('Receive')).toBeVisible();
+});

@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Divider } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -14,6 +14,9 @@ import { formatNumber } from '@/lib/numbers';
 import type { Suggestion } from '@/lib/purchase-suggestions';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
+
+// Below this window width, the four figures form two rows.
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 type CheckState = boolean | 'mixed';
 
@@ -74,6 +77,8 @@ function describeDemand({ orders }: Suggestion): string {
 /** The terms of the suggestion formula. */
 export function SuggestionFigures({ suggestion }: { suggestion: Suggestion }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const figures = [
     { label: t('suggestions.needed'), qty: suggestion.requiredQty },
     { label: t('suggestions.onHand'), qty: suggestion.onHand },
@@ -84,7 +89,11 @@ export function SuggestionFigures({ suggestion }: { suggestion: Suggestion }) {
     <Column gap="xs" style={[styles.figures, { backgroundColor: useColors().page }]}>
       <Row justify="space-between" gap="xs" wrap>
         {figures.map(({ label, qty }, index) => (
-          <Column key={label} gap="none" align={index === figures.length - 1 ? 'flex-end' : 'flex-start'}>
+          <Column
+            key={label}
+            gap="none"
+            style={isNarrow ? styles.gridFigure : index === figures.length - 1 && styles.lastFigure}
+          >
             <Text variant="caption">{label}</Text>
             <Text variant="secondary" weight="semibold" color="text" tabular>
               {formatNumber(qty)}
@@ -151,8 +160,6 @@ export function MaterialRow({ suggestion, isLast, checked, onToggle, onPress }: 
   );
 }
 
-const CHECK_MARK_INSET = 10;
-
 const styles = StyleSheet.create({
   cardTop: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   cardBottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: spacing.md },
@@ -160,7 +167,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: CHECK_MARK_INSET,
+    gap: 10,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
@@ -173,5 +180,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
   },
   materialContent: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  gridFigure: { width: '48%' },
+  lastFigure: { alignItems: 'flex-end' },
   figures: { borderRadius: radius.input, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });
