@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import OrderScreen from '@/app/(main)/orders/[id]';
 import { buildPage } from '@/dev/fakes/api';
+import { generateRecordId } from '@/lib/ids';
 import type { OrderOpenItems, OrderRead, Role } from '@/services/generated';
 
 import { buildTracking } from '../fixtures/follow-up';
@@ -155,7 +156,8 @@ describe('activity tab', () => {
   });
 
   it('shows a comment that was written offline as pending', async () => {
-    await renderOrder({}, 'activity');
+    // The queue recognises references by their UUID format.
+    await renderOrder({ id: generateRecordId() }, 'activity');
     await screen.findByText('Shipped 400 pcs as SH-0001');
     await setOnline(false);
 

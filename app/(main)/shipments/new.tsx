@@ -12,10 +12,13 @@ import type { OrderRead } from '@/services/generated';
 export default function NewShipmentScreen() {
   const { t } = useTranslation();
   const query = useOrder(useLocalSearchParams<{ orderId: string }>().orderId);
+  // The form keeps the order as first loaded: its prefill must not be stale, and saving must not change its limits.
+  const [loadedOrder, setLoadedOrder] = useState<OrderRead>();
+  if (!loadedOrder && query.data && !query.isFetching) setLoadedOrder(query.data);
   const title = t('orderDetail.actions.record_shipment');
   return (
     <RoleGate roles={['sales']} title={title}>
-      <QueryScreen title={title} query={query}>
+      <QueryScreen title={title} query={{ ...query, data: loadedOrder }}>
         {(order) => <NewShipment order={order} />}
       </QueryScreen>
     </RoleGate>
@@ -25,10 +28,7 @@ export default function NewShipmentScreen() {
 function NewShipment({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const { orderNo, stage, allowedActions } = order;
-  const isAllowed = allowedActions.includes('record_shipment');
-  // Saving a final shipment removes the action while the form is still on screen.
-  const [wasAllowed] = useState(isAllowed);
-  if (isAllowed || wasAllowed) return <ShipmentForm order={order} />;
+  if (allowedActions.includes('record_shipment')) return <ShipmentForm order={order} />;
   return (
     <Screen title={t('orderDetail.actions.record_shipment')}>
       <EmptyListView
