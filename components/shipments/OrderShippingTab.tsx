@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '@/components/common/Card';
-import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
@@ -59,7 +58,6 @@ function ShipmentList({ shipments }: { shipments: ShipmentSummary[] }) {
       {shipments.map((shipment) => (
         <ListRow
           key={shipment.id}
-          leading={<IconTile name="ferry" tone={shipment.voidedAt ? 'neutral' : 'brand'} />}
           title={joinDetails(shipment.shipmentNo, formatPieces(shipment.totalQty))}
           subtitle={joinDetails(
             formatDate(shipment.date),
