@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
