@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common/Card';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
-import { joinDetails } from '@/lib/units';
 import type { LedgerEntryRow } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
@@ -17,7 +16,8 @@ export function UnallocatedPayments({ payments }: { payments: LedgerEntryRow[] }
         <AmountRow
           key={payment.id}
           title={payment.entryNo}
-          subtitle={joinDetails(formatDate(payment.date), payment.orderNo ?? payment.poNo)}
+          subtitle={payment.orderNo ?? payment.poNo}
+          detail={formatDate(payment.date)}
           amount={formatMoney(payment.openAmount, payment.currency)}
           onPress={() => router.push(`/finance/entries/${payment.id}`)}
         />

@@ -23,9 +23,9 @@ export default function MonthShipmentsScreen() {
         renderItem={(shipment) => (
           <AmountRow
             title={shipment.customerName}
-            subtitle={joinDetails(shipment.shipmentNo, shipment.orderNo, formatDate(shipment.date))}
+            subtitle={joinDetails(shipment.shipmentNo, shipment.orderNo)}
             amount={formatMoney(shipment.baseAmount, baseCurrency)}
-            detail={formatPieces(shipment.totalQty)}
+            detail={joinDetails(formatDate(shipment.date), formatPieces(shipment.totalQty))}
             onPress={() => router.push(`/shipments/${shipment.id}`)}
           />
         )}
