@@ -7,9 +7,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Stepper } from '@/components/common/Stepper';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
-import { useParty } from '@/hooks/base-data/useBaseData';
+import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useSaveOrder } from '@/hooks/orders/useSaveOrder';
-import { useSample } from '@/hooks/samples/useSamples';
+import { useChosenSample } from '@/hooks/orders/useChosenSample';
 import { useAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';
@@ -63,8 +63,8 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
     },
   });
   const { values } = form;
-  const customer = useParty(values.customerId).data;
-  const sample = useSample(values.sampleId).data;
+  const customer = useChosenParty(values.customerId);
+  const sample = useChosenSample(values.sampleId);
   const styleTitle = sample && `${sample.styleNo} ${sample.name}`;
   const canReturnToStep = stepIndex > STYLE_STEP && !form.isLocked && !form.isSubmitting;
 

@@ -11,7 +11,7 @@ import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { SamplePickerField } from '@/components/samples/SamplePickerField';
-import { useSample } from '@/hooks/samples/useSamples';
+import { useChosenSample } from '@/hooks/orders/useChosenSample';
 import { useToday } from '@/hooks/useAccount';
 import type { Form } from '@/hooks/useForm';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';
@@ -50,7 +50,7 @@ function SamplePreview({ sample }: { sample: SampleSummary }) {
 export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const sample = useSample(form.values.sampleId).data;
+  const sample = useChosenSample(form.values.sampleId);
   const { customerId, orderDate, shipDate, unitPrice } = form.values;
 
   function changeCustomer(newCustomerId: string): void {
