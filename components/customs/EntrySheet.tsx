@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/FieldFrame';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickerField } from '@/components/form/PickerField';
 import { DecimalField, TextField } from '@/components/form/TextField';
@@ -65,15 +64,12 @@ export function EntrySheet({ contractId, lines, initialLineKey, close }: EntrySh
           options={MATERIAL_KINDS.map((value) => ({ value, label: t(`customs.kinds.${value}`) }))}
         />
       )}
-      <FieldRow>
-        <DecimalField
-          {...form.getField('qty')}
-          flex
-          label={t(isProduct ? 'customs.exportedQty' : 'customs.qty')}
-          hint={selectedLine?.remainingText}
-        />
-        <DateField {...form.getField('date')} flex label={t('common.date')} maxDate={today} />
-      </FieldRow>
+      <DecimalField
+        {...form.getField('qty')}
+        label={t(isProduct ? 'customs.exportedQty' : 'customs.qty')}
+        hint={selectedLine?.remainingText}
+      />
+      <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
       <TextField
         {...form.getField('declarationNo')}
         label={t('customs.declarationNo')}

@@ -101,3 +101,14 @@ captureScreen(
   routeTo(OPEN_CONTRACTS, (id) => `/customs-contracts/${id}/edit`),
   { height: 1300 },
 );
+
+captureScreen(
+  'trade-order-documents',
+  routeTo('/orders?search=MA-2402', (id) => `/orders/${id}?tab=shipping`),
+  { height: 1300 },
+);
+captureScreen(
+  'trade-order-credit',
+  routeTo('/orders?search=MS-0561', (id) => `/orders/${id}?tab=shipping`),
+  { height: 1300 },
+);

@@ -1,6 +1,6 @@
 export const customs = {
   title: 'Customs contracts',
-  name: 'Customs contract',
+  name: 'Contract',
   searchPlaceholder: 'Contract no.',
   add: 'File contract',
   edit: 'Amend contract',

@@ -3,7 +3,7 @@ import type * as en from '../en/customs';
 
 export const customs: Translation<typeof en.customs> = {
   title: '海关合同',
-  name: '海关合同（手册）',
+  name: '海关合同',
   searchPlaceholder: '合同（手册）编号',
   add: '合同备案',
   edit: '合同变更',

@@ -80,7 +80,7 @@ export const packing: Translation<typeof en.packing> = {
   cartonRange: '第 {{first}}–{{last}} 箱',
   perCarton: '每箱 {{qty, decimal}} 件',
   emptyTitle: '待装箱 {{pieces}}',
-  emptyMessage: '填写一个整箱的资料，自动生成各段箱号和尾箱。',
+  emptyMessage: '填写整箱资料，自动生成箱号和尾箱。',
   packBySize: '按尺码装箱',
   packRemaining: '装剩余的 {{pieces}}',
   addRange: '手动添加箱号',

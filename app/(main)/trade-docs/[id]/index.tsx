@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
@@ -10,10 +11,14 @@ import { SendBar } from '@/components/trade/SendBar';
 import { TradeDocActions } from '@/components/trade/TradeDocParts';
 import { useTradeDoc } from '@/hooks/trade/useTradeRecords';
 
+const MIN_WIDTH_FOR_TYPE_IN_TITLE = 375;
+
 export default function TradeDocScreen() {
   const { t } = useTranslation();
   const query = useTradeDoc(useLocalSearchParams<{ id: string }>().id);
-  const title = query.data ? `${t(`tradeDocs.${query.data.type}`)} ${query.data.docNo}` : t('tradeDocs.documents');
+  const hasRoomForType = useWindowDimensions().width >= MIN_WIDTH_FOR_TYPE_IN_TITLE;
+  const typeName = query.data && hasRoomForType ? `${t(`tradeDocs.${query.data.type}`)} ` : '';
+  const title = query.data ? typeName + query.data.docNo : t('tradeDocs.documents');
   return (
     <Screen title={title} actions={query.data && <TradeDocActions document={query.data} />}>
       <QueryView query={query}>
