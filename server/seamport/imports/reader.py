@@ -3,10 +3,12 @@
 import csv
 import io
 import re
+import unicodedata
 from collections.abc import Iterator
 from datetime import date, time, timedelta
 from decimal import Decimal
 from itertools import islice
+from math import inf
 from zipfile import ZipFile
 
 import xlrd
@@ -55,7 +57,7 @@ def _convert_value(value: object, number_format: str | None = None) -> CellValue
     if isinstance(value, date | time | timedelta) or value is None:
         return value
     if isinstance(value, bool) or not isinstance(value, int | float):
-        return str(value).strip() or None
+        return unicodedata.normalize("NFC", str(value)).replace("\N{NO-BREAK SPACE}", " ").strip() or None
     number = Decimal(f"{value:.{SIGNIFICANT_DIGITS}g}")
     # A format such as 00000 displays a code with its leading zeros.
     if number_format and re.fullmatch("00+", number_format) and number == int(number):
@@ -128,13 +130,15 @@ def _convert_xls_cell(book: xlrd.Book, cell: xlrd.sheet.Cell) -> CellValue:
 
 
 def _read_csv(content: bytes) -> Sheet:
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    # The first encoding that decodes wins. The library's own ranking reads accented UTF-8 as Chinese.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=inf)
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None:
         raise RuleError("import_unknown_encoding", "file is not an .xlsx or .xls workbook, or text in UTF-8 or GBK")
     text = str(match)
     delimiter = max(DELIMITERS, key=lambda candidate: _score_delimiter(text, candidate))
     records = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-    rows = collect_rows([value.strip() or None for value in record] for record in records)
+    rows = collect_rows([_convert_value(value) for value in record] for record in records)
     return Sheet(None, rows, may_use_decimal_comma=delimiter == ";")
 
 

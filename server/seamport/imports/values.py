@@ -18,7 +18,7 @@ DATE_PATTERN = re.compile(
     r"|20\d\d[-/.]\d{1,2}[-/.]\d{1,2}|\d{1,2}[-/.]\d{1,2}[-/.]20\d\d",
     re.IGNORECASE,
 )
-SCIENTIFIC_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+")
+SCIENTIFIC_PATTERN = re.compile(r"\d([.,]\d+)?E[+-]\d\d")
 CURRENCY_PATTERN = re.compile(r"US\$|[$€£¥元]|\b(USD|EUR|GBP|CNY|RMB)", re.IGNORECASE)
 NUMBER_PATTERNS = {
     ".": re.compile(r"-?(\d*|[1-9]\d{0,2}([, ']\d{3})+)(\.\d+)?"),
@@ -84,6 +84,8 @@ def parse_decimal(value: CellValue, decimal_mark: str | None) -> Decimal | None:
     text = parse_text(value)
     if not text or text in BLANK_NUMBERS:
         return None
+    if SCIENTIFIC_PATTERN.fullmatch(text):
+        return Decimal(text.replace(",", "."))
     candidates = _read_number_candidates(text)
     if not candidates:
         raise RuleError("import_not_a_number", f"{text!r} is not a number", {"value": text})

@@ -28,6 +28,7 @@ EQUIVALENT_FILES = {
     "extra_and_reordered_columns": build_csv(
         "No.,Name,Code,Remarks,Kind,Unit,Safety stock", "1,全棉汗布,2001,ok,fabric,m,1200.5"
     ),
+    "scientific_notation": build_csv(HEADER, "2001,全棉汗布,fabric,m,1.2005E+03"),
     "xlsx_numeric_code": build_xlsx(HEADER_CELLS, ROW_CELLS),
     "xlsx_merged_title": build_xlsx(["Materials"], HEADER_CELLS, ROW_CELLS, merged_ranges=["A1:E1"]),
 }
@@ -44,6 +45,14 @@ def test_equivalent_file_gives_the_same_rows(company, content):
 
 def test_xls_gives_the_same_rows_as_csv(company):
     assert preview_cells(company, read_sample("materials.xls")) == preview_cells(company, read_sample("materials.csv"))
+
+
+def test_accented_utf8_is_not_read_as_chinese(company):
+    assert preview_cells(company, build_csv(HEADER, "1,Geë Rüsô-Fiçfîfö,trim,pcs"))[0][1] == "Geë Rüsô-Fiçfîfö"
+
+
+def test_no_break_space_becomes_a_space(company):
+    assert preview_cells(company, build_csv(HEADER, "1,Cotton\u00a0twill,fabric,m"))[0][1] == "Cotton twill"
 
 
 def test_number_format_keeps_leading_zeros(company):
