@@ -2,14 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/chromium';
 import { findPython, SERVER_DIRECTORY } from './dev/python';
-import {
-  MAIL_DIRECTORY,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-  SERVER_PORT,
-  SERVER_URL,
-  TIME_ZONE,
-} from './e2e/support/environment';
+import { MAIL_DIRECTORY, PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, TIME_ZONE } from './e2e/support/environment';
 
 const STARTUP_TIMEOUT_MS = 15 * 60_000;
 
