@@ -41,7 +41,8 @@ export default defineConfig<{ language: string }>({
           gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
         },
         {
-          command: `expo export dev/preview --platform web --output-dir .expo/dist && sirv dev/preview/.expo/dist --single --etag --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+          command: `expo export --platform web --output-dir .expo/dist && sirv .expo/dist --single --etag --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+          cwd: 'dev/preview',
           env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
           port: PREVIEW_PORT,
           timeout: STARTUP_TIMEOUT_MS,
