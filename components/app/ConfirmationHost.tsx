@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { Button } from '@/components/common/Button';
@@ -9,10 +9,13 @@ import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/lib/tokens';
 import { useFeedbackStore } from '@/stores/feedback';
 
+const MAX_HEIGHT_RATIO = 0.8;
+
 /** Shows the dialog that `confirmAction` requests. */
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const confirmation = useFeedbackStore((state) => state.confirmation);
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive, resolve } = confirmation;
@@ -28,7 +31,7 @@ export function ConfirmationHost() {
         visible
         onDismiss={() => resolveConfirmation(false)}
         overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.card }]}
+        contentContainerStyle={[styles.dialog, { maxHeight, backgroundColor: colors.card }]}
       >
         <Column role="alertdialog" aria-label={title} style={styles.content}>
           <Text variant="header" role="heading">
@@ -55,7 +58,7 @@ export function ConfirmationHost() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '80%', margin: spacing.xl, padding: 20, borderRadius: radius.pill },
+  dialog: { margin: spacing.xl, padding: 20, borderRadius: radius.pill },
   content: { flexShrink: 1 },
   buttons: { marginTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,9 @@ import { radius, spacing } from '@/lib/tokens';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.9;
+const LIST_HEIGHT_RATIO = 0.85;
 
 export interface SheetControl {
   isOpen: boolean;
@@ -39,7 +42,13 @@ function OpenSheet({ close, title, header, footer, isList, children }: Omit<Shee
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const surface = { backgroundColor: colors.card, paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const windowHeight = useWindowDimensions().height;
+  // In points: on iOS, Paper applies maxHeight to an inner view, where a percentage refers to the sheet's own height.
+  const size = isList ? { height: windowHeight * LIST_HEIGHT_RATIO } : { maxHeight: windowHeight * MAX_HEIGHT_RATIO };
+  const isScreenFocused = useIsFocused();
   useEffect(() => Keyboard.dismiss(), []);
+  // The portal is above every screen, so the sheet would cover one that is opened from it.
+  if (!isScreenFocused) return null;
   return (
     <Portal>
       <Modal
@@ -47,7 +56,7 @@ function OpenSheet({ close, title, header, footer, isList, children }: Omit<Shee
         onDismiss={close}
         overlayAccessibilityLabel={t('common.cancel')}
         style={styles.modal}
-        contentContainerStyle={[styles.container, isList && styles.listContainer]}
+        contentContainerStyle={size}
       >
         <KeyboardAvoidingView behavior="padding" automaticOffset style={isList ? styles.fill : styles.shrink}>
           <View role="dialog" aria-label={title} style={[styles.surface, isList && styles.fill, surface]}>
@@ -79,8 +88,6 @@ function OpenSheet({ close, title, header, footer, isList, children }: Omit<Shee
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
-  container: { maxHeight: '90%' },
-  listContainer: { height: '85%' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   surface: { flexShrink: 1, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },

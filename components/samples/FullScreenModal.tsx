@@ -25,7 +25,7 @@ export function FullScreenModal({ title, close, children }: FullScreenModalProps
   return (
     <Portal>
       <StatusBar style="light" />
-      <Modal visible onDismiss={close} style={styles.modal} contentContainerStyle={styles.fill}>
+      <Modal visible onDismiss={close} style={styles.modal} contentContainerStyle={styles.container}>
         <View role="dialog" aria-label={title} style={[styles.fill, surface]}>
           <Row gap="none" style={styles.titleBar}>
             <IconButton icon="close" color="onInverse" label={t('common.close')} onPress={close} />
@@ -42,6 +42,8 @@ export function FullScreenModal({ title, close, children }: FullScreenModalProps
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper stretches the content for a `height` but not for `flex`.
+  container: { height: '100%' },
   fill: { flex: 1 },
   titleBar: { minHeight: 52, paddingLeft: spacing.xs, paddingRight: spacing.xs + MIN_TOUCH_SIZE },
 });

@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { encodePhoto } from '../photo-encoding';
 import type { LocalFile } from './file-store';
@@ -11,7 +12,8 @@ export interface PhotoLibrary {
 }
 
 export const photoLibrary: PhotoLibrary = {
-  requestPermission: async () => (await requestMediaLibraryPermissionsAsync()).granted,
+  // Android's picker needs no permission. Up to Android 12, the request is for storage, which the manifest omits.
+  requestPermission: async () => Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted,
   async pickPhotos(maxCount) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
