@@ -39,3 +39,16 @@ test('a sample with a photo and a bill of materials becomes an order', async ({ 
   await app.tapTab('Materials');
   await app.expectText(/Needs 600 m/);
 });
+
+test('a material added from the picker of a BOM line is selected in that line', async ({ app, company }) => {
+  await app.open(company.admin, '/samples/new');
+
+  await app.tapText('Add material');
+  await app.tapButton('Material');
+  await app.tapButton('New material');
+  await app.fill('Code', 'F-2002');
+  await app.fill('Name', 'Cotton twill');
+  await app.tapButton('Save');
+
+  await expect(app.getSheet().getByRole('button', { name: 'Material', exact: true })).toContainText('Cotton twill');
+});

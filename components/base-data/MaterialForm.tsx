@@ -11,6 +11,7 @@ import { DecimalField, TextField } from '@/components/form/TextField';
 import { useSaveBaseData } from '@/hooks/base-data/useSaveBaseData';
 import { useAccount } from '@/hooks/useAccount';
 import { type FieldProps, useForm } from '@/hooks/useForm';
+import { usePickerRequest } from '@/hooks/usePickerRequest';
 import { formatDecimalInput } from '@/lib/numbers';
 import { COMMON_UNITS, formatUnit } from '@/lib/units';
 import { decimal, optional, requiredChoice, requiredText } from '@/lib/validation';
@@ -45,10 +46,11 @@ export function MaterialForm({ material }: { material?: MaterialRead }) {
       supplierId: material?.supplierId ?? '',
       purchasePrice: formatDecimalInput(material?.purchasePrice),
     },
-    onSubmit: useSaveBaseData<z.output<typeof schema>>(
+    onSubmit: useSaveBaseData<z.output<typeof schema>, MaterialRead>(
       material,
       { create: createMaterial, update: updateMaterial },
       goBack,
+      usePickerRequest('material'),
     ),
   });
   const unit = formatUnit(form.values.unit);

@@ -11,6 +11,7 @@ import { EmailField, IntegerField, TextField } from '@/components/form/TextField
 import { useAccount } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
+import { usePickerRequest } from '@/hooks/usePickerRequest';
 import { email, integer, longText, optional, requiredChoice, requiredText, text } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
 import { createParty, type PartyRead, type PartyType, updateParty } from '@/services/generated';
@@ -30,6 +31,7 @@ export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead 
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const create = useCreateRecord(createParty);
+  const selectInPicker = usePickerRequest('party');
   // The record as the form opened: a refresh must not advance the version under the user's edits.
   const [original] = useState(party);
   const form = useForm({
@@ -45,8 +47,12 @@ export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead 
       address: party?.address ?? '',
     },
     onSubmit: async (fields) => {
-      if (original) await updateParty({ path: { id: original.id }, body: { ...fields, version: original.version } });
-      else await create({ body: { ...fields, type } });
+      if (original) {
+        await updateParty({ path: { id: original.id }, body: { ...fields, version: original.version } });
+      } else {
+        const { record } = await create({ body: { ...fields, type } });
+        if (record) selectInPicker?.(record);
+      }
       showSnackbar(t('common.saved'));
       goBack();
     },

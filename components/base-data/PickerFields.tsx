@@ -1,48 +1,54 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useUser } from '@/hooks/account/useUsers';
 import { useMaterial, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useHasRole } from '@/hooks/useAccount';
 import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
+import { requestNewRecord } from '@/hooks/usePickerRequest';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
 
 import { getMaterialSource, getPartySource, getUserSource, getWorkerSource, getWorkshopSource } from './record-sources';
-
-function buildAddFooter(label: string, route: string) {
-  return function renderAddButton(closeSheet: () => void) {
-    return (
-      <Button
-        variant="outline"
-        icon="plus"
-        label={label}
-        onPress={() => {
-          closeSheet();
-          router.push(route);
-        }}
-      />
-    );
-  };
-}
 
 /** Without `type`, it lists customers and suppliers. */
 export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead> & { type?: PartyType }) {
   const { t } = useTranslation();
   const canAdd = useHasRole(type === 'customer' ? 'sales' : 'admin');
   const party = useChosenParty(props.value);
-  const renderFooter =
-    type && canAdd ? buildAddFooter(t(`baseData.${type}.add`), `/parties/new?type=${type}`) : undefined;
-  return <RecordPickerField {...props} {...getPartySource(type)} record={party} renderFooter={renderFooter} />;
+  return (
+    <RecordPickerField<PartyRead>
+      {...props}
+      {...getPartySource(type)}
+      record={party}
+      addAction={
+        type !== undefined &&
+        canAdd && {
+          label: t(`baseData.${type}.add`),
+          openForm: (onCreate) => requestNewRecord('party', `/parties/new?type=${type}`, onCreate),
+        }
+      }
+    />
+  );
 }
 
 export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
   const { t } = useTranslation();
   const material = useRecordOrOfflineCopy('materials', props.value, useMaterial(props.value).data);
-  const renderFooter = useHasRole('admin') ? buildAddFooter(t('baseData.material.add'), '/materials/new') : undefined;
-  return <RecordPickerField {...props} {...getMaterialSource()} record={material} renderFooter={renderFooter} />;
+  const canAdd = useHasRole('admin');
+  return (
+    <RecordPickerField<MaterialRead>
+      {...props}
+      {...getMaterialSource()}
+      record={material}
+      addAction={
+        canAdd && {
+          label: t('baseData.material.add'),
+          openForm: (onCreate) => requestNewRecord('material', '/materials/new', onCreate),
+        }
+      }
+    />
+  );
 }
 
 export function WorkshopPickerField(props: RecordFieldProps<WorkshopRead>) {

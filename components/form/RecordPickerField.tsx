@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { RecordSheet, type RecordSource } from '@/components/common/RecordSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldProps } from '@/hooks/useForm';
@@ -15,7 +16,8 @@ export interface RecordFieldProps<Item> extends PickerFrameProps, FieldProps<str
 interface RecordPickerFieldProps<Item> extends RecordFieldProps<Item>, RecordSource<Item> {
   /** The record of `value`, for a value that the form started with. */
   record: Item | undefined;
-  renderFooter?: (closeSheet: () => void) => ReactNode;
+  /** A button under the list that opens the form of a new record. `onCreate` selects that record. */
+  addAction?: { label: string; openForm: (onCreate: (item: Item) => void) => void } | false;
 }
 
 export function RecordPickerField<Item extends { id: string }>(props: RecordPickerFieldProps<Item>) {
@@ -28,12 +30,31 @@ export function RecordPickerField<Item extends { id: string }>(props: RecordPick
     useRecords,
     describeRecord,
     emptyMessage,
-    renderFooter,
+    addAction,
     ...frame
   } = props;
   const sheet = useDisclosure();
   const [pickedRecord, setPickedRecord] = useState<Item>();
   const selectedRecord = [record, pickedRecord].find((item) => item?.id === value);
+
+  function selectRecord(item: Item): void {
+    setPickedRecord(item);
+    onChange(item.id);
+    onSelect?.(item);
+  }
+
+  const addButton = addAction && (
+    <Button
+      variant="outline"
+      icon="plus"
+      label={addAction.label}
+      onPress={() => {
+        sheet.close();
+        addAction.openForm(selectRecord);
+      }}
+    />
+  );
+
   return (
     <>
       <PickerButton
@@ -47,14 +68,10 @@ export function RecordPickerField<Item extends { id: string }>(props: RecordPick
         title={frame.label}
         useRecords={useRecords}
         describeRecord={describeRecord}
-        emptyMessage={emptyMessage}
+        emptyMessage={addAction ? undefined : emptyMessage}
         selectedId={value}
-        footer={renderFooter?.(sheet.close)}
-        onSelect={(item) => {
-          setPickedRecord(item);
-          onChange(item.id);
-          onSelect?.(item);
-        }}
+        footer={addButton}
+        onSelect={selectRecord}
       />
     </>
   );

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { usePhotoUpload } from '@/hooks/samples/usePhotoUpload';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
+import { usePickerRequest } from '@/hooks/usePickerRequest';
 import { bomSchema } from '@/lib/bom';
 import { longText, optional, requiredChoice, requiredText, text } from '@/lib/validation';
 import { translateError } from '@/services/api-errors';
@@ -35,16 +36,11 @@ const schema = z.object({
 });
 type SampleFields = z.output<typeof schema>;
 
-interface SampleFormProps {
-  sample?: SampleRead;
-  /** Goes back after creating the sample instead of opening it, for a picker that started the form. */
-  returnAfterSave?: boolean;
-}
-
-export function SampleForm({ sample, returnAfterSave = false }: SampleFormProps) {
+export function SampleForm({ sample }: { sample?: SampleRead }) {
   const { t } = useTranslation();
   const create = useCreateRecord(createSample);
   const uploadPhotos = usePhotoUpload();
+  const selectInPicker = usePickerRequest('sample');
   // The record as the form opened: a refresh must not advance the version under the user's edits.
   const [original] = useState(sample);
 
@@ -57,7 +53,8 @@ export function SampleForm({ sample, returnAfterSave = false }: SampleFormProps)
       // The sample exists by now, so staying on the form would invite a duplicate.
       showSnackbar(t('samplePhotos.uploadFailed', { cause: translateError(error) }));
     }
-    if (record && !returnAfterSave) router.replace(`/samples/${id}`);
+    if (record) selectInPicker?.(record);
+    if (record && !selectInPicker) router.replace(`/samples/${id}`);
     else goBack();
   }
 

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useSample, useSampleList } from '@/hooks/samples/useSamples';
 import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
+import { requestNewRecord } from '@/hooks/usePickerRequest';
 import { joinDetails } from '@/lib/units';
 import type { SampleSummary } from '@/services/generated';
 
@@ -25,18 +24,10 @@ export function SamplePickerField(props: RecordFieldProps<SampleSummary>) {
         description: joinDetails(sample.customerName, t(`samples.statuses.${sample.status}`)),
         leading: <StyleThumbnail photoId={sample.coverPhotoId} size={44} />,
       })}
-      emptyMessage={t('samples.emptyMessage')}
-      renderFooter={(closeSheet) => (
-        <Button
-          variant="outline"
-          icon="plus"
-          label={t('samples.add')}
-          onPress={() => {
-            closeSheet();
-            router.push('/samples/new?returnAfterSave=true');
-          }}
-        />
-      )}
+      addAction={{
+        label: t('samples.add'),
+        openForm: (onCreate) => requestNewRecord('sample', '/samples/new', onCreate),
+      }}
     />
   );
 }

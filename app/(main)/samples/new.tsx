@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RoleGate } from '@/components/common/StateViews';
@@ -6,10 +5,9 @@ import { SampleForm } from '@/components/samples/SampleForm';
 
 export default function NewSampleScreen() {
   const { t } = useTranslation();
-  const { returnAfterSave } = useLocalSearchParams<{ returnAfterSave?: string }>();
   return (
     <RoleGate roles={['sales']} title={t('samples.add')}>
-      <SampleForm returnAfterSave={returnAfterSave === 'true'} />
+      <SampleForm />
     </RoleGate>
   );
 }
