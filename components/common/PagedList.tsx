@@ -12,55 +12,56 @@ import { useContentPadding, useRefreshControl } from './ScrollContent';
 import { Column } from './Stack';
 import { EmptyListView, type EmptyListViewProps, NoResultsView } from './StateViews';
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Rows are recycled, so keep state such as selection outside them. */
   renderItem: (item: Item, index: number) => ReactElement;
-  /** `cards` spaces the items apart; `rows` joins `ListRow`s into one card. */
-  layout?: 'cards' | 'rows';
+  /** `cards` spaces the items apart; `rows` joins `ListRow`s into one card; `custom` adds nothing. */
+  layout?: 'cards' | 'rows' | 'custom';
   empty: EmptyListViewProps;
   /** Pass it while a search or filter is active: an empty list then shows "No results". */
   onClearFilters?: (() => void) | false;
   /** Scrolls with the list, above the items. */
   header?: ReactNode;
+  footer?: ReactNode;
   hasFloatingButton?: boolean;
 }
 
 /** A list with its loading, error, empty and no-results states, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, layout = 'cards', empty, onClearFilters, header, hasFloatingButton } = props;
+  const { query, renderItem, layout = 'cards', empty, onClearFilters, header, footer, hasFloatingButton } = props;
   const colors = useColors();
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding(hasFloatingButton);
+
+  function renderRow(item: Item, index: number, itemCount: number): ReactElement {
+    const content = renderItem(item, index);
+    if (layout === 'custom') return content;
+    if (layout === 'cards') return <View style={styles.card}>{content}</View>;
+    return (
+      <CardRow isFirst={index === 0} isLast={index === itemCount - 1}>
+        {content}
+      </CardRow>
+    );
+  }
+
   return (
     <QueryView query={query}>
       {(items) => (
         <FlashList
           data={items}
           keyExtractor={(item) => item.id}
-          renderItem={({ item, index }) =>
-            layout === 'cards' ? (
-              <View style={styles.card}>{renderItem(item, index)}</View>
-            ) : (
-              <View
-                style={[
-                  styles.row,
-                  { backgroundColor: colors.card },
-                  index === 0 && styles.firstRow,
-                  index === items.length - 1 && styles.lastRow,
-                ]}
-              >
-                {index > 0 && <Divider />}
-                {renderItem(item, index)}
-              </View>
-            )
-          }
+          renderItem={({ item, index }) => renderRow(item, index, items.length)}
           ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
           ListEmptyComponent={
             onClearFilters ? <NoResultsView onClearFilters={onClearFilters} /> : <EmptyListView {...empty} />
           }
           ListFooterComponent={
-            query.isLoadingMore ? <ActivityIndicator color={colors.secondary} style={styles.spinner} /> : null
+            query.isLoadingMore ? (
+              <ActivityIndicator color={colors.secondary} style={styles.spinner} />
+            ) : (
+              <Column>{footer}</Column>
+            )
           }
           onEndReached={query.loadMore}
           // Otherwise a record that is added at the top appears above the visible area.
@@ -72,6 +73,17 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         />
       )}
     </QueryView>
+  );
+}
+
+/** One row of a card that a virtualized list draws row by row. */
+export function CardRow({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }) {
+  const backgroundColor = useColors().card;
+  return (
+    <View style={[styles.row, { backgroundColor }, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
   );
 }
 
