@@ -195,3 +195,23 @@ test('the keypad keeps the active cell of a 20 × 40 matrix in view', async ({ a
 
   await expect(app.page.getByLabel('C11 W1', { exact: true })).toBeInViewport({ ratio: 0.9 });
 });
+
+test('a customer added from the picker is selected in the order', async ({ app, company }) => {
+  await app.open(company.admin, '/orders/new');
+
+  await tapButtons(app, 'Customer', 'New customer');
+  await app.fill('Name', 'Maison Arlet');
+  await app.tapButton('Save');
+
+  await expect(app.getButton('Customer')).toContainText('Maison Arlet');
+});
+
+test('Next scrolls to a missing ship date on a small phone', async ({ app, page, company }) => {
+  const sample = await company.createSample({ customerId: (await company.createCustomer()).id });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(company.admin, `/orders/new?sampleId=${sample.id}`);
+
+  await app.tapButton('Next');
+
+  await expect(page.getByRole('alert').filter({ visible: true })).toBeInViewport();
+});

@@ -40,6 +40,7 @@ test('shares the order list as a workbook', async ({ app, page, company }) => {
   await app.open(company.admin, '/orders');
 
   const download = page.waitForEvent('download');
+  await app.tapButton('More actions');
   await app.tapButton('Export to Excel');
 
   expect((await download).suggestedFilename()).toBe(`Orders ${getDate()}.xlsx`);

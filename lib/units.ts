@@ -30,7 +30,7 @@ export function formatQuantity(value: BigSource, unit: string): string {
 
 /** `6,000 pcs`: a count of garments. */
 export function formatPieces(count: number): string {
-  return t('units.pieces', { qty: formatNumber(count) });
+  return t('units.pieces', { count, qty: formatNumber(count) });
 }
 
 /** `1.5M` or `150万`, for chart axes. Hermes on iOS lacks Intl's compact notation. */

@@ -42,6 +42,9 @@ describe('order list', () => {
     await renderScreen(OrderListScreen, { role: 'warehouse' });
     await screen.findByText('Nordvik Apparel');
 
+    await pressButton('More actions');
+
+    expect(await screen.findByText('Export to Excel')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /New order|Sales plan/ })).toBeNull();
   });
 

@@ -53,13 +53,14 @@ export function ActionMenu({
   actions,
   icon = 'dots-horizontal',
   label,
-}: ActionListProps & { icon?: IconName; label?: string }) {
+  isLoading,
+}: ActionListProps & { icon?: IconName; label?: string; isLoading?: boolean }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   if (!actions.some(Boolean)) return null;
   return (
     <>
-      <IconButton icon={icon} label={label ?? t('common.more')} onPress={sheet.open} />
+      <IconButton icon={icon} label={label ?? t('common.more')} isLoading={isLoading} onPress={sheet.open} />
       <ActionSheet {...sheet} title={title} actions={actions} />
     </>
   );

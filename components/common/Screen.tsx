@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +35,7 @@ export function Screen({ title, isTab = false, actions, header, onBack = goBack,
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <View style={{ backgroundColor: colors.card, paddingTop: insets.top }}>
@@ -47,7 +48,11 @@ export function Screen({ title, isTab = false, actions, header, onBack = goBack,
           <Text variant={isTab ? 'screenTitle' : 'header'} role="heading" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          <View style={[styles.side, styles.actions]}>{actions}</View>
+          <View style={[styles.side, styles.actions, { minWidth: actionsWidth }]}>
+            <Row gap="none" onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+              {actions}
+            </Row>
+          </View>
         </Row>
         {header ? (
           <Column gap="sm" style={styles.header}>
@@ -83,7 +88,8 @@ const styles = StyleSheet.create({
   titleBar: { minHeight: 52, paddingHorizontal: spacing.xs },
   tabTitleBar: { minHeight: 56, paddingLeft: spacing.lg },
   title: { flexShrink: 1 },
-  side: { flexGrow: 1, flexBasis: 2 * MIN_TOUCH_SIZE, flexDirection: 'row' },
+  // Equal sides centre a short title; each keeps only the width of its buttons beside a long one.
+  side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   bottomBar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },

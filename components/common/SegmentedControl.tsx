@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SegmentsProps<Value extends string> {
+export interface SegmentsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -43,44 +43,8 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
   );
 }
 
-/** Underlined tabs for the sections of a detail screen. Place it last in the `header` of a `Screen`. */
-export function TabStrip<Value extends string>({ options, value, onChange }: SegmentsProps<Value>) {
-  const colors = useColors();
-  return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.tab}
-          >
-            <Text weight={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'text' : 'secondary'}>
-              {option.label}
-            </Text>
-            {isSelected && <View style={[styles.underline, { backgroundColor: colors.brand }]} />}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.card },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radius.input },
-  strip: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
-  stripContent: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  tab: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
-  underline: { position: 'absolute', bottom: 0, left: 5, right: 5, height: 3, borderRadius: 2 },
 });

@@ -86,16 +86,17 @@ function StepButtons({ milestone }: { milestone: MilestoneRead }) {
   const { allowedActions } = milestone;
   if (!allowedActions.includes('reschedule')) return null;
   return (
-    <Row wrap>
+    <Row>
       {allowedActions.includes('complete') && (
         <Button
           compact
+          flex
           label={t('followUp.markDone')}
           isLoading={complete.isPending}
           onPress={() => complete.run({})}
         />
       )}
-      <Button compact variant="outline" label={t('followUp.reschedule')} onPress={rescheduleSheet.open} />
+      <Button compact flex variant="outline" label={t('followUp.reschedule')} onPress={rescheduleSheet.open} />
       {rescheduleSheet.isOpen && <RescheduleSheet milestone={milestone} close={rescheduleSheet.close} />}
     </Row>
   );

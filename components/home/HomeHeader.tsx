@@ -25,7 +25,7 @@ export function HomeHeader({ unreadMessageCount }: { unreadMessageCount: number 
     <Column style={[styles.header, { backgroundColor: colors.brand }]}>
       <Row>
         <Column gap="none" flex>
-          <Text variant="screenTitle" color="onBrand" role="heading" numberOfLines={1}>
+          <Text variant="screenTitle" color="onBrand" role="heading" numberOfLines={2}>
             {t(`home.greetings.${getDayPeriod(new Date().getHours())}`, { name: user.name })}
           </Text>
           <Text variant="secondary" color="onBrand" numberOfLines={1}>

@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { radius, spacing } from '@/lib/tokens';
 import type { Role } from '@/services/generated';
 
@@ -37,6 +38,7 @@ const ACTIONS_BY_ROLE: Record<Role, (keyof typeof ACTIONS)[]> = {
 export function QuickActions() {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row align="stretch">
       {ACTIONS_BY_ROLE[useAccount().user.role].map((name, index) => {
@@ -48,14 +50,20 @@ export function QuickActions() {
             onPress={() => router.navigate(ACTIONS[name].route)}
             style={[styles.action, { backgroundColor: isPrimary ? colors.inverse : colors.card }]}
           >
-            <Icon name={ACTIONS[name].icon} size={28} color={isPrimary ? 'brand' : 'accent'} />
+            <Icon name={ACTIONS[name].icon} size={isNarrow ? 22 : 28} color={isPrimary ? 'brand' : 'accent'} />
             <Column gap="none" flex>
-              <Text variant="title" color={isPrimary ? 'onInverse' : 'text'}>
+              <Text
+                variant={isNarrow ? 'secondary' : 'title'}
+                weight="semibold"
+                color={isPrimary ? 'onInverse' : 'text'}
+              >
                 {t(`home.actions.${name}.title`)}
               </Text>
-              <Text variant="caption" color={isPrimary ? 'onInverseSecondary' : 'secondary'}>
-                {t(`home.actions.${name}.hint`)}
-              </Text>
+              {!isNarrow && (
+                <Text variant="caption" color={isPrimary ? 'onInverseSecondary' : 'secondary'}>
+                  {t(`home.actions.${name}.hint`)}
+                </Text>
+              )}
             </Column>
           </Touchable>
         );
@@ -67,9 +75,10 @@ export function QuickActions() {
 const styles = StyleSheet.create({
   action: {
     flex: 1,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.card,
   },

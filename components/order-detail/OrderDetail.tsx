@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OrderActivityTab } from '@/components/activity/OrderActivityTab';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { TabStrip } from '@/components/common/SegmentedControl';
+import { TabStrip } from '@/components/common/TabStrip';
 import { OrderFollowUpTab } from '@/components/follow-up/OrderFollowUpTab';
 import { OrderMaterialsTab } from '@/components/purchasing/OrderMaterialsTab';
 import { OrderShippingTab } from '@/components/shipments/OrderShippingTab';

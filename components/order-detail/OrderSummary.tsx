@@ -8,6 +8,7 @@ import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useToday } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { countDaysBetween, formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
@@ -35,7 +36,9 @@ function describeShipDate(t: TFunction, order: OrderRead, today: string): string
 export function OrderSummary({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const today = useToday();
-  const thumbnail = <StyleThumbnail photoId={order.coverPhotoId} size={60} />;
+  const isNarrow = useIsNarrowScreen();
+  const detailVariant = isNarrow ? 'caption' : 'secondary';
+  const thumbnail = <StyleThumbnail photoId={order.coverPhotoId} size={isNarrow ? 44 : 60} />;
   const styleLine = joinDetails(
     order.styleNo && `${order.styleNo} ${order.styleName}`,
     order.customerPoNo && t('orderDetail.customerPo', { number: order.customerPoNo }),
@@ -51,17 +54,17 @@ export function OrderSummary({ order }: { order: OrderRead }) {
       )}
       <Column gap="none" flex>
         <Row>
-          <Text variant="header" numberOfLines={1} flex>
+          <Text variant={isNarrow ? 'title' : 'header'} numberOfLines={1} flex>
             {order.customerName}
           </Text>
           <OrderStageTag stage={order.stage} />
         </Row>
         {styleLine ? (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant={detailVariant} numberOfLines={1}>
             {styleLine}
           </Text>
         ) : null}
-        <Text variant="secondary" numberOfLines={2}>
+        <Text variant={detailVariant} numberOfLines={2}>
           {joinDetails(describeTradeTerms(order), describeShipDate(t, order, today))}
         </Text>
       </Column>

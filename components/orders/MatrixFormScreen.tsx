@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -19,7 +19,13 @@ import { spacing } from '@/lib/tokens';
 
 import { QuantityKeypad } from './QuantityKeypad';
 
+export interface MatrixFormScreenHandle {
+  scrollToTop: () => void;
+  scrollToEnd: () => void;
+}
+
 interface MatrixFormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButtonProps {
+  ref?: Ref<MatrixFormScreenHandle>;
   /** Call its `markSaved` before leaving the screen after a save. */
   matrix: SizeMatrix;
   /** Shown left of the submit button: a total or a second button. */
@@ -31,7 +37,7 @@ interface MatrixFormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButton
 }
 
 /** A `FormScreen` that contains a `SizeMatrixEditor`. It shows the keypad and keeps the active cell above it. */
-export function MatrixFormScreen(props: MatrixFormScreenProps) {
+export function MatrixFormScreen({ ref, ...props }: MatrixFormScreenProps) {
   const { matrix, form, submitLabel, isDestructive, footerStart, footerButton, scrollKey, children, ...screenProps } =
     props;
   const colors = useColors();
@@ -48,6 +54,10 @@ export function MatrixFormScreen(props: MatrixFormScreenProps) {
     paddingBottom: isKeypadOpen ? spacing.md : Math.max(bottomInset, spacing.md),
   };
   useUnsavedChangesGuard((form.isDirty || isMatrixDirty) && !form.isSubmitting);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }),
+    scrollToEnd: () => scrollRef.current?.scrollToEnd(),
+  }));
 
   return (
     <Screen {...screenProps}>

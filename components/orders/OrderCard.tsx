@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/common/Stack';
 import type { OrderListItem } from '@/services/generated';
 import { OrderStageTag } from '@/components/common/OrderStageTag';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type Risk, describeRisk, getRiskLabel } from '@/lib/risks';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleSheet } from 'react-native';
@@ -57,12 +58,13 @@ export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
 
 function OrderSummary({ order }: { order: OrderListItem }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const shipText = order.shippedDate
     ? t('orderList.shipped', { date: order.shippedDate })
     : t('orderList.ships', { date: order.dueDate });
   return (
     <Row gap="md" align="flex-start">
-      <StyleThumbnail photoId={order.coverPhotoId} />
+      <StyleThumbnail photoId={order.coverPhotoId} size={isNarrow ? 40 : 56} />
       <Column gap="none" flex>
         <Row>
           <Text variant="title" numberOfLines={2} flex>

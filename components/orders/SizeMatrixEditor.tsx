@@ -15,17 +15,19 @@ import { formatPieces } from '@/lib/units';
 
 import { type DescribeCell, SizeMatrixCell } from './SizeMatrixCell';
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 88;
 const HEADER_HEIGHT = 24;
 const ROW_HEIGHT = 50;
 const MIN_CELL_WIDTH = 48;
 const MAX_CELL_WIDTH = 96;
+const SIZE_CHARACTER_WIDTH = 9;
 const MAX_FONT_SCALE = 1.3;
 
 /** Fits every size if it can. Otherwise half a column stays in view, to show that the grid scrolls. */
 function calculateCellWidth(gridWidth: number, sizeCount: number, minWidth: number): number {
   if (gridWidth >= sizeCount * minWidth) return Math.min(gridWidth / sizeCount, MAX_CELL_WIDTH);
-  return Math.max(gridWidth / (Math.floor(gridWidth / minWidth - 0.5) + 0.5), minWidth);
+  const wholeColumnCount = Math.max(Math.floor(gridWidth / minWidth - 0.5), 1);
+  return Math.max(gridWidth / (wholeColumnCount + 0.5), minWidth);
 }
 
 function useMatrixTotal(matrix: SizeMatrix, axes: MatrixAxes): number {
@@ -80,7 +82,9 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const [gridWidth, setGridWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
-  const cellWidth = calculateCellWidth(gridWidth, sizes.length, MIN_CELL_WIDTH * scale);
+  const sizeLabelWidth = Math.max(0, ...sizes.map((size) => size.length)) * SIZE_CHARACTER_WIDTH;
+  const minCellWidth = Math.min(Math.max(sizeLabelWidth, MIN_CELL_WIDTH), MAX_CELL_WIDTH);
+  const cellWidth = calculateCellWidth(gridWidth, sizes.length, minCellWidth * scale);
   const rowSize = { height: ROW_HEIGHT * scale };
   const hasSizeTotals = colours.length > 1;
 
@@ -104,7 +108,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
         </Row>
         {colours.map((colour) => (
           <View key={colour} style={[styles.label, rowSize]}>
-            <ColourLabel maxFontSizeMultiplier={1.3} name={colour} />
+            <ColourLabel isInTable maxFontSizeMultiplier={1.3} name={colour} />
             <ColourTotal matrix={matrix} colour={colour} sizes={sizes} />
           </View>
         ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ColourLabel } from '@/components/base-data/ColourLabel';
+import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
@@ -57,6 +58,7 @@ function FigureColumn({ title, quantities, total, isTotal }: FigureColumnProps) 
 export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines: readonly MatrixLine[] }) {
   const { t } = useTranslation();
   const quantities = indexQuantities(lines);
+  const borderColor = useColors().border;
   const hasTotalRow = colours.length > 1;
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
@@ -76,7 +78,7 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
           <TableCell isHeader>{null}</TableCell>
           {colours.map((colour) => (
             <TableCell key={colour}>
-              <ColourLabel maxFontSizeMultiplier={1.3} name={colour} />
+              <ColourLabel isInTable maxFontSizeMultiplier={1.3} name={colour} />
             </TableCell>
           ))}
           {hasTotalRow && (
@@ -89,6 +91,8 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
           horizontal
           onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
           onContentSizeChange={setContentWidth}
+          persistentScrollbar
+          style={hasHiddenSizes && [styles.scrollArea, { borderColor }]}
           contentContainerStyle={styles.sizes}
         >
           {sizes.map((size) => (
@@ -98,9 +102,12 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
         <FigureColumn isTotal title={t('common.total')} {...sumColumn(sizes)} />
       </Row>
       {hasHiddenSizes && (
-        <Text variant="caption" align="center">
-          {t('sizeMatrix.swipeHint', { sizeCount: sizes.length })}
-        </Text>
+        <Row gap="xs" justify="center">
+          <Icon name="gesture-swipe-horizontal" size={18} color="brandText" />
+          <Text variant="caption" color="brandText" weight="medium" style={styles.hint}>
+            {t('sizeMatrix.swipeHint', { sizeCount: sizes.length })}
+          </Text>
+        </Row>
       )}
     </Column>
   );
@@ -109,6 +116,8 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
 const styles = StyleSheet.create({
   table: { marginVertical: -spacing.xs },
   labels: { maxWidth: '32%' },
+  scrollArea: { marginLeft: spacing.xs, borderLeftWidth: 1, borderRightWidth: 1 },
+  hint: { flexShrink: 1 },
   sizes: { flexGrow: 1 },
   sizeColumn: { flexGrow: 1, minWidth: 42 },
   totalColumn: { minWidth: 52 },

@@ -56,7 +56,7 @@ export function ShipmentMatrixCard({
         <Button
           variant="text"
           compact
-          label={t(isEmpty ? 'shipments.fillRemaining' : 'common.clear')}
+          label={t(isEmpty ? 'shipments.fillRemaining' : 'shipments.clearQuantities')}
           onPress={() => matrix.setLines(isEmpty ? listRemainingLines(order.lines) : [])}
         />
       </Row>

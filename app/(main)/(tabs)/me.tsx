@@ -16,6 +16,7 @@ import { useSignOut } from '@/hooks/account/useSignOut';
 import { useAccount, useHasRole } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useHome } from '@/hooks/useHome';
+import { useSyncCounts } from '@/hooks/useQueuedRecords';
 import { joinDetails } from '@/lib/units';
 
 export default function MeScreen() {
@@ -23,6 +24,7 @@ export default function MeScreen() {
   const { user, company } = useAccount();
   const isAdmin = useHasRole('admin');
   const home = useHome().data;
+  const { pendingCount, rejectedCount } = useSyncCounts();
   const profileSheet = useDisclosure();
   const signOut = useSignOut();
   return (
@@ -72,7 +74,12 @@ export default function MeScreen() {
             onPress={() => router.push('/alerts')}
           />
           <ListRow icon="notebook-outline" title={t('account.workLog')} onPress={() => router.push('/work-logs')} />
-          <ListRow icon="cloud-sync-outline" title={t('account.sync')} onPress={() => router.push('/sync')} />
+          <ListRow
+            icon="cloud-sync-outline"
+            title={t('account.sync')}
+            trailing={<CountBadge count={pendingCount + rejectedCount} />}
+            onPress={() => router.push('/sync')}
+          />
         </ListCard>
         <PreferencesCard />
         {isAdmin && (

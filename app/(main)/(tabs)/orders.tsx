@@ -1,4 +1,3 @@
-import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { exportOrders } from '@/services/generated';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import {
@@ -8,6 +7,7 @@ import {
   hasNarrowingFilter,
   resolveStageFilter,
 } from '@/lib/order-filters';
+import { ActionMenu } from '@/components/common/ActionMenu';
 import { FloatingButton, IconButton } from '@/components/common/Button';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { OrderFilterBar } from '@/components/orders/OrderFilterBar';
@@ -16,7 +16,8 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useHasRole } from '@/hooks/useAccount';
+import { useShareWorkbook } from '@/hooks/spreadsheets/useShareWorkbook';
+import { useHasRole, useToday } from '@/hooks/useAccount';
 import { useOrderList } from '@/hooks/follow-up/useTracking';
 import { useSearch } from '@/hooks/useSearch';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,9 @@ export default function OrderListScreen() {
   const request = buildOrderListQuery(filters, search.term);
   const orders = useOrderList({ ...request, includeTotals: true });
   const totals = orders.firstPage?.totals;
+  const shareOrders = useShareWorkbook(`${t('tabs.orders')} ${useToday()}`, (options) =>
+    exportOrders({ ...options, query: request }),
+  );
   const createAction = { label: t('orderList.add'), onPress: () => router.push('/orders/new') };
 
   function clearFilters(): void {
@@ -49,10 +53,23 @@ export default function OrderListScreen() {
             label={t('followUp.title')}
             onPress={() => router.push('/follow-up')}
           />
-          {canReadPlan && (
-            <IconButton icon="target" label={t('orderList.salesPlan')} onPress={() => router.push('/sales-plan')} />
-          )}
-          <ExportButton name={t('tabs.orders')} request={(options) => exportOrders({ ...options, query: request })} />
+          <ActionMenu
+            title={t('tabs.orders')}
+            isLoading={shareOrders.isPending}
+            actions={[
+              canReadPlan && {
+                icon: 'target',
+                label: t('orderList.salesPlan'),
+                onPress: () => router.push('/sales-plan'),
+              },
+              canCreate && {
+                icon: 'file-import-outline',
+                label: t('spreadsheets.importAction'),
+                onPress: () => router.push('/import?subject=orders'),
+              },
+              { icon: 'file-export-outline', label: t('spreadsheets.export'), onPress: shareOrders.run },
+            ]}
+          />
         </>
       }
       header={

@@ -4,13 +4,14 @@ import { UserPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { goBack } from '@/components/common/Screen';
-import { FieldRow } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { buildDraftValues, orderDetailsSchema } from '@/lib/order-form';
 import { showSnackbar } from '@/services/feedback';
 import { type OrderRead, updateOrder } from '@/services/generated';
+
+import { PortFields } from './PortFields';
 
 /** Edits the fields of a confirmed order that need no amendment. */
 export function OrderDetailsForm({ order }: { order: OrderRead }) {
@@ -35,20 +36,7 @@ export function OrderDetailsForm({ order }: { order: OrderRead }) {
           autoCorrect={false}
           isOptional
         />
-        <FieldRow>
-          <TextField
-            {...form.getField('portOfLoading')}
-            flex
-            label={t('orderEditor.portOfLoading')}
-            autoCapitalize="words"
-          />
-          <TextField
-            {...form.getField('portOfDischarge')}
-            flex
-            label={t('orderEditor.portOfDischarge')}
-            autoCapitalize="words"
-          />
-        </FieldRow>
+        <PortFields form={form} />
         <TextField {...form.getField('notes')} label={t('common.notes')} multiline isOptional />
       </Card>
       {order.allowedActions.includes('amend') && <Notice tone="neutral" title={t('errors.amendment_required')} />}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 
@@ -18,10 +18,9 @@ import { buildOrderSchema, type OrderFormValues } from '@/lib/order-form';
 import { applyPricing } from '@/lib/order-pricing';
 import type { MatrixAxes, MatrixLine } from '@/lib/size-matrix';
 import { joinDetails } from '@/lib/units';
-import { showSnackbar } from '@/services/feedback';
 import type { OrderRead } from '@/services/generated';
 
-import { MatrixFormScreen } from '../MatrixFormScreen';
+import { MatrixFormScreen, type MatrixFormScreenHandle } from '../MatrixFormScreen';
 import { PriceFields } from './PriceFields';
 import { QuantitiesCard, validateOrderMatrix } from './QuantitiesCard';
 import { RunningTotal } from './RunningTotal';
@@ -39,7 +38,7 @@ interface OrderEditorProps {
   /** The draft to update. Without it, the editor creates an order. */
   draft?: OrderRead;
   repeatOf?: OrderRead;
-  /** Icon buttons at the right of the title. */
+  /** Icon buttons at the right of the title, on the first step. */
   actions?: ReactNode;
 }
 
@@ -50,6 +49,7 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
   const getLastExchangeRate = useLastExchangeRate();
   const saveOrder = useSaveOrder(draft);
   const matrix = useSizeMatrix(initialMatrix);
+  const screenRef = useRef<MatrixFormScreenHandle>(null);
   const [stepIndex, setStepIndex] = useState(STYLE_STEP);
   const [shouldSubmit, setShouldSubmit] = useState(false);
   const form = useForm({
@@ -88,7 +88,10 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
   );
 
   function completeStyleStep(): void {
-    if (!form.validateFields(['customerId', 'customerPoNo', 'orderDate', 'shipDate'])) return;
+    const isCustomerValid = form.validateFields(['customerId', 'customerPoNo']);
+    const areDatesValid = form.validateFields(['orderDate', 'shipDate']);
+    if (!isCustomerValid) return screenRef.current?.scrollToTop();
+    if (!areDatesValid) return screenRef.current?.scrollToEnd();
     const currency = values.currency || customer?.currency || baseCurrency;
     form.setValues({ currency, exchangeRate: values.exchangeRate || getLastExchangeRate(currency) });
     openStep(QUANTITIES_STEP);
@@ -99,7 +102,7 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
     if (!validateOrderMatrix(matrix)) return;
     if (form.validateFields(['unitPrice', 'exchangeRate'])) openStep(TERMS_STEP);
     // A long matrix pushes these fields and their errors out of view.
-    else showSnackbar(t('orderEditor.checkPrice'));
+    else screenRef.current?.scrollToEnd();
   }
 
   function saveForm(withSubmission: boolean): void {
@@ -144,10 +147,11 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
   const stepLabels = [t('orderEditor.steps.style'), t('orderEditor.steps.quantities'), t('orderEditor.steps.terms')];
   return (
     <MatrixFormScreen
+      ref={screenRef}
       matrix={matrix}
       form={form}
       title={title}
-      actions={actions}
+      actions={stepIndex === STYLE_STEP && actions}
       header={
         <Stepper
           labels={stepLabels}

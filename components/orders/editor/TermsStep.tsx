@@ -19,6 +19,8 @@ import { type OrderFormValues, TRADE_TERMS } from '@/lib/order-form';
 import { applyPricing, calculateOrderTotal } from '@/lib/order-pricing';
 import { formatPieces, joinDetails } from '@/lib/units';
 
+import { PortFields } from './PortFields';
+
 interface TermsStepProps {
   form: Form<OrderFormValues>;
   matrix: SizeMatrix;
@@ -76,20 +78,7 @@ export function TermsStep(props: TermsStepProps) {
           label={t('orderEditor.tradeTerms')}
           options={tradeTerms}
         />
-        <FieldRow>
-          <TextField
-            {...form.getField('portOfLoading')}
-            flex
-            label={t('orderEditor.portOfLoading')}
-            autoCapitalize="words"
-          />
-          <TextField
-            {...form.getField('portOfDischarge')}
-            flex
-            label={t('orderEditor.portOfDischarge')}
-            autoCapitalize="words"
-          />
-        </FieldRow>
+        <PortFields form={form} />
       </Card>
       <Card>
         <ChoiceField

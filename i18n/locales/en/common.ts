@@ -14,7 +14,6 @@ export const common = {
   loading: 'Loading',
   more: 'More actions',
   next: 'Next',
-  none: 'None',
   notes: 'Notes',
   open: 'Open',
   optional: 'Optional',
@@ -88,7 +87,8 @@ export const formats = {
 };
 
 export const units = {
-  pieces: '{{qty}} pcs',
+  pieces_one: '{{qty}} pc',
+  pieces_other: '{{qty}} pcs',
   m: 'm',
   yd: 'yd',
   kg: 'kg',

@@ -192,7 +192,7 @@ export const risks = {
 };
 
 export const globalSearch = {
-  placeholder: 'Order, PO, style, company or material',
+  placeholder: 'Order, PO, style or name',
   idleTitle: 'Find any record',
   idleMessage: 'Type an order or PO number, a style, a customer, a supplier or a material.',
   orders: 'Orders',

@@ -46,7 +46,6 @@ export const orderEditor = {
   skipSampleApprovalsHint: 'The lab dip and PP sample steps start as skipped.',
   coloursAndSizes: 'Colours and sizes',
   quantityRequired: 'Enter a quantity for at least one colour and size.',
-  checkPrice: 'Check the unit price and the exchange rate.',
   tooManyLines: 'An order can have at most {{max}} filled cells.',
   unitPrice: 'Unit price',
   perPiece: '{{currency}} / pc',

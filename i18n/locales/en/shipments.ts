@@ -24,6 +24,7 @@ export const shipments = {
   receivable: 'Receivable',
   recordedBy: 'Recorded by',
   matrixHint: 'Prefilled with what remains. Tap a figure to edit.',
+  clearQuantities: 'Clear',
   fillRemaining: 'Fill',
   excessCells_one: '{{count}} line is above its tolerance',
   excessCells_other: '{{count}} lines are above their tolerance',

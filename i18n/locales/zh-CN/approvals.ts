@@ -59,9 +59,9 @@ export const approvals: Translation<typeof en.approvals> = {
     title: '还没有人可以审批',
     message: '金额超过 {{threshold}} 须由您以外的人审批。已填内容会保留，完成以下任一项后再提交即可。',
     invite: '邀请同事',
-    inviteHint: '管理员或财务可以审批。',
-    changeThreshold: '调整审批额度',
-    changeThresholdHint: '不超过额度的单据无需审批。',
+    inviteHint: '管理员或会计可以审批。',
+    changeThreshold: '调整审批限额',
+    changeThresholdHint: '不超过限额的单据无需审批。',
   },
 };
 
@@ -69,7 +69,7 @@ export const approvalErrors: Translation<typeof en.approvalErrors> = {
   approval_not_pending: '该申请已被处理或撤回。',
   comment_required: '请填写驳回意见。',
   document_pending: '{{documentNo}} 正在审批中，暂不能修改。',
-  no_approver: '没有其他人可以审批，请邀请同事或调整审批额度。',
+  no_approver: '没有其他人可以审批，请邀请同事或调整审批限额。',
   not_approver: '您不是该申请的审批人。',
   not_requester: '只有申请人可以撤回。',
   own_approval: '不能审批自己提交的申请。',

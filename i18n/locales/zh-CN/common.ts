@@ -17,7 +17,6 @@ export const common: Translation<typeof en.common> = {
   loading: '加载中',
   more: '更多操作',
   next: '下一步',
-  none: '无',
   notes: '备注',
   open: '打开',
   optional: '选填',
@@ -97,7 +96,7 @@ export const formats: Translation<typeof en.formats> = {
 };
 
 export const units: Translation<typeof en.units> = {
-  pieces: '{{qty}} 件',
+  pieces_other: '{{qty}} 件',
   m: '米',
   yd: '码',
   kg: '公斤',

@@ -83,7 +83,7 @@ export const followUp: Translation<typeof en.followUp> = {
   skipped: '已跳过',
   doneCount: '{{doneCount}} / {{stepCount}}',
   shipDate: '交期',
-  balanceShipDate: '余量交期',
+  balanceShipDate: '余数交期',
   forecast: '预计出货',
   shippedOn: '实际出货',
   delay_other: '晚 {{count}} 天',

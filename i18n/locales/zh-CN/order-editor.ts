@@ -49,7 +49,6 @@ export const orderEditor: Translation<typeof en.orderEditor> = {
   skipSampleApprovalsHint: '这两个跟单节点将自动跳过。',
   coloursAndSizes: '颜色尺码',
   quantityRequired: '请至少填写一个颜色尺码的数量。',
-  checkPrice: '请检查单价和汇率。',
   tooManyLines: '一张订单最多填写 {{max}} 格。',
   unitPrice: '单价',
   perPiece: '{{currency}} / 件',

@@ -23,7 +23,7 @@ export const salesPlan: Translation<typeof en.salesPlan> = {
   piecesOfTarget: '已接单 {{booked}}，计划 {{target}}',
   describeMonth: '{{month}}：目标 {{target}}，已接单 {{booked}}，已出货 {{shipped}}',
   byMonth: '按月明细',
-  noOrders: '本月没有出货订单。',
+  noOrders: '没有交期在本月的订单。',
   shipsOn: '交期 {{date}}',
   showMore: '显示更多',
   emptyTitle: '{{year}} 年还没有计划',

@@ -27,6 +27,7 @@ export const shipments: Translation<typeof en.shipments> = {
   receivable: '应收金额',
   recordedBy: '登记人',
   matrixHint: '已按未出数量预填，点按数字即可修改。',
+  clearQuantities: '清零',
   fillRemaining: '填入',
   excessCells_other: '{{count}} 个色码超出溢装范围',
   excessCellsMessage: '总数未超限，仍可保存。',
