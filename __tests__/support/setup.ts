@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/i18n';
 
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -22,4 +23,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+// TanStack Query notifies components from a timeout, which would run after the enclosing act() has ended.
+notifyManager.setScheduler(queueMicrotask);
+
+// FlashList sets its loaded state from an animation frame, outside act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
 }));
