@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import { WebView } from 'react-native-webview';
 
+import { TEXT_ZOOM_PCT } from './printer';
+
 export interface DocumentPageProps {
   html: string;
   label: string;
@@ -20,6 +22,7 @@ function WebViewPage({ html, label, backgroundColor }: DocumentPageProps) {
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      textZoom={TEXT_ZOOM_PCT}
       style={{ backgroundColor }}
     />
   );

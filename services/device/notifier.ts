@@ -30,9 +30,10 @@ async function saveChannel(name: string): Promise<void> {
   });
 }
 
-function toPermission({ granted, status }: Notifications.NotificationPermissionsStatus): NotificationPermission {
+/** Android 13 reports the status `denied` before its first prompt, so only `canAskAgain` shows that none was made. */
+function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) return 'granted';
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const notifier: Notifier = {

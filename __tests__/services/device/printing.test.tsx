@@ -30,6 +30,12 @@ describe('printer', () => {
     );
   });
 
+  it('prints at 100% text zoom', async () => {
+    await printer.printToPdf('<p>Invoice</p>', 'INV-0001.pdf');
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   it('renames the PDF, replacing an earlier copy', async () => {
     const file = await printer.printToPdf('<p>Invoice</p>', 'INV-0001.pdf');
 

@@ -7,19 +7,23 @@ import { notifier } from '@/services/device/notifier';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(() => ({
     notification: { request: { content: { data: { refId: 'task-1' } } } },
   })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied', canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied', canAskAgain: false })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
 describe('notifier', () => {
+  it('reports the denied status of a new Android 13 install as undetermined', async () => {
+    expect(await notifier.getPermission()).toBe('undetermined');
+  });
+
   it('creates the Android channel before it asks for permission', async () => {
     const permission = await notifier.requestPermission('Alerts');
 

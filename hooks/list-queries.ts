@@ -16,3 +16,8 @@ export function toSinglePage<Data, Item>(query: QueryState<Data>, getItems: (dat
     loadMore: () => {},
   };
 }
+
+/** For items that are held on the device and need no request. */
+export function toLoadedQuery<Item>(items: Item[]): PagedQuery<Item> {
+  return toSinglePage({ data: items, dataUpdatedAt: 0, error: null, refetch: async () => {} }, (data) => data);
+}
