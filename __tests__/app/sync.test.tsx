@@ -12,6 +12,7 @@ import { listFieldGroups } from '@/lib/editable-fields';
 import { enqueueRecord, getQueuedRecords, type RecordRequest, requireAccountScope } from '@/services/sync/queue';
 
 import { buildParty } from '../fixtures/base-data';
+import { buildProductionRecord } from '../fixtures/production';
 import {
   api,
   currentRoute,
@@ -91,6 +92,22 @@ describe('sync screen', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  it('resends output above the tolerance with allowExcess on "Record anyway"', async () => {
+    const body = { id: 'output-1', process: 'packing', qty: 4000, date: '2027-01-05', allowExcess: false };
+    const params = { totalQty: 4000, maxQty: 1030, orderQty: 1000 };
+    api.reject('POST /production-records', 422, 'output_exceeds_tolerance', { params });
+    await renderScreen(SyncScreen);
+    await queueOffline({ id: body.id, operation: 'createProductionRecord', body });
+    await setOnline(true);
+    await screen.findByText(/1,030/);
+    api.respond('POST /production-records', buildProductionRecord(), 201);
+
+    await pressButton('Record anyway');
+
+    await screen.findByText('Everything is synced');
+    expect(api.getRequests('POST /production-records').at(-1)?.body).toEqual({ ...body, allowExcess: true });
   });
 
   it('discards a record only after confirmation', async () => {

@@ -11,7 +11,7 @@ import { useDiscardRecord } from '@/hooks/useDiscardRecord';
 import { formatTimestamp } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
-import { retryRecord } from '@/services/sync/queue';
+import { editRecord, retryRecord } from '@/services/sync/queue';
 import type { QueuedRecord } from '@/stores/sync-queue';
 
 import { describeQueuedRecord } from './describe-record';
@@ -44,17 +44,26 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
           <Notice tone="danger" title={translateRejection(record.rejection)} />
           <Row>
             <Button compact flex variant="outline" label={t('common.discard')} onPress={() => void discard(record)} />
-            <Button
-              compact
-              flex
-              variant="outline"
-              label={t('sync.retry')}
-              onPress={() => void retryRecord(record.id)}
-            />
+            <RetryButton record={record} />
             {!record.attachment && <Button compact flex label={t('common.edit')} onPress={openRecord} />}
           </Row>
         </Column>
       )}
     </>
+  );
+}
+
+/** Output above the tolerance would be rejected again unchanged, so its retry confirms the excess. */
+function RetryButton({ record: { id, body, rejection } }: { record: QueuedRecord }) {
+  const { t } = useTranslation();
+  const isExcess = rejection?.code === 'output_exceeds_tolerance';
+  return (
+    <Button
+      compact
+      flex
+      variant="outline"
+      label={t(isExcess ? 'production.recordAnyway' : 'sync.retry')}
+      onPress={() => void (isExcess ? editRecord(id, { ...body, allowExcess: true }) : retryRecord(id))}
+    />
   );
 }
