@@ -2,13 +2,24 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import ProductionScreen from '@/app/(main)/production';
 import NewOutputScreen from '@/app/(main)/production/new';
+import { OrderProductionCard } from '@/components/production/OrderProductionCard';
 import { buildPage } from '@/dev/fakes/api';
 import { getTodayInTimeZone } from '@/lib/dates';
+import type { OrderAction } from '@/services/generated';
 
 import { buildCompany } from '../fixtures/account';
 import { buildWorker, buildWorkshop } from '../fixtures/base-data';
+import { buildOrder } from '../fixtures/orders';
 import { buildOrderProduction, buildProductionRecord, buildProgressItem } from '../fixtures/production';
-import { api, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import {
+  api,
+  fillField,
+  pressButton,
+  pressText,
+  renderScreen,
+  renderWithProviders,
+  setOnline,
+} from '../support/render';
 
 beforeEach(() => {
   const factory = buildWorkshop({ id: 'workshop-2', name: 'Hengda Garments', isOutsideFactory: true });
@@ -19,6 +30,22 @@ beforeEach(() => {
   api.respond('GET /production-daily-output', { items: [] });
   api.respond('GET /production-records', buildPage([buildProductionRecord()]));
   api.respond('POST /production-records', buildProductionRecord());
+});
+
+describe('order production card', () => {
+  it.each([
+    ['production', 0],
+    ['admin', 1],
+  ] as const)('leaves "Record output" to the action bar only where that has it: %s', async (role, buttonCount) => {
+    const allowedActions: OrderAction[] = role === 'admin' ? ['record_shipment'] : [];
+    await renderWithProviders(<OrderProductionCard order={buildOrder({ stage: 'in_production', allowedActions })} />, {
+      role,
+    });
+
+    await screen.findByText(/pcs finished/);
+
+    expect(screen.queryAllByRole('button', { name: 'Record output' })).toHaveLength(buttonCount);
+  });
 });
 
 describe('progress', () => {

@@ -7,7 +7,9 @@ import { QueryView } from '@/components/common/QueryView';
 import { Text } from '@/components/common/Text';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useOrderProduction } from '@/hooks/production/useProduction';
+import { useAccount } from '@/hooks/useAccount';
 import { formatDate } from '@/lib/dates';
+import { listOrderCommands, selectBarCommands } from '@/lib/order-commands';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
 
@@ -17,6 +19,8 @@ import { ProcessBars } from './ProcessBars';
 export function OrderProductionCard({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const query = useOrderProduction(order.id);
+  const { role } = useAccount().user;
+  const isInActionBar = selectBarCommands(listOrderCommands(order, role)).primary === 'record_output';
   const detailsLink = (
     <CardLink label={t('production.details')} onPress={() => router.push(`/production?orderId=${order.id}`)} />
   );
@@ -38,7 +42,7 @@ export function OrderProductionCard({ order }: { order: OrderRead }) {
             ) : (
               <Text variant="secondary">{t('production.noOutput')}</Text>
             )}
-            {canRecord && (
+            {canRecord && !isInActionBar && (
               <Button
                 compact
                 variant="outline"
