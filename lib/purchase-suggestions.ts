@@ -4,6 +4,7 @@ import Big from 'big.js';
 import type { NamedReference, PurchaseSuggestionRead } from '@/services/generated';
 
 import { roundAmount, sumDecimals } from './numbers';
+import { matchesSearch } from './text-search';
 
 /** What the buyer changed on a suggestion. */
 export interface SuggestionEdit {
@@ -25,11 +26,8 @@ export function applySuggestionEdit(suggestion: PurchaseSuggestionRead, edit?: S
 }
 
 export function filterSuggestions(suggestions: Suggestion[], search: string): Suggestion[] {
-  const term = search.toLowerCase();
   return suggestions.filter(({ code, name, supplier, orders }) =>
-    [code, name, supplier?.name, ...orders.map((order) => order.orderNo)].some((text) =>
-      text?.toLowerCase().includes(term),
-    ),
+    matchesSearch(search, code, name, supplier?.name, ...orders.map((order) => order.orderNo)),
   );
 }
 

@@ -95,6 +95,17 @@ describe('payroll run', () => {
     });
   });
 
+  it('finds a worker by name', async () => {
+    const run = buildPayrollRun();
+    const otherLines = run.lines.map((line) => ({ ...line, workerId: 'worker-2', workerName: 'Yang Guilan' }));
+    await renderRun({ ...run, lines: [...run.lines, ...otherLines] });
+
+    await fillField('Search', 'yang');
+
+    await waitFor(() => expect(screen.queryByText('Zhang Xiuying')).toBeNull());
+    expect(screen.getByText('Yang Guilan')).toBeOnTheScreen();
+  });
+
   it('asks before approving', async () => {
     await renderRun();
 

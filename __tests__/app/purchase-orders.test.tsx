@@ -8,6 +8,7 @@ import { buildPage } from '@/dev/fakes/api';
 import type { PurchaseOrderRead } from '@/services/generated';
 
 import { buildMaterial } from '../fixtures/base-data';
+import { buildDeposit } from '../fixtures/finance';
 import { buildPurchaseLine, buildPurchaseOrder, buildPurchaseReceipt } from '../fixtures/purchasing';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 
@@ -23,6 +24,23 @@ describe('purchase order', () => {
     await screen.findByText('Keqiao Mill');
 
     expect(screen.queryByRole('button', { name: /Submit|Edit|Receive$|More actions/ })).toBeNull();
+  });
+
+  it('lists its payments for the accountant', async () => {
+    api.respond('GET /purchase-orders/{id}', buildPurchaseOrder({ status: 'ordered', orderedDate: '2027-01-05' }));
+    api.respond('GET /ledger-entries', buildPage([buildDeposit({ kind: 'cash_out', entryNo: 'PAY-0001' })]));
+
+    await renderScreen(PurchaseOrderScreen, { params: { id: 'purchase-order-1' }, role: 'finance' });
+
+    expect(await screen.findByText('PAY-0001')).toBeOnTheScreen();
+  });
+
+  it('requests no ledger entries for a buyer', async () => {
+    await renderPurchaseOrder(PurchaseOrderScreen, { status: 'ordered', orderedDate: '2027-01-05' });
+
+    await screen.findByText('Keqiao Mill');
+
+    expect(api.getRequests('GET /ledger-entries')).toEqual([]);
   });
 
   it('says that a submitted purchase order awaits approval', async () => {

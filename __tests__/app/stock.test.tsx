@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import SupplyScreen from '@/app/(main)/(tabs)/supply';
 import StockItemScreen from '@/app/(main)/stock/[id]';
 import AdjustStockScreen from '@/app/(main)/stock/adjust';
 import IssueStockScreen from '@/app/(main)/stock/issue';
@@ -7,22 +8,12 @@ import IssueOrderScreen from '@/app/(main)/stock/issue-order';
 import ReceiveStockScreen from '@/app/(main)/stock/receive';
 import StockReportScreen from '@/app/(main)/stock/report';
 import ReturnStockScreen from '@/app/(main)/stock/return';
-import { StockList } from '@/components/stock/StockList';
 import { buildPage } from '@/dev/fakes/api';
-import type { OrderStockLine, StockReport } from '@/services/generated';
+import type { OrderStockLine, Role, StockReport } from '@/services/generated';
 
 import { buildMaterial } from '../fixtures/base-data';
 import { buildMovement, buildOrderStockLine, buildStockItem, ORDER_REFERENCE } from '../fixtures/stock';
-import {
-  api,
-  currentRoute,
-  fillField,
-  pressButton,
-  pressText,
-  renderScreen,
-  renderWithProviders,
-  setOnline,
-} from '../support/render';
+import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 
 const MATERIAL_PARAMS = { params: { materialId: 'material-1' } };
 
@@ -43,24 +34,36 @@ async function expectBodies(route: string, bodies: object[]) {
 }
 
 describe('stock list', () => {
-  const list = <StockList search="" onClearSearch={jest.fn()} />;
+  function renderStockList(role?: Role) {
+    return renderScreen(SupplyScreen, { params: { segment: 'stock' }, role });
+  }
 
   it('marks a material below its safety stock', async () => {
-    await renderWithProviders(list);
+    await renderStockList();
 
     expect(await screen.findByRole('button', { name: 'Cotton piqué' })).toHaveTextContent(/90 mLow stock/);
   });
 
   it('requests only low stock when the warning is pressed', async () => {
-    await renderWithProviders(list);
+    await renderStockList();
 
     await pressText('1 material is below its safety stock');
 
     expect(api.getRequests('GET /stock').at(-1)?.query.lowStock).toBe('true');
   });
 
+  it('exports with the chosen filter', async () => {
+    api.respond('GET /exports/stock', new ArrayBuffer(0));
+    await renderStockList();
+
+    await pressButton('Fabric');
+    await pressButton(/^Export/);
+
+    await waitFor(() => expect(api.getRequests('GET /exports/stock')).toMatchObject([{ query: { kind: 'fabric' } }]));
+  });
+
   it('has no stock forms for a merchandiser', async () => {
-    await renderWithProviders(list, { role: 'sales' });
+    await renderStockList('sales');
     await screen.findByText('Cotton piqué');
 
     expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
@@ -68,7 +71,7 @@ describe('stock list', () => {
 
   it('offers to add the first material when empty', async () => {
     api.respond('GET /stock/summary', { materialCount: 0, lowStockCount: 0, stockValue: '0' });
-    await renderWithProviders(list);
+    await renderStockList();
 
     await pressButton('New material');
 

@@ -51,7 +51,7 @@ describe('suggestions', () => {
   it('shows "No results" for a search without matches', async () => {
     await renderSuggestions();
 
-    await pressButton('Search');
+    await pressButton('Show search');
     await fillField('Search', 'zipper');
 
     expect(await screen.findByText('No results')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { PagedList } from '@/components/common/PagedList';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
 import { Text } from '@/components/common/Text';
-import { toSinglePage } from '@/hooks/finance/list-queries';
+import { toSinglePage } from '@/hooks/list-queries';
 import { usePartyBalances } from '@/hooks/finance/useLedger';
 import { useAccount } from '@/hooks/useAccount';
 import type { Search } from '@/hooks/useSearch';

@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/common/Button';
 import { BottomBar } from '@/components/common/Screen';
 import { DateSheet } from '@/components/form/DateField';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
-import { useHasRole, useToday } from '@/hooks/useAccount';
+import { useToday } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNoApproverOffer } from '@/hooks/useNoApproverOffer';
@@ -30,8 +30,7 @@ interface ActionsProps {
 /** The header's print button and menu. */
 export function PurchaseOrderMenu({ purchaseOrder }: ActionsProps) {
   const { t } = useTranslation();
-  const { id, poNo, status, orderedDate, allowedActions } = purchaseOrder;
-  const canPay = useHasRole('finance') && orderedDate !== null && status !== 'cancelled';
+  const { id, poNo, allowedActions } = purchaseOrder;
   const closeSheet = useDisclosure();
   const cancelSheet = useDisclosure();
   return (
@@ -44,11 +43,6 @@ export function PurchaseOrderMenu({ purchaseOrder }: ActionsProps) {
       <ActionMenu
         title={poNo}
         actions={[
-          canPay && {
-            label: t('purchasing.recordDeposit'),
-            icon: 'cash-minus',
-            onPress: () => router.push(`/finance/payments/new?kind=cash_out&purchaseOrderId=${id}`),
-          },
           allowedActions.includes('close') && {
             label: t('purchasing.close'),
             icon: 'package-variant-closed-check',

@@ -14,8 +14,9 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { PurchaseOrderLedgerCard } from '@/components/finance/PurchaseOrderLedgerCard';
 import { PendingRecords } from '@/components/sync/PendingRecords';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useHasRole } from '@/hooks/useAccount';
 import { formatDate } from '@/lib/dates';
 import { formatAmount, formatMoney, formatNumber, formatPercent, formatPrice } from '@/lib/numbers';
 import { calculatePercent } from '@/lib/purchase-orders';
@@ -33,7 +34,8 @@ interface DetailProps {
 export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
-  const { currency, lines, orders } = purchaseOrder;
+  const canReadLedger = useHasRole('finance');
+  const { currency, lines, orders, orderedDate } = purchaseOrder;
   return (
     <ScrollContent>
       <Notices purchaseOrder={purchaseOrder} />
@@ -48,6 +50,7 @@ export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
         ))}
       </ListCard>
       <ReceiptsCard purchaseOrder={purchaseOrder} />
+      {canReadLedger && orderedDate && <PurchaseOrderLedgerCard purchaseOrder={purchaseOrder} />}
       {orders.length > 0 && (
         <ListCard title={t('purchasing.servedOrders')}>
           {orders.map((order) => (

@@ -15,7 +15,7 @@ export interface PurchaseOrderFilter {
   isOverdue: boolean;
 }
 
-export const EMPTY_FILTER: PurchaseOrderFilter = { status: null, supplier: null, isOverdue: false };
+export const EMPTY_PURCHASE_ORDER_FILTER: PurchaseOrderFilter = { status: null, supplier: null, isOverdue: false };
 const STATUSES: PurchaseOrderStatus[] = [...OPEN_STATUSES, 'received', 'cancelled'];
 
 function listStatuses(status: StatusFilter): PurchaseOrderStatus[] {

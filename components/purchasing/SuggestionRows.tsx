@@ -2,21 +2,19 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { FigureGrid } from '@/components/stock/FigureGrid';
 import { useColors } from '@/hooks/useColors';
 import { formatNumber } from '@/lib/numbers';
 import type { Suggestion } from '@/lib/purchase-suggestions';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
-
-// Below this window width, the four figures form two rows.
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 type CheckState = boolean | 'mixed';
 
@@ -77,36 +75,18 @@ function describeDemand({ orders }: Suggestion): string {
 /** The terms of the suggestion formula. */
 export function SuggestionFigures({ suggestion }: { suggestion: Suggestion }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const figures = [
     { label: t('suggestions.needed'), qty: suggestion.requiredQty },
     { label: t('suggestions.onHand'), qty: suggestion.onHand },
     { label: t('suggestions.onOrder'), qty: suggestion.onOrder },
     { label: t('suggestions.safetyStock'), qty: suggestion.safetyStock },
   ];
+  const { unplacedQty, unit } = suggestion;
   return (
-    <Column gap="xs" style={[styles.figures, { backgroundColor: useColors().page }]}>
-      <Row justify="space-between" gap="xs" wrap>
-        {figures.map(({ label, qty }, index) => (
-          <Column
-            key={label}
-            gap="none"
-            style={isNarrow ? styles.gridFigure : index === figures.length - 1 && styles.lastFigure}
-          >
-            <Text variant="caption">{label}</Text>
-            <Text variant="secondary" weight="semibold" color="text" tabular>
-              {formatNumber(qty)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
-      {Big(suggestion.unplacedQty).gt(0) && (
-        <Text variant="caption" color="warning">
-          {t('suggestions.unplaced', { qty: formatQuantity(suggestion.unplacedQty, suggestion.unit) })}
-        </Text>
-      )}
-    </Column>
+    <FigureGrid
+      figures={figures.map(({ label, qty }) => ({ label, value: formatNumber(qty) }))}
+      warning={Big(unplacedQty).gt(0) && t('suggestions.unplaced', { qty: formatQuantity(unplacedQty, unit) })}
+    />
   );
 }
 
@@ -180,7 +160,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
   },
   materialContent: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
-  gridFigure: { width: '48%' },
-  lastFigure: { alignItems: 'flex-end' },
-  figures: { borderRadius: radius.input, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -1,11 +1,9 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CardLink } from '@/components/common/Card';
-import { Chip, ChipBar } from '@/components/common/Chip';
 import { ListRow } from '@/components/common/ListRow';
 import { HeadlineAmount } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
@@ -18,41 +16,27 @@ import { Text } from '@/components/common/Text';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useStockList, useStockSummary } from '@/hooks/stock/useStock';
 import { useAccount, useHasRole } from '@/hooks/useAccount';
-import { useColors } from '@/hooks/useColors';
 import { formatNumber } from '@/lib/numbers';
-import { spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
-import type { MaterialKind, StockItemRead, StockSummary } from '@/services/generated';
+import type { StockItemRead, StockSummary } from '@/services/generated';
 
-import { MaterialKindChips } from './MaterialKindChips';
 import { MaterialTile } from './MaterialTile';
 import { StockActionBar } from './StockActionBar';
+import { hasStockFilter, type StockFilter } from './StockFilters';
 
 interface StockListProps {
   search: string;
-  onClearSearch: () => void;
+  filter: StockFilter;
+  onShowLowStock: () => void;
+  onClearFilters: () => void;
 }
 
-export function StockList({ search, onClearSearch }: StockListProps) {
+export function StockList({ search, filter, onShowLowStock, onClearFilters }: StockListProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const isAdmin = useHasRole('admin');
-  const [kind, setKind] = useState<MaterialKind | null>(null);
-  const [lowStock, setLowStock] = useState(false);
-  const query = useStockList({ search, kind: kind ?? undefined, lowStock });
+  const query = useStockList({ search, ...filter });
   const summary = useStockSummary().data;
-  const hasChipFilter = kind !== null || lowStock;
-  const isFiltered = hasChipFilter || search !== '';
-
-  function clearChipFilters(): void {
-    setKind(null);
-    setLowStock(false);
-  }
-
-  function clearFilters(): void {
-    clearChipFilters();
-    onClearSearch();
-  }
+  const isFiltered = hasStockFilter(filter) || search !== '';
 
   if (summary?.materialCount === 0) {
     return (
@@ -68,23 +52,14 @@ export function StockList({ search, onClearSearch }: StockListProps) {
   }
   return (
     <>
-      <View style={[styles.filters, { backgroundColor: colors.card }]}>
-        <ChipBar>
-          <Chip label={t('common.all')} isSelected={!hasChipFilter} onPress={clearChipFilters} />
-          <MaterialKindChips value={kind} onChange={setKind} />
-          <Chip label={t('stock.lowStock')} isSelected={lowStock} onPress={() => setLowStock(!lowStock)} />
-        </ChipBar>
-      </View>
       <View style={styles.list}>
         <PagedList
           query={query}
           layout="rows"
-          header={
-            !isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={() => setLowStock(true)} />
-          }
+          header={!isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={onShowLowStock} />}
           renderItem={(item) => <StockRow item={item} />}
           empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
-          onClearFilters={isFiltered && clearFilters}
+          onClearFilters={isFiltered && onClearFilters}
         />
       </View>
       <StockActionBar />
@@ -143,6 +118,5 @@ function StockRow({ item }: { item: StockItemRead }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   list: { flex: 1 },
 });

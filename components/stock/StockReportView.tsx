@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { mapItems } from '@/hooks/list-queries';
 import { useStockReport } from '@/hooks/stock/useStock';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
@@ -25,6 +25,7 @@ import { spacing } from '@/lib/tokens';
 import { formatUnit, joinDetails } from '@/lib/units';
 import type { MaterialKind, PeriodFigures, StockReportLine } from '@/services/generated';
 
+import { FigureGrid } from './FigureGrid';
 import { MaterialKindChips } from './MaterialKindChips';
 
 const FIGURE_NAMES = ['opening', 'inbound', 'outbound', 'closing'] as const;
@@ -38,7 +39,6 @@ export function StockReportView() {
   const [kind, setKind] = useState<MaterialKind | null>(null);
   const [measure, setMeasure] = useState<Measure>('qty');
   const query = useStockReport({ ...range, search: search.term, kind: kind ?? undefined });
-  const lines = query.data?.map((line) => ({ ...line, id: line.material.id }));
 
   function clearFilters(): void {
     search.setText('');
@@ -59,7 +59,7 @@ export function StockReportView() {
       }
     >
       <PagedList
-        query={{ ...query, data: lines }}
+        query={mapItems(query, (line) => ({ ...line, id: line.material.id }))}
         layout="rows"
         header={
           query.firstPage?.items.length ? (
@@ -114,26 +114,14 @@ function ReportRow({ line, measure }: { line: StockReportLine; measure: Measure 
         </Text>
         <Text variant="caption">{joinDetails(code, measure === 'qty' ? formatUnit(unit) : baseCurrency)}</Text>
       </Row>
-      <Row gap="none" justify="flex-end" wrap>
-        {FIGURE_NAMES.map((figureName) => (
-          <Column key={figureName} gap="none" align="flex-end" style={styles.figure}>
-            <Text variant="caption">{t(`stock.report.${figureName}`)}</Text>
-            <Text
-              variant="secondary"
-              weight={figureName === 'closing' ? 'semibold' : 'regular'}
-              color={Big(line[measure][figureName]).eq(0) ? 'secondary' : 'text'}
-              tabular
-            >
-              {formatFigure(line[measure][figureName])}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <FigureGrid
+        figures={FIGURE_NAMES.map((figureName) => ({
+          label: t(`stock.report.${figureName}`),
+          value: formatFigure(line[measure][figureName]),
+        }))}
+      />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, gap: spacing.xs },
-  figure: { minWidth: '25%', paddingLeft: spacing.xs },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md, gap: spacing.sm } });

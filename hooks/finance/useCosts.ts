@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { mapItems } from '@/hooks/list-queries';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ListCostSheetsData } from '@/services/generated';
 import {
@@ -7,8 +8,6 @@ import {
   getCostSourcesOptions,
   listCostSheetsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-
-import { mapItems } from './list-queries';
 
 export function useCostSheetList(query: ListCostSheetsData['query']) {
   const sheets = usePagedQuery(listCostSheetsInfiniteOptions({ query }));

@@ -31,6 +31,10 @@ export function useOpenEntries(query: NonNullable<ListLedgerEntriesData['query']
   });
 }
 
+export function usePurchaseOrderEntries(purchaseOrderId: string) {
+  return useQuery(listLedgerEntriesOptions({ query: { purchaseOrderId, limit: MAX_PAGE_SIZE } }));
+}
+
 export function usePartyBalances(query: ListPartyBalancesData['query']) {
   return useQuery({ ...listPartyBalancesOptions({ query }), placeholderData: keepPreviousData });
 }

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { toSinglePage } from '@/hooks/list-queries';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ListDailyOutputData, ProgressGrouping, ProgressItem } from '@/services/generated';
 import {
@@ -13,10 +14,8 @@ export type OutputFilter = NonNullable<ListDailyOutputData['query']>;
 
 /** The server returns every group at once, so the list has one page. */
 export function useProductionProgress(groupBy: ProgressGrouping, filter: OutputFilter): PagedQuery<ProgressItem> {
-  const { data, dataUpdatedAt, error, refetch } = useQuery(
-    listProductionProgressOptions({ query: { groupBy, ...filter } }),
-  );
-  return { data: data?.items, dataUpdatedAt, error, refetch, isLoadingMore: false, loadMore: () => undefined };
+  const query = useQuery(listProductionProgressOptions({ query: { groupBy, ...filter } }));
+  return toSinglePage(query, ({ items }) => items);
 }
 
 export function useDailyOutput(query: OutputFilter) {

@@ -4,6 +4,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { prependQueuedItems } from '@/hooks/useOfflineRecords';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
+import { matchesSearch } from '@/lib/text-search';
 import type { ListTasksData, TaskCreate, TaskRead, UserRead } from '@/services/generated';
 import { getTaskOptions, listTasksInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 import type { QueuedRecord } from '@/stores/sync-queue';
@@ -53,7 +54,7 @@ export function useTaskList(segment: TaskSegment, search: string): PagedQuery<Ta
   const queuedTasks = useQueuedRecords('createTask')
     .map((record) => buildQueuedTask(record, user))
     .filter((task) => segment === 'teamOpen' || segment === getCreatorSegment(task.assigneeId, user.id))
-    .filter((task) => task.title.toLowerCase().includes(search.toLowerCase()));
+    .filter((task) => matchesSearch(search, task.title));
   const query = prependQueuedItems<TaskListItem>(serverQuery, queuedTasks);
   if (!query.data || queuedTasks.length === 0) return query;
   return { ...query, data: [...query.data].sort((first, second) => first.dueDate.localeCompare(second.dueDate)) };

@@ -4,6 +4,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { prependQueuedItems } from '@/hooks/useOfflineRecords';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
+import { matchesSearch } from '@/lib/text-search';
 import type { CompareWorkLogsData, WorkLogCreate, WorkLogRead } from '@/services/generated';
 import {
   compareWorkLogsOptions,
@@ -19,7 +20,7 @@ export function useWorkLogList(userId: string | undefined, search: string): Page
   const { user } = useAccount();
   const serverQuery = usePagedQuery(listWorkLogsInfiniteOptions({ query: { userId, search } }));
   const queuedLogs = useQueuedRecords('createWorkLog')
-    .filter(({ body }) => body.text.toLowerCase().includes(search.toLowerCase()))
+    .filter(({ body }) => matchesSearch(search, body.text))
     .map((queuedRecord) => ({
       ...queuedRecord.body,
       id: queuedRecord.id,

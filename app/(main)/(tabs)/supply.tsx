@@ -2,18 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { SearchToggle } from '@/components/common/SearchToggle';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { EMPTY_FILTER, PurchaseOrderFilters } from '@/components/purchasing/PurchaseOrderFilters';
+import { EMPTY_PURCHASE_ORDER_FILTER, PurchaseOrderFilters } from '@/components/purchasing/PurchaseOrderFilters';
 import { PurchaseOrderList } from '@/components/purchasing/PurchaseOrderList';
 import { SuggestionList } from '@/components/purchasing/SuggestionList';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
+import { EMPTY_STOCK_FILTER, StockFilters } from '@/components/stock/StockFilters';
 import { StockList } from '@/components/stock/StockList';
 import { useAccount } from '@/hooks/useAccount';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useSearch } from '@/hooks/useSearch';
+import { useToggledSearch } from '@/hooks/useToggledSearch';
 import { exportStock } from '@/services/generated';
 
 const SEGMENTS = ['suggestions', 'purchase-orders', 'stock'] as const;
@@ -23,18 +23,14 @@ export default function SupplyScreen() {
   const params = useLocalSearchParams<{ segment?: string }>();
   const defaultSegment = useAccount().user.role === 'warehouse' ? 'stock' : 'suggestions';
   const segment = SEGMENTS.find((candidate) => candidate === params.segment) ?? defaultSegment;
-  const search = useSearch();
-  const searchField = useDisclosure();
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-
-  function closeSearch(): void {
-    search.setText('');
-    searchField.close();
-  }
+  const search = useToggledSearch();
+  const [purchaseOrderFilter, setPurchaseOrderFilter] = useState(EMPTY_PURCHASE_ORDER_FILTER);
+  const [stockFilter, setStockFilter] = useState(EMPTY_STOCK_FILTER);
 
   function clearFilters(): void {
-    closeSearch();
-    setFilter(EMPTY_FILTER);
+    search.setText('');
+    setPurchaseOrderFilter(EMPTY_PURCHASE_ORDER_FILTER);
+    setStockFilter(EMPTY_STOCK_FILTER);
   }
 
   function showDrafts(): void {
@@ -51,14 +47,10 @@ export default function SupplyScreen() {
           {segment === 'stock' && (
             <ExportButton
               name={t('supply.segments.stock')}
-              request={(options) => exportStock({ ...options, query: { search: search.term } })}
+              request={(options) => exportStock({ ...options, query: { search: search.term, ...stockFilter } })}
             />
           )}
-          {searchField.isOpen ? (
-            <IconButton icon="magnify-close" label={t('supply.closeSearch')} onPress={closeSearch} />
-          ) : (
-            <IconButton icon="magnify" label={t('common.search')} onPress={searchField.open} />
-          )}
+          <SearchToggle search={search} />
         </>
       }
       header={
@@ -68,20 +60,30 @@ export default function SupplyScreen() {
             value={segment}
             onChange={(value) => router.setParams({ segment: value })}
           />
-          {searchField.isOpen && (
+          {search.isVisible && (
             <SearchField search={search} placeholder={t(`supply.searchHints.${segment}`)} autoFocus />
           )}
-          {segment === 'purchase-orders' && <PurchaseOrderFilters filter={filter} onChange={setFilter} />}
+          {segment === 'purchase-orders' && (
+            <PurchaseOrderFilters filter={purchaseOrderFilter} onChange={setPurchaseOrderFilter} />
+          )}
+          {segment === 'stock' && <StockFilters filter={stockFilter} onChange={setStockFilter} />}
         </>
       }
     >
       {segment === 'suggestions' && (
-        <SuggestionList search={search.term} onClearSearch={closeSearch} onShowDrafts={showDrafts} />
+        <SuggestionList search={search.term} onClearSearch={clearFilters} onShowDrafts={showDrafts} />
       )}
       {segment === 'purchase-orders' && (
-        <PurchaseOrderList search={search.term} filter={filter} onClearFilters={clearFilters} />
+        <PurchaseOrderList search={search.term} filter={purchaseOrderFilter} onClearFilters={clearFilters} />
       )}
-      {segment === 'stock' && <StockList search={search.term} onClearSearch={closeSearch} />}
+      {segment === 'stock' && (
+        <StockList
+          search={search.term}
+          filter={stockFilter}
+          onShowLowStock={() => setStockFilter({ lowStock: true })}
+          onClearFilters={clearFilters}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,22 +5,11 @@ import { BottomBar, Screen } from '@/components/common/Screen';
 import { SectionedList } from '@/components/common/SectionedList';
 import { Text } from '@/components/common/Text';
 import { QueuedRecordRow } from '@/components/sync/QueuedRecordRow';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { toLoadedQuery } from '@/hooks/list-queries';
 import { findBlockingRecord } from '@/services/sync/references';
 import { replaySyncQueue } from '@/services/sync/replay';
 import { useConnectivityStore } from '@/stores/connectivity';
-import { type QueuedRecord, useSyncQueueStore } from '@/stores/sync-queue';
-
-function buildLoadedQuery(data: QueuedRecord[]): PagedQuery<QueuedRecord> {
-  return {
-    data,
-    dataUpdatedAt: 0,
-    error: null,
-    refetch: async () => undefined,
-    isLoadingMore: false,
-    loadMore: () => undefined,
-  };
-}
+import { useSyncQueueStore } from '@/stores/sync-queue';
 
 export default function SyncScreen() {
   const { t } = useTranslation();
@@ -32,7 +21,7 @@ export default function SyncScreen() {
   return (
     <Screen title={t('sync.title')}>
       <SectionedList
-        query={buildLoadedQuery([...rejectedRecords, ...pendingRecords])}
+        query={toLoadedQuery([...rejectedRecords, ...pendingRecords])}
         getSectionLabel={(record) =>
           record.rejection
             ? `${t('sync.needsAttention')} · ${rejectedRecords.length}`

@@ -126,6 +126,8 @@ export const ledger = {
     cash_out: 'Move to another purchase order',
   },
   depositMoved: 'Deposit moved',
+  purchaseOrderEntries: 'Payments',
+  noPurchaseOrderEntries: 'Nothing is owed or paid yet. Each receipt posts a payable.',
   noPurchaseOrders: 'Purchase orders are created on the Supply tab.',
 };
 
@@ -173,6 +175,7 @@ export const payroll = {
   month: 'Month',
   create: 'Calculate wages',
   monthHint: 'Takes all output up to the end of this month that no other run holds.',
+  searchWorkers: 'Worker or workshop',
   emptyTitle: 'No payroll runs yet',
   emptyMessage: 'A run turns the recorded output into each worker’s wages.',
   statuses: {

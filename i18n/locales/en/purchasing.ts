@@ -5,7 +5,6 @@ export const supply = {
     'purchase-orders': 'PO number, supplier or material',
     stock: 'Material name or code',
   },
-  closeSearch: 'Close search',
 };
 
 export const suggestions = {
@@ -103,7 +102,6 @@ export const purchasing = {
   changeDate: 'Change date',
   dateChanged: 'Expected date changed',
   inDays: 'In {{count}} days',
-  recordDeposit: 'Record a payment',
   cancel: 'Cancel purchase order',
   cancelMessage: 'This cannot be undone. Materials that are still needed return to the suggestions.',
   cancelled: 'Purchase order cancelled',

@@ -126,6 +126,8 @@ export const ledger: Translation<typeof en.ledger> = {
     cash_out: '转到其他采购单',
   },
   depositMoved: '定金已转移',
+  purchaseOrderEntries: '应付与付款',
+  noPurchaseOrderEntries: '还没有应付或付款。每次收货会自动生成应付。',
   noPurchaseOrders: '采购单在“供应”页创建。',
 };
 
@@ -173,6 +175,7 @@ export const payroll: Translation<typeof en.payroll> = {
   month: '月份',
   create: '计算工资',
   monthHint: '汇总截至该月月底、尚未计入其他工资表的全部产量。',
+  searchWorkers: '工人或车间',
   emptyTitle: '还没有工资表',
   emptyMessage: '工资表按产量记录自动算出每位工人的计件工资。',
   statuses: {

@@ -8,7 +8,6 @@ export const supply: Translation<typeof en.supply> = {
     'purchase-orders': '采购单号、供应商或物料',
     stock: '物料名称或编码',
   },
-  closeSearch: '关闭搜索',
 };
 
 export const suggestions: Translation<typeof en.suggestions> = {
@@ -97,7 +96,6 @@ export const purchasing: Translation<typeof en.purchasing> = {
   changeDate: '改期',
   dateChanged: '预计到货日期已更新',
   inDays: '{{count}} 天后',
-  recordDeposit: '登记付款',
   cancel: '取消采购单',
   cancelMessage: '取消后不能恢复，仍然需要的物料会回到采购建议。',
   cancelled: '采购单已取消',

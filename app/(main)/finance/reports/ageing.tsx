@@ -13,7 +13,7 @@ import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { OverdueCaption } from '@/components/finance/PartyBalanceList';
 import { TableRow } from '@/components/finance/TableRow';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { toSinglePage } from '@/hooks/finance/list-queries';
+import { toSinglePage } from '@/hooks/list-queries';
 import { useAgeingReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatAmount, formatPercent } from '@/lib/numbers';

@@ -14,7 +14,7 @@ import { formatWholeAmount, getLossColor } from '@/components/finance/figures';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { mapItems } from '@/hooks/finance/list-queries';
+import { mapItems } from '@/hooks/list-queries';
 import { useOrderProfitReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPeriod } from '@/lib/dates';

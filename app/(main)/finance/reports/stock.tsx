@@ -11,7 +11,7 @@ import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { calculateShare, formatWholeAmount } from '@/components/finance/figures';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { toSinglePage } from '@/hooks/finance/list-queries';
+import { toSinglePage } from '@/hooks/list-queries';
 import { useStockValueReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatAmount, formatMoney, formatNumber, formatPercent } from '@/lib/numbers';

@@ -6,16 +6,19 @@ import { Card, Divider } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { SearchField } from '@/components/common/SearchField';
 import { AmountRow } from '@/components/finance/AmountRow';
 import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { DeletePayrollRunButton, PayrollBottomBar } from '@/components/finance/PayrollActions';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { toSinglePage } from '@/hooks/finance/list-queries';
+import { toSinglePage } from '@/hooks/list-queries';
 import { usePayrollRun } from '@/hooks/finance/usePayroll';
 import { useAccount } from '@/hooks/useAccount';
+import { useSearch } from '@/hooks/useSearch';
 import { formatFullDate, formatPeriod } from '@/lib/dates';
 import { formatAmount, formatNumber } from '@/lib/numbers';
+import { matchesSearch } from '@/lib/text-search';
 import { formatPieces, joinDetails } from '@/lib/units';
 import { exportPayrollRun, type PayrollRunRead } from '@/services/generated';
 
@@ -24,6 +27,7 @@ export default function PayrollRunScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { baseCurrency } = useAccount().company;
   const query = usePayrollRun(id);
+  const search = useSearch();
   const run = query.data;
   return (
     <Screen
@@ -39,11 +43,17 @@ export default function PayrollRunScreen() {
           </>
         )
       }
+      header={run?.lines.length ? <SearchField search={search} placeholder={t('payroll.searchWorkers')} /> : null}
     >
       <PagedList
-        query={toSinglePage(query, ({ lines }) => lines.map((line) => ({ ...line, id: line.workerId })))}
+        query={toSinglePage(query, ({ lines }) =>
+          lines
+            .filter((line) => matchesSearch(search.term, line.workerName, line.workshopName))
+            .map((line) => ({ ...line, id: line.workerId })),
+        )}
         layout="rows"
-        header={run && <RunSummary run={run} />}
+        header={run && search.term === '' && <RunSummary run={run} />}
+        onClearFilters={search.term !== '' && (() => search.setText(''))}
         empty={{ icon: 'tray-remove', title: t('payroll.noOutputTitle'), message: t('payroll.noOutputMessage') }}
         renderItem={(line) => (
           <AmountRow
