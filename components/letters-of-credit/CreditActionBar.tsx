@@ -33,12 +33,12 @@ export function CreditActionBar({ credit }: { credit: LetterOfCreditRead }) {
         />
       )}
       <Button flex icon="check" label={t(`credits.${step}`)} onPress={sheet.open} />
-      {sheet.isOpen && <StepSheet creditId={credit.id} step={step} close={sheet.close} />}
+      {sheet.isOpen && <StepSheet credit={credit} step={step} close={sheet.close} />}
     </BottomBar>
   );
 }
 
-function StepSheet({ creditId, step, close }: { creditId: string; step: Step; close: () => void }) {
+function StepSheet({ credit, step, close }: { credit: LetterOfCreditRead; step: Step; close: () => void }) {
   const { t } = useTranslation();
   const today = useToday();
   const isPayment = step === 'pay';
@@ -46,10 +46,13 @@ function StepSheet({ creditId, step, close }: { creditId: string; step: Step; cl
     schema,
     initialValues: { date: today },
     onSubmit: async (body) => {
-      await (isPayment ? payLetterOfCredit : presentLetterOfCredit)({ path: { id: creditId }, body });
+      await (isPayment ? payLetterOfCredit : presentLetterOfCredit)({ path: { id: credit.id }, body });
       close();
-      const openCashBook = { label: t('credits.openCashBook'), onPress: () => router.push('/finance/cash-book') };
-      showSnackbar(t('common.saved'), isPayment ? openCashBook : undefined);
+      const recordReceipt = {
+        label: t('ledger.receivable.pay'),
+        onPress: () => router.push(`/finance/payments/new?kind=cash_in&orderId=${credit.orderId}`),
+      };
+      showSnackbar(t('common.saved'), isPayment ? recordReceipt : undefined);
     },
   });
   return (

@@ -28,6 +28,8 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
   const discard = useDiscardRecord();
   const { icon, kind, title, details } = describeQueuedRecord(record);
   const openRecord = () => router.push(`/sync/${record.id}`);
+  // An unchanged retry of this rejection always fails, so the row offers to confirm the excess instead.
+  const isExcessOutput = record.rejection?.code === 'output_exceeds_tolerance';
   const waitText =
     blockingRecord?.rejection && t('sync.waitsFor', { title: describeQueuedRecord(blockingRecord).title });
   return (
@@ -42,28 +44,29 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
       {record.rejection && (
         <Column style={{ paddingBottom: spacing.lg }}>
           <Notice tone="danger" title={translateRejection(record.rejection)} />
+          {isExcessOutput && (
+            <Button
+              compact
+              variant="outline"
+              label={t('production.recordAnyway')}
+              onPress={() => void editRecord(record.id, { ...record.body, allowExcess: true })}
+            />
+          )}
           <Row>
             <Button compact flex variant="outline" label={t('common.discard')} onPress={() => void discard(record)} />
-            <RetryButton record={record} />
+            {!isExcessOutput && (
+              <Button
+                compact
+                flex
+                variant="outline"
+                label={t('sync.retry')}
+                onPress={() => void retryRecord(record.id)}
+              />
+            )}
             {!record.attachment && <Button compact flex label={t('common.edit')} onPress={openRecord} />}
           </Row>
         </Column>
       )}
     </>
-  );
-}
-
-/** Output above the tolerance would be rejected again unchanged, so its retry confirms the excess. */
-function RetryButton({ record: { id, body, rejection } }: { record: QueuedRecord }) {
-  const { t } = useTranslation();
-  const isExcess = rejection?.code === 'output_exceeds_tolerance';
-  return (
-    <Button
-      compact
-      flex
-      variant="outline"
-      label={t(isExcess ? 'production.recordAnyway' : 'sync.retry')}
-      onPress={() => void (isExcess ? editRecord(id, { ...body, allowExcess: true }) : retryRecord(id))}
-    />
   );
 }

@@ -85,7 +85,7 @@ function CashBook() {
         onClearFilters={(search.term !== '' || category !== null) && clearFilters}
         empty={{
           icon: 'book-open-outline',
-          title: t('cashBook.emptyTitle'),
+          title: t('cashBook.emptyTitle', { currency }),
           message: t('cashBook.emptyMessage'),
           action: {
             label: t('cashBook.addOpeningBalance'),

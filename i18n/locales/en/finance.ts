@@ -164,7 +164,7 @@ export const cashBook = {
   amountAndBalance: 'Amount and balance, {{currency}}',
   monthIn: 'In this month',
   monthOut: 'Out this month',
-  emptyTitle: 'No money in or out yet',
+  emptyTitle: 'No {{currency}} in or out yet',
   emptyMessage: 'Start with the opening balance of your account.',
   addOpeningBalance: 'Enter opening balance',
 };

@@ -40,7 +40,6 @@ export const credits = {
   present: 'Mark as presented',
   pay: 'Mark as paid',
   payHint: 'This posts nothing. Record the money itself in the cash book.',
-  openCashBook: 'Open cash book',
   undoPresented: 'Undo “Presented”',
   undoPaid: 'Undo “Paid”',
 };

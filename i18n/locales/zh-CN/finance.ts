@@ -164,7 +164,7 @@ export const cashBook: Translation<typeof en.cashBook> = {
   amountAndBalance: '金额及余额（{{currency}}）',
   monthIn: '本月收入',
   monthOut: '本月支出',
-  emptyTitle: '还没有收付款记录',
+  emptyTitle: '还没有 {{currency}} 收付款记录',
   emptyMessage: '先录入账户的期初余额。',
   addOpeningBalance: '录入期初余额',
 };
