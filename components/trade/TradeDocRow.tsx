@@ -31,14 +31,14 @@ export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps)
     type === 'invoice'
       ? formatMoney(document.totalAmount, document.currency)
       : joinDetails(t('packing.cartonCount', { count: document.cartons }), formatPieces(document.totalQty));
-  const figures = joinDetails(total, formatDate(document.date));
+  const date = formatDate(document.date);
   return (
     <ListRow
       leading={<IconTile name={TRADE_DOC_ICONS[type]} tone={document.voidedAt ? 'neutral' : TONES[type]} />}
       title={
         showsOrder ? joinDetails(document.docNo, document.customerName) : `${t(`tradeDocs.${type}`)} ${document.docNo}`
       }
-      subtitle={showsOrder ? `${joinDetails(t(`tradeDocs.${type}`), document.orderNo)}\n${figures}` : figures}
+      subtitle={showsOrder ? `${joinDetails(document.orderNo, date)}\n${total}` : joinDetails(total, date)}
       color={document.voidedAt ? 'secondary' : undefined}
       trailing={
         document.voidedAt ? (
