@@ -16,7 +16,8 @@ const PLOT_MARGIN = 8;
 const AXIS_WIDTH = 40;
 const MAX_BAR_WIDTH = 28;
 const LABEL_WIDTH = 56;
-const CHARACTER_WIDTH = 8;
+const LATIN_CHARACTER_WIDTH = 5;
+const LABEL_GAP = 8;
 
 export interface ChartColumn {
   label: string;
@@ -34,6 +35,12 @@ interface BarChartProps {
   onSelect?: (index: number) => void;
 }
 
+/** A Chinese character is about twice as wide as a Latin one. */
+function estimateLabelWidth(label: string): number {
+  const chineseCharacterCount = label.match(/[\u4e00-\u9fff]/g)?.length ?? 0;
+  return (label.length + chineseCharacterCount) * LATIN_CHARACTER_WIDTH;
+}
+
 export function BarChart({ columns, selectedIndex, onSelect }: BarChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -44,8 +51,8 @@ export function BarChart({ columns, selectedIndex, onSelect }: BarChartProps) {
   const getY = (value: number) => PLOT_MARGIN + ((max - value) / (max - min)) * PLOT_HEIGHT;
   const columnWidth = width / Math.max(columns.length, 1);
   const barWidth = Math.min(columnWidth * 0.62, MAX_BAR_WIDTH);
-  const longestLabelLength = Math.max(1, ...columns.map((column) => column.label.length));
-  const labelInterval = Math.ceil((longestLabelLength * CHARACTER_WIDTH) / Math.max(columnWidth, 1));
+  const maxLabelWidth = Math.max(1, ...columns.map((column) => estimateLabelWidth(column.label)));
+  const labelInterval = Math.ceil((maxLabelWidth + LABEL_GAP) / Math.max(columnWidth, 1));
 
   return (
     <View style={styles.chart}>

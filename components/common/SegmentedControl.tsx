@@ -46,5 +46,5 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.card },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radius.input },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radius.input },
 });

@@ -2,8 +2,8 @@ export const salesPlan = {
   title: 'Sales plan',
   scopes: {
     company: 'Company',
-    customer: 'By customer',
-    owner: 'By merchandiser',
+    customer: 'Customer',
+    owner: 'Merchandiser',
   },
   previousYear: 'Previous year',
   nextYear: 'Next year',

@@ -32,7 +32,7 @@ export const home: Translation<typeof en.home> = {
       hint: '手工录入',
     },
     recordOutput: {
-      title: '记录产量',
+      title: '登记产量',
       hint: '按工人录入',
     },
     progress: {
