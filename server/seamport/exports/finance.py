@@ -1,4 +1,3 @@
-from functools import partial
 from uuid import UUID
 
 from sqlmodel import Session
@@ -6,11 +5,11 @@ from sqlmodel import Session
 from seamport.core.actor import Actor
 from seamport.core.records import get_record
 from seamport.core.spreadsheets import CellFormat, SheetColumn, SheetValue
-from seamport.exports.tables import ExportTable, build_amount_column, iterate_pages, translate
+from seamport.exports.tables import ExportTable, build_amount_column, translate
 from seamport.ledger.ageing import AgeingBucketCode
 from seamport.payroll.models import PayrollRun
 from seamport.payroll.reads import build_run_read
-from seamport.reports.order_profit import build_order_profit_report
+from seamport.reports.order_profit import list_order_profit_rows
 from seamport.reports.receivables_ageing import build_ageing_report
 from seamport.reports.sales_by_month import build_sales_by_month_report
 from seamport.reports.schemas import OrderProfitQuery
@@ -67,7 +66,7 @@ def build_order_profit_table(session: Session, actor: Actor, query: OrderProfitQ
         ("Material cost", "材料成本"),
         ("Labour cost", "人工成本"),
         ("Other cost", "其他成本"),
-        ("Written off", "核销金额"),
+        ("Written off", "冲销金额"),
         ("Profit", "利润"),
         ("Unit cost", "单件成本"),
     ]
@@ -88,7 +87,6 @@ def build_order_profit_table(session: Session, actor: Actor, query: OrderProfitQ
             *(sheet.written_off_amount, sheet.profit, sheet.unit_cost, sheet.margin_pct),
             translate(actor.language, "Yes", "是") if sheet.is_provisional else None,
         ]
-        for page in iterate_pages(partial(build_order_profit_report, session, actor), query)
-        for sheet in page
+        for sheet in list_order_profit_rows(session, actor, query)
     ]
     return ExportTable(columns, rows)
