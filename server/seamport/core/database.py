@@ -8,7 +8,9 @@ import anyio
 from fastapi import BackgroundTasks, Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Engine, make_url
+from psycopg import Connection
+from sqlalchemy import Engine, event, make_url
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel import Session, create_engine
 
 from seamport.core.changes import TrackedSession, commit_with_changes
@@ -16,17 +18,29 @@ from seamport.core.push import PushGateway, get_queued_pushes, send_pushes
 from seamport.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than any query here. The default random_page_cost of 4 models a spinning disk, and
+# makes the planner scan all closed orders' rows to find those of the open ones.
+SET_PLANNER_OPTIONS = "SET jit = off; SET random_page_cost = 1.1"
+
+
+def _configure_connection(connection: Connection, _: ConnectionPoolEntry) -> None:
+    connection.execute(SET_PLANNER_OPTIONS)
+    connection.commit()
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # The most recently used connection has the statements prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine, "connect", _configure_connection)
+    return engine
 
 
 class Database:
@@ -44,9 +58,12 @@ class Database:
             try:
                 yield session
                 await run_in_threadpool(commit_with_changes, session)
-            finally:
+            except BaseException:
                 with anyio.CancelScope(shield=True):
                     await run_in_threadpool(session.close)
+                raise
+            # The commit has released the connection, so this does not block.
+            session.close()
 
 
 async def get_database(connection: HTTPConnection) -> Database:

@@ -2,8 +2,11 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, TypeVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, column, literal
+from sqlalchemy.orm import class_mapper
 from sqlmodel import Session, col, func, insert, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -100,9 +103,20 @@ def mark_voided(actor: Actor, record: VoidableRecord, reason: str) -> None:
 
 
 def insert_rows(session: Session, actor: Actor, model: type[CompanyRow], rows: Sequence[Mapping[str, object]]) -> None:
-    """Insert many rows of `model` for the company of `actor`, without building an object for each."""
+    """Insert `rows`, which all have the same keys, for the company of `actor`.
+
+    They are sent as one JSON parameter, because binding each value takes longer than storing it.
+    """
+    if not rows:
+        return
     owner = {"company_id": actor.company_id}
     if issubclass(model, Record):
         owner["created_by_id"] = actor.user_id
-    if rows:
-        session.exec(insert(model).execution_options(render_nulls=True), params=[{**row, **owner} for row in rows])
+    values = [{"id": uuid4(), **row, **owner} for row in rows]
+    table_columns = class_mapper(model).columns
+    source = (
+        func.json_to_recordset(cast(literal(to_json(values).decode()), JSON))
+        .table_valued(*(column(name, table_columns[name].type) for name in values[0]))
+        .render_derived(with_types=True)
+    )
+    session.exec(insert(model).from_select(list(values[0]), source.select()))

@@ -1,7 +1,9 @@
 """Cost sheets are computed from current records on every read and never stored."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
+from functools import cache
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select
 from sqlmodel import Session, col, or_, select
@@ -10,7 +12,7 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import select_records
-from seamport.core.rows import fetch_rows
+from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
 from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct, calculate_unit_cost
 from seamport.costing.schemas import CostSheetQuery, CostSheetRead
@@ -20,7 +22,7 @@ from seamport.samples.models import Sample
 
 def get_cost_sheet(session: Session, actor: Actor, order: SalesOrder) -> CostSheetRead:
     """Return the totals of `order`. The caller withholds them unless `actor.can_read_prices`."""
-    return build_cost_sheets(session, actor, [order])[0]
+    return build_cost_sheets(session, actor, [order.id])[0]
 
 
 def list_cost_sheets(session: Session, actor: Actor, query: CostSheetQuery) -> Page[CostSheetRead]:
@@ -30,7 +32,7 @@ def list_cost_sheets(session: Session, actor: Actor, query: CostSheetQuery) -> P
     )
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
-    return Page(items=build_cost_sheets(session, actor, orders), next_cursor=next_cursor)
+    return Page(items=build_cost_sheets(session, actor, (order.id for order in orders)), next_cursor=next_cursor)
 
 
 def match_order_search(actor: Actor, search: str) -> ColumnElement[bool]:
@@ -48,20 +50,22 @@ def match_order_search(actor: Actor, search: str) -> ColumnElement[bool]:
     )
 
 
-def build_cost_sheets(session: Session, actor: Actor, orders: Sequence[SalesOrder]) -> list[CostSheetRead]:
-    return fetch_cost_sheets(session, actor, select_order_figures(actor, [order.id for order in orders]))
-
-
-def fetch_cost_sheets(session: Session, actor: Actor, figures: Select[Any]) -> list[CostSheetRead]:
-    """Return a cost sheet per row of `figures`, a statement from `select_order_figures`, latest ship date first."""
-    statement = (
-        figures.add_columns(col(Party.name).label("customer_name"), col(Sample.style_no))
+@cache
+def _select_cost_sheets(currency: str) -> Select[Any]:
+    return (
+        select_order_figures(currency)
+        .add_columns(col(Party.name).label("customer_name"), col(Sample.style_no))
         .join(Party, col(Party.id) == SalesOrder.customer_id)
         .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
+        .where(col(SalesOrder.company_id) == COMPANY_ID, col(SalesOrder.id) == ANY_ORDER_ID)
         .order_by(col(SalesOrder.ship_date).desc(), col(SalesOrder.order_no).desc())
     )
+
+
+def build_cost_sheets(session: Session, actor: Actor, order_ids: Iterable[UUID]) -> list[CostSheetRead]:
+    """Return the cost sheets of `order_ids`, latest ship date first."""
     sheets = []
-    for row in fetch_rows(session, statement):
+    for row in fetch_order_rows(session, actor, _select_cost_sheets(actor.base_currency), order_ids):
         total_cost = row.material_cost + row.labour_cost + row.other_cost
         profit = row.revenue - total_cost - row.written_off_amount
         sheet = CostSheetRead(

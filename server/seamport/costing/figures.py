@@ -1,15 +1,14 @@
 """The SQL that computes the revenue and costs of orders, for cost sheets and the order profit report."""
 
-from collections.abc import Collection
 from decimal import Decimal
+from functools import cache
 from typing import Any
-from uuid import UUID
 
 from babel.numbers import get_currency_precision
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Subquery, case, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select, true
+from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import col
 
-from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
 from seamport.costing.models import CostItem
 from seamport.inventory.models import StockMovement
@@ -30,21 +29,19 @@ def build_write_off_column(currency: str) -> ColumnElement[Decimal]:
     return case((col(LedgerEntry.kind) == EntryKind.PAYABLE, -value), else_=value)
 
 
-def select_order_figures(actor: Actor, order_ids: Collection[UUID] | None = None) -> Select[Any]:
-    """Select one row of figures per order in `order_ids`, or per order of the company if it is None."""
+@cache
+def select_order_figures(currency: str) -> Select[Any]:
+    """Select one row of figures, in the base `currency`, per order. The caller filters to its company's orders."""
 
     def sum_by_order(
         model: type[StockMovement | ProductionRecord | CostItem | Shipment | LedgerEntry],
-        condition: ColumnElement[bool],
+        *conditions: ColumnElement[bool],
         **values: SQLColumnExpression[Any],
-    ) -> Subquery:
-        order_id = col(model.order_id)
-        statement = select(order_id, *(func.sum(value).label(name) for name, value in values.items()))
-        scope = col(model.company_id) == actor.company_id if order_ids is None else order_id.in_(order_ids)
-        return statement.where(scope, condition).group_by(order_id).subquery()
+    ) -> LateralFromClause:
+        statement = select(*(func.sum(value).label(name) for name, value in values.items()))
+        return statement.where(col(model.order_id) == SalesOrder.id, *conditions).correlate(SalesOrder).lateral()
 
-    currency = actor.base_currency
-    materials = sum_by_order(StockMovement, col(StockMovement.order_id).is_not(None), amount=-col(StockMovement.value))
+    materials = sum_by_order(StockMovement, amount=-col(StockMovement.value))
     labour = sum_by_order(
         ProductionRecord, col(ProductionRecord.voided_at).is_(None), amount=build_wage_column(currency)
     )
@@ -76,6 +73,5 @@ def select_order_figures(actor: Actor, order_ids: Collection[UUID] | None = None
         func.coalesce(write_offs.c.amount, zero_amount).label("written_off_amount"),
     ).select_from(SalesOrder)
     for totals in (materials, labour, items, shipped, write_offs):
-        statement = statement.outerjoin(totals, totals.c.order_id == SalesOrder.id)
-    statement = statement.where(col(SalesOrder.company_id) == actor.company_id)
-    return statement if order_ids is None else statement.where(col(SalesOrder.id).in_(order_ids))
+        statement = statement.join(totals, true())
+    return statement

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from seamport.core.actor import Actor
@@ -23,6 +24,12 @@ from seamport.identity.schemas import (
 )
 
 SIGN_IN_CODE_LIFETIME = timedelta(minutes=30)
+# Every request runs this, so it is built once.
+SELECT_ACCOUNT = (
+    select(User, Company)
+    .join(Company)
+    .where(User.id == bindparam("user_id"), User.token_version == bindparam("token_version"), col(User.active))
+)
 
 
 def build_actor(user: User, company: Company) -> Actor:
@@ -40,12 +47,7 @@ def build_actor(user: User, company: Company) -> Actor:
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Actor:
     user_id, token_version = decode_token(settings, token)
-    statement = (
-        select(User, Company)
-        .join(Company)
-        .where(User.id == user_id, User.token_version == token_version, col(User.active))
-    )
-    row = session.exec(statement).first()
+    row = session.exec(SELECT_ACCOUNT, params={"user_id": user_id, "token_version": token_version}).first()
     if row is None:
         raise UnauthorizedError("invalid_token", "The bearer token has been revoked")
     return build_actor(*row)

@@ -38,7 +38,8 @@ class StockMovement(Record, table=True):
     __tablename__ = "stock_movements"
     __table_args__ = (
         Index(None, "material_id", "sequence"),
-        Index(None, "order_id", "material_id"),
+        Index(None, "material_id", "date"),
+        Index(None, "order_id", "material_id", postgresql_include=["qty", "value"]),
         Index(None, "company_id", "date"),
     )
 

@@ -1,16 +1,16 @@
 """Creating, approving and paying payroll runs."""
 
 import datetime as dt
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlmodel import Session, col, delete, insert, select
+from sqlmodel import Session, col, delete, select
 
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.document_numbers import allocate_document_number
 from seamport.core.errors import ConflictError
 from seamport.core.periods import get_period_range
-from seamport.core.records import acquire_advisory_lock, find_replayed_record, get_record, insert_record
+from seamport.core.records import acquire_advisory_lock, find_replayed_record, get_record, insert_record, insert_rows
 from seamport.core.transitions import validate_transition
 from seamport.ledger.postings import post_payroll_payment
 from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
@@ -95,11 +95,10 @@ def _collect_records(session: Session, actor: Actor, run: PayrollRun) -> None:
         .with_for_update(read=True)
     ).all()
     items = [
-        {"id": uuid4(), "production_record_id": record_id, "worker_id": worker_id, "pieces": qty, "amount": amount}
+        {"run_id": run.id, "production_record_id": record_id, "worker_id": worker_id, "pieces": qty, "amount": amount}
         for record_id, worker_id, qty, amount in records
     ]
-    if items:
-        session.exec(insert(PayrollItem).values(company_id=actor.company_id, run_id=run.id), params=items)
+    insert_rows(session, actor, PayrollItem, items)
     run.worker_count = len({worker_id for _, worker_id, _, _ in records})
     run.total_pieces = sum(qty for _, _, qty, _ in records)
     run.total_amount = round_amount(sum((amount for *_, amount in records), ZERO), actor.base_currency)

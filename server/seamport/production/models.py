@@ -16,7 +16,11 @@ STANDARD_PROCESSES = (CUTTING_PROCESS, SEWING_PROCESS, "washing", "pressing", FI
 
 class ProductionRecord(VoidableRecord, table=True):
     __tablename__ = "production_records"
-    __table_args__ = (Index(None, "order_id", "process"), Index(None, "company_id", "date", "created_at", "id"))
+    __table_args__ = (
+        # Progress and labour cost are summed from this index alone.
+        Index(None, "order_id", "process", postgresql_include=["company_id", "qty", "piece_rate", "date", "voided_at"]),
+        Index(None, "company_id", "date", "created_at", "id"),
+    )
 
     order_id: UUID = Field(foreign_key="sales_orders.id")
     workshop_id: UUID = Field(foreign_key="workshops.id")

@@ -10,10 +10,26 @@ from sqlalchemy import select
 from sqlmodel import Session, col, func
 
 from seamport.core.actor import Actor
-from seamport.core.rows import fetch_rows
+from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
 from seamport.production.models import FINAL_PROCESS, ProductionRecord
 
 PROGRESS_STEP = Decimal("0.1")
+SELECT_OUTPUTS = (
+    select(
+        col(ProductionRecord.order_id),
+        col(ProductionRecord.process),
+        func.sum(ProductionRecord.qty),
+        func.min(ProductionRecord.date),
+        func.max(ProductionRecord.date),
+    )
+    .where(
+        col(ProductionRecord.company_id) == COMPANY_ID,
+        col(ProductionRecord.order_id) == ANY_ORDER_ID,
+        col(ProductionRecord.voided_at).is_(None),
+    )
+    .group_by(col(ProductionRecord.order_id), col(ProductionRecord.process))
+)
+SELECT_FINAL_OUTPUTS = SELECT_OUTPUTS.where(col(ProductionRecord.process) == FINAL_PROCESS)
 
 
 @dataclass(frozen=True)
@@ -27,20 +43,17 @@ def get_process_outputs(
     session: Session, actor: Actor, order_ids: Collection[UUID]
 ) -> dict[UUID, dict[str, ProcessOutput]]:
     """Return the unvoided output of each of `order_ids` by process, in one query. An order with none maps to {}."""
-    order_id, process, date = col(ProductionRecord.order_id), col(ProductionRecord.process), col(ProductionRecord.date)
-    statement = (
-        select(order_id, process, func.sum(ProductionRecord.qty), func.min(date), func.max(date))
-        .where(
-            col(ProductionRecord.company_id) == actor.company_id,
-            order_id.in_(order_ids),
-            col(ProductionRecord.voided_at).is_(None),
-        )
-        .group_by(order_id, process)
-    )
     outputs: dict[UUID, dict[str, ProcessOutput]] = {requested_id: {} for requested_id in order_ids}
-    for row_order_id, row_process, qty, first_date, last_date in fetch_rows(session, statement):
+    for row_order_id, row_process, qty, first_date, last_date in fetch_order_rows(
+        session, actor, SELECT_OUTPUTS, order_ids
+    ):
         outputs[row_order_id][row_process] = ProcessOutput(qty, first_date, last_date)
     return outputs
+
+
+def get_finished_quantities(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, int]:
+    rows = fetch_order_rows(session, actor, SELECT_FINAL_OUTPUTS, order_ids)
+    return dict.fromkeys(order_ids, 0) | {order_id: qty for order_id, _, qty, *_ in rows}
 
 
 def get_process_qty(outputs: Mapping[str, ProcessOutput], process: str) -> int:

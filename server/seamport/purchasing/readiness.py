@@ -7,19 +7,21 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Subquery, Uuid, any_, bindparam, select
+from sqlalchemy import ColumnElement, Select, Subquery, select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
+from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
 from seamport.inventory.models import StockBalance
 from seamport.inventory.requirements import is_open_order, select_on_order, select_requirements
 from seamport.purchasing.formulas import Coverage, Supply, calculate_coverage
 from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLine, PurchaseOrderLink, PurchaseOrderStatus
 from seamport.sales_orders.models import OrderBomLine, SalesOrder
 
-COMPANY_ID = bindparam("company_id", type_=Uuid())
-ORDER_IDS = bindparam("order_ids", type_=ARRAY(Uuid()))
+REQUESTED_MATERIAL_IDS = (
+    select(col(OrderBomLine.material_id)).where(col(OrderBomLine.order_id) == ANY_ORDER_ID).correlate(None)
+)
 
 
 class MaterialReadiness(NamedTuple):
@@ -63,13 +65,9 @@ def calculate_readiness(
 
     All open orders compete for a material: those with a linked purchase order for it first, then by ship date.
     """
-    if not order_ids:
-        return {}
-    session.flush()
-    parameters = {"company_id": actor.company_id, "order_ids": list(order_ids)}
-    rows = session.connection().execute(_select_readiness(), parameters)
+    rows = fetch_order_rows(session, actor, _select_readiness(), order_ids)
     readiness: dict[UUID, list[MaterialReadiness]] = defaultdict(list)
-    for material in map(MaterialReadiness._make, rows.all()):
+    for material in map(MaterialReadiness._make, rows):
         readiness[material.order_id].append(material)
     return dict(readiness)
 
@@ -77,9 +75,11 @@ def calculate_readiness(
 # Building this statement takes longer than running it for one order, so it is built once.
 @cache
 def _select_readiness() -> Select[Any]:
-    """Select the fields of `MaterialReadiness` for ORDER_IDS."""
+    """Select the fields of `MaterialReadiness` for ANY_ORDER_ID."""
     demand = _select_ranked_demand()
-    on_order = select_on_order(COMPANY_ID).subquery()
+    on_order = (
+        select_on_order(COMPANY_ID).where(col(PurchaseOrderLine.material_id).in_(REQUESTED_MATERIAL_IDS)).subquery()
+    )
     return (
         select(
             demand.c.order_id,
@@ -99,16 +99,15 @@ def _select_readiness() -> Select[Any]:
         .join_from(demand, Material, demand.c.material_id == Material.id)
         .outerjoin(StockBalance, col(StockBalance.material_id) == Material.id)
         .outerjoin(on_order, on_order.c.material_id == Material.id)
-        .where(demand.c.order_id == any_(ORDER_IDS))
+        .where(demand.c.order_id == ANY_ORDER_ID)
         .order_by(demand.c.position)
     )
 
 
 def _select_ranked_demand() -> Subquery:
-    """Select every open requirement for the materials of ORDER_IDS, with the demand that draws before it."""
-    material_ids = select(col(OrderBomLine.material_id)).where(col(OrderBomLine.order_id) == any_(ORDER_IDS))
+    """Select every open requirement for the materials of ANY_ORDER_ID, with the demand that draws before it."""
     requirements = (
-        select_requirements(is_open_order(COMPANY_ID), col(OrderBomLine.material_id).in_(material_ids.correlate(None)))
+        select_requirements(is_open_order(COMPANY_ID), col(OrderBomLine.material_id).in_(REQUESTED_MATERIAL_IDS))
         .add_columns(col(SalesOrder.ship_date), func.min(OrderBomLine.position).label("position"))
         .subquery()
     )

@@ -13,7 +13,7 @@ from seamport.core.pagination import paginate
 from seamport.core.periods import get_period, get_period_range, shift_period
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
-from seamport.costing.cost_sheets import build_cost_sheets, fetch_cost_sheets, match_order_search
+from seamport.costing.cost_sheets import build_cost_sheets, match_order_search
 from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct
 from seamport.costing.schemas import CostSheetRead
@@ -39,7 +39,7 @@ def build_order_profit_report(session: Session, actor: Actor, query: OrderProfit
     return OrderProfitReport(
         totals=_sum_rows(actor, month_rows),
         months=months,
-        items=build_cost_sheets(session, actor, orders),
+        items=build_cost_sheets(session, actor, (order.id for order in orders)),
         next_cursor=next_cursor,
     )
 
@@ -48,7 +48,8 @@ def list_order_profit_rows(session: Session, actor: Actor, query: OrderProfitQue
     """Return the rows of every page of the report."""
     report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
     conditions = (_match_report_orders(report_range, query), _match_row_filters(actor, query))
-    return fetch_cost_sheets(session, actor, select_order_figures(actor).where(*conditions))
+    statement = select(col(SalesOrder.id)).where(col(SalesOrder.company_id) == actor.company_id, *conditions)
+    return build_cost_sheets(session, actor, session.scalars(statement))
 
 
 def _match_report_orders(report_range: ReportRange, query: OrderProfitQuery) -> ColumnElement[bool]:
@@ -77,7 +78,8 @@ def _match_booked_orders(first_day: dt.date, last_day: dt.date) -> ColumnElement
 
 
 def _fetch_month_rows(session: Session, actor: Actor, is_in_report: ColumnElement[bool]) -> Sequence[Row[Any]]:
-    figures = select_order_figures(actor).where(is_in_report).subquery().c
+    is_own_order = col(SalesOrder.company_id) == actor.company_id
+    figures = select_order_figures(actor.base_currency).where(is_own_order, is_in_report).subquery().c
     period = build_period_column(figures.ship_date)
     statement = select(
         period,

@@ -12,9 +12,9 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import paginate
 from seamport.core.records import select_records
-from seamport.core.rows import fetch_rows
+from seamport.core.rows import ANY_ORDER_ID, fetch_order_rows, fetch_rows, match_ids
 from seamport.follow_up.schedule import get_due_date
-from seamport.production.progress import calculate_progress_pct, get_finished_qty, get_process_outputs
+from seamport.production.progress import calculate_progress_pct, get_finished_quantities
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
 from seamport.samples.models import Sample
 from seamport.tracking.outlook import Outlook, calculate_outlooks
@@ -22,6 +22,19 @@ from seamport.tracking.schemas import NextStep, OrderList, OrderListItem, OrderL
 from seamport.tracking.search import match_order
 
 SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
+# The customer and style fields of each order, without loading their rows.
+SELECT_LABELS: Select[Any] = (
+    select(
+        col(SalesOrder.id),
+        col(Party.name).label("customer_name"),
+        col(Sample.style_no),
+        col(Sample.name).label("style_name"),
+        col(Sample.cover_photo_id),
+    )
+    .join(Party, col(Party.id) == SalesOrder.customer_id)
+    .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
+    .where(col(SalesOrder.id) == ANY_ORDER_ID)
+)
 
 
 def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderList:
@@ -30,7 +43,7 @@ def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderL
         open_ids = statement.where(col(SalesOrder.stage).in_(OPEN_STAGES)).with_only_columns(col(SalesOrder.id))
         outlooks = calculate_outlooks(session, actor, session.scalars(open_ids).all())
         at_risk_ids = [order_id for order_id, outlook in outlooks.items() if outlook.risks]
-        statement = select_records(actor, SalesOrder).where(col(SalesOrder.id).in_(at_risk_ids))
+        statement = select_records(actor, SalesOrder).where(match_ids(col(SalesOrder.id), at_risk_ids))
     orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=query.descending)
     if not query.at_risk:
         outlooks = calculate_outlooks(session, actor, [order.id for order in orders])
@@ -64,29 +77,12 @@ def _calculate_totals(session: Session, statement: SelectOfScalar[SalesOrder]) -
     return OrderTotals(order_count=order_count, total_qty=total_qty)
 
 
-def _load_labels(session: Session, order_ids: Sequence[UUID]) -> dict[UUID, dict[str, Any]]:
-    """Return the customer and style fields of each order, without loading their rows."""
-    statement: Select[Any] = (
-        select(
-            col(SalesOrder.id),
-            col(Party.name).label("customer_name"),
-            col(Sample.style_no),
-            col(Sample.name).label("style_name"),
-            col(Sample.cover_photo_id),
-        )
-        .join(Party, col(Party.id) == SalesOrder.customer_id)
-        .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
-        .where(col(SalesOrder.id).in_(order_ids))
-    )
-    return {row.id: row._asdict() for row in fetch_rows(session, statement)}
-
-
 def _build_items(
     session: Session, actor: Actor, orders: Sequence[SalesOrder], outlooks: Mapping[UUID, Outlook]
 ) -> list[OrderListItem]:
     order_ids = [order.id for order in orders]
-    labels = _load_labels(session, order_ids)
-    outputs = get_process_outputs(session, actor, order_ids)
+    labels = {row.id: row._asdict() for row in fetch_order_rows(session, actor, SELECT_LABELS, order_ids)}
+    finished_quantities = get_finished_quantities(session, actor, order_ids)
     today = actor.today
     items = []
     for order in orders:
@@ -99,7 +95,7 @@ def _build_items(
                 **labels[order.id],
                 total_amount=order.total_amount if actor.can_read_prices else None,
                 due_date=get_due_date(order),
-                progress_pct=calculate_progress_pct(get_finished_qty(outputs[order.id]), order.total_qty),
+                progress_pct=calculate_progress_pct(finished_quantities[order.id], order.total_qty),
                 forecast_ship_date=outlook.forecast_ship_date,
                 next_step=next_step,
                 risks=outlook.risks,

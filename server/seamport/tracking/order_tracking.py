@@ -12,7 +12,7 @@ from seamport.follow_up.actions import FOLLOW_UP_STAGES
 from seamport.follow_up.reads import build_milestone_reads, list_order_milestones
 from seamport.follow_up.schedule import get_due_date
 from seamport.ledger.order_payments import OrderPayments, get_order_payments
-from seamport.production.progress import calculate_progress_pct, get_finished_qty, get_process_outputs
+from seamport.production.progress import calculate_progress_pct, get_finished_quantities
 from seamport.purchasing.order_materials import build_material_reads, list_material_reads
 from seamport.purchasing.reads import list_linked_purchase_orders
 from seamport.purchasing.schemas import OrderMaterialRead, ReadinessStatus
@@ -26,7 +26,7 @@ from seamport.tracking.schemas import OrderTracking, PaymentProgress
 
 def build_order_tracking(session: Session, actor: Actor, order: SalesOrder) -> OrderTracking:
     outlook = calculate_outlooks(session, actor, [order.id])[order.id]
-    finished_qty = get_finished_qty(get_process_outputs(session, actor, [order.id])[order.id])
+    finished_qty = get_finished_quantities(session, actor, [order.id])[order.id]
     if order.stage in OPEN_STAGES:
         materials = build_material_reads(session, actor, outlook.materials)
     else:

@@ -9,11 +9,12 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
+from seamport.core.rows import ANY_ORDER_ID, fetch_order_rows
 from seamport.follow_up.models import Milestone
 from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.purchasing.models import (
@@ -53,7 +54,6 @@ class OutlookInputs:
     purchases: list[AwaitedPurchase] = field(default_factory=list)
 
 
-ANY_ORDER_ID = any_(bindparam("order_ids", type_=ARRAY(Uuid())))
 # A lookup by key. With a join, the planner scans all materials once per order.
 IS_FABRIC_LINE = (
     select(col(Material.kind) == MaterialKind.FABRIC)
@@ -111,17 +111,15 @@ SELECT_PURCHASES = (
 
 def load_outlook_inputs(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, OutlookInputs]:
     """`order_ids` must belong to the company of `actor`."""
-    session.flush()
-    connection = session.connection()
-    order_rows = connection.execute(SELECT_ORDERS, {"order_ids": list(order_ids)}).all()
+    order_rows = fetch_order_rows(session, actor, SELECT_ORDERS, order_ids)
     inputs = {order_id: OutlookInputs(*values) for order_id, *values in order_rows}
 
     unended_ids = [order_id for order_id, order in inputs.items() if order.stage not in ENDED_STAGES]
-    for row in connection.execute(SELECT_MILESTONES, {"order_ids": unended_ids}).all():
+    for row in fetch_order_rows(session, actor, SELECT_MILESTONES, unended_ids):
         inputs[row[0]].milestones.append(MilestoneDates._make(row[1:]))
 
     open_ids = [order_id for order_id, order in inputs.items() if order.stage in OPEN_STAGES]
-    for row in connection.execute(SELECT_PURCHASES, {"order_ids": open_ids}).all():
+    for row in fetch_order_rows(session, actor, SELECT_PURCHASES, open_ids):
         inputs[row[0]].purchases.append(AwaitedPurchase._make(row[1:]))
     for order_id, materials in calculate_readiness(session, actor, open_ids).items():
         inputs[order_id].materials = materials

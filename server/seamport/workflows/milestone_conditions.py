@@ -9,8 +9,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlmodel import Session, col, func
 
-from seamport.base_data.models import MaterialKind
+from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
+from seamport.core.rows import match_ids
 from seamport.follow_up.models import MilestoneCode
 from seamport.inventory.models import MovementType, StockMovement
 from seamport.ledger.order_payments import OrderPayments, get_order_payments
@@ -106,13 +107,11 @@ def _get_first_credit_dates(session: Session, order_ids: Collection[UUID]) -> di
 
 
 def _get_last_receipt_dates(session: Session, material_ids: Collection[UUID]) -> dict[UUID, date]:
-    statement = (
-        select(col(StockMovement.material_id), func.max(StockMovement.date))
-        .where(
-            col(StockMovement.material_id).in_(material_ids),
-            col(StockMovement.type).in_([MovementType.RECEIVE, MovementType.ADJUST]),
-            col(StockMovement.qty) > 0,
-        )
-        .group_by(col(StockMovement.material_id))
+    # One index lookup per material. GROUP BY would read each material's whole history.
+    last_date = select(func.max(StockMovement.date)).where(
+        col(StockMovement.material_id) == Material.id,
+        col(StockMovement.type).in_([MovementType.RECEIVE, MovementType.ADJUST]),
+        col(StockMovement.qty) > 0,
     )
-    return dict(session.execute(statement).tuples().all())
+    statement = select(col(Material.id), last_date.scalar_subquery()).where(match_ids(col(Material.id), material_ids))
+    return {material_id: receipt_date for material_id, receipt_date in session.execute(statement) if receipt_date}

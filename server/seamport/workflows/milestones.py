@@ -76,6 +76,8 @@ def _load_milestones(session: Session, order_ids: Collection[UUID]) -> defaultdi
 def _sync_fabric_milestones(
     session: Session, actor: Actor, *, completable_ids: Sequence[UUID], reopenable_ids: Sequence[UUID]
 ) -> None:
+    if not completable_ids and not reopenable_ids:
+        return
     is_completable = col(Milestone.order_id).in_(completable_ids) & (col(Milestone.status) == MilestoneStatus.OPEN)
     statement = (
         select(Milestone, col(SalesOrder.order_date))
