@@ -84,6 +84,11 @@ MATERIAL_KINDS = {
 }
 # Units are stored by their English abbreviation, which the app translates.
 UNITS = {"米": "m", "码": "yd", "公斤": "kg", "千克": "kg", "个": "pcs", "套": "set", "卷": "roll", "筒": "cone"}
+# How a Chinese preview shows the stored values of these columns. Reversed, so that the first spelling wins.
+CHINESE_VALUES: dict[str, dict[str, str]] = {
+    "kind": {kind: name for name, kind in reversed(MATERIAL_KINDS.items()) if not name.isascii()},
+    "unit": {unit: name for name, unit in reversed(UNITS.items())},
+}
 CURRENCIES = {
     "RMB": "CNY",
     "人民币": "CNY",

@@ -15,7 +15,7 @@ from seamport.core.decimals import ZERO, Price, Quantity, round_amount
 from seamport.core.errors import RuleError
 from seamport.core.records import acquire_advisory_lock
 from seamport.core.schemas import Schema
-from seamport.imports.base_data_columns import COLUMNS
+from seamport.imports.base_data_columns import CHINESE_VALUES, COLUMNS
 from seamport.imports.base_data_rows import SourceRow, read_source_rows
 from seamport.imports.schemas import ImportIssue, ImportKind, ImportPreview, ImportPreviewRow, ImportResult
 from seamport.imports.sheets import Sheet
@@ -74,12 +74,17 @@ def preview_import(session: Session, actor: Actor, kind: ImportKind, sheets: Seq
         rows=[
             ImportPreviewRow(
                 is_new=position not in plan.existing_positions,
-                cells=[format_cell(source.values.get(column.key)) for column in columns],
+                cells=[_format_preview_cell(source, column.key, actor.language) for column in columns],
             )
             for position, source in enumerate(plan.source_rows[:PREVIEW_ROW_COUNT])
         ],
         ignored_columns=list(dict.fromkeys(name for table in tables for name in table.list_ignored_columns())),
     )
+
+
+def _format_preview_cell(source: SourceRow, key: str, language: Language) -> str:
+    text = format_cell(source.values.get(key))
+    return CHINESE_VALUES.get(key, {}).get(text, text) if language is Language.ZH else text
 
 
 def import_base_data(session: Session, actor: Actor, kind: ImportKind, sheets: Sequence[Sheet]) -> ImportResult:

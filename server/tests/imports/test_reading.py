@@ -43,6 +43,12 @@ def test_equivalent_file_gives_the_same_rows(company, content):
     assert preview_cells(company, content) == EXPECTED_CELLS
 
 
+def test_chinese_preview_translates_kind_and_unit(company):
+    company.admin.patch("/auth/me", {"language": "zh"})
+    content = build_csv(HEADER, "2001,全棉汗布,fabric,kg,5")
+    assert preview_cells(company, content) == [["2001", "全棉汗布", "面料", "公斤", "5"]]
+
+
 def test_xls_gives_the_same_rows_as_csv(company):
     assert preview_cells(company, read_sample("materials.xls")) == preview_cells(company, read_sample("materials.csv"))
 
