@@ -3,6 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlmodel import Field
 
 from seamport.core.models import VoidableRecord, build_enum_type
@@ -20,6 +21,7 @@ class CostItem(VoidableRecord, table=True):
     """A cost of a sales order other than material and labour."""
 
     __tablename__ = "cost_items"
+    __table_args__ = (Index(None, "company_id", "date", "id"),)
 
     order_id: UUID = Field(foreign_key="sales_orders.id", index=True)
     supplier_id: UUID | None = Field(default=None, foreign_key="parties.id")

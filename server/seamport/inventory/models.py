@@ -41,6 +41,7 @@ class StockMovement(Record, table=True):
         Index(None, "material_id", "date"),
         Index(None, "order_id", "material_id", postgresql_include=["qty", "value"]),
         Index(None, "company_id", "date"),
+        Index(None, "company_id", "sequence"),
     )
 
     # Posting order. Valuation and the running balance follow it; `date` only places the movement in reports.
