@@ -720,6 +720,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["voided_by_id"], ["users.id"], name=op.f("fk_cost_items_voided_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cost_items")),
     )
+    op.create_index(op.f("ix_cost_items_company_id_date_id"), "cost_items", ["company_id", "date", "id"], unique=False)
     op.create_index(op.f("ix_cost_items_order_id"), "cost_items", ["order_id"], unique=False)
     op.create_table(
         "letters_of_credit",
@@ -866,7 +867,11 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_production_records_order_id_process"), "production_records", ["order_id", "process"], unique=False
+        op.f("ix_production_records_order_id_process"),
+        "production_records",
+        ["order_id", "process"],
+        unique=False,
+        postgresql_include=["company_id", "qty", "piece_rate", "date", "voided_at"],
     )
     op.create_table(
         "purchase_order_links",
@@ -968,10 +973,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_stock_movements_batch_id"), "stock_movements", ["batch_id"], unique=False)
     op.create_index(op.f("ix_stock_movements_company_id_date"), "stock_movements", ["company_id", "date"], unique=False)
     op.create_index(
+        op.f("ix_stock_movements_company_id_sequence"), "stock_movements", ["company_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_stock_movements_material_id_date"), "stock_movements", ["material_id", "date"], unique=False
+    )
+    op.create_index(
         op.f("ix_stock_movements_material_id_sequence"), "stock_movements", ["material_id", "sequence"], unique=False
     )
     op.create_index(
-        op.f("ix_stock_movements_order_id_material_id"), "stock_movements", ["order_id", "material_id"], unique=False
+        op.f("ix_stock_movements_order_id_material_id"),
+        "stock_movements",
+        ["order_id", "material_id"],
+        unique=False,
+        postgresql_include=["qty", "value"],
     )
     op.create_index(op.f("ix_stock_movements_receipt_id"), "stock_movements", ["receipt_id"], unique=False)
     op.create_table(
@@ -1255,8 +1270,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_assignee_id_done_due_date"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_stock_movements_receipt_id"), table_name="stock_movements")
-    op.drop_index(op.f("ix_stock_movements_order_id_material_id"), table_name="stock_movements")
+    op.drop_index(
+        op.f("ix_stock_movements_order_id_material_id"),
+        table_name="stock_movements",
+        postgresql_include=["qty", "value"],
+    )
     op.drop_index(op.f("ix_stock_movements_material_id_sequence"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_material_id_date"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_company_id_sequence"), table_name="stock_movements")
     op.drop_index(op.f("ix_stock_movements_company_id_date"), table_name="stock_movements")
     op.drop_index(op.f("ix_stock_movements_batch_id"), table_name="stock_movements")
     op.drop_table("stock_movements")
@@ -1267,7 +1288,11 @@ def downgrade() -> None:
     op.drop_table("purchase_receipt_lines")
     op.drop_index(op.f("ix_purchase_order_links_order_id"), table_name="purchase_order_links")
     op.drop_table("purchase_order_links")
-    op.drop_index(op.f("ix_production_records_order_id_process"), table_name="production_records")
+    op.drop_index(
+        op.f("ix_production_records_order_id_process"),
+        table_name="production_records",
+        postgresql_include=["company_id", "qty", "piece_rate", "date", "voided_at"],
+    )
     op.drop_index(op.f("ix_production_records_company_id_date_created_at_id"), table_name="production_records")
     op.drop_table("production_records")
     op.drop_table("order_lines")
@@ -1282,6 +1307,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_letters_of_credit_company_id_status_expiry"), table_name="letters_of_credit")
     op.drop_table("letters_of_credit")
     op.drop_index(op.f("ix_cost_items_order_id"), table_name="cost_items")
+    op.drop_index(op.f("ix_cost_items_company_id_date_id"), table_name="cost_items")
     op.drop_table("cost_items")
     op.drop_table("amendments")
     op.drop_index(op.f("ix_activity_entries_order_id_sequence"), table_name="activity_entries")

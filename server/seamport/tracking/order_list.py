@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlmodel import Session, col, func
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -57,7 +57,9 @@ def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderL
 def _select_matching_orders(actor: Actor, query: OrderListQuery) -> SelectOfScalar[SalesOrder]:
     statement = select_records(actor, SalesOrder).where(match_order(actor, query.search))
     if query.stage:
-        statement = statement.where(col(SalesOrder.stage).in_(query.stage))
+        # Inlined, because a generic plan walks the ship date index through all closed orders to reach the open ones.
+        stages = bindparam("stages", query.stage, expanding=True, literal_execute=True)
+        statement = statement.where(col(SalesOrder.stage).in_(stages))
     if query.customer_id:
         statement = statement.where(SalesOrder.customer_id == query.customer_id)
     if query.owner_id:
