@@ -60,7 +60,7 @@ def serve(settings: Settings, arguments: argparse.Namespace) -> None:
     )
     seed_demo_company(settings)
     print_demo_logins()
-    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
+    uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
 
 
 def main() -> None:
