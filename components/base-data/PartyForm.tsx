@@ -49,11 +49,12 @@ export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead 
     onSubmit: async (fields) => {
       if (original) {
         await updateParty({ path: { id: original.id }, body: { ...fields, version: original.version } });
+        showSnackbar(t('common.saved'));
       } else {
         const { record } = await create({ body: { ...fields, type } });
         if (record) selectInPicker?.(record);
+        showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
       }
-      showSnackbar(t('common.saved'));
       goBack();
     },
   });

@@ -23,11 +23,12 @@ export function useSaveBaseData<Fields extends object, Created = unknown>(
   return async (fields) => {
     if (original) {
       await update({ path: { id: original.id }, body: { ...fields, version: original.version } });
+      showSnackbar(t('common.saved'));
     } else {
       const result = await createRecord({ body: fields });
       if (result.record) onCreate?.(result.record);
+      showSnackbar(t(result.record ? 'common.saved' : 'sync.queued'));
     }
-    showSnackbar(t('common.saved'));
     onSaved();
   };
 }
