@@ -20,7 +20,7 @@ export function MetricCard({ home }: { home: HomeRead | undefined }) {
   return (
     <View>
       <View style={[styles.headerOverlap, { backgroundColor: colors.brand }]} />
-      <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <View aria-busy={home === undefined} style={[styles.card, { backgroundColor: colors.card }]}>
         {metrics.map(({ label, count, route, isUrgent }, index) => (
           <Touchable
             key={route}
