@@ -4,8 +4,26 @@ import { baseData, baseDataErrors } from './base-data';
 import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
 import { customs, customsErrors } from './customs';
 import { dateRanges, dateErrors } from './date-ranges';
-import { finance, ledger, payments, cashBook, payroll, costs, reports, financeErrors, financeActivity } from './finance';
-import { orderList, followUp, followUpTemplate, risks, globalSearch, followUpErrors, followUpActivity } from './follow-up';
+import {
+  finance,
+  ledger,
+  payments,
+  cashBook,
+  payroll,
+  costs,
+  reports,
+  financeErrors,
+  financeActivity,
+} from './finance';
+import {
+  orderList,
+  followUp,
+  followUpTemplate,
+  risks,
+  globalSearch,
+  followUpErrors,
+  followUpActivity,
+} from './follow-up';
 import { home } from './home';
 import { inbox, inboxErrors } from './inbox';
 import { credits, creditErrors, creditActivity } from './letters-of-credit';
@@ -13,7 +31,15 @@ import { orderDetail, activity } from './order-detail';
 import { sizeMatrix, orderEditor, amendments, orderEditorErrors, orderEditorActivity } from './order-editor';
 import { printouts } from './printouts';
 import { processes, production, productionErrors, productionActivity } from './production';
-import { supply, suggestions, purchasing, receipts, orderMaterials, purchasingErrors, purchasingActivity } from './purchasing';
+import {
+  supply,
+  suggestions,
+  purchasing,
+  receipts,
+  orderMaterials,
+  purchasingErrors,
+  purchasingActivity,
+} from './purchasing';
 import { salesPlan, salesPlanErrors } from './sales-plan';
 import { samples, samplePhotos, bomEditor, samplesErrors } from './samples';
 import { shipments, shipmentsErrors, shipmentsActivity } from './shipments';
