@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 from sqlmodel import Session, col, func
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -58,7 +58,7 @@ def _select_matching_orders(actor: Actor, query: OrderListQuery) -> SelectOfScal
     statement = select_records(actor, SalesOrder).where(match_order(actor, query.search))
     if query.stage:
         # Inlined, because a generic plan walks the ship date index through all closed orders to reach the open ones.
-        stages = bindparam("stages", query.stage, expanding=True, literal_execute=True)
+        stages: BindParameter[Any] = bindparam("stages", query.stage, expanding=True, literal_execute=True)
         statement = statement.where(col(SalesOrder.stage).in_(stages))
     if query.customer_id:
         statement = statement.where(SalesOrder.customer_id == query.customer_id)
