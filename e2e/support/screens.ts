@@ -6,12 +6,23 @@ import { zhCN } from '../../i18n/locales/zh-CN';
 import type { Role } from '../../services/generated';
 import { ApiCompany, type ApiUser, logInToDemoCompany } from './api';
 import type { App } from './app';
+import {
+  failApiRequests,
+  getVariantNames,
+  scaleText,
+  SCREEN_STATE,
+  stallApiRequests,
+  TEXT_SCALE,
+} from './screen-variants';
 import { expect, test } from './test';
 
 interface ScreenOptions {
   /** A demo role (default admin), the administrator of a new company, or nobody. */
   user?: Role | 'new_company' | 'signed_out';
-  /** Runs once the route has loaded, to open a sheet or fill a form. It must not change the demo company. */
+  /**
+   * Runs once the route has loaded, to open a sheet or fill a form. It must not change the demo company.
+   * The loading and error states skip it.
+   */
   prepare?: (app: App, t: TFunction) => Promise<unknown>;
   /** A taller viewport, to show a screen that scrolls. */
   height?: number;
@@ -22,8 +33,14 @@ async function getUser(user: ScreenOptions['user'] = 'admin') {
   return user === 'new_company' ? (await ApiCompany.register()).admin : logInToDemoCompany(user);
 }
 
-async function waitUntilLoaded({ page }: App) {
+async function waitUntilRendered({ page }: App) {
   await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible();
+  await page.waitForFunction(() => document.fonts.status === 'loaded');
+}
+
+async function waitUntilLoaded(app: App) {
+  const { page } = app;
+  await waitUntilRendered(app);
   await page.waitForLoadState('networkidle');
   await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
   // Images below the viewport load lazily.
@@ -42,13 +59,30 @@ export function captureScreen(
   test(name, async ({ app, page, language, colorScheme, viewport }) => {
     const user = await getUser(options.user);
     if (options.height && viewport) await page.setViewportSize({ ...viewport, height: options.height });
-    await app.open(user, typeof route === 'string' ? route : await route(user!));
-    await waitUntilLoaded(app);
-    if (options.prepare) {
-      const resources = { en: { translation: en }, zh: { translation: zhCN } };
-      await options.prepare(app, await createInstance().init({ lng: language, resources }));
+    const url = typeof route === 'string' ? route : await route(user!);
+    const resources = { en: { translation: en }, zh: { translation: zhCN } };
+    const t = await createInstance().init({ lng: language, resources });
+
+    if (SCREEN_STATE === 'loading') {
+      await stallApiRequests(page);
+      await app.open(user, url);
+      await waitUntilRendered(app);
+    } else if (SCREEN_STATE === 'error') {
+      await failApiRequests(page);
+      await app.open(user, url);
       await waitUntilLoaded(app);
+    } else {
+      await app.open(user, url);
+      await waitUntilLoaded(app);
+      if (options.prepare) {
+        await options.prepare(app, t);
+        await waitUntilLoaded(app);
+      }
     }
-    await page.screenshot({ path: `screenshots/${name}.${language}.${colorScheme}.png`, animations: 'disabled' });
+    if (SCREEN_STATE === 'offline') await page.context().setOffline(true);
+    if (TEXT_SCALE) await scaleText(page, TEXT_SCALE);
+
+    const fileName = [name, ...getVariantNames(), language, colorScheme, 'png'].join('.');
+    await page.screenshot({ path: `screenshots/${fileName}`, animations: 'disabled' });
   });
 }
