@@ -39,12 +39,31 @@ export function formatFullDate(isoValue: string): string {
 
 /** `09:12` for today, otherwise `15 Mar 09:12`. */
 export function formatTimestamp(isoTimestamp: string): string {
-  const date = parseISO(isoTimestamp);
-  const time = format(date, 'HH:mm');
-  return isToday(date) ? time : `${formatDate(isoTimestamp)} ${time}`;
+  const time = formatClockTime(isoTimestamp);
+  return isToday(parseISO(isoTimestamp)) ? time : `${formatDate(isoTimestamp)} ${time}`;
 }
 
-/** Formats a `YYYY-MM` period as `March 2027`, `March` or `Mar`. */
-export function formatPeriod(period: string, style: 'monthAndYear' | 'month' | 'shortMonth' = 'monthAndYear'): string {
+/** Formats a `YYYY-MM` period as `March 2027`, `March`, `Mar` or `2027`. */
+export function formatPeriod(
+  period: string,
+  style: 'monthAndYear' | 'month' | 'shortMonth' | 'year' = 'monthAndYear',
+): string {
   return format(parseISO(period), t(`formats.${style}`));
+}
+
+/** "Today", "Yesterday" or the date. */
+export function formatDayLabel(isoDate: string, today: string): string {
+  const dayCount = countDaysBetween(isoDate, today);
+  if (dayCount === 0) return t('common.today');
+  return dayCount === 1 ? t('common.yesterday') : formatDate(isoDate);
+}
+
+/** The day label of a timestamp, in the phone's time zone like `formatClockTime`. */
+export function formatTimestampDay(isoTimestamp: string): string {
+  return formatDayLabel(toIsoDate(parseISO(isoTimestamp)), toIsoDate(new Date()));
+}
+
+/** `09:12` */
+export function formatClockTime(isoTimestamp: string): string {
+  return format(parseISO(isoTimestamp), 'HH:mm');
 }

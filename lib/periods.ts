@@ -10,3 +10,12 @@ export function getPeriod(isoDate: string): string {
 export function shiftPeriod(period: string, monthCount: number): string {
   return format(addMonths(parseISO(period), monthCount), 'yyyy-MM');
 }
+
+/** Accepts a period or a date. */
+export function getYear(isoValue: string): number {
+  return Number(isoValue.slice(0, 'YYYY'.length));
+}
+
+export function listYearPeriods(year: number): string[] {
+  return Array.from({ length: 12 }, (_, index) => shiftPeriod(`${year}-01`, index));
+}

@@ -1,11 +1,12 @@
-import { EmptyListView, NoResultsView } from '@/components/common/StateViews';
-import { MAX_SECTION_ROWS, SearchResultList } from '@/components/search/SearchResultList';
+import { useTranslation } from 'react-i18next';
+
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
-import { useGlobalSearch } from '@/hooks/follow-up/useTracking';
+import { EmptyListView, NoResultsView } from '@/components/common/StateViews';
+import { MAX_SECTION_ROWS, SearchResultList } from '@/components/search/SearchResultList';
+import { useGlobalSearch } from '@/hooks/search/useGlobalSearch';
 import { useSearch } from '@/hooks/useSearch';
-import { useTranslation } from 'react-i18next';
 
 // One more than the longest list shown, so that a section knows whether there are further matches.
 const RESULT_LIMIT = MAX_SECTION_ROWS + 1;

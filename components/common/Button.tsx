@@ -61,13 +61,18 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isLoading?: boolean;
+  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color = 'text', isLoading }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, color = 'text', isLoading, disabled }: IconButtonProps) {
   const colors = useColors();
   return (
-    <Touchable aria-label={label} disabled={isLoading} onPress={() => onPress()} style={styles.iconButton}>
-      {isLoading ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} size={24} color={color} />}
+    <Touchable aria-label={label} disabled={disabled || isLoading} onPress={() => onPress()} style={styles.iconButton}>
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon name={icon} size={24} color={disabled ? 'border' : color} />
+      )}
     </Touchable>
   );
 }

@@ -35,14 +35,18 @@ export function MetricRow({ metrics, labelColor }: { metrics: Metric[]; labelCol
   );
 }
 
+/** `99,999,999.99`, the longest amount that fits a card on a 320-point screen at full size. */
+const MAX_FULL_SIZE_LENGTH = 13;
+
 /** A card's headline amount, with a smaller currency code. */
 export function HeadlineAmount({ value, currency, color }: { value: BigSource; currency: string; color?: ColorName }) {
+  const amount = formatAmount(value, currency);
   return (
-    <Text variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <Text variant={amount.length > MAX_FULL_SIZE_LENGTH ? 'screenTitle' : 'amount'} color={color}>
       <Text variant="title" weight="bold" color={color}>
         {currency}{' '}
       </Text>
-      {formatAmount(value, currency)}
+      {amount}
     </Text>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSearch } from '@/hooks/useSearch';
+import { matchesSearch } from '@/lib/text-search';
 
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -50,10 +51,7 @@ interface OptionSheetProps<Value> extends SheetControl {
 /** Chooses one of a fixed set of options. A long set gets a search field. */
 export function OptionSheet<Value>({ isOpen, close, title, options, value, onSelect }: OptionSheetProps<Value>) {
   const search = useSearch();
-  const searchText = search.text.trim().toLowerCase();
-  const matches = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`.toLowerCase().includes(searchText),
-  );
+  const matches = options.filter(({ label, description }) => matchesSearch(search.text.trim(), label, description));
 
   function closeAndClear(): void {
     close();

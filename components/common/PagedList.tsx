@@ -18,6 +18,8 @@ export interface PagedListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** `cards` spaces the items apart; `rows` joins `ListRow`s into one card; `custom` adds nothing. */
   layout?: 'cards' | 'rows' | 'custom';
+  /** For items of different shapes, so that a row is recycled only for an item of its own type. */
+  getItemType?: (item: Item) => string;
   empty: EmptyListViewProps;
   /** Pass it while a search or filter is active: an empty list then shows "No results". */
   onClearFilters?: (() => void) | false;
@@ -51,6 +53,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         <FlashList
           data={items}
           keyExtractor={(item) => item.id}
+          getItemType={props.getItemType}
           renderItem={({ item, index }) => renderRow(item, index, items.length)}
           ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
           ListEmptyComponent={

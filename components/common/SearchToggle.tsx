@@ -9,7 +9,7 @@ export function SearchToggle({ search }: { search: ToggledSearch }) {
   return (
     <IconButton
       icon={search.isVisible ? 'close' : 'magnify'}
-      label={t(search.isVisible ? 'inbox.hideSearch' : 'inbox.showSearch')}
+      label={t(search.isVisible ? 'common.hideSearch' : 'common.showSearch')}
       onPress={search.toggle}
     />
   );

@@ -1,22 +1,24 @@
-import { PendingRecords } from '@/components/sync/PendingRecords';
-import { AddMilestoneSheet } from './MilestoneForms';
-import { BottomBar } from '@/components/common/Screen';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { EmptyListView } from '@/components/common/StateViews';
 import { type Metric, MetricRow } from '@/components/common/Metrics';
-import { MilestoneTimeline } from './MilestoneTimeline';
-import type { OrderRead, OrderTracking } from '@/services/generated';
 import { QueryView } from '@/components/common/QueryView';
+import { BottomBar } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { EmptyListView } from '@/components/common/StateViews';
 import { Text } from '@/components/common/Text';
-import { describeRisk, isScheduleRisk } from '@/lib/risks';
-import { formatDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/units';
-import { router } from 'expo-router';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useOrderTracking } from '@/hooks/follow-up/useTracking';
-import { useTranslation } from 'react-i18next';
+import { formatDate } from '@/lib/dates';
+import { describeRisk, isScheduleRisk } from '@/lib/risks';
+import { joinDetails } from '@/lib/units';
+import type { OrderRead, OrderTracking } from '@/services/generated';
+
+import { AddMilestoneSheet } from './MilestoneForms';
+import { MilestoneTimeline } from './MilestoneTimeline';
 
 export function OrderFollowUpTab({ order }: { order: OrderRead }) {
   return (

@@ -1,16 +1,17 @@
-import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
-import { Icon, type IconName } from '@/components/common/Icon';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
-import type { OrderRead } from '@/services/generated';
-import { type Risk, describeRisk, isScheduleRisk } from '@/lib/risks';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { router } from 'expo-router';
+import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useOrderTracking } from '@/hooks/follow-up/useTracking';
-import { useTranslation } from 'react-i18next';
+import { describeRisk, isScheduleRisk, type Risk } from '@/lib/risks';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
+import type { OrderRead } from '@/services/generated';
 
 const COLLAPSED_RISK_COUNT = 3;
 

@@ -1,17 +1,20 @@
-import { CardLink, ListCard } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
-import { MilestoneSheet } from './MilestoneSheet';
-import { StyleThumbnail } from '@/components/common/StyleThumbnail';
-import type { WorklistItem } from '@/services/generated';
-import { WorklistRow } from './WorklistRow';
-import { describeRisk } from '@/lib/risks';
-import { isDue } from '@/lib/milestones';
-import { joinDetails } from '@/lib/units';
 import { router } from 'expo-router';
-import { useAccount } from '@/hooks/useAccount';
-import { useOrderList, useWorklist } from '@/hooks/follow-up/useTracking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { CardLink, ListCard } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { useWorklist } from '@/hooks/follow-up/useFollowUp';
+import { useOrderList } from '@/hooks/orders/useOrders';
+import { useAccount } from '@/hooks/useAccount';
+import { isDue } from '@/lib/milestones';
+import { describeRisk } from '@/lib/risks';
+import { joinDetails } from '@/lib/units';
+import type { WorklistItem } from '@/services/generated';
+
+import { MilestoneSheet } from './MilestoneSheet';
+import { WorklistRow } from './WorklistRow';
 
 const ROW_COUNT = 3;
 

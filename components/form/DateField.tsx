@@ -1,22 +1,15 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ThemeProvider, useTheme } from 'react-native-paper';
-import { Calendar, enGB, registerTranslation, zh } from 'react-native-paper-dates';
 
 import { Chip, ChipGroup } from '@/components/common/Chip';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import { useToday } from '@/hooks/useAccount';
-import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldProps } from '@/hooks/useForm';
-import { formatFullDate, shiftDate, toIsoDate } from '@/lib/dates';
-import { spacing } from '@/lib/tokens';
+import { MAX_DATE, MIN_DATE } from '@/lib/calendar';
+import { formatFullDate, shiftDate } from '@/lib/dates';
 
+import { Calendar } from './Calendar';
 import { PickerButton, type PickerFrameProps } from './PickerField';
-
-registerTranslation('en', enGB);
-registerTranslation('zh', zh);
 
 interface DateOptions {
   minDate?: string;
@@ -31,16 +24,14 @@ interface DateSheetProps extends SheetControl, DateOptions {
   onChange: (isoDate: string) => void;
 }
 
-export function DateSheet({ isOpen, close, title, value, onChange, minDate, maxDate, shortcuts }: DateSheetProps) {
-  const { t, i18n } = useTranslation();
-  const theme = useTheme();
-  const colors = useColors();
+export function DateSheet(props: DateSheetProps) {
+  const { title, isOpen, close, value, onChange, minDate = MIN_DATE, maxDate = MAX_DATE, shortcuts } = props;
+  const { t } = useTranslation();
   const today = useToday();
   const defaultShortcuts = [
     { label: t('common.today'), date: today },
     ...(maxDate === today ? [{ label: t('common.yesterday'), date: shiftDate(today, -1) }] : []),
   ];
-  const isInRange = (date: string) => date >= (minDate ?? date) && date <= (maxDate ?? date);
 
   function selectDate(isoDate: string): void {
     close();
@@ -55,30 +46,14 @@ export function DateSheet({ isOpen, close, title, value, onChange, minDate, maxD
       header={
         <ChipGroup>
           {(shortcuts ?? defaultShortcuts)
-            .filter(({ date }) => isInRange(date))
+            .filter(({ date }) => date >= minDate && date <= maxDate)
             .map(({ label, date }) => (
               <Chip key={label} label={label} isSelected={date === value} onPress={() => selectDate(date)} />
             ))}
         </ChipGroup>
       }
     >
-      <View style={styles.calendar}>
-        <ThemeProvider theme={{ ...theme, colors: { ...theme.colors, primary: colors.text, onPrimary: colors.card } }}>
-          <Calendar
-            mode="single"
-            locale={i18n.language}
-            startWeekOnMonday
-            date={value ? parseISO(value) : undefined}
-            validRange={{
-              startDate: minDate ? parseISO(minDate) : undefined,
-              endDate: maxDate ? parseISO(maxDate) : undefined,
-            }}
-            startYear={2000}
-            endYear={2099}
-            onChange={({ date }) => date && selectDate(toIsoDate(date))}
-          />
-        </ThemeProvider>
-      </View>
+      <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
     </Sheet>
   );
 }
@@ -108,5 +83,3 @@ export function DateField(props: FieldProps<string> & PickerFrameProps & DateOpt
     </>
   );
 }
-
-const styles = StyleSheet.create({ calendar: { height: 420, marginHorizontal: -spacing.sm } });

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { SyncTag } from '@/components/sync/SyncTag';
 import type { ConversationMessage } from '@/hooks/inbox/useConversations';
 import { useColors } from '@/hooks/useColors';
-import { formatClockTime } from '@/lib/day-labels';
+import { formatClockTime } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 
 interface MessageBubbleProps {

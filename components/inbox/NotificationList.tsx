@@ -13,7 +13,7 @@ import { useNotificationPermission } from '@/hooks/inbox/useNotifications';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { formatTimestampDay } from '@/lib/day-labels';
+import { formatTimestampDay } from '@/lib/dates';
 import type { NotificationKind, NotificationRead } from '@/services/generated';
 
 import { NotificationRow } from './NotificationRow';

@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { openNotification } from '@/hooks/inbox/useNotifications';
 import { useColors } from '@/hooks/useColors';
-import { formatClockTime } from '@/lib/day-labels';
+import { formatClockTime } from '@/lib/dates';
 import { spacing, type Tone } from '@/lib/tokens';
 import type { NotificationKind, NotificationRead } from '@/services/generated';
 

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
-import { useOrderOpenItems } from '@/hooks/orders/useOrderOpenItems';
+import { useOrderOpenItems } from '@/hooks/orders/useOrders';
 import { useHasRole } from '@/hooks/useAccount';
 import { formatMoney } from '@/lib/numbers';
 import { formatQuantity, joinDetails } from '@/lib/units';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { OrderStageTag } from '@/components/common/OrderStageTag';
 import { Column, Row } from '@/components/common/Stack';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { useToday } from '@/hooks/useAccount';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { countDaysBetween, formatDate } from '@/lib/dates';

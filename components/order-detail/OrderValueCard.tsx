@@ -7,7 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useOrderTracking } from '@/hooks/follow-up/useTracking';
+import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { useAccount } from '@/hooks/useAccount';
 import { formatMoney, formatPercent } from '@/lib/numbers';
 import { formatPieces } from '@/lib/units';

@@ -1,21 +1,23 @@
+import { router } from 'expo-router';
 import { t } from 'i18next';
-import { Card, Divider } from '@/components/common/Card';
-import { Column, Row } from '@/components/common/Stack';
-import type { OrderListItem } from '@/services/generated';
-import { OrderStageTag } from '@/components/common/OrderStageTag';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { type Risk, describeRisk, getRiskLabel } from '@/lib/risks';
-import { StatusTag } from '@/components/common/StatusTag';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { Card, Divider } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
-import { type Tone, spacing } from '@/lib/tokens';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { describeDueDays, getStepName } from '@/lib/milestones';
 import { formatMoney, formatPercent } from '@/lib/numbers';
+import { describeRisk, getRiskLabel, type Risk } from '@/lib/risks';
+import { spacing, type Tone } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import type { OrderListItem } from '@/services/generated';
+
+import { OrderStageTag } from './OrderStageTag';
 
 interface OrderCardProps {
   order: OrderListItem;

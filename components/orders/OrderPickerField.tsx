@@ -1,17 +1,18 @@
-import type { OrderListItem, OrderReference, OrderStage } from '@/services/generated';
-import { PickerButton } from '@/components/form/PickerField';
-import type { RecordFieldProps } from '@/components/form/RecordPickerField';
+import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useState } from 'react';
+
 import { RecordSheet, type RecordSource } from '@/components/common/RecordSheet';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { PickerButton } from '@/components/form/PickerField';
+import type { RecordFieldProps } from '@/components/form/RecordPickerField';
+import { useOrderList } from '@/hooks/orders/useOrders';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { UNSHIPPED_STAGES } from '@/lib/order-filters';
 import { formatPieces, joinDetails } from '@/lib/units';
+import type { OrderListItem, OrderReference, OrderStage } from '@/services/generated';
 import { getOrderOptions } from '@/services/generated/@tanstack/react-query.gen';
-import { t } from 'i18next';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useOrderList } from '@/hooks/follow-up/useTracking';
-import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 interface OrderChoices {
   /** Defaults to every stage. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { OrderStageTag } from '@/components/common/OrderStageTag';
+import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { useSampleOrders } from '@/hooks/samples/useSamples';
 import { formatDate } from '@/lib/dates';
 import { formatPieces, joinDetails } from '@/lib/units';

@@ -1,20 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
 import { Avatar } from '@/components/common/Avatar';
 import { CardLink, ListCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { OrderStageTag } from '@/components/common/OrderStageTag';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import type { SearchResults } from '@/services/generated';
+import { useContentPadding } from '@/components/common/ScrollContent';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
-import { joinDetails } from '@/lib/units';
-import { router } from 'expo-router';
-import { spacing } from '@/lib/tokens';
-import { useContentPadding } from '@/components/common/ScrollContent';
+import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useTranslation } from 'react-i18next';
+import { spacing } from '@/lib/tokens';
+import { joinDetails } from '@/lib/units';
+import type { SearchResults } from '@/services/generated';
 
 export const MAX_SECTION_ROWS = 20;
 const COLLAPSED_SECTION_ROWS = 4;

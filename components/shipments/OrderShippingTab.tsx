@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { OrderDocumentsCard } from '@/components/trade/OrderDocumentsCard';
-import { useOrderTracking } from '@/hooks/follow-up/useTracking';
+import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';

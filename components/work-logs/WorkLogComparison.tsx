@@ -16,8 +16,7 @@ import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldFrame';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { useWorkLogComparison } from '@/hooks/work-logs/useWorkLogs';
-import { shiftDate } from '@/lib/dates';
-import { formatDayLabel } from '@/lib/day-labels';
+import { formatDayLabel, shiftDate } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 import type { CompareWorkLogsData, WorkLogSide } from '@/services/generated';
 

@@ -12,7 +12,7 @@ import { SyncTag } from '@/components/sync/SyncTag';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import type { Search } from '@/hooks/useSearch';
 import { getWorkLogRoute, useWorkLogList, type WorkLogListItem } from '@/hooks/work-logs/useWorkLogs';
-import { formatDayLabel } from '@/lib/day-labels';
+import { formatDayLabel } from '@/lib/dates';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
 function WorkLogRow({ log }: { log: WorkLogListItem }) {

@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { differenceInCalendarMonths, format, parseISO } from 'date-fns';
 
-import type { ApiUser } from './api';
-import { SERVER_URL, TIME_ZONE } from './environment';
+import { type ApiUser, getDate } from './api';
+import { SERVER_URL } from './environment';
 
 /** Drives the app as a user does. Locators match only what is visible, and the open sheet takes precedence. */
 export class App {
@@ -73,14 +74,10 @@ export class App {
 
   /** Opens the date field called `label`, which must be empty or in the current month, and chooses a later `isoDate`. */
   async chooseDate(label: string, isoDate: string) {
-    const [year = 0, month = 0, day = 0] = isoDate.split('-').map(Number);
-    const today = new Date(new Date().toLocaleString('en-US', { timeZone: TIME_ZONE }));
     await this.tapButton(label);
-    const monthCount = (year - today.getFullYear()) * 12 + month - 1 - today.getMonth();
-    for (let index = 0; index < monthCount; index += 1) {
-      await this.tap(this.getSheet().getByTestId('react-native-paper-dates-next-month'));
-    }
-    await this.tap(this.getSheet().getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`));
+    const monthCount = differenceInCalendarMonths(parseISO(isoDate), parseISO(getDate()));
+    for (let index = 0; index < monthCount; index += 1) await this.tapButton('Next month');
+    await this.tap(this.getSheet().getByRole('button', { name: format(parseISO(isoDate), 'd MMM yyyy'), exact: true }));
   }
 
   /** Presses `label` in the confirmation dialog. */

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import type { ListSamplesData } from '@/services/generated';
+import type { ListSamplesData, SampleSummary } from '@/services/generated';
 import {
   getSampleOptions,
   listOrdersOptions,
@@ -21,4 +22,9 @@ export function useSample(id: string) {
 
 export function useSampleOrders(sampleId: string) {
   return useQuery(listOrdersOptions({ query: { sampleId, descending: true, limit: LATEST_ORDER_COUNT } }));
+}
+
+/** The sample that a form names, from the server or the offline copy. */
+export function useChosenSample(id: string): SampleSummary | undefined {
+  return useRecordOrOfflineCopy('samples', id, useSample(id).data);
 }

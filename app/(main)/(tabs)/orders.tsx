@@ -1,26 +1,27 @@
-import { exportOrders } from '@/services/generated';
-import { PendingRecords } from '@/components/sync/PendingRecords';
-import {
-  CLEARED_FILTERS,
-  type OrderFilters,
-  buildOrderListQuery,
-  hasNarrowingFilter,
-  resolveStageFilter,
-} from '@/lib/order-filters';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
 import { ActionMenu } from '@/components/common/ActionMenu';
 import { FloatingButton, IconButton } from '@/components/common/Button';
-import { OrderCard } from '@/components/orders/OrderCard';
-import { OrderFilterBar } from '@/components/orders/OrderFilterBar';
-import { OrderListHeader } from '@/components/orders/OrderListHeader';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
-import { router, useLocalSearchParams } from 'expo-router';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { OrderFilterBar } from '@/components/orders/OrderFilterBar';
+import { OrderListHeader } from '@/components/orders/OrderListHeader';
+import { PendingRecords } from '@/components/sync/PendingRecords';
+import { useOrderList } from '@/hooks/orders/useOrders';
 import { useShareWorkbook } from '@/hooks/spreadsheets/useShareWorkbook';
 import { useHasRole, useToday } from '@/hooks/useAccount';
-import { useOrderList } from '@/hooks/follow-up/useTracking';
 import { useSearch } from '@/hooks/useSearch';
-import { useTranslation } from 'react-i18next';
+import {
+  buildOrderListQuery,
+  CLEARED_FILTERS,
+  hasNarrowingFilter,
+  type OrderFilters,
+  resolveStageFilter,
+} from '@/lib/order-filters';
+import { exportOrders } from '@/services/generated';
 
 export default function OrderListScreen() {
   const { t } = useTranslation();

@@ -1,19 +1,20 @@
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '@/components/common/Button';
-import { MilestoneSheet } from '@/components/follow-up/MilestoneSheet';
+import { Chip, ChipBar } from '@/components/common/Chip';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import type { WorklistItem, WorklistPeriod } from '@/services/generated';
+import { MilestoneSheet } from '@/components/follow-up/MilestoneSheet';
 import { WorklistRow } from '@/components/follow-up/WorklistRow';
-import { joinDetails } from '@/lib/units';
-import { router } from 'expo-router';
+import { useWorklist } from '@/hooks/follow-up/useFollowUp';
 import { useAccount } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWorklist } from '@/hooks/follow-up/useTracking';
+import { joinDetails } from '@/lib/units';
+import type { WorklistItem, WorklistPeriod } from '@/services/generated';
 
 const PERIODS: WorklistPeriod[] = ['overdue', 'today', 'week'];
 const SCOPES = ['mine', 'everyone'] as const;

@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import { TemplateForm } from '@/components/follow-up/TemplateForm';
-import { useFollowUpTemplate } from '@/hooks/follow-up/useTracking';
-import { useTranslation } from 'react-i18next';
+import { useFollowUpTemplate } from '@/hooks/follow-up/useFollowUp';
 
 export default function FollowUpTemplateScreen() {
   const { t } = useTranslation();

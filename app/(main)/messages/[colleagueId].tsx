@@ -13,7 +13,7 @@ import { MessageComposer } from '@/components/inbox/MessageComposer';
 import { useUser } from '@/hooks/account/useUsers';
 import { type ConversationMessage, useConversationMessages } from '@/hooks/inbox/useConversations';
 import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
-import { formatTimestampDay } from '@/lib/day-labels';
+import { formatTimestampDay } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 
 function getDayLabel(message: ConversationMessage, olderMessage: ConversationMessage | undefined): string | undefined {

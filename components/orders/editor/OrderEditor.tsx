@@ -9,7 +9,7 @@ import { Stepper } from '@/components/common/Stepper';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useSaveOrder } from '@/hooks/orders/useSaveOrder';
-import { useChosenSample } from '@/hooks/orders/useChosenSample';
+import { useChosenSample } from '@/hooks/samples/useSamples';
 import { useAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';

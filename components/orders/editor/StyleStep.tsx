@@ -11,7 +11,7 @@ import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { SamplePickerField } from '@/components/samples/SamplePickerField';
-import { useChosenSample } from '@/hooks/orders/useChosenSample';
+import { useChosenSample } from '@/hooks/samples/useSamples';
 import { useToday } from '@/hooks/useAccount';
 import type { Form } from '@/hooks/useForm';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';

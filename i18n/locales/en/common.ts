@@ -23,6 +23,8 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
+  showSearch: 'Show search',
+  hideSearch: 'Hide search',
   clearSearch: 'Clear search',
   share: 'Share',
   today: 'Today',
@@ -83,7 +85,24 @@ export const formats = {
   monthAndYear: 'MMMM yyyy',
   month: 'MMMM',
   shortMonth: 'MMM',
+  year: 'yyyy',
   listSeparator: ', ',
+};
+
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  weekdays: {
+    monday: 'Mon',
+    tuesday: 'Tue',
+    wednesday: 'Wed',
+    thursday: 'Thu',
+    friday: 'Fri',
+    saturday: 'Sat',
+    sunday: 'Sun',
+  },
 };
 
 export const units = {

@@ -14,8 +14,6 @@ export const inbox = {
     task: 'Tasks',
     message: 'From colleagues',
   },
-  showSearch: 'Show search',
-  hideSearch: 'Hide search',
   unread: 'Unread',
   unreadCount: 'Unread {{count}}',
   markAllRead: 'Mark all read',

@@ -1,7 +1,18 @@
 import { auth, account, company, staff, accountErrors } from './account';
 import { approvals, approvalErrors } from './approvals';
 import { baseData, baseDataErrors } from './base-data';
-import { common, tabs, roles, orderStages, formats, units, validation, currencies, commonErrors } from './common';
+import {
+  common,
+  tabs,
+  roles,
+  orderStages,
+  formats,
+  calendar,
+  units,
+  validation,
+  currencies,
+  commonErrors,
+} from './common';
 import { customs, customsErrors } from './customs';
 import { dateRanges, dateErrors } from './date-ranges';
 import {
@@ -63,6 +74,7 @@ export const en = {
   roles,
   orderStages,
   formats,
+  calendar,
   units,
   validation,
   currencies,

@@ -26,6 +26,8 @@ export const common: Translation<typeof en.common> = {
   save: '保存',
   saved: '已保存',
   search: '搜索',
+  showSearch: '打开搜索',
+  hideSearch: '关闭搜索',
   clearSearch: '清除搜索',
   share: '分享',
   today: '今天',
@@ -92,7 +94,24 @@ export const formats: Translation<typeof en.formats> = {
   monthAndYear: 'yyyy年M月',
   month: 'M月',
   shortMonth: 'M月',
+  year: 'yyyy年',
   listSeparator: '、',
+};
+
+export const calendar: Translation<typeof en.calendar> = {
+  previousMonth: '上个月',
+  nextMonth: '下个月',
+  previousYear: '上一年',
+  nextYear: '下一年',
+  weekdays: {
+    monday: '一',
+    tuesday: '二',
+    wednesday: '三',
+    thursday: '四',
+    friday: '五',
+    saturday: '六',
+    sunday: '日',
+  },
 };
 
 export const units: Translation<typeof en.units> = {

@@ -17,8 +17,6 @@ export const inbox: Translation<typeof en.inbox> = {
     task: '任务',
     message: '同事消息',
   },
-  showSearch: '打开搜索',
-  hideSearch: '关闭搜索',
   unread: '未读',
   unreadCount: '未读 {{count}}',
   markAllRead: '全部标为已读',

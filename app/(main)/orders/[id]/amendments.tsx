@@ -5,8 +5,7 @@ import { AmendmentCard } from '@/components/amendments/AmendmentCard';
 import { FloatingButton } from '@/components/common/Button';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { useAmendmentList } from '@/hooks/orders/useAmendmentList';
-import { useOrder } from '@/hooks/orders/useOrders';
+import { useAmendmentList, useOrder } from '@/hooks/orders/useOrders';
 
 export default function AmendmentHistoryScreen() {
   const { t } = useTranslation();

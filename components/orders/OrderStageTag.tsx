@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { StatusTag } from '@/components/common/StatusTag';
 import type { Tone } from '@/lib/tokens';
 import type { OrderStage } from '@/services/generated';
-
-import { StatusTag } from './StatusTag';
 
 const STAGE_TONES: Record<OrderStage, Tone> = {
   draft: 'neutral',
