@@ -63,6 +63,7 @@ export const spreadsheets = {
 };
 
 export const spreadsheetErrors = {
+  export_too_many_rows: 'At most {{limit, decimal}} rows can be exported at once. Narrow the filter and try again.',
   import_ambiguous_number: '“{{value}}” could be thousands or decimals. Write it without a thousands separator.',
   import_column_missing: 'The “{{english}}” column is missing. These headers are accepted: {{headers}}.',
   import_cost_missing: 'Opening stock needs a unit cost or a purchase price.',

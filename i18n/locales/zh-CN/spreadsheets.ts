@@ -59,6 +59,7 @@ export const spreadsheets: Translation<typeof en.spreadsheets> = {
 };
 
 export const spreadsheetErrors: Translation<typeof en.spreadsheetErrors> = {
+  export_too_many_rows: '一次最多导出 {{limit, decimal}} 行，请缩小筛选范围后重试。',
   import_ambiguous_number: '无法确定“{{value}}”是千位还是小数，请去掉千位分隔符。',
   import_column_missing: '缺少“{{chinese}}”列。可用的表头：{{headers}}。',
   import_cost_missing: '期初库存需要填写单位成本或采购价。',

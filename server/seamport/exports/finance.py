@@ -5,7 +5,7 @@ from sqlmodel import Session
 from seamport.core.actor import Actor
 from seamport.core.records import get_record
 from seamport.core.spreadsheets import CellFormat, SheetColumn, SheetValue
-from seamport.exports.tables import ExportTable, build_amount_column, translate
+from seamport.exports.tables import ExportTable, build_amount_column, select_translation
 from seamport.ledger.ageing import AgeingBucketCode
 from seamport.payroll.models import PayrollRun
 from seamport.payroll.reads import build_run_read
@@ -85,7 +85,7 @@ def build_order_profit_table(session: Session, actor: Actor, query: OrderProfitQ
             *(sheet.order_no, sheet.customer_name, sheet.style_no, sheet.ship_date, sheet.costed_qty),
             *(sheet.revenue, sheet.material_cost, sheet.labour_cost, sheet.other_cost),
             *(sheet.written_off_amount, sheet.profit, sheet.unit_cost, sheet.margin_pct),
-            translate(actor.language, "Yes", "是") if sheet.is_provisional else None,
+            select_translation(actor.language, "Yes", "是") if sheet.is_provisional else None,
         ]
         for sheet in list_order_profit_rows(session, actor, query)
     ]

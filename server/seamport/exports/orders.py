@@ -1,22 +1,27 @@
 """The order list with the planned and completed date of each follow-up step."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from datetime import date
 from functools import partial
+from typing import NamedTuple
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlmodel import Session, col
 
 from seamport.core.actor import Actor, Language
-from seamport.core.records import select_records
+from seamport.core.rows import ANY_ORDER_ID, fetch_order_rows
 from seamport.core.spreadsheets import CellFormat, SheetColumn, SheetValue
-from seamport.exports.tables import ExportTable, iterate_pages, translate
+from seamport.exports.tables import ExportTable, iterate_pages, select_translation, validate_row_count
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
 from seamport.notifications.step_names import STEP_NAMES
 from seamport.sales_orders.models import OrderStage
 from seamport.tracking.order_list import list_orders
 from seamport.tracking.schemas import OrderListItem, OrderListQuery
 
+# A row has 41 columns, so this limit is lower than that of the other exports.
+MAX_ORDERS = 10_000
 STAGE_NAMES = {
     OrderStage.DRAFT: ("Draft", "草稿"),
     OrderStage.PENDING_APPROVAL: ("Pending approval", "待审批"),
@@ -45,25 +50,49 @@ STEP_COLUMNS = tuple(
     for english, chinese in (("planned", "计划"), ("done", "完成"))
 )
 CUSTOM_STEPS_COLUMN = SheetColumn("Other steps", "其他节点")
+SELECT_STEPS = (
+    select(
+        col(Milestone.order_id),
+        col(Milestone.code),
+        col(Milestone.name),
+        col(Milestone.planned_date),
+        col(Milestone.completed_date),
+    )
+    .where(col(Milestone.order_id) == ANY_ORDER_ID, col(Milestone.status) != MilestoneStatus.SKIPPED)
+    .order_by(col(Milestone.position))
+)
+
+
+class Step(NamedTuple):
+    code: str
+    name: str
+    planned_date: date
+    completed_date: date | None
 
 
 def build_orders_table(session: Session, actor: Actor, query: OrderListQuery) -> ExportTable:
-    rows = []
-    for orders in iterate_pages(partial(list_orders, session, actor), query):
-        milestones = _load_milestones(session, actor, [order.id for order in orders])
-        rows += [[*_build_order_cells(actor, order), *_build_step_cells(milestones[order.id])] for order in orders]
+    totals = list_orders(
+        session, actor, query.model_copy(update={"limit": 1, "cursor": None, "include_totals": True})
+    ).totals
+    assert totals is not None
+    validate_row_count(totals.order_count, MAX_ORDERS)
     price_columns = PRICE_COLUMNS if actor.can_read_prices else ()
-    return ExportTable([*ORDER_COLUMNS, *price_columns, *STEP_COLUMNS, CUSTOM_STEPS_COLUMN], rows)
+    columns = [*ORDER_COLUMNS, *price_columns, *STEP_COLUMNS, CUSTOM_STEPS_COLUMN]
+    return ExportTable(columns, _iterate_rows(session, actor, query))
 
 
-def _load_milestones(session: Session, actor: Actor, order_ids: Sequence[UUID]) -> dict[UUID, list[Milestone]]:
-    statement = select_records(actor, Milestone).where(
-        col(Milestone.order_id).in_(order_ids), Milestone.status != MilestoneStatus.SKIPPED
-    )
-    milestones = defaultdict(list)
-    for milestone in session.exec(statement.order_by(col(Milestone.position))):
-        milestones[milestone.order_id].append(milestone)
-    return milestones
+def _iterate_rows(session: Session, actor: Actor, query: OrderListQuery) -> Iterator[list[SheetValue]]:
+    for orders in iterate_pages(partial(list_orders, session, actor), query):
+        steps = _load_steps(session, actor, [order.id for order in orders])
+        for order in orders:
+            yield [*_build_order_cells(actor, order), *_build_step_cells(steps[order.id])]
+
+
+def _load_steps(session: Session, actor: Actor, order_ids: Sequence[UUID]) -> dict[UUID, list[Step]]:
+    steps = defaultdict(list)
+    for order_id, *values in fetch_order_rows(session, actor, SELECT_STEPS, order_ids):
+        steps[order_id].append(Step(*values))
+    return steps
 
 
 def _build_order_cells(actor: Actor, order: OrderListItem) -> list[SheetValue]:
@@ -72,25 +101,22 @@ def _build_order_cells(actor: Actor, order: OrderListItem) -> list[SheetValue]:
         order.customer_name,
         order.customer_po_no,
         order.style_no,
-        translate(actor.language, *STAGE_NAMES[order.stage]),
+        select_translation(actor.language, *STAGE_NAMES[order.stage]),
         order.total_qty,
         order.ship_date,
         order.forecast_ship_date,
         order.progress_pct,
-        translate(actor.language, "Yes", "是") if order.risks else None,
+        select_translation(actor.language, "Yes", "是") if order.risks else None,
     ]
     return [*cells, order.currency, order.total_amount] if actor.can_read_prices else cells
 
 
-def _build_step_cells(milestones: Sequence[Milestone]) -> list[SheetValue]:
-    milestones_by_code = {str(milestone.code): milestone for milestone in milestones}
-    cells: list[SheetValue] = []
-    for code in STEP_NAMES:
-        milestone = milestones_by_code.get(code)
-        cells += [milestone.planned_date, milestone.completed_date] if milestone else [None, None]
+def _build_step_cells(steps: Sequence[Step]) -> list[SheetValue]:
+    dates_by_code = {step.code: (step.planned_date, step.completed_date) for step in steps}
+    dates = (day for code in STEP_NAMES for day in dates_by_code.get(code, (None, None)))
     custom_steps = [
-        f"{milestone.name} {milestone.planned_date} / {milestone.completed_date or '–'}"
-        for milestone in milestones
-        if milestone.code is MilestoneCode.CUSTOM
+        f"{step.name} {step.planned_date} / {step.completed_date or '–'}"
+        for step in steps
+        if step.code == MilestoneCode.CUSTOM
     ]
-    return [*cells, "; ".join(custom_steps) or None]
+    return [*dates, "; ".join(custom_steps) or None]

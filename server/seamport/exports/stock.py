@@ -5,12 +5,19 @@ from sqlmodel import Session
 from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor, Language
 from seamport.core.spreadsheets import CellFormat, SheetColumn, SheetValue
-from seamport.exports.tables import ExportTable, build_amount_column, iterate_pages, translate
+from seamport.exports.tables import (
+    ExportTable,
+    build_amount_column,
+    iterate_pages,
+    select_translation,
+    validate_row_count,
+)
 from seamport.inventory.schemas import StockItemRead, StockQuery
 from seamport.inventory.stock_reads import list_stock
 from seamport.reports.schemas import StockValueRow
 from seamport.reports.stock_value import build_stock_value_report
 
+MAX_MATERIALS = 20_000
 KIND_NAMES = {MaterialKind.FABRIC: ("Fabric", "面料"), MaterialKind.TRIM: ("Trim", "辅料")}
 
 
@@ -20,10 +27,11 @@ def build_stock_table(session: Session, actor: Actor, query: StockQuery) -> Expo
         SheetColumn("On order", "在途", CellFormat.NUMBER),
         SheetColumn("Safety stock", "安全库存", CellFormat.NUMBER),
     ]
-    items = (item for page in iterate_pages(partial(list_stock, session, actor), query) for item in page)
-    return ExportTable(
-        columns, [[*_build_cells(item, actor.language), item.on_order, item.safety_stock] for item in items]
-    )
+    rows: list[list[SheetValue]] = []
+    for items in iterate_pages(partial(list_stock, session, actor), query):
+        rows += [[*_build_cells(item, actor.language), item.on_order, item.safety_stock] for item in items]
+        validate_row_count(len(rows), MAX_MATERIALS)
+    return ExportTable(columns, rows)
 
 
 def build_stock_value_table(session: Session, actor: Actor) -> ExportTable:
@@ -44,5 +52,5 @@ def _build_columns(currency: str) -> list[SheetColumn]:
 
 
 def _build_cells(item: StockItemRead | StockValueRow, language: Language) -> list[SheetValue]:
-    kind = translate(language, *KIND_NAMES[item.kind])
+    kind = select_translation(language, *KIND_NAMES[item.kind])
     return [item.code, item.name, kind, item.unit, item.on_hand, item.avg_cost, item.stock_value]
