@@ -1,8 +1,8 @@
 """The columns of each base data import. A `key` is the attribute of the create schema that the column fills."""
 
 from seamport.base_data.models import MaterialKind
+from seamport.imports.headers import Column
 from seamport.imports.schemas import ImportKind
-from seamport.imports.tables import Column
 
 MATERIAL_COLUMNS = (
     Column(

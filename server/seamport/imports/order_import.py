@@ -8,11 +8,12 @@ from seamport.base_data.models import Colour, Party, Size
 from seamport.core.actor import Actor
 from seamport.core.errors import RuleError, TooLargeError
 from seamport.core.records import get_record, select_records
+from seamport.imports.headers import find_headers
 from seamport.imports.order_layout import ORDER_COLUMNS, find_order_layout
 from seamport.imports.order_rows import OrderSheetReader
 from seamport.imports.schemas import ImportedOrder, ImportIssue, OrderImportPreview
 from seamport.imports.sheets import Sheet
-from seamport.imports.tables import find_headers, raise_issues
+from seamport.imports.tables import raise_issues
 from seamport.sales_orders.schemas import MAX_ORDER_LINES
 from seamport.samples.models import Sample
 
@@ -20,9 +21,8 @@ from seamport.samples.models import Sample
 def preview_order_import(session: Session, actor: Actor, sheets: Sequence[Sheet]) -> OrderImportPreview:
     samples = {sample.style_no.lower(): sample for sample in session.exec(select_records(actor, Sample))}
     company_sizes = session.exec(select(Size.name).where(Size.company_id == actor.company_id)).all()
-    known_sizes = {size.lower() for size in company_sizes} | {
-        size.lower() for s in samples.values() for size in s.sizes
-    }
+    sample_sizes = (size for sample in samples.values() for size in sample.sizes)
+    known_sizes = {size.lower() for size in (*company_sizes, *sample_sizes)}
 
     issues: list[ImportIssue] = []
     preview = OrderImportPreview(orders=[], warnings=[], ignored_columns=[])

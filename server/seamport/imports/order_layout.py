@@ -7,9 +7,10 @@ from dataclasses import dataclass
 from itertools import zip_longest
 
 from seamport.core.errors import RuleError
+from seamport.imports.headers import Column, build_missing_column_error, match_columns
 from seamport.imports.schemas import ImportIssue
 from seamport.imports.sheets import CellValue, Row, Sheet
-from seamport.imports.tables import Column, Table, build_missing_column_error, build_table, match_columns
+from seamport.imports.tables import Table, build_table
 from seamport.imports.values import format_cell, is_date, parse_code
 
 STYLE = Column(
@@ -95,8 +96,8 @@ def _find_size_columns(table: Table, known_sizes: Collection[str]) -> dict[int, 
         if size_indexes[0] < index < size_indexes[-1] and index not in size_indexes:
             text = format_cell(header.cells[index])
             error = RuleError("import_unknown_size", f"{text!r} is among the sizes but is not one", {"value": text})
-            table.report(header, index, error)
-    return {index: (table.read(header, index, parse_code) or "").strip("* ") for index in size_indexes}
+            table.report_error(header, index, error)
+    return {index: (table.read_cell(header, index, parse_code) or "").strip("* ") for index in size_indexes}
 
 
 def _find_title_value(title_rows: list[Row], column: Column) -> str:
@@ -105,6 +106,6 @@ def _find_title_value(title_rows: list[Row], column: Column) -> str:
         texts = [format_cell(cell) for index, cell in enumerate(row.cells) if cell and index not in row.merged_indexes]
         for text, next_text in zip_longest(texts, texts[1:], fillvalue=""):
             label, _, value = text.replace("：", ":").partition(":")
-            if column.matches(label):
+            if column.matches_header(label):
                 return value.strip() or next_text
     return ""

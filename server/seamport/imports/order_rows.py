@@ -4,10 +4,11 @@ from collections import Counter
 from dataclasses import dataclass, field
 
 from seamport.core.errors import RuleError
+from seamport.imports.headers import normalize_label
 from seamport.imports.order_layout import OrderLayout
 from seamport.imports.schemas import ImportedLine, ImportedOrder, ImportIssue
 from seamport.imports.sheets import Row
-from seamport.imports.tables import TOTAL_LABELS, normalize_label
+from seamport.imports.tables import TOTAL_LABELS
 from seamport.imports.values import parse_code, parse_text
 
 
@@ -51,7 +52,7 @@ class OrderSheetReader:
     def _update_labels(self, row: Row, keys: tuple[str, ...]) -> None:
         table = self.layout.table
         for key in keys:
-            label = table.read(row, table.indexes.get(key), parse_text if key == "colour" else parse_code)
+            label = table.read_cell(row, table.indexes.get(key), parse_text if key == "colour" else parse_code)
             if label and label != self._labels[key]:
                 self._labels[key] = label
                 if key == "style":
@@ -61,18 +62,18 @@ class OrderSheetReader:
         table, layout = self.layout.table, self.layout
         has_colour = row.get_cell(table.indexes["colour"]) is not None
         self._update_labels(row, ("style", "po_no", "colour"))
-        size = table.read(row, None if layout.sizes_by_index else table.indexes["size"], parse_code)
+        size = table.read_cell(row, None if layout.sizes_by_index else table.indexes["size"], parse_code)
         # With sizes as columns, a row without a colour is more likely an unlabelled total than a continuation.
         if not self._labels["colour"] or (layout.sizes_by_index and not has_colour) or size == "":
-            table.report(
+            table.report_error(
                 row, table.indexes["size" if size == "" else "colour"], RuleError("missing", "The cell is empty")
             )
             return
-        unit_price = table.read(row, table.indexes.get("price"), table.parse_decimal)
+        unit_price = table.read_cell(row, table.indexes.get("price"), table.parse_decimal)
         row_qty = 0
         for index in layout.qty_indexes:
             table.reject_merged_quantity(row, index)
-            if qty := table.read(row, index, table.parse_integer):
+            if qty := table.read_cell(row, index, table.parse_integer):
                 line_size = layout.sizes_by_index.get(index, size or "")
                 self._add_line(
                     row,
@@ -91,7 +92,7 @@ class OrderSheetReader:
             error = RuleError(
                 "import_duplicate_line", f"Row {row_number} has this colour and size", {"row": row_number}
             )
-            self.layout.table.report(row, index, error)
+            self.layout.table.report_error(row, index, error)
         self._row_numbers_by_line[line_key] = row.number
         order = ImportedOrder(style_no=style_no or None, customer_po_no=po_no, lines=[])
         self._orders.setdefault((po_no, style_no.lower()), order).lines.append(line)
@@ -107,7 +108,7 @@ class OrderSheetReader:
         table = self.layout.table
         if index is None or index in row.merged_indexes:
             return
-        stated_qty = table.read(row, index, table.parse_integer)
+        stated_qty = table.read_cell(row, index, table.parse_integer)
         if stated_qty is not None and stated_qty not in accepted_sums:
             actual_qty = min(accepted_sums, key=lambda qty: abs(qty - stated_qty))
             params = {"statedQty": stated_qty, "actualQty": actual_qty}

@@ -4,31 +4,28 @@ import csv
 import io
 import re
 import unicodedata
-from collections.abc import Iterator
-from datetime import date, time, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
+from functools import partial
 from itertools import islice
 from math import inf
 from zipfile import ZipFile
 
 import xlrd
 from charset_normalizer import from_bytes
+from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.reader.excel import ExcelReader
-from openpyxl.utils import range_boundaries
 
-from seamport.core.errors import ApiError, RuleError, TooLargeError
+from seamport.core.errors import ApiError, RuleError
 from seamport.imports.sheets import (
-    MAX_SHEET_ROWS,
     CellValue,
     MergedRange,
     Sheet,
     collect_rows,
     fill_merged_cells,
-    validate_row_count,
 )
+from seamport.imports.xlsx_archive import find_merged_ranges, validate_workbook_size
 
-MAX_UNZIPPED_MEGABYTES = 100
-MAX_CELLS = 1_000_000
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCODINGS = ["utf_8", "gb18030", "utf_16"]
@@ -36,7 +33,7 @@ DELIMITERS = ",;\t"
 DELIMITER_SAMPLE_ROWS = 50
 # Excel stores 15 significant digits; the rest of a float is noise.
 SIGNIFICANT_DIGITS = 15
-MERGED_RANGE_PATTERN = re.compile(rb'mergeCell ref="([A-Z]+\d+:[A-Z]+\d+)"')
+ZERO_PADDED_FORMAT_PATTERN = re.compile("00+")
 
 
 def read_sheets(content: bytes) -> list[Sheet]:
@@ -53,20 +50,20 @@ def read_sheets(content: bytes) -> list[Sheet]:
         ) from error
 
 
-def _convert_value(value: object, number_format: str | None = None) -> CellValue:
-    if isinstance(value, date | time | timedelta) or value is None:
-        return value
-    if isinstance(value, bool) or not isinstance(value, int | float):
-        return unicodedata.normalize("NFC", str(value)).replace("\N{NO-BREAK SPACE}", " ").strip() or None
+def _convert_text(text: str) -> str | None:
+    return unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ").strip() or None
+
+
+def _convert_number(value: float, number_format: str) -> Decimal | str:
     number = Decimal(f"{value:.{SIGNIFICANT_DIGITS}g}")
     # A format such as 00000 displays a code with its leading zeros.
-    if number_format and re.fullmatch("00+", number_format) and number == int(number):
+    if ZERO_PADDED_FORMAT_PATTERN.fullmatch(number_format) and number == int(number):
         return f"{int(number):0{len(number_format)}d}"
     return number
 
 
 def _read_xlsx(content: bytes) -> list[Sheet]:
-    _validate_xlsx_size(ZipFile(io.BytesIO(content)))
+    validate_workbook_size(ZipFile(io.BytesIO(content)))
     reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     reader.read()
     paths = {sheet.name: relationship.target for sheet, relationship in reader.parser.find_sheets()}
@@ -76,34 +73,17 @@ def _read_xlsx(content: bytes) -> list[Sheet]:
             continue
         # Some programs record a wrong size, which would truncate the rows.
         worksheet.reset_dimensions()
-        rows = collect_rows([_convert_value(cell.value, cell.number_format) for cell in row] for row in worksheet.rows)
-        fill_merged_cells(rows, _find_merged_ranges(reader.archive.read(paths[worksheet.title])))
+        rows = collect_rows(worksheet.rows, _convert_xlsx_cell)
+        fill_merged_cells(rows, find_merged_ranges(reader.archive, paths[worksheet.title]))
         sheets.append(Sheet(worksheet.title, rows))
     return sheets
 
 
-def _validate_xlsx_size(archive: ZipFile) -> None:
-    """Refuse an oversized workbook from its raw XML, before the much slower parsing starts."""
-    if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_MEGABYTES * 1024 * 1024:
-        raise TooLargeError(
-            "import_workbook_too_large",
-            f"The workbook exceeds {MAX_UNZIPPED_MEGABYTES} MB when unzipped",
-            {"maxMegabytes": MAX_UNZIPPED_MEGABYTES},
-        )
-    for name in archive.namelist():
-        if name.startswith("xl/worksheets/"):
-            xml = archive.read(name)
-            # Rows that only carry formatting have no value element.
-            validate_row_count(sum(b"v>" in row or b"is>" in row for row in xml.split(b"row>")), MAX_SHEET_ROWS)
-            if xml.count(b"<c ") > MAX_CELLS:
-                raise TooLargeError("import_too_many_cells", f"A sheet exceeds {MAX_CELLS} cells", {"limit": MAX_CELLS})
-
-
-def _find_merged_ranges(sheet_xml: bytes) -> Iterator[MergedRange]:
-    # openpyxl's streaming mode does not report merged cells.
-    for reference in MERGED_RANGE_PATTERN.findall(sheet_xml):
-        first_column, first_row, last_column, last_row = range_boundaries(reference.decode())
-        yield MergedRange(first_row, last_row, first_column - 1, last_column - 1)
+def _convert_xlsx_cell(cell: ReadOnlyCell) -> CellValue:
+    value: str | float | date | time | timedelta | None = cell.value
+    if isinstance(value, (str, bool)):
+        return _convert_text(str(value))
+    return _convert_number(value, cell.number_format) if isinstance(value, (int, float)) else value
 
 
 def _read_xls(content: bytes) -> list[Sheet]:
@@ -111,7 +91,7 @@ def _read_xls(content: bytes) -> list[Sheet]:
     sheets = []
     for worksheet in book.sheets():
         if worksheet.visibility == 0:
-            rows = collect_rows([_convert_xls_cell(book, cell) for cell in row] for row in worksheet.get_rows())
+            rows = collect_rows(worksheet.get_rows(), partial(_convert_xls_cell, book))
             ranges = (
                 MergedRange(top + 1, bottom, left, right - 1) for top, bottom, left, right in worksheet.merged_cells
             )
@@ -122,11 +102,14 @@ def _read_xls(content: bytes) -> list[Sheet]:
 
 def _convert_xls_cell(book: xlrd.Book, cell: xlrd.sheet.Cell) -> CellValue:
     if cell.ctype == xlrd.XL_CELL_DATE:
-        return _convert_value(xlrd.xldate_as_datetime(cell.value, book.datemode))
+        instant: datetime = xlrd.xldate_as_datetime(cell.value, book.datemode)
+        return instant
     if cell.ctype == xlrd.XL_CELL_ERROR:
-        return _convert_value(xlrd.error_text_from_code[cell.value])
+        return _convert_text(xlrd.error_text_from_code[cell.value])
+    if isinstance(cell.value, str):
+        return _convert_text(cell.value)
     cell_format = book.format_map.get(book.xf_list[cell.xf_index].format_key)
-    return _convert_value(cell.value, cell_format and cell_format.format_str)
+    return _convert_number(cell.value, (cell_format and cell_format.format_str) or "")
 
 
 def _read_csv(content: bytes) -> Sheet:
@@ -138,7 +121,7 @@ def _read_csv(content: bytes) -> Sheet:
     text = str(match)
     delimiter = max(DELIMITERS, key=lambda candidate: _score_delimiter(text, candidate))
     records = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-    rows = collect_rows([_convert_value(value) for value in record] for record in records)
+    rows = collect_rows(records, _convert_text)
     return Sheet(None, rows, may_use_decimal_comma=delimiter == ";")
 
 

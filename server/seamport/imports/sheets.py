@@ -1,28 +1,32 @@
 """The in-memory form of a spreadsheet, and the limits on its size."""
 
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, field
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
 from datetime import date, time, timedelta
 from decimal import Decimal
+from typing import TypeVar
 
 from seamport.core.errors import TooLargeError
+
+RawCellT = TypeVar("RawCellT")
 
 MAX_DATA_ROWS = 20_000
 # Title, header and total rows may accompany the data rows.
 MAX_SHEET_ROWS = MAX_DATA_ROWS + 100
 MAX_COLUMNS = 256
+MAX_CELLS = 1_000_000
 
 # An empty cell is None. Text is stripped.
 CellValue = str | Decimal | date | time | timedelta | None
 
 
-@dataclass
+@dataclass(slots=True)
 class Row:
     # As the spreadsheet shows it, from 1.
     number: int
     cells: list[CellValue]
     # The column indexes whose value is a copy from a merged cell.
-    merged_indexes: set[int] = field(default_factory=set)
+    merged_indexes: frozenset[int] = frozenset()
 
     def get_cell(self, index: int | None) -> CellValue:
         return self.cells[index] if index is not None and index < len(self.cells) else None
@@ -53,12 +57,21 @@ def validate_row_count(row_count: int, max_row_count: int) -> None:
         raise TooLargeError("import_too_many_rows", f"The file exceeds {MAX_DATA_ROWS} rows", {"limit": MAX_DATA_ROWS})
 
 
-def collect_rows(cell_rows: Iterable[list[CellValue]]) -> list[Row]:
+def validate_cell_count(cell_count: int) -> None:
+    if cell_count > MAX_CELLS:
+        raise TooLargeError("import_too_many_cells", f"A sheet exceeds {MAX_CELLS} cells", {"limit": MAX_CELLS})
+
+
+def collect_rows(raw_rows: Iterable[Sequence[RawCellT]], convert_cell: Callable[[RawCellT], CellValue]) -> list[Row]:
     rows = []
-    for number, cells in enumerate(cell_rows, start=1):
-        if any(cell is not None for cell in cells):
-            rows.append(Row(number, cells[:MAX_COLUMNS]))
+    value_count = 0
+    for number, raw_cells in enumerate(raw_rows, start=1):
+        cells = [convert_cell(cell) for cell in raw_cells[:MAX_COLUMNS]]
+        if row_value_count := sum(cell is not None for cell in cells):
+            rows.append(Row(number, cells))
+            value_count += row_value_count
             validate_row_count(len(rows), MAX_SHEET_ROWS)
+            validate_cell_count(value_count)
     return rows
 
 
@@ -75,6 +88,6 @@ def fill_merged_cells(rows: Sequence[Row], merged_ranges: Iterable[MergedRange])
             if row := rows_by_number.get(number):
                 row.cells.extend([None] * (indexes.stop - len(row.cells)))
                 copied_indexes = indexes[1:] if row is first_row else indexes
-                row.merged_indexes.update(copied_indexes)
+                row.merged_indexes = row.merged_indexes.union(copied_indexes)
                 for index in copied_indexes:
                     row.cells[index] = value

@@ -33,12 +33,12 @@ def save_workbook(workbook):
     return output.getvalue()
 
 
-def upload(company, path, content):
+def upload_file(company, path, content):
     return company.admin.request("POST", f"/imports/{path}", files={"file": ("upload", content)})
 
 
 def import_file(company, path, content):
-    return parse_success(upload(company, path, content))
+    return parse_success(upload_file(company, path, content))
 
 
 def get_issues(response):

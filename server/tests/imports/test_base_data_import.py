@@ -4,8 +4,17 @@ from decimal import Decimal
 import pytest
 from openpyxl import load_workbook
 
+from seamport.imports import base_data_import
 from tests.base_data.factories import create_material, create_supplier, create_workshop
-from tests.imports.factories import build_csv, build_xlsx, get_issues, import_file, read_sample, save_workbook, upload
+from tests.imports.factories import (
+    build_csv,
+    build_xlsx,
+    get_issues,
+    import_file,
+    read_sample,
+    save_workbook,
+    upload_file,
+)
 from tests.support.api import run_concurrently
 
 HEADER = "Code,Name,Kind,Unit"
@@ -29,6 +38,16 @@ def test_opening_stock_is_valued_at_its_cost(company):
     assert [Decimal(stock[name]) for name in ("onHand", "avgCost", "stockValue")] == [12000, Decimal("0.055"), 660]
 
 
+def test_every_batch_is_stored_with_its_opening_stock(company, monkeypatch):
+    monkeypatch.setattr(base_data_import, "INSERT_BATCH_SIZE", 2)
+
+    import_file(
+        company, "materials", build_csv(f"{HEADER},Qty,Cost", *(f"M{qty},Zip,trim,pcs,{qty},1" for qty in (1, 2, 3)))
+    )
+
+    assert [item["onHand"] for item in company.admin.list_items("/materials")] == ["1", "2", "3"]
+
+
 def test_opening_stock_can_be_issued(company):
     import_file(company, "materials", read_sample("materials.csv"))
 
@@ -40,7 +59,7 @@ def test_opening_stock_can_be_issued(company):
 def test_opening_stock_without_a_cost_is_refused(company):
     content = build_csv(f"{HEADER},Opening stock", "A,Zip,trim,pcs,10")
 
-    assert get_issues(upload(company, "materials", content)) == [("E2", "import_cost_missing")]
+    assert get_issues(upload_file(company, "materials", content)) == [("E2", "import_cost_missing")]
 
 
 def test_opening_stock_merged_over_two_rows_is_refused(company):
@@ -50,7 +69,7 @@ def test_opening_stock_merged_over_two_rows_is_refused(company):
         ["B", "Cord", "trim", "m", None, 1],
     ]
 
-    response = upload(company, "materials", build_xlsx(*rows, merged_ranges=["E2:E3"]))
+    response = upload_file(company, "materials", build_xlsx(*rows, merged_ranges=["E2:E3"]))
 
     assert get_issues(response) == [("E3", "import_merged_quantity")]
 
@@ -92,7 +111,7 @@ def test_existing_material_is_left_unchanged(company):
 
 
 def test_one_invalid_row_prevents_every_row(company):
-    upload(company, "materials", build_csv(HEADER, "A,Zip,trim,pcs", "B,Cord,string,m"))
+    upload_file(company, "materials", build_csv(HEADER, "A,Zip,trim,pcs", "B,Cord,string,m"))
 
     assert company.admin.list_items("/materials") == []
 
@@ -100,7 +119,7 @@ def test_one_invalid_row_prevents_every_row(company):
 def test_every_error_names_its_row_and_column(company):
     content = build_csv(f"{HEADER},Safety stock", "A,Zip,trim,pcs,-1", "B,,trim,m", "C,Cord,string,m", "a,Zip,trim,pcs")
 
-    assert get_issues(upload(company, "materials", content)) == [
+    assert get_issues(upload_file(company, "materials", content)) == [
         ("E2", "greater_than_equal"),
         ("B3", "missing"),
         ("C4", "import_unknown_kind"),
@@ -119,7 +138,7 @@ def test_supplier_is_matched_by_name(company):
 def test_unknown_supplier_is_named(company):
     content = build_csv(f"{HEADER},Supplier", "A,Zip,trim,pcs,Nobody")
 
-    assert get_issues(upload(company, "materials", content)) == [("E2", "import_unknown_supplier")]
+    assert get_issues(upload_file(company, "materials", content)) == [("E2", "import_unknown_supplier")]
 
 
 def test_customer_keeps_its_phone_number_as_text(company):
@@ -140,6 +159,12 @@ def test_workers_reuse_a_workshop_or_create_it(company):
     import_file(company, "workers", WORKERS)
 
     assert sorted(item["name"] for item in company.admin.list_items("/workshops")) == ["缝制一组", "裁剪车间"]
+
+
+def test_invalid_workshop_name_is_reported_on_its_own_cell(company):
+    content = build_csv("Name,Workshop,Piece rate", f"Zhang,{'x' * 201},2")
+
+    assert get_issues(upload_file(company, "workers", content)) == [("B2", "string_too_long")]
 
 
 @pytest.mark.parametrize("language", ["en", "zh"])

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from tests.imports.factories import build_csv, build_xlsx, get_issues, import_file, read_sample, upload
+from tests.imports.factories import build_csv, build_xlsx, get_issues, import_file, read_sample, upload_file
 from tests.samples.factories import create_sample
 from tests.support.api import get_error
 
@@ -115,10 +115,10 @@ def test_wrong_stated_total_is_reported(company, lines, expected_warning):
     ids=["date_header", "date_text", "unknown_size", "fraction", "duplicate", "unlabelled_row"],
 )
 def test_ambiguous_cell_is_named(company, content, expected_issue):
-    assert get_issues(upload(company, "orders/preview", content)) == [expected_issue]
+    assert get_issues(upload_file(company, "orders/preview", content)) == [expected_issue]
 
 
 def test_file_without_sizes_names_the_missing_column(company):
-    response = upload(company, "orders/preview", build_csv("Colour,Qty", "Navy,5"))
+    response = upload_file(company, "orders/preview", build_csv("Colour,Qty", "Navy,5"))
 
     assert (get_error(response), response.json()["params"]["english"]) == ((422, "import_column_missing"), "Size")

@@ -6,7 +6,16 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from openpyxl import Workbook
 
-from tests.imports.factories import build_csv, build_xlsx, get_issues, import_file, read_sample, save_workbook, upload
+from seamport.imports import sheets, xlsx_archive
+from tests.imports.factories import (
+    build_csv,
+    build_xlsx,
+    get_issues,
+    import_file,
+    read_sample,
+    save_workbook,
+    upload_file,
+)
 from tests.support.api import get_error
 
 HEADER = "Code,Name,Kind,Unit,Safety stock"
@@ -86,7 +95,7 @@ def test_every_visible_sheet_with_the_header_is_read(company):
 
 
 def test_missing_column_is_named_with_its_accepted_headers(company):
-    response = upload(company, "materials", build_csv("Code,Name,Kind", "A,Zip,trim"))
+    response = upload_file(company, "materials", build_csv("Code,Name,Kind", "A,Zip,trim"))
 
     assert get_error(response) == (422, "import_column_missing")
     assert response.json()["params"]["headers"] == "Unit, 单位, UOM, 计量单位"
@@ -103,21 +112,46 @@ def test_missing_column_is_named_with_its_accepted_headers(company):
     ],
 )
 def test_ambiguous_cell_is_named(company, lines, expected_issue):
-    assert get_issues(upload(company, "materials", build_csv(*lines))) == [expected_issue]
+    assert get_issues(upload_file(company, "materials", build_csv(*lines))) == [expected_issue]
 
 
 def test_damaged_workbook_returns_422(company):
-    assert get_error(upload(company, "materials", build_xlsx(HEADER_CELLS)[:200])) == (422, "import_unreadable")
+    assert get_error(upload_file(company, "materials", build_xlsx(HEADER_CELLS)[:200])) == (422, "import_unreadable")
 
 
 def test_file_with_only_a_header_returns_422(company):
-    assert get_error(upload(company, "materials", build_csv(HEADER))) == (422, "import_empty")
+    assert get_error(upload_file(company, "materials", build_csv(HEADER))) == (422, "import_empty")
 
 
 def test_more_than_20000_rows_returns_413(company):
     content = build_csv(HEADER, *(f"{index},Zip,trim,pcs" for index in range(20_001)))
 
-    assert get_error(upload(company, "materials", content)) == (413, "import_too_many_rows")
+    assert get_error(upload_file(company, "materials", content)) == (413, "import_too_many_rows")
+
+
+def test_rows_of_all_sheets_count_towards_the_limit_before_parsing(company):
+    output = io.BytesIO(build_xlsx(HEADER_CELLS, ROW_CELLS))
+    with ZipFile(output, "a", ZIP_DEFLATED) as archive:
+        for name in ("second", "third"):
+            archive.writestr(f"xl/worksheets/{name}.xml", "<row><c><v>1</v></c></row>" * 15_000)
+
+    assert get_error(upload_file(company, "materials", output.getvalue())) == (413, "import_too_many_rows")
+
+
+@pytest.mark.parametrize(
+    "content", [EQUIVALENT_FILES["utf8"], EQUIVALENT_FILES["xlsx_numeric_code"]], ids=["csv", "xlsx"]
+)
+def test_sheet_above_the_cell_limit_returns_413(company, monkeypatch, content):
+    monkeypatch.setattr(sheets, "MAX_CELLS", 9)
+
+    assert get_error(upload_file(company, "materials", content)) == (413, "import_too_many_cells")
+
+
+def test_merged_cell_is_found_in_a_sheet_of_several_chunks(company, monkeypatch):
+    monkeypatch.setattr(xlsx_archive, "CHUNK_BYTES", 7)
+    content = build_xlsx(HEADER_CELLS, ["A", "Zip", "trim", "pcs"], ["B", "Button", "trim"], merged_ranges=["D2:D3"])
+
+    assert preview_cells(company, content)[1][3] == "pcs"
 
 
 def test_workbook_above_100_mb_unzipped_returns_413(company):
@@ -125,8 +159,8 @@ def test_workbook_above_100_mb_unzipped_returns_413(company):
     with ZipFile(output, "a", ZIP_DEFLATED) as archive:
         archive.writestr("xl/padding.xml", bytes(101 * 1024 * 1024))
 
-    assert get_error(upload(company, "materials", output.getvalue())) == (413, "import_workbook_too_large")
+    assert get_error(upload_file(company, "materials", output.getvalue())) == (413, "import_workbook_too_large")
 
 
 def test_upload_above_15_mb_returns_413(company):
-    assert get_error(upload(company, "materials", bytes(16 * 1024 * 1024))) == (413, "body_too_large")
+    assert get_error(upload_file(company, "materials", bytes(16 * 1024 * 1024))) == (413, "body_too_large")
