@@ -20,8 +20,8 @@ from seamport.sales_orders.models import OrderStage
 from seamport.tracking.order_list import list_orders
 from seamport.tracking.schemas import OrderListItem, OrderListQuery
 
-# A row has 41 columns, so this limit is lower than that of the other exports.
-MAX_ORDERS = 10_000
+# A row has 41 columns. This many rows keep the export within the app's timeout and the worker under 200 MB.
+MAX_ORDERS = 5_000
 STAGE_NAMES = {
     OrderStage.DRAFT: ("Draft", "草稿"),
     OrderStage.PENDING_APPROVAL: ("Pending approval", "待审批"),
