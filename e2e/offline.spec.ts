@@ -146,7 +146,6 @@ test('a draft order refers to a customer created offline', async ({ app, company
   await app.tapButton('New customer');
   await app.fill('Name', 'Maison Arlet');
   await app.tapButton('Save');
-  await app.choose('Customer', 'Maison Arlet');
   await app.choose('Style', 'P2701');
   for (const name of ['90 days', 'Next', 'Navy M', '6', '00']) await app.tapButton(name);
   await app.tapButton('Hide keypad');

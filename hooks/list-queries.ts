@@ -21,3 +21,18 @@ export function toSinglePage<Data, Item>(query: QueryState<Data>, getItems: (dat
 export function toLoadedQuery<Item>(items: Item[]): PagedQuery<Item> {
   return toSinglePage({ data: items, dataUpdatedAt: 0, error: null, refetch: async () => {} }, (data) => data);
 }
+
+/** Adds `queuedItems` to a list, even one that could not load. An item that the server already lists is skipped. */
+export function prependQueuedItems<Item extends { id: string }>(
+  query: PagedQuery<Item>,
+  queuedItems: Item[],
+): PagedQuery<Item> {
+  if (queuedItems.length === 0) return query;
+  const items = query.data ?? [];
+  const listedIds = new Set(items.map(({ id }) => id));
+  return {
+    ...query,
+    error: query.data && query.error,
+    data: [...queuedItems.filter(({ id }) => !listedIds.has(id)), ...items],
+  };
+}

@@ -1,9 +1,13 @@
-import { useRef } from 'react';
+import { useEffect, useState } from 'react';
 
-import { generateRecordId } from '@/lib/ids';
-import { isNetworkError, UnconfirmedCreateError } from '@/services/api-errors';
-import { type CreateResult, findQueuedOperation, submitRecord } from '@/services/sync/submit';
-import { useConnectivityStore } from '@/stores/connectivity';
+import { ONLINE_ONLY_OPERATIONS, type Operation, QUEUED_OPERATIONS } from '@/lib/queued-operations';
+import { translateError } from '@/services/api-errors';
+import type { LocalFile } from '@/services/device/file-store';
+import { showSnackbar } from '@/services/feedback';
+import * as api from '@/services/generated';
+import { type CreateResult, RecordSubmitter } from '@/services/sync/submit';
+
+import { useDeviceServices } from './useDeviceServices';
 
 export type { CreateResult };
 
@@ -12,43 +16,28 @@ interface CreateOptions {
   path?: { id: string };
 }
 
-function isTimeout(error: unknown): boolean {
-  return isNetworkError(error) && (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT');
+function getOperation(request: { name: string }): Operation {
+  const operation = [...QUEUED_OPERATIONS, ...ONLINE_ONLY_OPERATIONS].find((name) => api[name] === request);
+  if (!operation) throw new Error(`${request.name} is not listed in lib/queued-operations.ts`);
+  return operation;
 }
 
 /**
- * The path of every create. It adds one client id to the body of `request` and repeats that id until the server
- * accepts the record, so a retry never creates a duplicate.
- *
- * If `request` is one of `QUEUED_OPERATIONS`, the record is queued when the server cannot be reached. A timeout
- * first offers a retry, and queues the record only if the retry gets no answer either.
+ * The path of every create; docs/offline.md lists the outcomes. It adds a client id to the body of `request`.
+ * `photoFiles` are the photos of a new sample.
  */
 export function useCreateRecord<Options extends CreateOptions, Created>(
   request: (options: Options) => Promise<{ data: Created | undefined }>,
-): (options: Options) => Promise<CreateResult<Created>> {
-  const attempt = useRef<{ id: string; isUnconfirmed: boolean } | null>(null);
+): (options: Options, photoFiles?: readonly LocalFile[]) => Promise<CreateResult<Created>> {
+  const device = useDeviceServices();
+  const [submitter] = useState(() => new RecordSubmitter(device));
+  const operation = getOperation(request);
 
-  return async (options) => {
-    const { id, isUnconfirmed } = (attempt.current ??= { id: generateRecordId(), isUnconfirmed: false });
-    const body = { ...options.body, id };
-    const operation = findQueuedOperation(request);
-    const send = async () => (await request({ ...options, body })).data;
-    const wasOnline = useConnectivityStore.getState().isOnline;
-    try {
-      const result = operation
-        ? await submitRecord({
-            request: { id, operation, parentId: options.path?.id, body },
-            send,
-            isResend: isUnconfirmed,
-            shouldQueue: (error) => isUnconfirmed || !isTimeout(error),
-          })
-        : { id, record: await send() };
-      attempt.current = null;
-      return result;
-    } catch (error) {
-      if (!isNetworkError(error) || !(wasOnline || isUnconfirmed)) throw error;
-      attempt.current = { id, isUnconfirmed: true };
-      throw new UnconfirmedCreateError(error.message, { cause: error });
-    }
-  };
+  useEffect(() => {
+    submitter.openForm();
+    return () => void submitter.closeForm().catch((error: unknown) => showSnackbar(translateError(error)));
+  }, [submitter]);
+
+  return ({ body, path }, photoFiles = []) =>
+    submitter.submit({ operation, parentId: path?.id, body }, photoFiles) as Promise<CreateResult<Created>>;
 }

@@ -102,11 +102,12 @@ export function useForm<Values extends object, Output>({
     return failure.values === formik.values ? fieldError : undefined;
   }
 
+  const unconfirmedError = failure?.error instanceof UnconfirmedCreateError ? failure.error : undefined;
   return {
     values: formik.values,
-    isDirty: formik.dirty && formik.values !== savedValues,
+    isDirty: formik.dirty && formik.values !== savedValues && !unconfirmedError?.isStored,
     isSubmitting: formik.isSubmitting,
-    isLocked: failure?.error instanceof UnconfirmedCreateError,
+    isLocked: unconfirmedError !== undefined,
     errorMessage: getErrorMessage(),
     submit: () => {
       if (!formik.isSubmitting) void formik.submitForm();

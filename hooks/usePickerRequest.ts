@@ -2,29 +2,34 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { MaterialRead, PartyRead, SampleRead } from '@/services/generated';
+import type { OfflineRecords } from '@/services/offline-records';
+import { getQueuedRecords } from '@/services/sync/queue';
+import { listQueuedItems } from '@/services/sync/queued-items';
 
-interface CreatedRecords {
-  party: PartyRead;
-  material: MaterialRead;
-  sample: SampleRead;
-}
-type RecordKind = keyof CreatedRecords;
-type PickerRequests = { [Kind in RecordKind]?: (record: CreatedRecords[Kind]) => void };
+import type { CreateResult } from './useCreateRecord';
+
+type Resource = 'parties' | 'materials' | 'samples';
+type PickerRequests = { [Name in Resource]?: (record: OfflineRecords[Name]) => void };
 
 const pendingRequests: PickerRequests = {};
 
 /** Opens the form at `route`, which passes the record that it creates to `onCreate`. */
-export function requestNewRecord<Kind extends RecordKind>(kind: Kind, route: string, onCreate: PickerRequests[Kind]) {
-  pendingRequests[kind] = onCreate;
+export function requestNewRecord<Name extends Resource>(resource: Name, route: string, onCreate: PickerRequests[Name]) {
+  pendingRequests[resource] = onCreate;
   router.push(route);
 }
 
-/** The callback of the picker that opened this form, or undefined if no picker did. */
-export function usePickerRequest<Kind extends RecordKind>(kind: Kind): PickerRequests[Kind] {
-  const [onCreate] = useState<PickerRequests[Kind]>(() => pendingRequests[kind]);
+/** Returns a function that selects a created or queued record in the picker that opened this form, if one did. */
+export function usePickerRequest<Name extends Resource>(
+  resource: Name,
+): ((result: CreateResult<OfflineRecords[Name]>) => void) | undefined {
+  const [onCreate] = useState<PickerRequests[Name]>(() => pendingRequests[resource]);
   useEffect(() => {
-    pendingRequests[kind] = undefined;
-  }, [kind]);
-  return onCreate;
+    pendingRequests[resource] = undefined;
+  }, [resource]);
+  if (!onCreate) return undefined;
+  return ({ id, record }) => {
+    const item = record ?? listQueuedItems(resource, getQueuedRecords()).find((queuedItem) => queuedItem.id === id);
+    if (item) onCreate(item);
+  };
 }

@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { QueuedOperation } from '@/lib/queued-operations';
 import type * as api from '@/services/generated';
 import { type QueuedRecord, useSyncQueueStore } from '@/stores/sync-queue';
 
-export type QueuedBody<Operation extends QueuedOperation> = Parameters<(typeof api)[Operation]>[0]['body'];
+type QueuedBody<Operation extends QueuedOperation> = Parameters<(typeof api)[Operation]>[0]['body'];
 
 /** The pending and rejected records of `operation`, oldest first, with their request bodies. */
 export function useQueuedRecords<Operation extends QueuedOperation>(
@@ -15,6 +15,20 @@ export function useQueuedRecords<Operation extends QueuedOperation>(
     () => records.filter((record) => record.operation === operation) as QueuedRecord<QueuedBody<Operation>>[],
     [operation, records],
   );
+}
+
+/** The bodies of the `operation` records that will reach the server and name `referencedId`, when the form opened. */
+export function usePendingBodies<Operation extends QueuedOperation>(
+  operation: Operation,
+  referencedId: string,
+): QueuedBody<Operation>[] {
+  const records = useQueuedRecords(operation);
+  const [bodies] = useState(() =>
+    records
+      .filter((record) => !record.rejection && record.referencedIds.includes(referencedId))
+      .map(({ body }) => body),
+  );
+  return bodies;
 }
 
 export interface PendingFilter {
@@ -29,7 +43,7 @@ export interface PendingFilter {
 export function usePendingRecords({ operations, referencedId, where = {} }: PendingFilter): QueuedRecord[] {
   function isMatch({ operation, referencedIds, body }: QueuedRecord): boolean {
     return (
-      operations.includes(operation) &&
+      operations.some((name) => name === operation) &&
       (!referencedId || referencedIds.includes(referencedId)) &&
       Object.entries(where).every(([name, value]) => [value].flat().includes(body[name]))
     );

@@ -1,7 +1,7 @@
 import Big, { type BigSource } from 'big.js';
 import { t } from 'i18next';
 
-import type { PurchaseOrderStatus, PurchaseOrderSummary } from '@/services/generated';
+import type { PurchaseOrderLineRead, PurchaseOrderStatus, PurchaseOrderSummary } from '@/services/generated';
 
 import { formatDate } from './dates';
 import { parseDecimalInput, roundAmount, sumDecimals } from './numbers';
@@ -53,4 +53,23 @@ export function calculateTotalAmount(lines: TypedLine[], currency: string): Big 
 export function convertBasePrice(basePrice: string | null, exchangeRate: string): string {
   const rate = parseDecimalInput(exchangeRate);
   return basePrice !== null && rate?.gt(0) ? Big(basePrice).div(rate).round(PRICE_PLACES).toFixed() : '';
+}
+
+/** Lowers what is left to receive of `lines` by `receipts`, which are still in the sync queue. */
+export function subtractPendingReceipts(
+  lines: PurchaseOrderLineRead[],
+  receipts: readonly { lines: { materialId: string; qty: string }[] }[],
+): PurchaseOrderLineRead[] {
+  const pendingLines = receipts.flatMap((receipt) => receipt.lines);
+  return lines.map((line) => {
+    const pendingQty = sumDecimals(
+      pendingLines.filter(({ materialId }) => materialId === line.materialId).map(({ qty }) => qty),
+    );
+    const subtractPending = (qty: string) => (pendingQty.gt(qty) ? '0' : Big(qty).minus(pendingQty).toFixed());
+    return {
+      ...line,
+      unreceivedQty: subtractPending(line.unreceivedQty),
+      receivableQty: subtractPending(line.receivableQty),
+    };
+  });
 }

@@ -1,7 +1,4 @@
-/**
- * The creates that are queued without a connection, by the name of their generated request function.
- * Stock issues, stock counts, reversals, amendments, payroll runs and approvals are absent: they depend on current figures.
- */
+/** The creates that are queued without a connection, by the name of their generated request function. */
 export const QUEUED_OPERATIONS = [
   'createColour',
   'createCostItem',
@@ -31,4 +28,20 @@ export const QUEUED_OPERATIONS = [
   'uploadSamplePhoto',
 ] as const;
 
+/** The creates that depend on current figures. They are refused without a connection and never replayed unasked. */
+export const ONLINE_ONLY_OPERATIONS = [
+  'adjustStock',
+  'createAmendment',
+  'createPayrollRun',
+  'createSuggestedPurchaseOrders',
+  'issueOrderMaterials',
+  'issueStock',
+  'reverseStockMovement',
+] as const;
+
 export type QueuedOperation = (typeof QUEUED_OPERATIONS)[number];
+export type Operation = QueuedOperation | (typeof ONLINE_ONLY_OPERATIONS)[number];
+
+export function isOnlineOnly(operation: Operation): boolean {
+  return ONLINE_ONLY_OPERATIONS.some((name) => name === operation);
+}

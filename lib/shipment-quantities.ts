@@ -4,10 +4,24 @@ import Big from 'big.js';
 import type { OrderLineRead, OrderRead } from '@/services/generated';
 
 import { sumIntegers } from './numbers';
-import { getCellQty, indexQuantities, type MatrixLine } from './size-matrix';
+import { getCellQty, indexQuantities, isSameCell, type MatrixLine } from './size-matrix';
 
 export function getRemainingQty(line: OrderLineRead): number {
   return Math.max(line.qty - line.shippedQty, 0);
+}
+
+/** Returns `order` as it will be once `shipments`, which are still in the sync queue, have reached the server. */
+export function addPendingShipments(order: OrderRead, shipments: readonly { lines: MatrixLine[] }[]): OrderRead {
+  const pendingLines = shipments.flatMap((shipment) => shipment.lines);
+  const sumQty = (lines: MatrixLine[]) => sumIntegers(lines.map((line) => line.qty));
+  return {
+    ...order,
+    shippedQty: order.shippedQty + sumQty(pendingLines),
+    lines: order.lines.map((line) => ({
+      ...line,
+      shippedQty: line.shippedQty + sumQty(pendingLines.filter((pendingLine) => isSameCell(pendingLine, line))),
+    })),
+  };
 }
 
 export function listRemainingLines(lines: readonly OrderLineRead[]): MatrixLine[] {

@@ -6,6 +6,12 @@ export function getAccountScope(): string | null {
   return session && `${serverUrl}|${session.user.id}`;
 }
 
+export function requireAccountScope(): string {
+  const scope = getAccountScope();
+  if (!scope) throw new Error('requireAccountScope requires a signed-in session');
+  return scope;
+}
+
 /** Calls `listener` after each sign-in, sign-out and change of server. */
 export function subscribeToAccountScope(listener: (scope: string | null) => void): () => void {
   let lastScope = getAccountScope();

@@ -7,7 +7,23 @@ import { formatAllowedRoles } from '@/lib/roles';
 import type { ErrorDetail, ErrorResponse } from './generated';
 
 /** A create that got no answer, so the server may or may not have stored it. */
-export class UnconfirmedCreateError extends Error {}
+export class UnconfirmedCreateError extends Error {
+  /** `isStored` is true if the phone holds the record, so that leaving the form does not lose it. */
+  constructor(
+    readonly isStored: boolean,
+    options: ErrorOptions,
+  ) {
+    super('The create request got no answer', options);
+  }
+}
+
+/** A record or its file could not be written to the phone's storage. */
+export class StorageWriteError extends Error {}
+
+/** A rejection that the app itself raises. `code` is translated like the server's codes. */
+export function buildLocalError(code: string): ErrorResponse {
+  return { code, message: code, params: {}, fields: {} };
+}
 
 export function getErrorResponse(error: unknown): ErrorResponse | undefined {
   const body = isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data : undefined;
@@ -23,6 +39,10 @@ export function isNetworkError(error: unknown): error is AxiosError {
   return isAxiosError(error) && error.response === undefined;
 }
 
+export function isTimeoutError(error: unknown): boolean {
+  return isNetworkError(error) && (error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT);
+}
+
 export function translateErrorDetail({ code, message, params }: ErrorDetail): string {
   const key = `errors.${code}`;
   if (!i18next.exists(key)) return t('common.unknownError', { message });
@@ -32,10 +52,8 @@ export function translateErrorDetail({ code, message, params }: ErrorDetail): st
 
 export function translateError(error: unknown): string {
   if (error instanceof UnconfirmedCreateError) return t('common.unconfirmedCreate');
-  if (isNetworkError(error)) {
-    const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
-    return t(isTimeout ? 'common.timeout' : 'common.needsConnection');
-  }
+  if (error instanceof StorageWriteError) return t('sync.storageFull');
+  if (isNetworkError(error)) return t(isTimeoutError(error) ? 'common.timeout' : 'common.needsConnection');
   const response = getErrorResponse(error);
   if (response) return translateErrorDetail(response);
   return t(isAxiosError(error) ? 'errors.internal_error' : 'common.unexpectedError');

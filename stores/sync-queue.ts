@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { QueuedOperation } from '@/lib/queued-operations';
+import type { Operation } from '@/lib/queued-operations';
 import type { ErrorResponse } from '@/services/generated';
 
 export type RecordBody = Record<string, unknown>;
@@ -11,7 +11,7 @@ export interface QueuedRecord<Body = RecordBody> {
   id: string;
   sequence: number;
   queuedAt: string;
-  operation: QueuedOperation;
+  operation: Operation;
   /** The id in the request path, for a record that is added to a document. */
   parentId?: string;
   body: Body;
@@ -30,7 +30,9 @@ export interface QueuedRecord<Body = RecordBody> {
 interface SyncQueueState {
   /** The records of the signed-in user on the current server, in sequence order. */
   records: QueuedRecord[];
+  /** The stored records that a form is sending. They are absent from `records`. */
+  heldIds: string[];
   isReplaying: boolean;
 }
 
-export const useSyncQueueStore = create<SyncQueueState>(() => ({ records: [], isReplaying: false }));
+export const useSyncQueueStore = create<SyncQueueState>(() => ({ records: [], heldIds: [], isReplaying: false }));

@@ -141,6 +141,7 @@ describe('conversation', () => {
 
   it('keeps the text of a refused message', async () => {
     api.reject('POST /messages', 500, 'internal_error');
+    api.respond('HEAD /health', {}, 204);
     await renderConversation();
 
     await fillField('Message', 'Thank you');

@@ -8,7 +8,7 @@ import WorkLogScreen from '@/app/(main)/work-logs';
 import NewWorkLogScreen from '@/app/(main)/work-logs/new';
 import { buildPage } from '@/dev/fakes/api';
 import type { WorkLogComparison } from '@/services/generated';
-import { enqueueRecord, getQueuedRecords, requireAccountScope } from '@/services/sync/queue';
+import { getQueuedRecords } from '@/services/sync/queue';
 
 import { buildUser } from '../fixtures/account';
 import { buildTask, buildWorkLog, getDate } from '../fixtures/collaboration';
@@ -22,6 +22,7 @@ import {
   renderScreen,
   setOnline,
 } from '../support/render';
+import { queueOffline } from '../support/sync';
 
 async function pressCheckbox(name: string) {
   const checkbox = await screen.findByRole('checkbox', { name });
@@ -107,9 +108,8 @@ describe('task list', () => {
     const task = buildTask();
     api.respond('GET /tasks', buildPage([]));
     await renderScreen(TaskListScreen);
-    await setOnline(false);
     const body = { id: task.id, title: task.title, assigneeId: task.assigneeId, dueDate: task.dueDate };
-    await act(() => enqueueRecord(requireAccountScope(), { id: task.id, operation: 'createTask', body }, false));
+    await queueOffline({ id: task.id, operation: 'createTask', body });
     expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
 
     api.respond('POST /tasks', task, 201);

@@ -1,4 +1,9 @@
-import { calculateTotalAmount, convertBasePrice, findLastDeliveryDate } from '@/lib/purchase-orders';
+import {
+  calculateTotalAmount,
+  convertBasePrice,
+  findLastDeliveryDate,
+  subtractPendingReceipts,
+} from '@/lib/purchase-orders';
 
 import { buildPurchaseLine, buildPurchaseOrder } from '../fixtures/purchasing';
 
@@ -38,5 +43,15 @@ describe('findLastDeliveryDate', () => {
     ];
 
     expect(findLastDeliveryDate(purchaseOrders, 'material-1')).toBe('2027-02-10');
+  });
+});
+
+describe('subtractPendingReceipts', () => {
+  it('lowers what is left to receive, but not below zero', () => {
+    const line = buildPurchaseLine({ unreceivedQty: '60', receivableQty: '70' });
+
+    expect(subtractPendingReceipts([line], [{ lines: [{ materialId: line.materialId, qty: '65' }] }])).toMatchObject([
+      { unreceivedQty: '0', receivableQty: '5' },
+    ]);
   });
 });

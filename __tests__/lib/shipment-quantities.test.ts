@@ -1,10 +1,23 @@
-import { getRemainingQty, isAboveTolerance, previewShipment } from '@/lib/shipment-quantities';
+import { addPendingShipments, getRemainingQty, isAboveTolerance, previewShipment } from '@/lib/shipment-quantities';
 
 import { buildOrder, buildOrderLine } from '../fixtures/orders';
 
 describe('shipment quantities', () => {
   it('leaves nothing remaining of an over-shipped line', () => {
     expect(getRemainingQty(buildOrderLine({ qty: 500, shippedQty: 510 }))).toBe(0);
+  });
+
+  it('counts queued shipments as shipped', () => {
+    const order = buildOrder({
+      shippedQty: 100,
+      lines: [buildOrderLine({ shippedQty: 100 }), buildOrderLine({ size: 'M' })],
+    });
+    const shipment = { lines: [{ colour: 'Navy', size: 'S', qty: 30 }] };
+
+    expect(addPendingShipments(order, [shipment, shipment])).toMatchObject({
+      shippedQty: 160,
+      lines: [{ shippedQty: 160 }, { shippedQty: 0 }],
+    });
   });
 
   it.each([

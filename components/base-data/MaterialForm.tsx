@@ -50,7 +50,7 @@ export function MaterialForm({ material }: { material?: MaterialRead }) {
       material,
       { create: createMaterial, update: updateMaterial },
       goBack,
-      usePickerRequest('material'),
+      usePickerRequest('materials'),
     ),
   });
   const unit = formatUnit(form.values.unit);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,12 +7,11 @@ import { CurrencyPickerField } from '@/components/form/CurrencyFields';
 import { FieldRow } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
 import { EmailField, IntegerField, TextField } from '@/components/form/TextField';
+import { useSaveBaseData } from '@/hooks/base-data/useSaveBaseData';
 import { useAccount } from '@/hooks/useAccount';
-import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { usePickerRequest } from '@/hooks/usePickerRequest';
 import { email, integer, longText, optional, requiredChoice, requiredText, text } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
 import { createParty, type PartyRead, type PartyType, updateParty } from '@/services/generated';
 
 const schema = z.object({
@@ -30,10 +28,13 @@ const schema = z.object({
 export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
-  const create = useCreateRecord(createParty);
-  const selectInPicker = usePickerRequest('party');
-  // The record as the form opened: a refresh must not advance the version under the user's edits.
-  const [original] = useState(party);
+  const saveParty = useSaveBaseData<z.output<typeof schema> & { type: PartyType }, PartyRead>(
+    party,
+    // The type of a stored party cannot change.
+    { create: createParty, update: ({ path, body: { type: _type, ...body } }) => updateParty({ path, body }) },
+    goBack,
+    usePickerRequest('parties'),
+  );
   const form = useForm({
     schema,
     initialValues: {
@@ -46,17 +47,7 @@ export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead 
       phone: party?.phone ?? '',
       address: party?.address ?? '',
     },
-    onSubmit: async (fields) => {
-      if (original) {
-        await updateParty({ path: { id: original.id }, body: { ...fields, version: original.version } });
-        showSnackbar(t('common.saved'));
-      } else {
-        const { record } = await create({ body: { ...fields, type } });
-        if (record) selectInPicker?.(record);
-        showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
-      }
-      goBack();
-    },
+    onSubmit: (fields) => saveParty({ ...fields, type }),
   });
   return (
     <FormScreen form={form} title={t(party ? `baseData.${type}.edit` : `baseData.${type}.add`)}>

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { PickerField, type PickerFrameProps } from '@/components/form/PickerField';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useUser } from '@/hooks/account/useUsers';
-import { useMaterial, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
+import { useColourList, useMaterial, useSizeList, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
+import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { useHasRole } from '@/hooks/useAccount';
+import type { FieldProps } from '@/hooks/useForm';
 import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { requestNewRecord } from '@/hooks/usePickerRequest';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
@@ -25,7 +28,7 @@ export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead>
         type !== undefined &&
         canAdd && {
           label: t(`baseData.${type}.add`),
-          openForm: (onCreate) => requestNewRecord('party', `/parties/new?type=${type}`, onCreate),
+          openForm: (onCreate) => requestNewRecord('parties', `/parties/new?type=${type}`, onCreate),
         }
       }
     />
@@ -44,7 +47,7 @@ export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
       addAction={
         canAdd && {
           label: t('baseData.material.add'),
-          openForm: (onCreate) => requestNewRecord('material', '/materials/new', onCreate),
+          openForm: (onCreate) => requestNewRecord('materials', '/materials/new', onCreate),
         }
       }
     />
@@ -64,4 +67,17 @@ export function WorkerPickerField({ workshopId, ...props }: RecordFieldProps<Wor
 export function UserPickerField(props: RecordFieldProps<UserRead>) {
   const user = useRecordOrOfflineCopy('users', props.value, useUser(props.value).data);
   return <RecordPickerField {...props} {...getUserSource()} record={user} />;
+}
+
+/** Documents store a colour by name, so that is the value. */
+export function ColourPickerField(props: PickerFrameProps & FieldProps<string>) {
+  const getColourDisplay = useColourDisplay();
+  const options = useColourList().data?.map(({ name }) => ({ value: name, label: getColourDisplay(name).label }));
+  return <PickerField {...props} options={options ?? []} />;
+}
+
+/** Documents store a size by name, so that is the value. */
+export function SizePickerField(props: PickerFrameProps & FieldProps<string>) {
+  const options = useSizeList().data?.map(({ name }) => ({ value: name, label: name }));
+  return <PickerField {...props} options={options ?? []} />;
 }

@@ -3,9 +3,10 @@ import { t } from 'i18next';
 
 import { Avatar } from '@/components/common/Avatar';
 import type { RecordSource } from '@/components/common/RecordSheet';
+import { getPendingLabel } from '@/components/sync/describe-record';
 import { useUserList } from '@/hooks/account/useUsers';
 import { useMaterialList, usePartyList, useWorkerList, useWorkshopList } from '@/hooks/base-data/useBaseData';
-import { QUEUED_VERSION, useOfflineFallback, useWithQueuedParties } from '@/hooks/useOfflineRecords';
+import { useOfflineFallback } from '@/hooks/useOfflineRecords';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
 
@@ -13,11 +14,11 @@ export function getPartySource(type: PartyType | undefined): RecordSource<PartyR
   return {
     useRecords: function useParties(search) {
       const filters = { type, search };
-      return useWithQueuedParties(useOfflineFallback('parties', usePartyList(filters), filters), filters);
+      return useOfflineFallback('parties', usePartyList(filters), filters);
     },
     describeRecord: (party) => ({
       label: party.name,
-      description: joinDetails(party.version === QUEUED_VERSION && t('sync.pending'), party.country, party.currency),
+      description: joinDetails(getPendingLabel(party), party.country, party.currency),
       leading: <Avatar name={party.name} size={36} />,
     }),
     emptyMessage: t('baseData.pickerEmpty'),
@@ -32,6 +33,7 @@ export function getMaterialSource(): RecordSource<MaterialRead> {
     describeRecord: (material) => ({
       label: material.name,
       description: joinDetails(
+        getPendingLabel(material),
         material.code,
         t(`baseData.materialKinds.${material.kind}`),
         t('baseData.onHand', { qty: formatQuantity(material.onHand, material.unit) }),
@@ -48,7 +50,7 @@ export function getWorkshopSource(): RecordSource<WorkshopRead> {
     },
     describeRecord: (workshop) => ({
       label: workshop.name,
-      description: workshop.isOutsideFactory ? t('baseData.outsideFactory') : undefined,
+      description: joinDetails(getPendingLabel(workshop), workshop.isOutsideFactory && t('baseData.outsideFactory')),
     }),
     emptyMessage: t('baseData.pickerEmpty'),
   };
@@ -62,7 +64,7 @@ export function getWorkerSource(workshopId?: string): RecordSource<WorkerRead> {
     },
     describeRecord: (worker) => ({
       label: worker.name,
-      description: worker.workshopName,
+      description: joinDetails(getPendingLabel(worker), worker.workshopName),
       leading: <Avatar name={worker.name} size={36} />,
     }),
     emptyMessage: t('baseData.pickerEmpty'),

@@ -53,7 +53,7 @@ export function MatrixFormScreen({ ref, ...props }: MatrixFormScreenProps) {
     borderColor: colors.divider,
     paddingBottom: isKeypadOpen ? spacing.md : Math.max(bottomInset, spacing.md),
   };
-  useUnsavedChangesGuard((form.isDirty || isMatrixDirty) && !form.isSubmitting);
+  useUnsavedChangesGuard((form.isDirty || (isMatrixDirty && !form.isLocked)) && !form.isSubmitting);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }),
     scrollToEnd: () => scrollRef.current?.scrollToEnd(),

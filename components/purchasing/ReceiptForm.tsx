@@ -15,7 +15,9 @@ import { DecimalField, TextField } from '@/components/form/TextField';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
+import { usePendingBodies } from '@/hooks/useQueuedRecords';
 import { formatDecimalInput, formatNumber } from '@/lib/numbers';
+import { subtractPendingReceipts } from '@/lib/purchase-orders';
 import { spacing } from '@/lib/tokens';
 import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
 import { decimal, longText, optional, requiredChoice } from '@/lib/validation';
@@ -61,7 +63,8 @@ export function ReceiptForm({ purchaseOrder }: { purchaseOrder: PurchaseOrderRea
   const today = useToday();
   const receive = useCreateRecord(receivePurchaseOrder);
   // The lines as the form opened: after a timeout, the same quantities must pass validation to be resent.
-  const [{ id, poNo, supplierName, lines }] = useState(purchaseOrder);
+  const [{ id, poNo, supplierName, lines: storedLines }] = useState(purchaseOrder);
+  const lines = subtractPendingReceipts(storedLines, usePendingBodies('receivePurchaseOrder', id));
   const form = useForm({
     schema: buildSchema(lines),
     initialValues: { date: today, note: '', quantities: buildQuantities(lines, true) },

@@ -8,7 +8,6 @@ import { Card } from '@/components/common/Card';
 import { goBack } from '@/components/common/Screen';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { usePhotoUpload } from '@/hooks/samples/usePhotoUpload';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { usePickerRequest } from '@/hooks/usePickerRequest';
@@ -39,21 +38,16 @@ type SampleFields = z.output<typeof schema>;
 export function SampleForm({ sample }: { sample?: SampleRead }) {
   const { t } = useTranslation();
   const create = useCreateRecord(createSample);
-  const uploadPhotos = usePhotoUpload();
-  const selectInPicker = usePickerRequest('sample');
+  const selectInPicker = usePickerRequest('samples');
   // The record as the form opened: a refresh must not advance the version under the user's edits.
   const [original] = useState(sample);
 
   async function saveNewSample(fields: SampleFields, photos: LocalFile[]): Promise<void> {
-    const { id, record } = await create({ body: fields });
-    try {
-      await uploadPhotos(id, photos);
-      showSnackbar(t(record ? 'samples.saved' : 'sync.queued'));
-    } catch (error) {
-      // The sample exists by now, so staying on the form would invite a duplicate.
-      showSnackbar(t('samplePhotos.uploadFailed', { cause: translateError(error) }));
-    }
-    if (record) selectInPicker?.(record);
+    const result = await create({ body: fields }, photos);
+    const { id, record, photoError } = result;
+    if (photoError) showSnackbar(t('samplePhotos.uploadFailed', { cause: translateError(photoError) }));
+    else showSnackbar(t(record ? 'samples.saved' : 'sync.queued'));
+    selectInPicker?.(result);
     if (record && !selectInPicker) router.replace(`/samples/${id}`);
     else goBack();
   }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
+import { getPendingLabel } from '@/components/sync/describe-record';
 import { useSample, useSampleList } from '@/hooks/samples/useSamples';
 import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { requestNewRecord } from '@/hooks/usePickerRequest';
@@ -21,12 +22,12 @@ export function SamplePickerField(props: RecordFieldProps<SampleSummary>) {
       useRecords={useSamples}
       describeRecord={(sample) => ({
         label: `${sample.styleNo} ${sample.name}`,
-        description: joinDetails(sample.customerName, t(`samples.statuses.${sample.status}`)),
+        description: joinDetails(getPendingLabel(sample), sample.customerName, t(`samples.statuses.${sample.status}`)),
         leading: <StyleThumbnail photoId={sample.coverPhotoId} size={44} />,
       })}
       addAction={{
         label: t('samples.add'),
-        openForm: (onCreate) => requestNewRecord('sample', '/samples/new', onCreate),
+        openForm: (onCreate) => requestNewRecord('samples', '/samples/new', onCreate),
       }}
     />
   );

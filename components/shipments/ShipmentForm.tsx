@@ -12,8 +12,9 @@ import { MatrixFormScreen } from '@/components/orders/MatrixFormScreen';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
+import { usePendingBodies } from '@/hooks/useQueuedRecords';
 import { useMatrixLines, useSizeMatrix } from '@/hooks/useSizeMatrix';
-import { listRemainingLines, previewShipment } from '@/lib/shipment-quantities';
+import { addPendingShipments, listRemainingLines, previewShipment } from '@/lib/shipment-quantities';
 import { formatPieces } from '@/lib/units';
 import { optional, requiredChoice } from '@/lib/validation';
 import { confirmAction, showSnackbar } from '@/services/feedback';
@@ -27,10 +28,11 @@ type ShipmentKind = (typeof KINDS)[number];
 
 const schema = transportSchema.extend({ date: requiredChoice, balanceShipDate: optional(requiredChoice) });
 
-export function ShipmentForm({ order }: { order: OrderRead }) {
+export function ShipmentForm({ order: storedOrder }: { order: OrderRead }) {
   const { t } = useTranslation();
   const today = useToday();
   const create = useCreateRecord(createShipment);
+  const order = addPendingShipments(storedOrder, usePendingBodies('createShipment', storedOrder.id));
   const { colours, sizes } = order;
   const matrix = useSizeMatrix({ colours, sizes, lines: listRemainingLines(order.lines), editableCells: order.lines });
   const lines = useMatrixLines(matrix);

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  ColourPickerField,
   MaterialPickerField,
   PartyPickerField,
+  SizePickerField,
   UserPickerField,
   WorkerPickerField,
   WorkshopPickerField,
 } from '@/components/base-data/PickerFields';
+import { Column } from '@/components/common/Stack';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { DecimalField, TextField } from '@/components/form/TextField';
@@ -24,7 +27,7 @@ interface QueuedFieldProps extends FieldProps<string> {
 /** The input for one field of a queued request. A switch holds `'true'` or `'false'`. */
 export function QueuedField({ field, ...inputProps }: QueuedFieldProps) {
   const { t } = useTranslation();
-  const props = { ...inputProps, label: t(`sync.fields.${field.name}`) };
+  const props = { ...inputProps, flex: true, label: t(`sync.fields.${field.name}`) };
   switch (field.kind) {
     case 'text':
       return <TextField {...props} />;
@@ -36,12 +39,18 @@ export function QueuedField({ field, ...inputProps }: QueuedFieldProps) {
       return <DateField {...props} />;
     case 'switch':
       return (
-        <SwitchField
-          label={props.label}
-          value={props.value === 'true'}
-          onChange={(isOn) => props.onChange(String(isOn))}
-        />
+        <Column flex>
+          <SwitchField
+            label={props.label}
+            value={props.value === 'true'}
+            onChange={(isOn) => props.onChange(String(isOn))}
+          />
+        </Column>
       );
+    case 'colour':
+      return <ColourPickerField {...props} />;
+    case 'size':
+      return <SizePickerField {...props} />;
     case 'user':
       return <UserPickerField {...props} />;
     case 'customer':

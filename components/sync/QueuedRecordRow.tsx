@@ -7,21 +7,24 @@ import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useDiscardRecord } from '@/hooks/useDiscardRecord';
+import { useDiscardRecord } from '@/hooks/sync/useDiscardRecord';
 import { formatTimestamp } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
+import { translateError } from '@/services/api-errors';
+import { showSnackbar } from '@/services/feedback';
 import { editRecord, retryRecord } from '@/services/sync/queue';
 import type { QueuedRecord } from '@/stores/sync-queue';
 
-import { describeQueuedRecord } from './describe-record';
-import { translateRejection } from './rejection';
+import { describeQueuedRecord, translateRejection } from './describe-record';
 
 interface QueuedRecordRowProps {
   record: QueuedRecord;
   /** The queued record that must sync before this one. */
   blockingRecord: QueuedRecord | undefined;
 }
+
+const showError = (error: unknown) => showSnackbar(translateError(error));
 
 export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps) {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
               compact
               variant="outline"
               label={t('production.recordAnyway')}
-              onPress={() => void editRecord(record.id, { ...record.body, allowExcess: true })}
+              onPress={() => editRecord(record.id, { ...record.body, allowExcess: true }).catch(showError)}
             />
           )}
           <Row>
@@ -60,10 +63,12 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
                 flex
                 variant="outline"
                 label={t('sync.retry')}
-                onPress={() => void retryRecord(record.id)}
+                onPress={() => retryRecord(record.id).catch(showError)}
               />
             )}
-            {!record.attachment && <Button compact flex label={t('common.edit')} onPress={openRecord} />}
+            {!record.attachment && !record.isUnconfirmed && (
+              <Button compact flex label={t('common.edit')} onPress={openRecord} />
+            )}
           </Row>
         </Column>
       )}

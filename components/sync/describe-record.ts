@@ -4,11 +4,16 @@ import { t } from 'i18next';
 import type { IconName } from '@/components/common/Icon';
 import { formatDate } from '@/lib/dates';
 import { formatMoney, formatNumber, sumIntegers } from '@/lib/numbers';
-import type { QueuedOperation } from '@/lib/queued-operations';
+import type { Operation } from '@/lib/queued-operations';
 import { formatPieces, joinDetails } from '@/lib/units';
+import { translateErrorDetail } from '@/services/api-errors';
+import type { ErrorResponse } from '@/services/generated';
+import { getQueuedRecords } from '@/services/sync/queue';
 import type { QueuedRecord, RecordBody } from '@/stores/sync-queue';
 
-const ICONS: Record<QueuedOperation, IconName> = {
+const ICONS: Record<Operation, IconName> = {
+  adjustStock: 'scale-balance',
+  createAmendment: 'file-edit-outline',
   createColour: 'palette-outline',
   createCostItem: 'calculator-variant-outline',
   createCustomsContract: 'file-certificate-outline',
@@ -20,19 +25,24 @@ const ICONS: Record<QueuedOperation, IconName> = {
   createOrder: 'clipboard-text-outline',
   createOrderComment: 'comment-text-outline',
   createParty: 'storefront-outline',
+  createPayrollRun: 'account-cash-outline',
   createProductionRecord: 'factory',
   createPurchaseOrder: 'cart-outline',
   createSample: 'hanger',
   createShipment: 'ferry',
   createSize: 'ruler',
+  createSuggestedPurchaseOrders: 'cart-outline',
   createTask: 'checkbox-marked-circle-outline',
   createTradeDoc: 'file-document-outline',
   createWorker: 'account-hard-hat-outline',
   createWorkLog: 'notebook-outline',
   createWorkshop: 'factory',
+  issueOrderMaterials: 'tray-arrow-up',
+  issueStock: 'tray-arrow-up',
   receivePurchaseOrder: 'tray-arrow-down',
   receiveStock: 'tray-arrow-down',
   returnStock: 'keyboard-return',
+  reverseStockMovement: 'undo-variant',
   sendMessage: 'message-text-outline',
   uploadSamplePhoto: 'image-outline',
 };
@@ -77,4 +87,14 @@ export function describeQueuedRecord({ operation, body, referencedIds, labels }:
     title,
     details: joinDetails(...otherNames, formatFigure(body), date && formatDate(date)),
   };
+}
+
+/** The cause of a rejection in the user's language. A field error is more specific than `validation_failed`. */
+export function translateRejection(rejection: ErrorResponse): string {
+  return translateErrorDetail(Object.values(rejection.fields)[0] ?? rejection);
+}
+
+/** "Pending sync" for a picker item that only the sync queue has. */
+export function getPendingLabel(item: { id: string }): string | undefined {
+  return getQueuedRecords().some(({ id }) => id === item.id) ? t('sync.pending') : undefined;
 }

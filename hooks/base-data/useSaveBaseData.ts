@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateRecord } from '@/hooks/useCreateRecord';
+import { type CreateResult, useCreateRecord } from '@/hooks/useCreateRecord';
 import { showSnackbar } from '@/services/feedback';
 
 interface BaseDataRequests<Fields, Created> {
@@ -14,7 +14,7 @@ export function useSaveBaseData<Fields extends object, Created = unknown>(
   record: { id: string; version: number } | undefined,
   { create, update }: BaseDataRequests<Fields, Created>,
   onSaved: () => void,
-  onCreate?: (created: Created) => void,
+  onCreate?: (result: CreateResult<Created>) => void,
 ): (fields: Fields) => Promise<void> {
   const { t } = useTranslation();
   const createRecord = useCreateRecord(create);
@@ -26,7 +26,7 @@ export function useSaveBaseData<Fields extends object, Created = unknown>(
       showSnackbar(t('common.saved'));
     } else {
       const result = await createRecord({ body: fields });
-      if (result.record) onCreate?.(result.record);
+      onCreate?.(result);
       showSnackbar(t(result.record ? 'common.saved' : 'sync.queued'));
     }
     onSaved();

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
-import { prependQueuedItems } from '@/hooks/useOfflineRecords';
+import { prependQueuedItems } from '@/hooks/list-queries';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
 import {

@@ -22,7 +22,7 @@ export function useCreateImportedOrders(orders: ImportedOrder[]): (terms: Shared
         await createOrder({ body: { ...terms, id, sampleId, customerPoNo, notes, lines: pricedLines } });
       }
     } catch (error) {
-      throw isNetworkError(error) ? new UnconfirmedCreateError(error.message, { cause: error }) : error;
+      throw isNetworkError(error) ? new UnconfirmedCreateError(false, { cause: error }) : error;
     }
     return drafts.map((draft) => draft.id);
   };

@@ -1,5 +1,5 @@
 /** Finds the records that a request refers to, and their names. */
-import { type QueuedRecord, useSyncQueueStore } from '@/stores/sync-queue';
+import { type QueuedRecord, type RecordBody, useSyncQueueStore } from '@/stores/sync-queue';
 
 import { queryClient } from '../query-client';
 
@@ -20,8 +20,8 @@ export function listReferencedIds({ id, parentId, body }: Pick<QueuedRecord, 'id
   return [...new Set(listStrings([parentId, body]))].filter((value) => value !== id && UUID_PATTERN.test(value));
 }
 
-/** Looks `ids` up in the queue and in the cached responses, which hold every record that a form could offer. */
-export function findRecordLabels(ids: string[]): Record<string, string> {
+/** Looks `ids` up in `otherBody`, the queue and the cached responses, which hold every record that a form offers. */
+export function findRecordLabels(ids: string[], otherBody?: RecordBody): Record<string, string> {
   const labels: Record<string, string> = {};
   const missingIds = new Set(ids);
 
@@ -38,6 +38,7 @@ export function findRecordLabels(ids: string[]): Record<string, string> {
     Object.values(value).forEach(collectLabels);
   }
 
+  collectLabels(otherBody);
   collectLabels(queryClient.getQueriesData({}).map(([, data]) => data));
   collectLabels(useSyncQueueStore.getState().records.map(({ body }) => body));
   return labels;

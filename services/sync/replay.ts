@@ -1,9 +1,11 @@
 /** Replays the sync queue in order, one request at a time. */
+import { isOnlineOnly } from '@/lib/queued-operations';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { type QueuedRecord, useSyncQueueStore } from '@/stores/sync-queue';
 
 import { getAccountScope, subscribeToAccountScope } from '../account-scope';
 import { queryClient } from '../query-client';
+import { preventAutomaticReplay } from './online-only';
 import { getQueuedRecords, loadQueue, removeRecord, updateRecord } from './queue';
 import { findBlockingRecord } from './references';
 import { sendRecord, type SyncDevice } from './send';
@@ -12,9 +14,24 @@ export const MAX_SERVER_ERROR_COUNT = 5;
 const MIN_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+export function isSendable(record: QueuedRecord, records: QueuedRecord[]): boolean {
+  return !record.rejection && !findBlockingRecord(record, records);
+}
+
 function findNextRecord(): QueuedRecord | undefined {
   const records = getQueuedRecords();
-  return records.find((record) => !record.rejection && !findBlockingRecord(record, records));
+  return records.find((record) => isSendable(record, records));
+}
+
+/** Whether `record` may bypass the queue. It must not overtake one that it refers to, or a waiting one of its kind. */
+export function canSendNow(scope: string, record: QueuedRecord): boolean {
+  const records = getQueuedRecords();
+  return (
+    scope === getAccountScope() &&
+    useConnectivityStore.getState().isOnline &&
+    !findBlockingRecord(record, records) &&
+    !records.some((other) => other.operation === record.operation && isSendable(other, records))
+  );
 }
 
 class QueueReplayer {
@@ -73,11 +90,15 @@ class QueueReplayer {
     if (!record || this.isStopped) return true;
 
     const result = await sendRecord(record, this.device);
-    if (result.outcome === 'deferred') return false;
     if (result.outcome === 'accepted') {
       await removeRecord(scope, record, this.device.attachmentStore);
       return true;
     }
+    if (result.outcome !== 'rejected' && isOnlineOnly(record.operation)) {
+      await updateRecord(scope, id, preventAutomaticReplay);
+      return true;
+    }
+    if (result.outcome === 'deferred') return false;
     const serverErrorCount = record.serverErrorCount + (result.outcome === 'serverError' ? 1 : 0);
     const isRejected = result.outcome === 'rejected' || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
     await updateRecord(scope, id, () => ({

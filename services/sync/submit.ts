@@ -1,77 +1,122 @@
-/** Decides whether a new record is sent at once or queued. */
-import { QUEUED_OPERATIONS, type QueuedOperation } from '@/lib/queued-operations';
-import { useConnectivityStore } from '@/stores/connectivity';
+/** Saves the new records of one form. Each is stored before it is sent, so closing the app cannot lose it. */
+import { generateRecordId } from '@/lib/ids';
+import { isOnlineOnly } from '@/lib/queued-operations';
+import type { QueuedRecord } from '@/stores/sync-queue';
 
-import { getErrorStatus, isNetworkError } from '../api-errors';
+import { requireAccountScope } from '../account-scope';
+import { getErrorStatus, isTimeoutError, UnconfirmedCreateError } from '../api-errors';
 import type { LocalFile } from '../device/file-store';
-import * as api from '../generated';
-import { uploadFile } from '../upload';
-import { enqueueRecord, getQueuedRecords, type RecordRequest, requireAccountScope } from './queue';
-import { findBlockingRecord, listReferencedIds } from './references';
-import { getSamplePhotoPath, type SyncDevice } from './send';
+import { assertConnection, preventAutomaticReplay } from './online-only';
+import { preparePhotos, uploadHeldPhotos } from './photos';
+import { buildQueuedRecord, enqueueRecords, holdRecords, type RecordRequest, removeHeldRecords } from './queue';
+import { canSendNow } from './replay';
+import { sendRecord, type SyncDevice } from './send';
 
 export interface CreateResult<Created> {
   id: string;
   /** Undefined when the record was queued instead of sent. */
   record: Created | undefined;
+  /** Why a photo was not added to the created sample. */
+  photoError?: unknown;
 }
 
-interface Submission<Created> {
-  request: RecordRequest;
-  send: () => Promise<Created | undefined>;
-  /** Whether to queue the record after `error`, a request without an answer. Otherwise `error` is thrown. */
-  shouldQueue: (error: unknown) => boolean;
-  /** True if an earlier request with this id got no answer. */
-  isResend?: boolean;
-  beforeEnqueue?: () => Promise<void>;
+type NewRequest = Pick<RecordRequest, 'operation' | 'parentId' | 'body'>;
+
+interface Submission {
+  scope: string;
+  record: QueuedRecord;
+  photos: QueuedRecord[];
 }
 
-export function findQueuedOperation(requestFunction: unknown): QueuedOperation | undefined {
-  return QUEUED_OPERATIONS.find((operation) => api[operation] === requestFunction);
-}
+export class RecordSubmitter {
+  /** Repeated until the server or the queue has the record, so that a retry never creates a duplicate. */
+  private id = generateRecordId();
+  private isFormOpen = true;
+  /** The submission that got no answer, while the form offers its retry. */
+  private unanswered: Submission | undefined;
 
-/** A record must not overtake one that it refers to, or a waiting one of its own kind. */
-function mustWaitInQueue(request: RecordRequest): boolean {
-  const records = getQueuedRecords();
-  const referencedIds = listReferencedIds(request);
-  return records.some(
-    (record) =>
-      referencedIds.includes(record.id) ||
-      (record.operation === request.operation && !record.rejection && !findBlockingRecord(record, records)),
-  );
-}
+  constructor(private readonly device: SyncDevice) {}
 
-export async function submitRecord<Created>(submission: Submission<Created>): Promise<CreateResult<Created>> {
-  const { request, send, shouldQueue, isResend = false, beforeEnqueue } = submission;
-  const scope = requireAccountScope();
-
-  async function enqueue(isUnconfirmed: boolean): Promise<CreateResult<Created>> {
-    await beforeEnqueue?.();
-    await enqueueRecord(scope, request, isUnconfirmed);
-    return { id: request.id, record: undefined };
+  openForm(): void {
+    this.isFormOpen = true;
   }
 
-  if (!useConnectivityStore.getState().isOnline || mustWaitInQueue(request)) return enqueue(isResend);
-  try {
-    return { id: request.id, record: await send() };
-  } catch (error) {
-    if (isNetworkError(error) && shouldQueue(error)) return enqueue(true);
-    // The sign-in screen is replacing the form, so its input is kept for this user's next sign-in.
-    if (getErrorStatus(error) === 401) await enqueue(isResend);
-    throw error;
+  /** Hands an unanswered record to the queue, because the server may already hold it. */
+  async closeForm(): Promise<void> {
+    this.isFormOpen = false;
+    if (this.unanswered) await this.enqueue(this.unanswered);
   }
-}
 
-/** Uploads `file` as the photo `id` of a sample, or queues it. The sample itself may still be queued. */
-export function submitSamplePhoto(
-  device: SyncDevice,
-  { id, sampleId, file }: { id: string; sampleId: string; file: LocalFile },
-): Promise<CreateResult<api.SampleRead>> {
-  const attachment = { name: file.name, type: file.type };
-  return submitRecord({
-    request: { id, operation: 'uploadSamplePhoto', parentId: sampleId, body: { id }, attachment },
-    send: () => uploadFile<api.SampleRead>(device.fileStore, getSamplePhotoPath(sampleId), file, { id }),
-    shouldQueue: () => true,
-    beforeEnqueue: () => device.attachmentStore.save(id, file.uri),
-  });
+  async submit(request: NewRequest, photoFiles: readonly LocalFile[]): Promise<CreateResult<object>> {
+    if (!this.unanswered) assertConnection(request);
+    const submission = await this.prepare(request, photoFiles);
+    const { scope, record } = submission;
+    if (isOnlineOnly(record.operation) || canSendNow(scope, record)) return this.send(submission);
+    try {
+      return await this.enqueue(submission);
+    } catch (error) {
+      if (record.isUnconfirmed) throw new UnconfirmedCreateError(false, { cause: error });
+      await this.remove(submission);
+      throw error;
+    }
+  }
+
+  private async prepare(request: NewRequest, photoFiles: readonly LocalFile[]): Promise<Submission> {
+    const { id, unanswered } = this;
+    const body = { ...request.body, id };
+    if (unanswered) return { ...unanswered, record: { ...unanswered.record, body } };
+    const scope = requireAccountScope();
+    const record = buildQueuedRecord({ ...request, id, body });
+    return { scope, record, photos: await preparePhotos(this.device, photoFiles, id, body) };
+  }
+
+  private async send(submission: Submission): Promise<CreateResult<object>> {
+    const { scope, record, photos } = submission;
+    const sentSubmission = { ...submission, record: { ...record, isUnconfirmed: true } };
+    this.unanswered = undefined;
+    // Full storage does not block a save that the server confirms.
+    const isStored = await holdRecords(scope, [sentSubmission.record, ...photos]);
+    const result = await sendRecord(record, this.device);
+    if (result.outcome === 'accepted') return this.complete(submission, result.data);
+
+    if (result.outcome !== 'deferred') {
+      // An open form shows the refusal and still has the input. Otherwise only the queue has it.
+      if (this.isFormOpen) await this.remove(submission);
+      else await this.enqueue({ ...submission, record: { ...record, isUnconfirmed: false, rejection: result.error } });
+      throw result.cause;
+    }
+
+    // After a 401, the sign-in screen replaces the form.
+    if (!this.isFormOpen || getErrorStatus(result.cause) === 401) {
+      await this.enqueue(sentSubmission);
+      throw result.cause;
+    }
+    const isFirstTimeout = isTimeoutError(result.cause) && !record.isUnconfirmed;
+    if (isStored && !isFirstTimeout && !isOnlineOnly(record.operation)) {
+      // If this write fails, the form offers a retry instead.
+      const queuedResult = await this.enqueue(sentSubmission).catch(() => undefined);
+      if (queuedResult) return queuedResult;
+    }
+    this.unanswered = sentSubmission;
+    throw new UnconfirmedCreateError(isStored, { cause: result.cause });
+  }
+
+  private async complete({ scope, record, photos }: Submission, created: object): Promise<CreateResult<object>> {
+    this.id = generateRecordId();
+    await removeHeldRecords(scope, [record], this.device.attachmentStore);
+    // The sample exists by now, so throwing would invite a duplicate.
+    const photoError = await uploadHeldPhotos(this.device, scope, photos).catch((error: unknown) => error);
+    return { id: record.id, record: created, photoError };
+  }
+
+  private async enqueue({ scope, record, photos }: Submission): Promise<CreateResult<object>> {
+    await enqueueRecords(scope, [preventAutomaticReplay(record), ...photos]);
+    this.id = generateRecordId();
+    this.unanswered = undefined;
+    return { id: record.id, record: undefined };
+  }
+
+  private remove({ scope, record, photos }: Submission): Promise<void> {
+    return removeHeldRecords(scope, [...photos, record], this.device.attachmentStore);
+  }
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { QueuedRecordRow } from '@/components/sync/QueuedRecordRow';
 import { toLoadedQuery } from '@/hooks/list-queries';
 import { findBlockingRecord } from '@/services/sync/references';
-import { replaySyncQueue } from '@/services/sync/replay';
+import { isSendable, replaySyncQueue } from '@/services/sync/replay';
 import { useConnectivityStore } from '@/stores/connectivity';
 import { useSyncQueueStore } from '@/stores/sync-queue';
 
@@ -17,7 +17,7 @@ export default function SyncScreen() {
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const rejectedRecords = records.filter((record) => record.rejection);
   const pendingRecords = records.filter((record) => !record.rejection);
-  const hasSendableRecord = pendingRecords.some((record) => !findBlockingRecord(record, records));
+  const hasSendableRecord = records.some((record) => isSendable(record, records));
   return (
     <Screen title={t('sync.title')}>
       <SectionedList
