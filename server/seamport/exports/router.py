@@ -1,3 +1,4 @@
+import gc
 from typing import Annotated
 from uuid import UUID
 
@@ -17,7 +18,10 @@ router = APIRouter(prefix="/exports", tags=["exports"], default_response_class=W
 
 
 def build_response(actor: Actor, table: ExportTable) -> WorkbookResponse:
-    return WorkbookResponse(write_workbook(table.columns, table.rows, actor.language))
+    content = write_workbook(table.columns, table.rows, actor.language)
+    # XlsxWriter's cells are held by a reference cycle. Without this, consecutive exports add up in memory.
+    gc.collect()
+    return WorkbookResponse(content)
 
 
 @router.get("/orders")

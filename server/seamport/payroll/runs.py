@@ -1,16 +1,19 @@
 """Creating, approving and paying payroll runs."""
 
 import datetime as dt
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, select
+from sqlalchemy import SQLColumnExpression, literal, select
+from sqlmodel import Session, col, delete, func, insert
 
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.document_numbers import allocate_document_number
 from seamport.core.errors import ConflictError
 from seamport.core.periods import get_period_range
-from seamport.core.records import acquire_advisory_lock, find_replayed_record, get_record, insert_record, insert_rows
+from seamport.core.records import acquire_advisory_lock, find_replayed_record, get_record, insert_record
+from seamport.core.rows import fetch_rows
 from seamport.core.transitions import validate_transition
 from seamport.ledger.postings import post_payroll_payment
 from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
@@ -85,20 +88,34 @@ def _collect_records(session: Session, actor: Actor, run: PayrollRun) -> None:
     acquire_advisory_lock(session, f"payroll:{actor.company_id}")
     _release_records(session, run)
     _, last_day = get_period_range(run.period)
-    is_held = select(PayrollItem).where(PayrollItem.production_record_id == ProductionRecord.id).exists()
-    wage = build_wage_column(actor.base_currency)
+    is_held = select(PayrollItem).where(col(PayrollItem.production_record_id) == ProductionRecord.id).exists()
+    item_columns: dict[str, SQLColumnExpression[Any]] = {
+        "id": func.gen_random_uuid(),
+        "company_id": col(ProductionRecord.company_id),
+        "run_id": literal(run.id),
+        "production_record_id": col(ProductionRecord.id),
+        "worker_id": col(ProductionRecord.worker_id),
+        "pieces": col(ProductionRecord.qty),
+        "amount": build_wage_column(actor.base_currency),
+    }
     # The share lock makes a concurrent void wait, and then see whether this run was approved.
-    records = session.exec(
-        select(col(ProductionRecord.id), col(ProductionRecord.worker_id), col(ProductionRecord.qty), wage)
-        .where(ProductionRecord.company_id == actor.company_id, ProductionRecord.date <= last_day, ~is_held)
+    records = (
+        select(*item_columns.values())
+        .where(col(ProductionRecord.company_id) == actor.company_id, col(ProductionRecord.date) <= last_day, ~is_held)
         .where(col(ProductionRecord.worker_id).is_not(None), col(ProductionRecord.voided_at).is_(None))
         .with_for_update(read=True)
-    ).all()
-    items = [
-        {"run_id": run.id, "production_record_id": record_id, "worker_id": worker_id, "pieces": qty, "amount": amount}
-        for record_id, worker_id, qty, amount in records
-    ]
-    insert_rows(session, actor, PayrollItem, items)
-    run.worker_count = len({worker_id for _, worker_id, _, _ in records})
-    run.total_pieces = sum(qty for _, _, qty, _ in records)
-    run.total_amount = round_amount(sum((amount for *_, amount in records), ZERO), actor.base_currency)
+    )
+    session.exec(insert(PayrollItem).from_select(list(item_columns), records))
+    _update_totals(session, actor, run)
+
+
+def _update_totals(session: Session, actor: Actor, run: PayrollRun) -> None:
+    totals = select(
+        func.count(col(PayrollItem.worker_id).distinct()),
+        func.coalesce(func.sum(PayrollItem.pieces), 0),
+        func.coalesce(func.sum(PayrollItem.amount), ZERO),
+    )
+    [(run.worker_count, run.total_pieces, amount)] = fetch_rows(
+        session, totals.where(col(PayrollItem.run_id) == run.id)
+    )
+    run.total_amount = round_amount(amount, actor.base_currency)

@@ -37,6 +37,17 @@ def test_line_sums_the_records_of_a_worker(company, order):
     assert (line["workerId"], line["pieces"], line["amount"]) == (worker["id"], 140, "350.00")
 
 
+def test_run_totals_its_workers_pieces_and_wages(company, order):
+    worker = create_worker(company, pieceRate="0.125")
+    for _ in range(2):
+        record_output(company, order, 1, worker=worker)
+    record_output(company, order, 100)
+
+    run = create_run(company)
+
+    assert (run["workerCount"], run["totalPieces"], run["totalAmount"]) == (2, 102, "200.26")
+
+
 def test_wage_uses_the_piece_rate_at_entry(company, order):
     worker = create_worker(company, pieceRate="2")
     record_output(company, order, 100, worker=worker)
