@@ -1,11 +1,11 @@
-// An SMTP server on loopback for the mailer tests. It prints its port, then writes each message to message.eml.
-// Usage: node smtp_server.cjs <directory with key.pem and certificate.pem> <tls|starttls>
+// An SMTP server on loopback. It prints its port, then writes each message to message.eml.
+// Usage: node smtp_server.cjs <directory with key.pem and certificate.pem> <tls|starttls> <password>
 const { readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { buffer } = require('node:stream/consumers');
 const { SMTPServer } = require('smtp-server');
 
-const [directory, security] = process.argv.slice(2);
+const [directory, security, expectedPassword] = process.argv.slice(2);
 
 const server = new SMTPServer({
   secure: security === 'tls',
@@ -14,7 +14,7 @@ const server = new SMTPServer({
   disableReverseLookup: true,
   // smtp-server requires authentication, and offers it only over TLS.
   onAuth({ username, password }, _session, respond) {
-    respond(password === 'smtp password' ? null : new Error('Invalid credentials'), { user: username });
+    respond(password === expectedPassword ? null : new Error('Invalid credentials'), { user: username });
   },
   onRcptTo({ address }, _session, respond) {
     respond(address.startsWith('unknown@') ? new Error('No such mailbox') : null);
