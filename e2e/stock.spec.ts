@@ -52,7 +52,7 @@ test('an order’s remaining materials are issued in one form, and an issue is r
 
   await app.tapButton('Other stock entries');
   await app.tapText('Issue to an order');
-  await app.choose('Order', order.orderNo);
+  await app.tapText(order.orderNo);
   await app.tapButton('Issue 1 material');
   await app.tapText('240 m');
   await app.tapText(`Issue · ${order.orderNo}`);

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 
-import type { CustomsContractRead } from '@/services/generated';
+import type { CustomsContractRead, CustomsEntryRead } from '@/services/generated';
 
+import { calculateProgressPct } from './figures';
 import { formatPieces, formatQuantity, joinDetails } from './units';
 
 /** The lead time of the server's expiry alert. */
@@ -14,16 +15,19 @@ export interface ContractLine {
   /** The fields that name this line in an entry. */
   reference: { materialId: string } | { styleNo: string };
   name: string;
+  /** Null for a product, which is counted in pieces. */
+  unit: string | null;
   summary: string;
 
+  remainingQty: string;
   remainingText: string;
   isBalanced: boolean;
   percent: number;
 }
 
 function describeBalance(qty: string | number, remainingQty: string | number) {
-  const percent = Big(qty).minus(remainingQty).times(100).div(qty).toNumber();
-  return { isBalanced: Big(remainingQty).eq(0), percent };
+  const percent = calculateProgressPct(Big(qty).minus(remainingQty), qty);
+  return { remainingQty: Big(remainingQty).toFixed(), isBalanced: Big(remainingQty).eq(0), percent };
 }
 
 export function listMaterialLines(contract: CustomsContractRead): ContractLine[] {
@@ -32,6 +36,7 @@ export function listMaterialLines(contract: CustomsContractRead): ContractLine[]
       key: `material:${materialId}`,
       reference: { materialId },
       name: materialName,
+      unit,
       summary: joinDetails(
         t('customs.allowed', { qty: formatQuantity(qty, unit) }),
         t('customs.used', { qty: formatQuantity(usedQty, unit) }),
@@ -48,6 +53,7 @@ export function listProductLines(contract: CustomsContractRead): ContractLine[] 
     key: `product:${styleNo}`,
     reference: { styleNo },
     name: styleNo,
+    unit: null,
     summary: joinDetails(
       t('customs.allowed', { qty: formatPieces(qty) }),
       t('customs.exported', { qty: formatPieces(exportedQty) }),
@@ -59,4 +65,9 @@ export function listProductLines(contract: CustomsContractRead): ContractLine[] 
 
 export function listContractLines(contract: CustomsContractRead): ContractLine[] {
   return [...listMaterialLines(contract), ...listProductLines(contract)];
+}
+
+export function describeEntry(entry: CustomsEntryRead): { name: string; qty: string } {
+  const qty = entry.unit === null ? formatPieces(Number(entry.qty)) : formatQuantity(entry.qty, entry.unit);
+  return { name: entry.materialName ?? entry.styleNo ?? '', qty };
 }

@@ -1,9 +1,10 @@
-/** Pure calculations of the packing list editor. The server recomputes the totals and the mismatch on save. */
+/** Calculations and labels of the packing list editor. The server recomputes the totals and the mismatch on save. */
 import Big from 'big.js';
+import { t } from 'i18next';
 
 import type { CartonItem, CartonRange, MismatchedCell, TradeDocSummary } from '@/services/generated';
 
-import { sumDecimals, sumIntegers } from './numbers';
+import { formatNumber, sumDecimals, sumIntegers } from './numbers';
 import { getCellKey, getCellQty, indexQuantities } from './size-matrix';
 
 const MEASURE_PLACES = 3;
@@ -142,4 +143,15 @@ export function listUnpackedInvoices(documents: readonly TradeDocSummary[]): Tra
   const currentDocuments = documents.filter((document) => !document.voidedAt);
   const packedInvoiceIds = new Set(currentDocuments.map((document) => document.invoiceId));
   return currentDocuments.filter(({ id, type }) => type === 'invoice' && !packedInvoiceIds.has(id));
+}
+
+export function formatWeight(kilograms: string): string {
+  return formatNumber(kilograms, MEASURE_PLACES, 1);
+}
+
+/** `Carton 7` or `Cartons 1–100` */
+export function formatRangeTitle({ firstCartonNo: first, cartonCount }: NumberedRange): string {
+  return cartonCount === 1
+    ? t('packing.carton', { first })
+    : t('packing.cartonRange', { first, last: first + cartonCount - 1 });
 }

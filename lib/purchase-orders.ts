@@ -1,4 +1,4 @@
-import Big, { type BigSource } from 'big.js';
+import Big from 'big.js';
 import { t } from 'i18next';
 
 import type { PurchaseOrderLineRead, PurchaseOrderStatus, PurchaseOrderSummary } from '@/services/generated';
@@ -25,19 +25,33 @@ export function formatDueDate({ status, expectedDate }: PurchaseOrderSummary): s
     : undefined;
 }
 
-/** Returns the latest expected date among the placed `purchaseOrders` that still owe the material. */
-export function findLastDeliveryDate(purchaseOrders: PurchaseOrderSummary[], materialId: string): string | undefined {
-  return purchaseOrders
-    .filter(({ status }) => PLACED_STATUSES.includes(status))
-    .filter(({ lines }) => lines.some((line) => line.materialId === materialId && Big(line.unreceivedQty).gt(0)))
-    .flatMap(({ expectedDate }) => expectedDate ?? [])
-    .sort()
-    .pop();
+export interface OutstandingPurchase {
+  purchaseOrder: PurchaseOrderSummary;
+  line: PurchaseOrderLineRead;
 }
 
-/** Returns `part` as a percentage of `whole`, for a progress bar. An empty `whole` is complete. */
-export function calculatePercent(part: BigSource, whole: BigSource): number {
-  return Big(whole).eq(0) ? 100 : Big(part).div(whole).times(100).toNumber();
+/** Returns each of `purchaseOrders` that has an unreceived quantity of the material, with that line. */
+export function listOutstandingPurchases(
+  purchaseOrders: PurchaseOrderSummary[],
+  materialId: string,
+): OutstandingPurchase[] {
+  return purchaseOrders.flatMap((purchaseOrder) =>
+    purchaseOrder.lines
+      .filter((line) => line.materialId === materialId && Big(line.unreceivedQty).gt(0))
+      .map((line) => ({ purchaseOrder, line })),
+  );
+}
+
+export function isPlaced({ status }: PurchaseOrderSummary): boolean {
+  return PLACED_STATUSES.includes(status);
+}
+
+/** Returns the latest expected date among the placed `purchaseOrders` that still owe the material. */
+export function findLastDeliveryDate(purchaseOrders: PurchaseOrderSummary[], materialId: string): string | undefined {
+  return listOutstandingPurchases(purchaseOrders.filter(isPlaced), materialId)
+    .flatMap(({ purchaseOrder }) => purchaseOrder.expectedDate ?? [])
+    .sort()
+    .pop();
 }
 
 /** A number that is not yet valid counts as zero. */

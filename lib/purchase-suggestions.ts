@@ -16,8 +16,8 @@ export interface SuggestionEdit {
 export type Suggestion = PurchaseSuggestionRead & SuggestionEdit;
 
 export type SuggestionListItem =
-  | { type: 'supplier'; key: string; supplier: NamedReference | null; suggestions: Suggestion[] }
-  | { type: 'material'; key: string; suggestion: Suggestion; isLast: boolean };
+  | { type: 'supplier'; id: string; supplier: NamedReference | null; suggestions: Suggestion[] }
+  | { type: 'material'; id: string; suggestion: Suggestion; isLast: boolean };
 
 export function applySuggestionEdit(suggestion: PurchaseSuggestionRead, edit?: SuggestionEdit): Suggestion {
   const { supplierId, supplierName, suggestedQty } = suggestion;
@@ -39,10 +39,10 @@ export function groupSuggestionsBySupplier(suggestions: Suggestion[]): Suggestio
     groups.set(supplierId, [...(groups.get(supplierId) ?? []), suggestion]);
   }
   return [...groups].flatMap(([supplierId, group]): SuggestionListItem[] => [
-    { type: 'supplier', key: `supplier:${supplierId}`, supplier: group[0]?.supplier ?? null, suggestions: group },
+    { type: 'supplier', id: `supplier:${supplierId}`, supplier: group[0]?.supplier ?? null, suggestions: group },
     ...group.map((suggestion, index) => ({
       type: 'material' as const,
-      key: suggestion.materialId,
+      id: suggestion.materialId,
       suggestion,
       isLast: index === group.length - 1,
     })),

@@ -50,6 +50,18 @@ describe('order cost card', () => {
     expect(screen.queryByText('Details')).toBeNull();
   });
 
+  it('lists the customer’s entries without the payables of cost items', async () => {
+    api.respond(
+      'GET /ledger-entries',
+      buildPage([buildEntry(), buildEntry({ id: 'entry-2', entryNo: 'AP-0001', kind: 'payable' })]),
+    );
+
+    await renderCard('finance');
+
+    expect(await screen.findByText('AR-0001')).toBeOnTheScreen();
+    expect(screen.queryByText('AP-0001')).toBeNull();
+  });
+
   it('requests nothing for a role that lacks it', async () => {
     await renderCard('warehouse');
 

@@ -40,6 +40,15 @@ describe('letters of credit', () => {
     expect(await screen.findByText(/The order is in USD, but the credit is in EUR/)).toBeOnTheScreen();
   });
 
+  it('opens the receipt of a paid credit', async () => {
+    api.respond('GET /ledger-entries', buildPage([buildDeposit()]));
+    await renderCredit(buildLetterOfCredit({ status: 'paid', presentedDate: '2027-03-20', allowedActions: [] }));
+
+    await pressText('RCV-0001');
+
+    expect(currentRoute.pathname).toBe('/finance/entries/payment-1');
+  });
+
   it('undoes the presentation from the menu', async () => {
     api.respond('POST /letters-of-credit/{id}/revert', buildLetterOfCredit());
     await renderCredit(
@@ -96,6 +105,15 @@ describe('customs contract', () => {
       materialId: 'material-1',
       qty: '50',
     });
+  });
+
+  it('fills in what is left of the line', async () => {
+    await renderContract(buildCustomsContract(50));
+    await pressButton('Record entry');
+
+    await act(async () => fireEvent.press(screen.getByLabelText('50 m left')));
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('50');
   });
 
   it('shows the remaining allowance when the server refuses an entry', async () => {

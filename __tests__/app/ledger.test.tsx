@@ -172,6 +172,14 @@ describe('payment form', () => {
     expect(screen.getByLabelText('Allocate to AR-0002')).toHaveDisplayValue('500');
   });
 
+  it('offers the customer’s open total as the amount', async () => {
+    await enterReceipt('');
+
+    await pressButton('Open CNY 2,000.00');
+
+    expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('2000');
+  });
+
   it('sends the allocation that the user typed', async () => {
     await enterReceipt('800');
 

@@ -159,6 +159,15 @@ describe('output form', () => {
     await expectBodies([{ workshopId: 'workshop-2', workerId: null }]);
   });
 
+  it('dates late output on the day that the order ended', async () => {
+    api.respond('GET /orders/{id}/production', buildOrderProduction({ endedDate: '2026-03-20' }));
+    await fillOutput('Worker', 'Zhang Xiuying', '400');
+
+    await pressButton('Save');
+
+    await expectBodies([{ date: '2026-03-20' }]);
+  });
+
   it('accepts a process by name', async () => {
     await fillOutput('Worker', 'Zhang Xiuying', '400');
 

@@ -92,6 +92,15 @@ describe('stock item', () => {
     await expectBodies('POST /stock-movements/movement-1/reverse', [{ reason: 'Wrong material' }]);
   });
 
+  it('opens a purchase order that owes the material', async () => {
+    api.respond('GET /purchase-orders', buildPage([buildPurchaseOrder({ status: 'ordered' })]));
+    await renderScreen(StockItemScreen, { params: { id: 'material-1' } });
+
+    await pressText('Keqiao Mill');
+
+    expect(currentRoute.pathname).toBe('/purchase-orders/purchase-order-1');
+  });
+
   it('opens the purchase order of a receipt', async () => {
     const receipt = buildMovement({ type: 'receive', purchaseOrderId: 'po-1', poNo: 'PO-0001', allowedActions: [] });
     api.respond('GET /stock-movements', buildPage([receipt]));
@@ -124,6 +133,18 @@ describe('issue form', () => {
     expect(await screen.findByText('Not enough stock. Cotton piqué: 20 m on hand.')).toBeOnTheScreen();
   });
 
+  it('fills in the order and quantity from an order that needs the material', async () => {
+    const demand = { order: ORDER_REFERENCE, requiredQty: '100', issuedQty: '40', remainingQty: '60' };
+    api.respond('GET /stock/material-1', buildStockItem({ demands: [demand] }));
+    api.respond('POST /stock/issue', buildMovement());
+    await renderScreen(IssueStockScreen, MATERIAL_PARAMS);
+
+    await pressButton('SO-0001 · 60 m');
+    await pressButton('Issue');
+
+    await expectBodies('POST /stock/issue', [{ orderId: 'order-1', qty: '60' }]);
+  });
+
   it('is refused offline instead of queued', async () => {
     await renderScreen(IssueStockScreen, MATERIAL_PARAMS);
     await setOnline(false);
@@ -149,6 +170,15 @@ it('receives at the purchase price by default', async () => {
   await pressButton('Receive');
 
   await expectBodies('POST /stock/receive', [{ materialId: 'material-1', qty: '12.5', unitCost: '18.5' }]);
+});
+
+it('links from the receive form to the receipt of a placed purchase order', async () => {
+  api.respond('GET /purchase-orders', buildPage([buildPurchaseOrder({ status: 'ordered' })]));
+  await renderScreen(ReceiveStockScreen, MATERIAL_PARAMS);
+
+  await pressText('Keqiao Mill');
+
+  expect(currentRoute.pathname).toBe('/purchase-orders/purchase-order-1/receive');
 });
 
 it('prefills the unit cost of a material chosen in the receive form', async () => {

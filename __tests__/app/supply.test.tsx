@@ -124,6 +124,42 @@ describe('suggestions', () => {
     expect(api.getRequests(CREATE_ROUTE)[0]?.body).toMatchObject({ lines: [{ supplierId: 'supplier-9' }] });
   });
 
+  describe('with two materials that have no supplier', () => {
+    async function startPurchase() {
+      const suppliers = [
+        buildParty({ id: 'supplier-8', type: 'supplier', name: 'Qiaotou Buttons' }),
+        buildParty({ id: 'supplier-9', type: 'supplier', name: 'Shengze Weaving' }),
+      ];
+      api.respond('GET /parties', buildPage(suppliers));
+      await renderSuggestions([jersey, rib].map((item) => ({ ...item, supplierId: null, supplierName: null })));
+      await pressCheckbox('No supplier yet');
+      await pressButton('Create PO');
+    }
+
+    it('asks for the supplier of each', async () => {
+      await startPurchase();
+
+      await pressText('Shengze Weaving');
+      await screen.findByText('Who supplies Rib?');
+      await pressText('Qiaotou Buttons');
+
+      expect(api.getRequests(CREATE_ROUTE)[0]?.body).toMatchObject({
+        lines: [{ supplierId: 'supplier-9' }, { supplierId: 'supplier-8' }],
+      });
+    });
+
+    it('applies one supplier to both on request', async () => {
+      await startPurchase();
+
+      fireEvent(await screen.findByLabelText('The same supplier for all 2 materials'), 'valueChange', true);
+      await pressText('Shengze Weaving');
+
+      expect(api.getRequests(CREATE_ROUTE)[0]?.body).toMatchObject({
+        lines: [{ supplierId: 'supplier-9' }, { supplierId: 'supplier-9' }],
+      });
+    });
+  });
+
   it('says that Create PO needs a connection', async () => {
     await renderSuggestions();
     await pressCheckbox('Keqiao Mill');
@@ -156,6 +192,14 @@ describe('purchase order list', () => {
     await pressButton('New purchase order');
 
     expect(currentRoute.pathname).toBe('/purchase-orders/new');
+  });
+
+  it('starts with the expected deliveries for a warehouse clerk', async () => {
+    api.respond('GET /purchase-orders', ({ query }) => buildPage(query.status ? [] : [buildPurchaseOrder()]));
+
+    await renderScreen(SupplyScreen, { params, role: 'warehouse' });
+
+    expect(await screen.findByText('Nothing to receive')).toBeOnTheScreen();
   });
 
   it('marks an overdue purchase order', async () => {

@@ -213,6 +213,17 @@ describe('packing list editor', () => {
     expect(await screen.findByText('2,400 pcs to pack')).toBeOnTheScreen();
   });
 
+  it('packs the invoice chosen from several unpacked ones', async () => {
+    const secondInvoice = buildInvoice({ id: 'invoice-2', docNo: 'INV-0002', lines: buildInvoice().lines.slice(0, 1) });
+    api.respond('GET /trade-docs', buildPage([buildInvoice(), secondInvoice]));
+    api.respond('GET /trade-docs/invoice-2', secondInvoice);
+    await renderScreen(NewPackingListScreen, { params: { orderId: 'order-1' } });
+
+    await pressText('Invoice INV-0002');
+
+    expect(await screen.findByText('1,000 pcs to pack')).toBeOnTheScreen();
+  });
+
   it('offers an invoice when the order has none to pack', async () => {
     api.respond('GET /trade-docs', buildPage([buildPackingList(), buildInvoice()]));
     await renderScreen(NewPackingListScreen, { params: { orderId: 'order-1' } });

@@ -10,21 +10,27 @@ import { BottomBar } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { PendingRecords } from '@/components/sync/PendingRecords';
-import { useCustomsEntryList } from '@/hooks/trade/useTradeRecords';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { type ContractLine, listContractLines, listMaterialLines, listProductLines } from '@/lib/customs';
 import { confirmAction } from '@/services/feedback';
 import { type CustomsContractRead, type CustomsEntryRead, writeOffCustomsContract } from '@/services/generated';
 
 import { ContractCard } from './ContractCard';
 import { ContractLineRow } from './ContractLineRow';
-import { EntryRow, VoidEntrySheet } from './EntryRow';
+import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
+import { VoidEntrySheet } from './VoidEntrySheet';
 
-export function ContractDetail({ contract }: { contract: CustomsContractRead }) {
+interface ContractDetailProps {
+  contract: CustomsContractRead;
+  entryQuery: PagedQuery<CustomsEntryRead>;
+}
+
+export function ContractDetail({ contract, entryQuery }: ContractDetailProps) {
   const { t } = useTranslation();
-  const entryQuery = useCustomsEntryList(contract.id);
+
   const refusalSheet = useDisclosure();
   const [entryToVoid, setEntryToVoid] = useState<CustomsEntryRead | null>(null);
   // Null while the entry form is closed, and `''` while it is open with no line chosen.

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +7,9 @@ import { MaterialPickerField } from '@/components/base-data/PickerFields';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card, Divider } from '@/components/common/Card';
 import { RecordSheet } from '@/components/common/RecordSheet';
-import { goBack } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { DateField } from '@/components/form/DateField';
+import { finishCreate, finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, IntegerField, TextField } from '@/components/form/TextField';
 import { useMaterial } from '@/hooks/base-data/useBaseData';
@@ -25,7 +24,6 @@ import { formatDecimalInput } from '@/lib/numbers';
 import { spacing } from '@/lib/tokens';
 import { formatUnit } from '@/lib/units';
 import { decimal, integer, longText, requiredChoice, requiredText } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
 import { createCustomsContract, type CustomsContractRead, updateCustomsContract } from '@/services/generated';
 
 const DEFAULT_VALIDITY_DAYS = 365;
@@ -68,13 +66,10 @@ export function ContractForm({ contract }: { contract?: CustomsContractRead }) {
     onSubmit: async (fields) => {
       if (original) {
         await updateCustomsContract({ path: { id: original.id }, body: { ...fields, version: original.version } });
-        showSnackbar(t('common.saved'));
-        return goBack();
+        return finishUpdate();
       }
       const { record } = await create({ body: fields });
-      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
-      if (record) router.replace(`/customs-contracts/${record.id}`);
-      else goBack();
+      finishCreate(record && `/customs-contracts/${record.id}`);
     },
   });
   const { materialAllowances, productAllowances } = form.values;

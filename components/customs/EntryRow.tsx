@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { type IconName, IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import { ReasonSheet } from '@/components/form/ReasonSheet';
+import { describeEntry } from '@/lib/customs';
 import { formatDate } from '@/lib/dates';
-import { formatPieces, formatQuantity, joinDetails } from '@/lib/units';
-import { type CustomsEntryKind, type CustomsEntryRead, voidCustomsEntry } from '@/services/generated';
+import { joinDetails } from '@/lib/units';
+import type { CustomsEntryKind, CustomsEntryRead } from '@/services/generated';
 
 const KIND_ICONS: Record<CustomsEntryKind, IconName> = {
   usage: 'content-cut',
@@ -16,11 +16,6 @@ const KIND_ICONS: Record<CustomsEntryKind, IconName> = {
   re_exported: 'keyboard-return',
   destroyed: 'delete-outline',
 };
-
-function describeEntry(entry: CustomsEntryRead): { name: string; qty: string } {
-  const qty = entry.unit === null ? formatPieces(Number(entry.qty)) : formatQuantity(entry.qty, entry.unit);
-  return { name: entry.materialName ?? entry.styleNo ?? '', qty };
-}
 
 export function EntryRow({ entry, onPress }: { entry: CustomsEntryRead; onPress?: () => void }) {
   const { t } = useTranslation();
@@ -46,20 +41,6 @@ export function EntryRow({ entry, onPress }: { entry: CustomsEntryRead; onPress?
         </Text>
       }
       onPress={isVoided ? undefined : onPress}
-    />
-  );
-}
-
-export function VoidEntrySheet({ entry, close }: { entry: CustomsEntryRead; close: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <ReasonSheet
-      isOpen
-      close={close}
-      title={t('customs.voidEntry')}
-      message={t('customs.voidEntryMessage', describeEntry(entry))}
-      submitLabel={t('customs.voidEntry')}
-      onSubmit={(reason) => voidCustomsEntry({ path: { id: entry.id }, body: { reason } })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
+import { FillChip } from '@/components/form/FillChip';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickerField } from '@/components/form/PickerField';
 import { DecimalField, TextField } from '@/components/form/TextField';
@@ -10,6 +11,7 @@ import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import type { ContractLine } from '@/lib/customs';
+import { formatUnit } from '@/lib/units';
 import { decimal, requiredChoice, text } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
 import { createCustomsEntry } from '@/services/generated';
@@ -67,8 +69,15 @@ export function EntrySheet({ contractId, lines, initialLineKey, close }: EntrySh
       <DecimalField
         {...form.getField('qty')}
         label={t(isProduct ? 'customs.exportedQty' : 'customs.qty')}
-        hint={selectedLine?.remainingText}
+        suffix={selectedLine?.unit ? formatUnit(selectedLine.unit) : undefined}
+        inputMode={isProduct ? 'numeric' : 'decimal'}
       />
+      {selectedLine && (
+        <FillChip
+          label={selectedLine.remainingText}
+          onPress={() => form.setValues({ qty: selectedLine.remainingQty })}
+        />
+      )}
       <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
       <TextField
         {...form.getField('declarationNo')}

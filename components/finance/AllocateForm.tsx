@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { QueryScreen } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { EmptyListView } from '@/components/common/StateViews';
@@ -17,9 +18,8 @@ import { showSnackbar } from '@/services/feedback';
 import { allocatePayment, type LedgerEntryRead, type LedgerEntryRow } from '@/services/generated';
 
 import { AllocationCard } from './AllocationCard';
-import { getEntryTitle } from './EntryRow';
+import { getEntryTitle } from './entry-title';
 import { addFieldIssue, allocationLines, toAllocations, validateAllocatedTotal } from './form-schemas';
-import { HeadlineFigure } from './HeadlineFigure';
 
 /** Allocates what is left of a payment to its party's open entries. */
 export function AllocateForm(props: { payment: LedgerEntryRead }) {

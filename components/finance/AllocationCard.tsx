@@ -9,14 +9,15 @@ import { MetricRow } from '@/components/common/Metrics';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useInputBoxStyle } from '@/components/form/FieldFrame';
+import { GroupError } from '@/components/form/GroupError';
 import type { FieldProps, Form } from '@/hooks/useForm';
 import { allocateInOrder, type AllocationLine, sumTypedAmounts } from '@/lib/allocations';
 import { formatDate } from '@/lib/dates';
+import { getLossColor } from '@/lib/figures';
 import { formatAmount } from '@/lib/numbers';
+import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { LedgerEntryRow } from '@/services/generated';
-
-import { getLossColor } from './figures';
 
 interface AllocationCardProps {
   /** `lines` is null while the payment follows the default, oldest first. */
@@ -75,7 +76,7 @@ export function AllocationCard({ form, entries, total, currency, remainderLabel 
           { label: remainderLabel, value: formatAmount(remainder, currency), color: getLossColor(remainder) },
         ]}
       />
-      {field.error && <FieldError message={field.error} />}
+      <GroupError message={field.error} />
     </Card>
   );
 }
@@ -110,21 +111,13 @@ function AllocationLineField({ entry, value, onChange, error }: FieldProps<strin
           />
         </View>
       </Row>
-      {error && <FieldError message={error} />}
+      <GroupError message={error} />
     </Column>
   );
 }
 
-function FieldError({ message }: { message: string }) {
-  return (
-    <Text variant="caption" color="danger" role="alert" align="right">
-      {message}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
-  chip: { marginVertical: -8 },
+  chip: { marginVertical: -spacing.sm },
   inputBox: { width: '42%' },
   input: { textAlign: 'right' },
 });

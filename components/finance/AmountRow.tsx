@@ -24,7 +24,7 @@ export function AmountRow({ amount, amountColor, isVoided, detail, ...rowProps }
       {...rowProps}
       hasChevron={false}
       trailing={
-        <Column gap="none" align="flex-end" style={{ flexShrink: 1, gap: 2 }}>
+        <Column align="flex-end" style={{ flexShrink: 1, gap: 2 }}>
           <Text
             weight="semibold"
             color={isVoided ? 'secondary' : amountColor}

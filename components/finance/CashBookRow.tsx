@@ -8,7 +8,7 @@ import { joinDetails } from '@/lib/units';
 import type { CashBookRow as Payment } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
-import { getEntryTitle } from './EntryRow';
+import { getEntryTitle } from './entry-title';
 
 export function CashBookRow({ payment }: { payment: Payment }) {
   const { t } = useTranslation();

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { MetricRow } from '@/components/common/Metrics';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
+import { calculateSharePct, getLossColor } from '@/lib/figures';
 import { formatAmount, formatPercent } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { CostSheetRead } from '@/services/generated';
-
-import { calculateShare, getLossColor } from './figures';
-import { HeadlineFigure } from './HeadlineFigure';
 
 const COST_PARTS = [
   { name: 'material', field: 'materialCost', color: 'brand' },
@@ -42,7 +41,10 @@ export function CostBreakdown({ sheet }: { sheet: CostSheetRead }) {
         {COST_PARTS.map(({ field, color }) => (
           <View
             key={field}
-            style={{ flex: calculateShare(sheet[field], sheet.totalCost).toNumber(), backgroundColor: colors[color] }}
+            style={{
+              flex: calculateSharePct(sheet[field], sheet.totalCost).toNumber(),
+              backgroundColor: colors[color],
+            }}
           />
         ))}
       </View>

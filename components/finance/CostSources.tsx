@@ -1,11 +1,10 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
-import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/common/ActionMenu';
 import { Card, ListCard } from '@/components/common/Card';
-import { Text } from '@/components/common/Text';
+import { RowsCard } from '@/components/common/RowsCard';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -25,7 +24,7 @@ export function CostSources({ orderId, sources }: { orderId: string; sources: Co
   const { baseCurrency } = useAccount().company;
   return (
     <>
-      <SourceCard title={t('costs.material')} emptyMessage={t('costs.noMaterial')}>
+      <RowsCard title={t('costs.material')} emptyMessage={t('costs.noMaterial')}>
         {sources.materials.map((row) => (
           <AmountRow
             key={row.materialId}
@@ -35,8 +34,8 @@ export function CostSources({ orderId, sources }: { orderId: string; sources: Co
             onPress={() => router.push(`/stock/${row.materialId}`)}
           />
         ))}
-      </SourceCard>
-      <SourceCard title={t('costs.labour')} emptyMessage={t('costs.noLabour')}>
+      </RowsCard>
+      <RowsCard title={t('costs.labour')} emptyMessage={t('costs.noLabour')}>
         {sources.labour.map((row) => (
           <AmountRow
             key={`${row.workerId}:${row.process}`}
@@ -46,12 +45,12 @@ export function CostSources({ orderId, sources }: { orderId: string; sources: Co
             onPress={() => router.push(`/production?orderId=${orderId}&workerId=${row.workerId}`)}
           />
         ))}
-      </SourceCard>
-      <SourceCard title={t('costs.other')} emptyMessage={t('costs.noItems')}>
+      </RowsCard>
+      <RowsCard title={t('costs.other')} emptyMessage={t('costs.noItems')}>
         {sources.costItems.map((item) => (
           <CostItemRow key={item.id} item={item} />
         ))}
-      </SourceCard>
+      </RowsCard>
       {sources.writeOffs.length > 0 && (
         <ListCard title={t('costs.writeOffs')}>
           {sources.writeOffs.map((row) => (
@@ -71,15 +70,6 @@ export function CostSources({ orderId, sources }: { orderId: string; sources: Co
         </Card>
       )}
     </>
-  );
-}
-
-function SourceCard({ title, emptyMessage, children }: { title: string; emptyMessage: string; children: ReactNode }) {
-  if (Children.count(children) > 0) return <ListCard title={title}>{children}</ListCard>;
-  return (
-    <Card title={title}>
-      <Text variant="secondary">{emptyMessage}</Text>
-    </Card>
   );
 }
 

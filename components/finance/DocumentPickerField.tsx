@@ -1,30 +1,11 @@
-import { t } from 'i18next';
-
-import type { RecordSource } from '@/components/common/RecordSheet';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { OrderPickerField } from '@/components/orders/OrderPickerField';
-import {
-  type FinanceDocument,
-  toFinanceDocument,
-  usePurchaseOrderChoices,
-  usePurchaseOrderDocument,
-} from '@/hooks/finance/useDocuments';
-import { formatMoney } from '@/lib/numbers';
-import { joinDetails } from '@/lib/units';
+import { getPurchaseOrderSource } from '@/components/purchasing/purchase-order-source';
+import { usePurchaseOrder } from '@/hooks/purchasing/usePurchasing';
 import type { PurchaseOrderSummary } from '@/services/generated';
 
 import type { PaymentKind } from './entry-kinds';
-
-export function getPurchaseOrderSource(supplierId: string | undefined): RecordSource<PurchaseOrderSummary> {
-  return {
-    useRecords: (search) => usePurchaseOrderChoices({ search, supplierId }),
-    describeRecord: ({ poNo, supplierName, totalAmount, currency }) => ({
-      label: joinDetails(poNo, supplierName),
-      description: formatMoney(totalAmount, currency),
-    }),
-    emptyMessage: t('ledger.noPurchaseOrders'),
-  };
-}
+import { type FinanceDocument, toFinanceDocument } from './finance-document';
 
 interface DocumentPickerFieldProps extends RecordFieldProps<FinanceDocument> {
   kind: PaymentKind;
@@ -34,7 +15,7 @@ interface DocumentPickerFieldProps extends RecordFieldProps<FinanceDocument> {
 
 /** Chooses the sales order of money in, or the purchase order of money out. */
 export function DocumentPickerField({ kind, partyId, onSelect, ...props }: DocumentPickerFieldProps) {
-  const purchaseOrder = usePurchaseOrderDocument(kind === 'cash_out' ? props.value : '').data;
+  const purchaseOrder = usePurchaseOrder(kind === 'cash_out' ? props.value : '').data;
   return kind === 'cash_in' ? (
     <OrderPickerField {...props} customerId={partyId} onSelect={(order) => onSelect?.(toFinanceDocument(order))} />
   ) : (

@@ -7,9 +7,11 @@ import { RecordSheet } from '@/components/common/RecordSheet';
 import { BottomBar } from '@/components/common/Screen';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { getOrderSource } from '@/components/orders/OrderPickerField';
+import { getPurchaseOrderSource } from '@/components/purchasing/purchase-order-source';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatMoney } from '@/lib/numbers';
+import { UNSHIPPED_STAGES } from '@/lib/order-filters';
 import { showSnackbar } from '@/services/feedback';
 import {
   type LedgerEntryRead,
@@ -19,10 +21,8 @@ import {
   writeOffLedgerEntry,
 } from '@/services/generated';
 
-import { getPurchaseOrderSource } from './DocumentPickerField';
 import { isPaymentKind } from './entry-kinds';
-
-const DEPOSIT_STAGES = ['draft', 'pending_approval', 'confirmed', 'in_production'] as const;
+import { getDocumentFields } from './finance-document';
 
 /** The header menu of an entry, with the sheets that it opens. */
 export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
@@ -39,7 +39,7 @@ export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
   });
   const move = useApiAction(
     (documentId: string) =>
-      moveDeposit({ path, body: isReceipt ? { orderId: documentId } : { purchaseOrderId: documentId } }),
+      moveDeposit({ path, body: getDocumentFields(isReceipt ? 'cash_in' : 'cash_out', documentId) }),
     { successMessage: t('ledger.depositMoved') },
   );
   const partyId = entry.partyId ?? undefined;
@@ -79,7 +79,7 @@ export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
         ]}
       />
       {isReceipt ? (
-        <RecordSheet {...moveSheetProps} {...getOrderSource({ stages: DEPOSIT_STAGES, customerId: partyId })} />
+        <RecordSheet {...moveSheetProps} {...getOrderSource({ stages: UNSHIPPED_STAGES, customerId: partyId })} />
       ) : (
         <RecordSheet {...moveSheetProps} {...getPurchaseOrderSource(partyId)} />
       )}

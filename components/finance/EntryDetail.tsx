@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { DetailRow } from '@/components/common/ListRow';
 import { MetricRow } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
@@ -10,16 +11,16 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate, formatFullDate } from '@/lib/dates';
+import { calculateSharePct } from '@/lib/figures';
 import { formatAmount, formatMoney, formatNumber } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { AllocationRead, LedgerEntryRead } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
 import { isPaymentKind } from './entry-kinds';
-import { EntryStatusTag, getEntryTitle } from './EntryRow';
+import { getEntryTitle } from './entry-title';
+import { EntryStatusTag } from './EntryStatusTag';
 import { ExchangeGainRow, getExchangeGainLabel } from './ExchangeGainRow';
-import { calculateShare } from './figures';
-import { HeadlineFigure } from './HeadlineFigure';
 
 const RATE_PLACES = 6;
 
@@ -90,7 +91,7 @@ function AmountCard({ entry }: { entry: LedgerEntryRead }) {
           <ProgressBar
             label={settledLabel}
             color="success"
-            percent={calculateShare(settledAmount, Big(entry.amount).plus(entry.bankCharge)).toNumber()}
+            percent={calculateSharePct(settledAmount, Big(entry.amount).plus(entry.bankCharge)).toNumber()}
           />
           <MetricRow
             metrics={[

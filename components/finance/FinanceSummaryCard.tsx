@@ -7,9 +7,8 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
+import { formatWholeAmount } from '@/lib/figures';
 import type { FinanceSummary } from '@/services/generated';
-
-import { formatWholeAmount } from './figures';
 
 export function FinanceSummaryCard({ summary }: { summary: FinanceSummary }) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
-import { goBack } from '@/components/common/Screen';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
+import { finishCreate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, TextField } from '@/components/form/TextField';
 import { OrderPickerField } from '@/components/orders/OrderPickerField';
@@ -14,8 +13,8 @@ import { useAccount, useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';
+import { ACTIVE_STAGES } from '@/lib/order-stages';
 import { optional, requiredChoice } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
 import { createLedgerEntry } from '@/services/generated';
 
 import { type OwedKind, PARTY_TYPES } from './entry-kinds';
@@ -48,14 +47,13 @@ export function ManualEntryForm({ kind }: { kind: OwedKind }) {
     },
     onSubmit: async (body) => {
       const { record } = await create({ body: { ...body, kind } });
-      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
-      if (record) router.replace(`/finance/entries/${record.id}`);
-      else goBack();
+      finishCreate(record && `/finance/entries/${record.id}`);
     },
   });
 
   function setCounterparty(partyId: string, orderId: string, currency: string): void {
-    form.setValues({ partyId, orderId, currency, exchangeRate: getLastExchangeRate(currency) });
+    const exchangeRate = currency === form.values.currency ? form.values.exchangeRate : getLastExchangeRate(currency);
+    form.setValues({ partyId, orderId, currency, exchangeRate });
   }
 
   return (
@@ -70,7 +68,7 @@ export function ManualEntryForm({ kind }: { kind: OwedKind }) {
         {kind === 'receivable' && (
           <OrderPickerField
             {...form.getField('orderId')}
-            stages={['confirmed', 'in_production', 'shipped']}
+            stages={ACTIVE_STAGES}
             customerId={form.values.partyId}
             label={t('finance.order')}
             isOptional

@@ -5,19 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card, CardLink } from '@/components/common/Card';
 import { QueryView } from '@/components/common/QueryView';
-import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useCostSheet } from '@/hooks/finance/useCosts';
 import { useHasRole } from '@/hooks/useAccount';
 import type { OrderRead } from '@/services/generated';
 
 import { CostBreakdown } from './CostBreakdown';
+import { DocumentLedgerCard } from './DocumentLedgerCard';
 
-/** An order's unit cost and profit. Sales sees the totals; admin and finance can also open their sources. */
+/** An order's unit cost and profit. Sales sees the totals; admin and finance also get their sources and its payments. */
 export function OrderCostCard({ order }: { order: OrderRead }) {
   const canReadCosts = useHasRole('sales', 'finance');
   const isConfirmed = order.stage !== 'draft' && order.stage !== 'pending_approval';
-  return canReadCosts && isConfirmed ? <CostCard orderId={order.id} /> : null;
+  if (!canReadCosts || !isConfirmed) return null;
+  return (
+    <>
+      <DocumentLedgerCard kind="cash_in" documentId={order.id} canPay={order.stage !== 'cancelled'} />
+      <CostCard orderId={order.id} />
+    </>
+  );
 }
 
 function CostCard({ orderId }: { orderId: string }) {
@@ -40,22 +46,13 @@ function CostCard({ orderId }: { orderId: string }) {
             <CostBreakdown sheet={sheet} />
           )}
           {isFinance && (
-            <Row>
-              <Button
-                compact
-                flex
-                variant="outline"
-                label={t('costs.add')}
-                onPress={() => router.push(`/finance/costs/new?orderId=${orderId}`)}
-              />
-              <Button
-                compact
-                flex
-                variant="outline"
-                label={t('ledger.receivable.pay')}
-                onPress={() => router.push(`/finance/payments/new?kind=cash_in&orderId=${orderId}`)}
-              />
-            </Row>
+            <Button
+              compact
+              variant="outline"
+              icon="plus"
+              label={t('costs.add')}
+              onPress={() => router.push(`/finance/costs/new?orderId=${orderId}`)}
+            />
           )}
         </Card>
       )}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { PagedList } from '@/components/common/PagedList';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
-import { Text } from '@/components/common/Text';
-import { toSinglePage } from '@/hooks/list-queries';
 import { usePartyBalances } from '@/hooks/finance/useLedger';
+import { toSinglePage } from '@/hooks/list-queries';
 import { useAccount } from '@/hooks/useAccount';
 import type { Search } from '@/hooks/useSearch';
 import { formatAmount, formatMoney } from '@/lib/numbers';
@@ -15,7 +15,7 @@ import type { PartyBalance } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
 import type { OwedKind } from './entry-kinds';
-import { HeadlineFigure } from './HeadlineFigure';
+import { OverdueCaption } from './OverdueCaption';
 
 interface PartyBalanceListProps {
   kind: OwedKind;
@@ -67,15 +67,5 @@ function PartyBalanceRow({ row, onPress }: { row: PartyBalance; onPress: () => v
       detail={<OverdueCaption amount={row.overdueAmount} currency={row.currency} />}
       onPress={onPress}
     />
-  );
-}
-
-export function OverdueCaption({ amount, currency }: { amount: string; currency: string }) {
-  const { t } = useTranslation();
-  if (Big(amount).eq(0)) return null;
-  return (
-    <Text variant="caption" weight="medium" color="danger" align="right" tabular>
-      {t('ledger.overdueAmount', { amount: formatAmount(amount, currency) })}
-    </Text>
   );
 }

@@ -1,7 +1,4 @@
-import { router } from 'expo-router';
-import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
@@ -10,78 +7,32 @@ import { goBack } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
+import { FillChip } from '@/components/form/FillChip';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PickerField } from '@/components/form/PickerField';
 import { DecimalField, TextField } from '@/components/form/TextField';
-import type { FinanceDocument } from '@/hooks/finance/useDocuments';
 import { useOpenEntries } from '@/hooks/finance/useLedger';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';
-import { type AllocationLine, sumTypedAmounts } from '@/lib/allocations';
-import { decimal, optional } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
-import { type CashCategory, createLedgerEntry } from '@/services/generated';
+import type { QueryState } from '@/hooks/usePagedQuery';
+import { sumTypedAmounts } from '@/lib/allocations';
+import { formatDecimalInput, formatMoney, sumDecimals } from '@/lib/numbers';
+import { type CashCategory, createLedgerEntry, type LedgerEntryRow } from '@/services/generated';
 
 import { AllocationCard } from './AllocationCard';
 import { DocumentPickerField } from './DocumentPickerField';
-import { CASH_CATEGORIES, PARTY_TYPES, type PaymentKind, SETTLED_KINDS } from './entry-kinds';
-import { allocationLines, moneyFields, toAllocations, validateAllocatedTotal, validateMoney } from './form-schemas';
+import { PARTY_TYPES, type PaymentKind, SETTLED_KINDS } from './entry-kinds';
+import { type FinanceDocument, getDocumentFields } from './finance-document';
+import { toAllocations } from './form-schemas';
+import { buildPaymentSchema, isTradeCategory, type PaymentValues, showPaymentSaved } from './payment-form';
 
 // Wages are paid from a payroll run, and a refund from the payment that it returns.
 const CATEGORIES = {
   cash_in: ['customer_payment', 'tax_rebate', 'currency_exchange', 'opening_balance', 'other'],
   cash_out: ['supplier_payment', 'rent', 'utilities', 'tax', 'currency_exchange', 'other'],
 } as const;
-
-interface PaymentValues {
-  category: CashCategory;
-  partyId: string;
-  documentId: string;
-  amount: string;
-  currency: string;
-  exchangeRate: string;
-  bankCharge: string;
-  date: string;
-  note: string;
-  lines: AllocationLine[] | null;
-}
-
-function isTradeCategory(category: CashCategory): boolean {
-  return category === 'customer_payment' || category === 'supplier_payment';
-}
-
-function buildSchema(baseCurrency: string) {
-  return z
-    .object({
-      ...moneyFields,
-      category: z.enum(CASH_CATEGORIES),
-      partyId: z.string(),
-      documentId: z.string(),
-      bankCharge: optional(decimal()),
-      lines: allocationLines.nullable(),
-    })
-    .superRefine(validateMoney(baseCurrency))
-    .superRefine(({ amount, bankCharge, lines }, context) => {
-      if (lines) validateAllocatedTotal(lines, sumTypedAmounts([amount, bankCharge ?? '']), context);
-    })
-    .refine(({ category, partyId }) => !isTradeCategory(category) || partyId !== '', {
-      path: ['partyId'],
-      error: () => t('validation.required'),
-      when: () => true,
-    });
-}
-
-function getDocumentFields(kind: PaymentKind, documentId: string) {
-  return { [kind === 'cash_in' ? 'orderId' : 'purchaseOrderId']: documentId || undefined };
-}
-
-export function showPaymentSaved(kind: PaymentKind, paymentId: string | undefined): void {
-  if (!paymentId) return showSnackbar(t('sync.queued'));
-  const openPayment = () => router.push(`/finance/entries/${paymentId}`);
-  showSnackbar(t(`payments.${kind}.saved`), { label: t('common.open'), onPress: openPayment });
-}
 
 interface PaymentFormProps {
   kind: PaymentKind;
@@ -110,7 +61,7 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
     lines: null,
   };
   const form = useForm({
-    schema: buildSchema(baseCurrency),
+    schema: buildPaymentSchema(baseCurrency),
     initialValues,
     onSubmit: async ({ partyId, documentId, bankCharge, lines, ...fields }) => {
       const tradeFields = {
@@ -129,6 +80,17 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
   });
   const { values } = form;
   const isTrade = isTradeCategory(values.category);
+  const hasParty = isTrade && values.partyId !== '';
+  const entriesQuery = useOpenEntries(
+    {
+      kind: SETTLED_KINDS[kind],
+      partyId: values.partyId,
+      currency: values.currency,
+      ...getDocumentFields(kind, values.documentId),
+    },
+    hasParty,
+  );
+  const openAmount = sumDecimals(entriesQuery.data?.map((entry) => entry.openAmount) ?? []);
 
   function setCounterparty(changes: Pick<PaymentValues, 'partyId' | 'documentId' | 'currency'>): void {
     const exchangeRate =
@@ -170,6 +132,12 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
       </Card>
       <Card>
         <DecimalField {...form.getField('amount')} label={t(`payments.${kind}.amount`)} suffix={values.currency} />
+        {hasParty && values.amount === '' && openAmount.gt(0) && (
+          <FillChip
+            label={t('payments.openAmount', { amount: formatMoney(openAmount, values.currency) })}
+            onPress={() => form.setValues({ amount: formatDecimalInput(openAmount) })}
+          />
+        )}
         <CurrencyFields
           currency={{
             ...form.getField('currency'),
@@ -188,7 +156,7 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
           />
         )}
       </Card>
-      {isTrade && values.partyId !== '' && <PaymentAllocation kind={kind} form={form} />}
+      {hasParty && <PaymentAllocation form={form} query={entriesQuery} />}
       <Card>
         <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
         <TextField {...form.getField('note')} label={t('common.notes')} isOptional />
@@ -197,15 +165,9 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
   );
 }
 
-function PaymentAllocation({ kind, form }: { kind: PaymentKind; form: Form<PaymentValues> }) {
+function PaymentAllocation({ form, query }: { form: Form<PaymentValues>; query: QueryState<LedgerEntryRow[]> }) {
   const { t } = useTranslation();
-  const { partyId, documentId, currency, amount, bankCharge } = form.values;
-  const query = useOpenEntries({
-    kind: SETTLED_KINDS[kind],
-    partyId,
-    currency,
-    ...getDocumentFields(kind, documentId),
-  });
+  const { documentId, currency, amount, bankCharge } = form.values;
   if (!query.data) {
     return query.error ? (
       <Notice tone="warning" icon="refresh" title={t('payments.entriesUnavailable')} onPress={query.refetch} />

@@ -1,18 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { BottomBar, goBack } from '@/components/common/Screen';
-import { Text } from '@/components/common/Text';
-import { DateField } from '@/components/form/DateField';
-import { FormSheet } from '@/components/form/FormSheet';
-import { useAccount, useToday } from '@/hooks/useAccount';
+import { DateFormSheet } from '@/components/form/DateFormSheet';
+import { useAccount } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useForm } from '@/hooks/useForm';
 import { formatMoney } from '@/lib/numbers';
-import { requiredChoice } from '@/lib/validation';
 import { translateError } from '@/services/api-errors';
 import { confirmAction, showSnackbar } from '@/services/feedback';
 import {
@@ -22,8 +17,6 @@ import {
   type PayrollRunRead,
   recomputePayrollRun,
 } from '@/services/generated';
-
-const paymentSchema = z.object({ date: requiredChoice });
 
 export function DeletePayrollRunButton({ run }: { run: PayrollRunRead }) {
   const { t } = useTranslation();
@@ -55,6 +48,7 @@ export function DeletePayrollRunButton({ run }: { run: PayrollRunRead }) {
 
 export function PayrollBottomBar({ run }: { run: PayrollRunRead }) {
   const { t } = useTranslation();
+  const { baseCurrency } = useAccount().company;
   const paymentSheet = useDisclosure();
   const { allowedActions } = run;
   const path = { id: run.id };
@@ -64,6 +58,11 @@ export function PayrollBottomBar({ run }: { run: PayrollRunRead }) {
   async function approveAfterConfirmation(): Promise<void> {
     const texts = { title: t('payroll.approveTitle'), message: t('payroll.approveMessage') };
     if (await confirmAction({ ...texts, confirmLabel: t('payroll.approve') })) approve.run();
+  }
+
+  async function payRun(date: string): Promise<void> {
+    await payPayrollRun({ path, body: { date } });
+    showSnackbar(t('payroll.paid'));
   }
 
   return (
@@ -91,28 +90,15 @@ export function PayrollBottomBar({ run }: { run: PayrollRunRead }) {
           )}
         </BottomBar>
       )}
-      {paymentSheet.isOpen && <PaymentSheet run={run} close={paymentSheet.close} />}
+      {paymentSheet.isOpen && (
+        <DateFormSheet
+          title={t('payroll.pay')}
+          message={t('payroll.payMessage', { amount: formatMoney(run.totalAmount, baseCurrency) })}
+          dateLabel={t('common.date')}
+          onSubmit={payRun}
+          close={paymentSheet.close}
+        />
+      )}
     </>
-  );
-}
-
-function PaymentSheet({ run, close }: { run: PayrollRunRead; close: () => void }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const { baseCurrency } = useAccount().company;
-  const form = useForm({
-    schema: paymentSchema,
-    initialValues: { date: today },
-    onSubmit: async (body) => {
-      await payPayrollRun({ path: { id: run.id }, body });
-      showSnackbar(t('payroll.paid'));
-      close();
-    },
-  });
-  return (
-    <FormSheet form={form} title={t('payroll.pay')} submitLabel={t('common.confirm')} close={close}>
-      <Text color="secondary">{t('payroll.payMessage', { amount: formatMoney(run.totalAmount, baseCurrency) })}</Text>
-      <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
-    </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { DetailRow } from '@/components/common/ListRow';
 import { goBack } from '@/components/common/Screen';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
@@ -22,11 +23,10 @@ import { decimal, optional } from '@/lib/validation';
 import { createLedgerEntry, type LedgerEntryRead } from '@/services/generated';
 
 import { isPaymentKind, SETTLING_KINDS } from './entry-kinds';
-import { getEntryTitle } from './EntryRow';
+import { getEntryTitle } from './entry-title';
 import { ExchangeGainRow } from './ExchangeGainRow';
 import { addFieldIssue, moneyFields, validateMoney } from './form-schemas';
-import { HeadlineFigure } from './HeadlineFigure';
-import { showPaymentSaved } from './PaymentForm';
+import { showPaymentSaved } from './payment-form';
 
 function buildSchema(entry: LedgerEntryRead, baseCurrency: string) {
   return z

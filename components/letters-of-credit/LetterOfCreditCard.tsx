@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/common/Card';
@@ -11,25 +12,13 @@ import { CountdownTag } from '@/components/trade/CountdownTag';
 import { formatDate } from '@/lib/dates';
 import { CREDIT_WARNING_DAYS, getNextDeadline } from '@/lib/letters-of-credit';
 import { formatMoney } from '@/lib/numbers';
-import type { Tone } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
-import type { LetterOfCreditRead, LetterOfCreditStatus } from '@/services/generated';
+import type { LetterOfCreditRead } from '@/services/generated';
 
-const STATUS_TONES: Record<LetterOfCreditStatus, Tone> = {
-  received: 'brand',
-  presented: 'info',
-  paid: 'success',
-  expired: 'danger',
-};
-
-export function CreditStatusTag({ status }: { status: LetterOfCreditStatus }) {
-  const { t } = useTranslation();
-  return <StatusTag tone={STATUS_TONES[status]} label={t(`credits.status.${status}`)} />;
-}
+import { CreditStatusTag } from './CreditStatusTag';
 
 /** `Latest shipment 15 Mar`, or the date of the last step once no deadline remains. */
-function useKeyDate(credit: LetterOfCreditRead): string {
-  const { t } = useTranslation();
+function formatNextDate(credit: LetterOfCreditRead): string {
   const field = getNextDeadline(credit) ?? (credit.paidDate ? 'paidDate' : 'presentedDate');
   return `${t(`credits.${field}`)} ${formatDate(credit[field] ?? credit.expiry)}`;
 }
@@ -65,7 +54,7 @@ export function LetterOfCreditCard({ credit }: { credit: LetterOfCreditRead }) {
       <Divider />
       <Row>
         <Text variant="secondary" flex>
-          {useKeyDate(credit)}
+          {formatNextDate(credit)}
         </Text>
         <CreditAlertTag credit={credit} />
       </Row>
@@ -80,7 +69,7 @@ export function LetterOfCreditRow({ credit }: { credit: LetterOfCreditRead }) {
     <ListRow
       leading={<IconTile name="bank-outline" tone="success" />}
       title={credit.lcNo}
-      subtitle={`${formatMoney(credit.amount, credit.currency)}\n${useKeyDate(credit)}`}
+      subtitle={`${formatMoney(credit.amount, credit.currency)}\n${formatNextDate(credit)}`}
       trailing={needsAttention ? <CreditAlertTag credit={credit} /> : <CreditStatusTag status={credit.status} />}
       hasChevron={false}
       onPress={() => router.push(`/letters-of-credit/${credit.id}`)}

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { DetailRow } from '@/components/common/ListRow';
-import { HeadlineAmount } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { DocumentLedgerCard } from '@/components/finance/DocumentLedgerCard';
 import { CountdownTag } from '@/components/trade/CountdownTag';
 import { OrderLinkRow } from '@/components/trade/OrderLinkRow';
 import { formatDate, formatFullDate } from '@/lib/dates';
@@ -16,7 +17,7 @@ import { formatMoney, formatPercent } from '@/lib/numbers';
 import { spacing } from '@/lib/tokens';
 import type { LetterOfCreditRead } from '@/services/generated';
 
-import { CreditStatusTag } from './LetterOfCreditCard';
+import { CreditStatusTag } from './CreditStatusTag';
 
 export function LetterOfCreditDetail({ credit }: { credit: LetterOfCreditRead }) {
   const { t } = useTranslation();
@@ -36,17 +37,15 @@ export function LetterOfCreditDetail({ credit }: { credit: LetterOfCreditRead })
         />
       )}
       <Card>
-        <Column gap="xs">
-          <Row>
-            <Text variant="caption" flex>
-              {credit.customerName}
-            </Text>
-            <CreditStatusTag status={credit.status} />
-          </Row>
-          <HeadlineAmount value={credit.amount} currency={currency} />
-        </Column>
+        <HeadlineFigure
+          label={credit.customerName}
+          value={credit.amount}
+          currency={currency}
+          accessory={<CreditStatusTag status={credit.status} />}
+        />
         <DetailRow label={t('credits.invoiced')} value={invoicedAmount} />
       </Card>
+      {credit.presentedDate && <DocumentLedgerCard kind="cash_in" documentId={credit.orderId} canPay />}
       <ListCard title={t('credits.deadlines')}>
         <DeadlineRow
           credit={credit}

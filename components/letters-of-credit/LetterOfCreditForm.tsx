@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
-import { goBack } from '@/components/common/Screen';
 import { CurrencyPickerField } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldFrame';
+import { finishCreate, finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, IntegerField, TextField } from '@/components/form/TextField';
 import { OrderPickerField } from '@/components/orders/OrderPickerField';
@@ -16,8 +15,8 @@ import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { shiftDate } from '@/lib/dates';
 import { formatDecimalInput } from '@/lib/numbers';
+import { UNSHIPPED_STAGES } from '@/lib/order-filters';
 import { decimal, integer, longText, requiredChoice, requiredText, text } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
 import {
   createLetterOfCredit,
   type LetterOfCreditRead,
@@ -27,7 +26,7 @@ import {
 } from '@/services/generated';
 
 const DEFAULT_PRESENTATION_DAYS = 21;
-const WRITABLE_STAGES: OrderStage[] = ['draft', 'pending_approval', 'confirmed', 'in_production', 'shipped'];
+const WRITABLE_STAGES: OrderStage[] = [...UNSHIPPED_STAGES, 'shipped'];
 
 const schema = z.object({
   orderId: requiredChoice,
@@ -85,13 +84,10 @@ export function LetterOfCreditForm({ credit, order }: { credit?: LetterOfCreditR
     onSubmit: async (fields) => {
       if (original) {
         await updateLetterOfCredit({ path: { id: original.id }, body: { ...fields, version: original.version } });
-        showSnackbar(t('common.saved'));
-        return goBack();
+        return finishUpdate();
       }
       const { record } = await create({ body: fields });
-      showSnackbar(t(record ? 'common.saved' : 'sync.queued'));
-      if (record) router.replace(`/letters-of-credit/${record.id}`);
-      else goBack();
+      finishCreate(record && `/letters-of-credit/${record.id}`);
     },
   });
   return (

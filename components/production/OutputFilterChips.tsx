@@ -5,8 +5,7 @@ import { RecordFilterChip } from '@/components/common/RecordFilterChip';
 import { getOrderSource } from '@/components/orders/OrderPickerField';
 import { useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
 import { useOrderProduction } from '@/hooks/production/useProduction';
-
-import { RECORDABLE_STAGES } from './output-form';
+import { ACTIVE_STAGES } from '@/lib/order-stages';
 
 /** An id is `''` while its filter is off. */
 export interface FilterIds {
@@ -31,7 +30,7 @@ export function OutputFilterChips({ ids, onChange }: OutputFilterChipsProps) {
       <RecordFilterChip
         key="order"
         label={t('production.order')}
-        source={getOrderSource({ stages: RECORDABLE_STAGES })}
+        source={getOrderSource({ stages: ACTIVE_STAGES })}
         value={order && { id: order.id, name: order.orderNo }}
         onChange={(record) => onChange('orderId', record)}
       />

@@ -15,10 +15,11 @@ import { useRecordOutput } from '@/hooks/production/useRecordOutput';
 import { useToday } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { type Form, useForm } from '@/hooks/useForm';
+import { ACTIVE_STAGES } from '@/lib/order-stages';
 import { formatProcess, getProcessQty } from '@/lib/processes';
 import type { WorkerRead } from '@/services/generated';
 
-import { outputSchema, type OutputValues, RECORDABLE_STAGES } from './output-form';
+import { outputSchema, type OutputValues } from './output-form';
 import { ProcessField } from './ProcessField';
 import { type SavedOutput, SavedOutputScreen } from './SavedOutputScreen';
 
@@ -40,13 +41,17 @@ export function OutputForm({ orderId }: { orderId: string }) {
   const form: Form<OutputValues> = useForm({
     schema: outputSchema,
     initialValues,
-    onSubmit: async ({ isOutsideFactory: _isOutsideFactory, ...body }) => {
+    onSubmit: async ({ isOutsideFactory: _isOutsideFactory, ...fields }) => {
+      const body = { ...fields, date };
       const result = await recordOutput(body, production);
       if (result) setSavedOutput({ ...body, record: result.record });
     },
   });
   const { values } = form;
   const production = useOrderProduction(values.orderId).data;
+  // Output on an order that has ended is dated on or before its last day.
+  const maxDate = production?.endedDate ?? today;
+  const date = values.date > maxDate ? maxDate : values.date;
   const hasProducer = values.isOutsideFactory || values.workerId !== '';
 
   function selectWorker({ id, workshopId }: WorkerRead): void {
@@ -74,7 +79,7 @@ export function OutputForm({ orderId }: { orderId: string }) {
     // The other fields are context that is quick to choose again, so only a typed quantity is worth a question.
     <FormScreen form={{ ...form, isDirty: values.qty !== '' }} title={t('production.record')}>
       <Card>
-        <OrderPickerField {...form.getField('orderId')} label={t('production.order')} stages={RECORDABLE_STAGES} />
+        <OrderPickerField {...form.getField('orderId')} label={t('production.order')} stages={ACTIVE_STAGES} />
         <ProcessField
           {...form.getField('process')}
           usedProcesses={production?.processes.map(({ process }) => process) ?? []}
@@ -116,7 +121,7 @@ export function OutputForm({ orderId }: { orderId: string }) {
               : undefined
           }
         />
-        <DateField {...form.getField('date')} label={t('common.date')} maxDate={production?.endedDate ?? today} />
+        <DateField {...form.getField('date')} value={date} label={t('common.date')} maxDate={maxDate} />
       </Card>
       <RecordSheet
         {...workerSheet}

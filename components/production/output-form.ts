@@ -2,9 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { integer, optional, requiredChoice, requiredText } from '@/lib/validation';
-import type { OrderStage } from '@/services/generated';
 
-export const RECORDABLE_STAGES: OrderStage[] = ['confirmed', 'in_production', 'shipped'];
 const MAX_PIECES = 10_000_000;
 
 export const outputSchema = z

@@ -10,11 +10,10 @@ import { getOrderSource } from '@/components/orders/OrderPickerField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldProps } from '@/hooks/useForm';
 import { formatDate } from '@/lib/dates';
+import { UNSHIPPED_STAGES } from '@/lib/order-filters';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
-import type { LinkedOrderRead, OrderStage } from '@/services/generated';
-
-const LINKABLE_STAGES: OrderStage[] = ['draft', 'pending_approval', 'confirmed', 'in_production'];
+import type { LinkedOrderRead } from '@/services/generated';
 
 export function LinkedOrdersEditor({ value: orders, onChange }: FieldProps<LinkedOrderRead[]>) {
   const { t } = useTranslation();
@@ -45,7 +44,7 @@ export function LinkedOrdersEditor({ value: orders, onChange }: FieldProps<Linke
       <RecordSheet
         {...orderSheet}
         title={t('purchasing.linkOrder')}
-        {...getOrderSource({ stages: LINKABLE_STAGES })}
+        {...getOrderSource({ stages: UNSHIPPED_STAGES })}
         onSelect={(order) => onChange([...excludeOrder(order), order])}
       />
     </Card>

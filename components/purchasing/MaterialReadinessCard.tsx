@@ -11,8 +11,9 @@ import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { formatDate } from '@/lib/dates';
+import { calculateProgressPct } from '@/lib/figures';
 import { formatNumber, sumDecimals } from '@/lib/numbers';
-import { calculatePercent, findLastDeliveryDate } from '@/lib/purchase-orders';
+import { findLastDeliveryDate } from '@/lib/purchase-orders';
 import { spacing, type Tone } from '@/lib/tokens';
 import { formatUnit, joinDetails } from '@/lib/units';
 import type { OrderMaterialRead, OrderMaterialsRead, ReadinessStatus } from '@/services/generated';
@@ -94,8 +95,8 @@ function MaterialRow({ material, deliveryDate }: { material: OrderMaterialRead; 
         <ProgressBar
           label={name}
           color="success"
-          percent={calculatePercent(sumDecimals([material.issuedQty, material.stockQty]), requiredQty)}
-          extraPercent={calculatePercent(sumDecimals([material.placedQty, material.unplacedQty]), requiredQty)}
+          percent={calculateProgressPct(sumDecimals([material.issuedQty, material.stockQty]), requiredQty)}
+          extraPercent={calculateProgressPct(sumDecimals([material.placedQty, material.unplacedQty]), requiredQty)}
         />
       )}
       <Text variant="caption">{describeSources(material, deliveryDate)}</Text>

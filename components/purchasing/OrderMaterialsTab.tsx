@@ -7,17 +7,16 @@ import { Card, CardLink, ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
+import { RowsCard } from '@/components/common/RowsCard';
 import { BottomBar } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Row } from '@/components/common/Stack';
 import { EmptyListView } from '@/components/common/StateViews';
-import { Text } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { useOrderMaterials } from '@/hooks/purchasing/usePurchasing';
 import { useSuggestedPurchase } from '@/hooks/purchasing/useSuggestedPurchase';
 import { formatPercent } from '@/lib/numbers';
 import { formatDueDate } from '@/lib/purchase-orders';
-import { spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { BomLineRead, OrderMaterialsRead, OrderRead } from '@/services/generated';
 
@@ -121,19 +120,15 @@ function LinkedPurchaseOrdersCard({ order, supply: { purchaseOrders, allowedActi
   const { t } = useTranslation();
   const openForm = () => router.push(`/purchase-orders/new?orderId=${order.id}`);
   return (
-    <ListCard
+    <RowsCard
       title={t('orderMaterials.linkedPurchaseOrders')}
+      emptyMessage={t('orderMaterials.noPurchaseOrders')}
       accessory={
         allowedActions.includes('create_purchase_order') && (
           <CardLink label={t('orderMaterials.newPurchaseOrder')} onPress={openForm} />
         )
       }
     >
-      {purchaseOrders.length === 0 && (
-        <Text variant="secondary" style={{ paddingVertical: spacing.md }}>
-          {t('orderMaterials.noPurchaseOrders')}
-        </Text>
-      )}
       {purchaseOrders.map((purchaseOrder) => (
         <ListRow
           key={purchaseOrder.id}
@@ -152,7 +147,7 @@ function LinkedPurchaseOrdersCard({ order, supply: { purchaseOrders, allowedActi
           onPress={() => router.push(`/purchase-orders/${purchaseOrder.id}`)}
         />
       ))}
-    </ListCard>
+    </RowsCard>
   );
 }
 

@@ -9,10 +9,12 @@ import { RecordSheet } from '@/components/common/RecordSheet';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { FieldRow } from '@/components/form/FieldFrame';
+import { GroupError } from '@/components/form/GroupError';
 import { DecimalField } from '@/components/form/TextField';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useHasRole } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Form } from '@/hooks/useForm';
+import { requestNewRecord } from '@/hooks/usePickerRequest';
 import { formatMoney } from '@/lib/numbers';
 import { calculateLineAmount, convertBasePrice } from '@/lib/purchase-orders';
 import { spacing } from '@/lib/tokens';
@@ -25,6 +27,7 @@ import type { LineValues, PurchaseOrderValues } from './purchase-order-values';
 export function PurchaseLinesEditor({ form }: { form: Form<PurchaseOrderValues> }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
+  const canAddMaterial = useHasRole('admin');
   const materialSheet = useDisclosure();
   const { lines, currency, exchangeRate, supplierId } = form.values;
   const { error } = form.getField('lines');
@@ -38,6 +41,11 @@ export function PurchaseLinesEditor({ form }: { form: Form<PurchaseOrderValues> 
     });
   }
 
+  function createMaterial(): void {
+    materialSheet.close();
+    requestNewRecord('material', '/materials/new', addLine);
+  }
+
   return (
     <Card title={t('purchasing.materials')}>
       {lines.map((line, index) => (
@@ -46,13 +54,19 @@ export function PurchaseLinesEditor({ form }: { form: Form<PurchaseOrderValues> 
           <LineFields form={form} line={line} index={index} />
         </Fragment>
       ))}
-      {error && (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <GroupError message={error} />
       <Button compact variant="outline" icon="plus" label={t('purchasing.addMaterial')} onPress={materialSheet.open} />
-      <RecordSheet {...materialSheet} {...getMaterialSource()} title={t('purchasing.addMaterial')} onSelect={addLine} />
+      <RecordSheet
+        {...materialSheet}
+        {...getMaterialSource()}
+        title={t('purchasing.addMaterial')}
+        onSelect={addLine}
+        footer={
+          canAddMaterial && (
+            <Button variant="outline" icon="plus" label={t('baseData.material.add')} onPress={createMaterial} />
+          )
+        }
+      />
     </Card>
   );
 }

@@ -13,13 +13,13 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { PurchaseOrderLedgerCard } from '@/components/finance/PurchaseOrderLedgerCard';
 import { OrderStageTag } from '@/components/orders/OrderStageTag';
+import { DocumentLedgerCard } from '@/components/finance/DocumentLedgerCard';
 import { PendingRecords } from '@/components/sync/PendingRecords';
-import { useAccount, useHasRole } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/useAccount';
 import { formatDate } from '@/lib/dates';
+import { calculateProgressPct } from '@/lib/figures';
 import { formatAmount, formatMoney, formatNumber, formatPercent, formatPrice } from '@/lib/numbers';
-import { calculatePercent } from '@/lib/purchase-orders';
 import { spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { PurchaseOrderLineRead, PurchaseOrderRead } from '@/services/generated';
@@ -34,7 +34,7 @@ interface DetailProps {
 export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
-  const canReadLedger = useHasRole('finance');
+
   const { currency, lines, orders, orderedDate } = purchaseOrder;
   return (
     <ScrollContent>
@@ -50,7 +50,13 @@ export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
         ))}
       </ListCard>
       <ReceiptsCard purchaseOrder={purchaseOrder} />
-      {canReadLedger && orderedDate && <PurchaseOrderLedgerCard purchaseOrder={purchaseOrder} />}
+      {orderedDate && (
+        <DocumentLedgerCard
+          kind="cash_out"
+          documentId={purchaseOrder.id}
+          canPay={purchaseOrder.status !== 'cancelled'}
+        />
+      )}
       {orders.length > 0 && (
         <ListCard title={t('purchasing.servedOrders')}>
           {orders.map((order) => (
@@ -163,7 +169,7 @@ function LineRow({ line, purchaseOrder }: DetailProps & { line: PurchaseOrderLin
   const { t } = useTranslation();
   const { currency, receipts } = purchaseOrder;
   const qty = formatQuantity(line.qty, line.unit);
-  const percent = calculatePercent(line.receivedQty, line.qty);
+  const percent = calculateProgressPct(line.receivedQty, line.qty);
   return (
     <Touchable
       onPress={() => router.push(`/stock/${line.materialId}`)}

@@ -16,6 +16,7 @@ export interface PurchaseOrderFilter {
 }
 
 export const EMPTY_PURCHASE_ORDER_FILTER: PurchaseOrderFilter = { status: null, supplier: null, isOverdue: false };
+export const AWAITING_GOODS_FILTER: PurchaseOrderFilter = { ...EMPTY_PURCHASE_ORDER_FILTER, status: 'awaitingGoods' };
 const STATUSES: PurchaseOrderStatus[] = [...OPEN_STATUSES, 'received', 'cancelled'];
 
 function listStatuses(status: StatusFilter): PurchaseOrderStatus[] {

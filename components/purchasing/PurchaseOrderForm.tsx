@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
-import { goBack } from '@/components/common/Screen';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
+import { finishCreate, finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useAccount } from '@/hooks/useAccount';
@@ -17,7 +16,6 @@ import { useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';
 import { formatMoney } from '@/lib/numbers';
 import { calculateTotalAmount } from '@/lib/purchase-orders';
-import { showSnackbar } from '@/services/feedback';
 import {
   createPurchaseOrder,
   type LinkedOrderRead,
@@ -50,18 +48,18 @@ export function PurchaseOrderForm({ purchaseOrder, order }: PurchaseOrderFormPro
     onSubmit: async (body) => {
       if (original) {
         await updatePurchaseOrder({ path: { id: original.id }, body: { ...body, version: original.version } });
-        showSnackbar(t('common.saved'));
-        return goBack();
+        return finishUpdate();
       }
       const { record } = await create({ body });
-      showSnackbar(record ? t('suggestions.created', { count: 1, poNo: record.poNo }) : t('sync.queued'));
-      if (record) router.replace(`/purchase-orders/${record.id}`);
-      else goBack();
+      finishCreate(
+        record && `/purchase-orders/${record.id}`,
+        t('suggestions.created', { count: 1, poNo: record?.poNo }),
+      );
     },
   });
   const { currency, lines, orders } = form.values;
 
-  function adoptSupplierCurrency(supplier: PartyRead): void {
+  function applySupplierCurrency(supplier: PartyRead): void {
     // Prices that are already entered would silently change their meaning.
     if (lines.length > 0 || supplier.currency === currency) return;
     form.setValues({ currency: supplier.currency, exchangeRate: getLastExchangeRate(supplier.currency) });
@@ -85,7 +83,7 @@ export function PurchaseOrderForm({ purchaseOrder, order }: PurchaseOrderFormPro
           {...form.getField('supplierId')}
           type="supplier"
           label={t('purchasing.supplier')}
-          onSelect={adoptSupplierCurrency}
+          onSelect={applySupplierCurrency}
         />
         <CurrencyFields currency={form.getField('currency')} exchangeRate={form.getField('exchangeRate')} />
         <DateField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
 import { PagedList } from '@/components/common/PagedList';
+import type { EmptyListViewProps } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { usePurchaseOrderList } from '@/hooks/purchasing/usePurchasing';
 import { useHasRole } from '@/hooks/useAccount';
@@ -26,6 +27,19 @@ export function PurchaseOrderList({ search, filter, onClearFilters }: PurchaseOr
   };
   const hasQueuedRecords = usePendingRecords({ operations: ['createPurchaseOrder'] }).length > 0;
   const isFiltered = search !== '' || Object.values(filter).some(Boolean);
+  const isDeliveryList = filter.status === 'awaitingGoods' && search === '' && !filter.supplier && !filter.isOverdue;
+  const empty: EmptyListViewProps = isDeliveryList
+    ? {
+        icon: 'truck-check-outline',
+        title: t('purchasing.noDeliveriesTitle'),
+        message: t('purchasing.noDeliveriesMessage'),
+      }
+    : {
+        icon: 'truck-outline',
+        title: t('purchasing.emptyTitle'),
+        message: t('purchasing.emptyMessage'),
+        action: addAction,
+      };
   return (
     <>
       <PagedList
@@ -33,13 +47,8 @@ export function PurchaseOrderList({ search, filter, onClearFilters }: PurchaseOr
         renderItem={(purchaseOrder) => <PurchaseOrderCard purchaseOrder={purchaseOrder} />}
         header={hasQueuedRecords && <PendingRecords operations={['createPurchaseOrder']} />}
         hasFloatingButton={Boolean(addAction)}
-        onClearFilters={isFiltered && onClearFilters}
-        empty={{
-          icon: 'truck-outline',
-          title: t('purchasing.emptyTitle'),
-          message: t('purchasing.emptyMessage'),
-          action: addAction,
-        }}
+        onClearFilters={isFiltered && !isDeliveryList && onClearFilters}
+        empty={empty}
       />
       {addAction && (isFiltered || query.data?.length !== 0) && <FloatingButton {...addAction} />}
     </>

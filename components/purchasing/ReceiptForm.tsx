@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { goBack } from '@/components/common/Screen';
-import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { GroupError } from '@/components/form/GroupError';
 import { DecimalField, TextField } from '@/components/form/TextField';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
@@ -18,6 +18,7 @@ import { useForm } from '@/hooks/useForm';
 import { usePendingBodies } from '@/hooks/useQueuedRecords';
 import { formatDecimalInput, formatNumber } from '@/lib/numbers';
 import { subtractPendingReceipts } from '@/lib/purchase-orders';
+import { listEnteredLines } from '@/lib/stock-quantities';
 import { spacing } from '@/lib/tokens';
 import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
 import { decimal, longText, optional, requiredChoice } from '@/lib/validation';
@@ -34,9 +35,7 @@ function buildSchema(lines: PurchaseOrderLineRead[]) {
     note: longText,
     quantities: z
       .object(Object.fromEntries(quantitySchemas))
-      .transform((quantities) =>
-        Object.entries(quantities).flatMap(([materialId, qty]) => (qty && Big(qty).gt(0) ? { materialId, qty } : [])),
-      )
+      .transform(listEnteredLines)
       .refine((receivedLines) => receivedLines.length > 0, t('receipts.nothingEntered')),
   });
 }
@@ -101,11 +100,7 @@ export function ReceiptForm({ purchaseOrder }: { purchaseOrder: PurchaseOrderRea
             hint={describeOutstanding(line)}
           />
         ))}
-        {error && (
-          <Text variant="caption" color="danger" role="alert">
-            {error}
-          </Text>
-        )}
+        <GroupError message={error} />
       </Card>
       <Card>
         <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />

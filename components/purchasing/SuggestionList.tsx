@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { QueryView } from '@/components/common/QueryView';
+import { PagedList } from '@/components/common/PagedList';
 import { BottomBar } from '@/components/common/Screen';
-import { useContentPadding, useRefreshControl } from '@/components/common/ScrollContent';
 import { Column } from '@/components/common/Stack';
-import { EmptyListView, NoResultsView } from '@/components/common/StateViews';
 import { Text } from '@/components/common/Text';
+import { toSinglePage } from '@/hooks/list-queries';
 import { usePurchaseSuggestions } from '@/hooks/purchasing/usePurchasing';
 import { type SuggestedPurchase, useSuggestedPurchase } from '@/hooks/purchasing/useSuggestedPurchase';
 import { useSuggestionSelection } from '@/hooks/purchasing/useSuggestionSelection';
@@ -42,8 +40,7 @@ export function SuggestionList({ search, onClearSearch, onShowDrafts }: Suggesti
   const selection = useSuggestionSelection(query.data?.items ?? []);
   const [openMaterialId, setOpenMaterialId] = useState<string | null>(null);
   const openSuggestion = selection.suggestions.find(({ materialId }) => materialId === openMaterialId);
-  const refreshControl = useRefreshControl();
-  const contentPadding = useContentPadding();
+
   const purchase = useSuggestedPurchase({
     onCreated: (draftCount) => {
       selection.clear();
@@ -77,32 +74,13 @@ export function SuggestionList({ search, onClearSearch, onShowDrafts }: Suggesti
 
   return (
     <>
-      <QueryView query={query}>
-        {({ items }) => (
-          <FlashList
-            data={groupSuggestionsBySupplier(filterSuggestions(selection.suggestions, search))}
-            keyExtractor={(item) => item.key}
-            getItemType={(item) => item.type}
-            renderItem={({ item }) => renderItem(item)}
-            ListEmptyComponent={
-              items.length > 0 ? (
-                <NoResultsView onClearFilters={onClearSearch} />
-              ) : (
-                <EmptyListView
-                  icon="cart-check"
-                  title={t('suggestions.emptyTitle')}
-                  message={t('suggestions.emptyMessage')}
-                />
-              )
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={contentPadding}
-          />
-        )}
-      </QueryView>
+      <PagedList
+        query={toSinglePage(query, () => groupSuggestionsBySupplier(filterSuggestions(selection.suggestions, search)))}
+        layout="custom"
+        renderItem={renderItem}
+        empty={{ icon: 'cart-check', title: t('suggestions.emptyTitle'), message: t('suggestions.emptyMessage') }}
+        onClearFilters={selection.suggestions.length > 0 && onClearSearch}
+      />
       {canBuy && selection.suggestions.length > 0 && (
         <PurchaseBar suggestions={selection.selectedSuggestions} purchase={purchase} />
       )}

@@ -9,12 +9,13 @@ import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { FigureGrid } from '@/components/stock/FigureGrid';
 import { useColors } from '@/hooks/useColors';
 import { formatNumber } from '@/lib/numbers';
 import type { Suggestion } from '@/lib/purchase-suggestions';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import { formatQuantity, joinDetails } from '@/lib/units';
+
+import { SuggestionFigures } from './SuggestionFigures';
 
 type CheckState = boolean | 'mixed';
 
@@ -70,24 +71,6 @@ function describeDemand({ orders }: Suggestion): string {
   if (orders.length === 1) return firstOrder.orderNo;
   const counts = { orderCount: orders.length, otherCount: orders.length - 1 };
   return t('suggestions.orderAndOthers', { orderNo: firstOrder.orderNo, ...counts });
-}
-
-/** The terms of the suggestion formula. */
-export function SuggestionFigures({ suggestion }: { suggestion: Suggestion }) {
-  const { t } = useTranslation();
-  const figures = [
-    { label: t('suggestions.needed'), qty: suggestion.requiredQty },
-    { label: t('suggestions.onHand'), qty: suggestion.onHand },
-    { label: t('suggestions.onOrder'), qty: suggestion.onOrder },
-    { label: t('suggestions.safetyStock'), qty: suggestion.safetyStock },
-  ];
-  const { unplacedQty, unit } = suggestion;
-  return (
-    <FigureGrid
-      figures={figures.map(({ label, qty }) => ({ label, value: formatNumber(qty) }))}
-      warning={Big(unplacedQty).gt(0) && t('suggestions.unplaced', { qty: formatQuantity(unplacedQty, unit) })}
-    />
-  );
 }
 
 interface MaterialRowProps extends SelectableProps {

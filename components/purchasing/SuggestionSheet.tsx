@@ -16,7 +16,7 @@ import type { Suggestion, SuggestionEdit } from '@/lib/purchase-suggestions';
 import { formatQuantity, formatUnit } from '@/lib/units';
 import { decimal } from '@/lib/validation';
 
-import { SuggestionFigures } from './SuggestionRows';
+import { SuggestionFigures } from './SuggestionFigures';
 
 const schema = z.object({ qty: decimal({ positive: true }), supplierId: z.string(), supplierName: z.string() });
 

@@ -1,26 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card, Divider } from '@/components/common/Card';
+import { Card } from '@/components/common/Card';
 import { MetricRow } from '@/components/common/Metrics';
 import { BottomBar, goBack, Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useImportPreview } from '@/hooks/spreadsheets/useImportPreview';
 import { useShareWorkbook } from '@/hooks/spreadsheets/useShareWorkbook';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { formatNumber } from '@/lib/numbers';
-import { spacing } from '@/lib/tokens';
 import type { LocalFile } from '@/services/device/file-store';
 import { showSnackbar } from '@/services/feedback';
 import { getImportTemplate, type ImportKind, type ImportPreview, type ImportResult } from '@/services/generated';
 import { uploadFile } from '@/services/upload';
 
 import { ChooseFileScreen } from './ChooseFileScreen';
-import { FileCard, IgnoredColumnsNotice } from './ImportParts';
+import { FileCard } from './FileCard';
+import { IgnoredColumnsNotice } from './IgnoredColumnsNotice';
+import { PreviewTable } from './PreviewTable';
 
 export function BaseDataImport({ kind }: { kind: ImportKind }) {
   const { t } = useTranslation();
@@ -83,37 +82,3 @@ export function BaseDataImport({ kind }: { kind: ImportKind }) {
     </Screen>
   );
 }
-
-function PreviewTable({ preview: { headers, rows, createdCount, existingCount } }: { preview: ImportPreview }) {
-  const { t } = useTranslation();
-  const isTruncated = rows.length < createdCount + existingCount;
-  return (
-    <Card title={isTruncated ? t('spreadsheets.firstRows', { count: rows.length }) : t('spreadsheets.allRows')}>
-      <ScrollView horizontal>
-        <Row gap="none" align="flex-start">
-          {[...headers, ''].map((header, columnIndex) => (
-            <Column key={columnIndex} gap="sm">
-              <Text variant="caption" numberOfLines={1} style={styles.cell}>
-                {header || ' '}
-              </Text>
-              <Divider />
-              {rows.map(({ cells, isNew }, rowIndex) => (
-                <Text
-                  key={rowIndex}
-                  variant="secondary"
-                  color={isNew ? 'text' : 'secondary'}
-                  numberOfLines={1}
-                  style={styles.cell}
-                >
-                  {[...cells, isNew ? '' : t('spreadsheets.existing')][columnIndex] || ' '}
-                </Text>
-              ))}
-            </Column>
-          ))}
-        </Row>
-      </ScrollView>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({ cell: { maxWidth: 200, paddingRight: spacing.lg } });

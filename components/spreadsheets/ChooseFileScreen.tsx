@@ -12,7 +12,8 @@ import type { ImportPreviewState, ImportSubject } from '@/hooks/spreadsheets/use
 import { getErrorResponse, translateError } from '@/services/api-errors';
 import type { ImportIssue } from '@/services/generated';
 
-import { FileCard, IssueList } from './ImportParts';
+import { FileCard } from './FileCard';
+import { IssueList } from './IssueList';
 
 interface ChooseFileScreenProps {
   subject: ImportSubject;

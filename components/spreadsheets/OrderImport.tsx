@@ -19,18 +19,20 @@ import { showSnackbar } from '@/services/feedback';
 import type { OrderImportPreview } from '@/services/generated';
 
 import { ChooseFileScreen } from './ChooseFileScreen';
+import { FileCard } from './FileCard';
+import { IgnoredColumnsNotice } from './IgnoredColumnsNotice';
 import { ImportedOrderCard } from './ImportedOrderCard';
-import { FileCard, IgnoredColumnsNotice, IssueList } from './ImportParts';
+import { IssueList } from './IssueList';
 
 export function OrderImport() {
   const state = useImportPreview<OrderImportPreview>('orders');
-  const getLastExchangeRate = useLastExchangeRate();
+
   if (!state.file || !state.preview) return <ChooseFileScreen subject="orders" state={state} />;
   return (
     <OrderImportForm
       fileName={state.file.name}
       preview={state.preview}
-      getLastExchangeRate={getLastExchangeRate}
+
       onChangeFile={state.chooseFile}
     />
   );
@@ -49,18 +51,18 @@ function buildSchema(needsPrice: boolean) {
 interface OrderImportFormProps {
   fileName: string;
   preview: OrderImportPreview;
-  getLastExchangeRate: (currency: string) => string;
+
   onChangeFile: () => void;
 }
 
 function OrderImportForm({
   fileName,
   preview: { orders, warnings, ignoredColumns },
-  getLastExchangeRate,
   onChangeFile,
 }: OrderImportFormProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const getLastExchangeRate = useLastExchangeRate();
   const createDrafts = useCreateImportedOrders(orders);
   const needsPrice = orders.some((order) => order.lines.some((line) => line.unitPrice === null));
   const matchedOrder = orders.find((order) => order.customerId);

@@ -17,7 +17,7 @@ interface BalancePreviewProps {
   change: Big | undefined;
 }
 
-/** The stock before and after the movement being typed, so that a slip shows before it is saved. */
+/** The stock before and after the movement being typed, so that a wrong quantity is visible before it is saved. */
 export function BalancePreview({ material, change }: BalancePreviewProps) {
   const { t } = useTranslation();
   const colors = useColors();

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { type IconName, IconTile } from '@/components/common/Icon';
@@ -18,14 +19,13 @@ const ICONS: Record<MovementType, IconName> = {
   adjust: 'scale-balance',
 };
 
-export function useMovementTitle(movement: StockMovementRead): string {
-  const { t } = useTranslation();
+export function getMovementTitle(movement: StockMovementRead): string {
   return t(movement.reversalOfId ? `stock.reversals.${movement.type}` : `stock.types.${movement.type}`);
 }
 
 export function MovementRow({ movement, onPress }: { movement: StockMovementRead; onPress: () => void }) {
   const { t } = useTranslation();
-  const title = useMovementTitle(movement);
+  const title = getMovementTitle(movement);
   const isCancelled = movement.isReversed || movement.reversalOfId !== null;
   const isInbound = Big(movement.qty).gt(0);
   const tone = isInbound ? 'success' : 'warning';

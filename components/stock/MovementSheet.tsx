@@ -20,13 +20,13 @@ import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
 import { showSnackbar } from '@/services/feedback';
 import { reverseStockMovement, type StockMovementRead } from '@/services/generated';
 
-import { useMovementTitle } from './MovementRow';
+import { getMovementTitle } from './MovementRow';
 
 /** A movement's details, the link to its document, and its reversal. */
 export function MovementSheet({ movement, close }: { movement: StockMovementRead; close: () => void }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
-  const title = useMovementTitle(movement);
+  const title = getMovementTitle(movement);
   const reversalSheet = useDisclosure();
   const createReversal = useCreateRecord(reverseStockMovement);
   const canReverseReceipts = useHasRole('warehouse', 'buyer');

@@ -19,7 +19,7 @@ import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { type FieldProps, useForm } from '@/hooks/useForm';
 import { formatDecimalInput, formatNumber, parseDecimalInput } from '@/lib/numbers';
-import { calculateIssuableQty } from '@/lib/stock-quantities';
+import { calculateIssuableQty, listEnteredLines } from '@/lib/stock-quantities';
 import { spacing } from '@/lib/tokens';
 import { formatQuantity, formatUnit } from '@/lib/units';
 import { decimal, optional, requiredChoice } from '@/lib/validation';
@@ -44,9 +44,7 @@ export function OrderIssueForm({ stock }: { stock: OrderStockRead }) {
       quantities: Object.fromEntries(lines.map((line) => [line.material.id, getInitialQty(line)])),
     },
     onSubmit: async ({ date, quantities }) => {
-      const issuedLines = Object.entries(quantities).flatMap(([materialId, qty]) =>
-        qty && Big(qty).gt(0) ? [{ materialId, qty }] : [],
-      );
+      const issuedLines = listEnteredLines(quantities);
       await create({ body: { orderId: stock.order.id, date, lines: issuedLines } });
       showSnackbar(t('stock.orderIssue.savedMessage', { count: issuedLines.length, orderNo: stock.order.orderNo }));
       goBack();

@@ -1,25 +1,28 @@
 import Big from 'big.js';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { MaterialPickerField } from '@/components/base-data/PickerFields';
-import { Card } from '@/components/common/Card';
+import { Card, ListCard } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
-import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
-import { DecimalField, TextField } from '@/components/form/TextField';
-import { useFormMaterial, useStockItem } from '@/hooks/stock/useStock';
+import { DecimalField } from '@/components/form/TextField';
+import { useOutstandingPurchases } from '@/hooks/purchasing/usePurchasing';
+import { useFormMaterial } from '@/hooks/stock/useStock';
 import { useAccount, useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { formatDecimalInput, formatMoney, parseDecimalInput } from '@/lib/numbers';
-import { formatQuantity, formatUnit } from '@/lib/units';
+import { isPlaced } from '@/lib/purchase-orders';
+import { formatUnit } from '@/lib/units';
 import { decimal } from '@/lib/validation';
 import { type MaterialRead, receiveStock } from '@/services/generated';
 
 import { BalancePreview } from './BalancePreview';
 import { finishMovement, movementQty, movementSchema } from './movement-form';
+import { MovementDetailsCard } from './MovementDetailsCard';
+import { OutstandingPurchaseRow } from './OutstandingPurchaseRow';
 
 const schema = movementSchema.extend({ qty: movementQty, unitCost: decimal() });
 
@@ -48,18 +51,12 @@ export function ReceiveForm({ initialMaterial }: { initialMaterial?: PricedMater
     onSubmit: async (body) => finishMovement((await create({ body })).record),
   });
   const material = useFormMaterial(form.values.materialId);
-  const onOrder = useStockItem(form.values.materialId).data?.onOrder ?? '0';
+
   const qty = parseDecimalInput(form.values.qty) ?? undefined;
   const unitCost = parseDecimalInput(form.values.unitCost);
   return (
     <FormScreen form={form} title={t('stock.receive.title')} submitLabel={t('stock.types.receive')}>
-      {material && Big(onOrder).gt(0) && (
-        <Notice
-          tone="info"
-          title={t('stock.receive.onOrderTitle', { qty: formatQuantity(onOrder, material.unit) })}
-          message={t('stock.receive.onOrderMessage')}
-        />
-      )}
+      <ExpectedDeliveriesCard materialId={form.values.materialId} />
       <Card>
         <MaterialPickerField
           {...form.getField('materialId')}
@@ -78,15 +75,29 @@ export function ReceiveForm({ initialMaterial }: { initialMaterial?: PricedMater
         {material && <BalancePreview material={material} change={qty} />}
         <DetailRow label={t('stock.value')} value={unitCost && qty && formatMoney(qty.times(unitCost), baseCurrency)} />
       </Card>
-      <Card>
-        <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
-        <TextField
-          {...form.getField('reason')}
-          label={t('common.notes')}
-          placeholder={t('stock.receive.notesPlaceholder')}
-          isOptional
-        />
-      </Card>
+      <MovementDetailsCard
+        date={form.getField('date')}
+        notes={form.getField('reason')}
+        notesPlaceholder={t('stock.receive.notesPlaceholder')}
+      />
     </FormScreen>
+  );
+}
+
+/** Goods received here would leave their purchase order open and post no payable, so it links to that receipt form. */
+function ExpectedDeliveriesCard({ materialId }: { materialId: string }) {
+  const { t } = useTranslation();
+  const purchases = useOutstandingPurchases(materialId).data?.filter(({ purchaseOrder }) => isPlaced(purchaseOrder));
+  if (!purchases?.length) return null;
+  return (
+    <ListCard title={t('stock.receive.expectedDeliveries')}>
+      {purchases.map((purchase) => (
+        <OutstandingPurchaseRow
+          key={purchase.purchaseOrder.id}
+          purchase={purchase}
+          onPress={() => router.replace(`/purchase-orders/${purchase.purchaseOrder.id}/receive`)}
+        />
+      ))}
+    </ListCard>
   );
 }

@@ -4,35 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { MaterialPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PickerField } from '@/components/form/PickerField';
-import { DecimalField, TextField } from '@/components/form/TextField';
+import { DecimalField } from '@/components/form/TextField';
 import { OrderPickerField } from '@/components/orders/OrderPickerField';
 import { useFormMaterial, useOrderStock } from '@/hooks/stock/useStock';
-import { useToday } from '@/hooks/useAccount';
-import { useCreateRecord } from '@/hooks/useCreateRecord';
-import { useForm } from '@/hooks/useForm';
 import { parseDecimalInput } from '@/lib/numbers';
+import { ACTIVE_STAGES } from '@/lib/order-stages';
 import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
 import { requiredChoice } from '@/lib/validation';
 import { type OrderStage, type OrderStockLine, returnStock } from '@/services/generated';
 
 import { BalancePreview } from './BalancePreview';
-import { finishMovement, ISSUABLE_STAGES, movementQty, movementSchema, useMovementParams } from './movement-form';
+import { DemandChips } from './DemandChips';
+import { movementQty, movementSchema, useOrderMovementForm } from './movement-form';
+import { MovementDetailsCard } from './MovementDetailsCard';
 
-const RETURNABLE_STAGES: OrderStage[] = [...ISSUABLE_STAGES, 'closed', 'cancelled'];
+const RETURNABLE_STAGES: OrderStage[] = [...ACTIVE_STAGES, 'closed', 'cancelled'];
 const schema = movementSchema.extend({ qty: movementQty, orderId: requiredChoice });
 
 export function ReturnForm() {
   const { t } = useTranslation();
-  const today = useToday();
-  const create = useCreateRecord(returnStock);
-  const form = useForm({
-    schema,
-    initialValues: { ...useMovementParams(), qty: '', date: today, reason: '' },
-    onSubmit: async (body) => finishMovement((await create({ body })).record),
-  });
+  const form = useOrderMovementForm(schema, returnStock);
   const { materialId, orderId, qty } = form.values;
   const material = useFormMaterial(materialId);
   const issuedLines = useOrderStock(orderId).data?.lines.filter((line) => Big(line.issuedQty).gt(0));
@@ -44,6 +37,13 @@ export function ReturnForm() {
     <FormScreen form={form} title={t('stock.return.title')} submitLabel={t('stock.types.return')}>
       <Card>
         <OrderPickerField {...form.getField('orderId')} label={t('stock.order')} stages={RETURNABLE_STAGES} />
+        {!orderId && (
+          <DemandChips
+            materialId={materialId}
+            field="issuedQty"
+            onSelect={({ order }) => form.setValues({ orderId: order.id })}
+          />
+        )}
         {issuedLines && !hasNothingToReturn ? (
           <PickerField
             {...form.getField('materialId')}
@@ -71,10 +71,7 @@ export function ReturnForm() {
         />
         {material && <BalancePreview material={material} change={parseDecimalInput(qty) ?? undefined} />}
       </Card>
-      <Card>
-        <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
-        <TextField {...form.getField('reason')} label={t('common.notes')} isOptional />
-      </Card>
+      <MovementDetailsCard date={form.getField('date')} notes={form.getField('reason')} />
     </FormScreen>
   );
 }

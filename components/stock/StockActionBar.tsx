@@ -7,7 +7,7 @@ import { BottomBar } from '@/components/common/Screen';
 import { useHasRole } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-/** The stock forms, within reach of the thumb. Renders nothing for a role that cannot write stock. */
+/** The bottom bar that opens the stock forms. Renders nothing for a role that cannot write stock. */
 export function StockActionBar({ materialId }: { materialId?: string }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();

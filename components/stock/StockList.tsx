@@ -1,21 +1,20 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Card, CardLink } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { ListRow } from '@/components/common/ListRow';
-import { HeadlineAmount } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { Column, Row } from '@/components/common/Stack';
+import { Column } from '@/components/common/Stack';
 import { EmptyListView } from '@/components/common/StateViews';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useStockList, useStockSummary } from '@/hooks/stock/useStock';
-import { useAccount, useHasRole } from '@/hooks/useAccount';
+import { useHasRole } from '@/hooks/useAccount';
 import { formatNumber } from '@/lib/numbers';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { StockItemRead, StockSummary } from '@/services/generated';
@@ -52,16 +51,15 @@ export function StockList({ search, filter, onShowLowStock, onClearFilters }: St
   }
   return (
     <>
-      <View style={styles.list}>
-        <PagedList
-          query={query}
-          layout="rows"
-          header={!isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={onShowLowStock} />}
-          renderItem={(item) => <StockRow item={item} />}
-          empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
-          onClearFilters={isFiltered && onClearFilters}
-        />
-      </View>
+      <PagedList
+        query={query}
+        layout="rows"
+        header={!isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={onShowLowStock} />}
+        renderItem={(item) => <StockRow item={item} />}
+        empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
+        onClearFilters={isFiltered && onClearFilters}
+      />
+
       <StockActionBar />
     </>
   );
@@ -69,19 +67,15 @@ export function StockList({ search, filter, onShowLowStock, onClearFilters }: St
 
 function StockListHeader({ summary, onShowLowStock }: { summary: StockSummary; onShowLowStock: () => void }) {
   const { t } = useTranslation();
-  const { baseCurrency } = useAccount().company;
+
   return (
     <>
       <Card>
-        <Column gap="none">
-          <Row justify="space-between">
-            <Text variant="caption" flex>
-              {t('stock.totalValue', { count: summary.materialCount })}
-            </Text>
-            <CardLink label={t('stock.report.link')} onPress={() => router.push('/stock/report')} />
-          </Row>
-          <HeadlineAmount value={summary.stockValue} currency={baseCurrency} />
-        </Column>
+        <HeadlineFigure
+          label={t('stock.totalValue', { count: summary.materialCount })}
+          value={summary.stockValue}
+          accessory={<CardLink label={t('stock.report.link')} onPress={() => router.push('/stock/report')} />}
+        />
       </Card>
       {summary.lowStockCount > 0 && (
         <Notice
@@ -116,7 +110,3 @@ function StockRow({ item }: { item: StockItemRead }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-});

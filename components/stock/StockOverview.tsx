@@ -9,6 +9,7 @@ import { MetricRow } from '@/components/common/Metrics';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { useOutstandingPurchases } from '@/hooks/purchasing/usePurchasing';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate } from '@/lib/dates';
 import { formatMoney, formatNumber, formatPrice, sumDecimals } from '@/lib/numbers';
@@ -16,13 +17,15 @@ import { formatQuantity, formatUnit, joinDetails } from '@/lib/units';
 import type { StockDemandRead, StockDetailRead } from '@/services/generated';
 
 import { MaterialTile } from './MaterialTile';
+import { OutstandingPurchaseRow } from './OutstandingPurchaseRow';
 
 const COLLAPSED_DEMAND_COUNT = 4;
 
-/** A material's balance and the orders that need it. */
+/** A material's balance, the orders that need it and the purchase orders that owe it. */
 export function StockOverview({ item }: { item: StockDetailRead }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
+  const purchases = useOutstandingPurchases(item.id).data ?? [];
   const demandQty = sumDecimals(item.demands.map((demand) => demand.remainingQty));
   return (
     <>
@@ -62,6 +65,17 @@ export function StockOverview({ item }: { item: StockDetailRead }) {
         <DetailRow label={t('stock.stockValue')} value={formatMoney(item.stockValue, baseCurrency)} />
       </Card>
       {item.demands.length > 0 && <DemandCard demands={item.demands} unit={item.unit} />}
+      {purchases.length > 0 && (
+        <ListCard title={t('stock.onOrder')}>
+          {purchases.map((purchase) => (
+            <OutstandingPurchaseRow
+              key={purchase.purchaseOrder.id}
+              purchase={purchase}
+              onPress={() => router.push(`/purchase-orders/${purchase.purchaseOrder.id}`)}
+            />
+          ))}
+        </ListCard>
+      )}
     </>
   );
 }

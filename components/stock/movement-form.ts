@@ -4,12 +4,14 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { goBack } from '@/components/common/Screen';
+import { useToday } from '@/hooks/useAccount';
+import { useCreateRecord } from '@/hooks/useCreateRecord';
+import { useForm } from '@/hooks/useForm';
 import { formatQuantity } from '@/lib/units';
 import { decimal, longText, requiredChoice } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
-import type { OrderStage, StockMovementRead } from '@/services/generated';
+import type { StockMovementRead } from '@/services/generated';
 
-export const ISSUABLE_STAGES: OrderStage[] = ['confirmed', 'in_production', 'shipped'];
 export const movementSchema = z.object({ materialId: requiredChoice, date: requiredChoice, reason: longText });
 export const movementQty = decimal({ positive: true });
 
@@ -28,4 +30,17 @@ export function finishMovement(movement: StockMovementRead | undefined): void {
     showSnackbar(t('sync.queued'));
   }
   goBack();
+}
+
+/** The form of an issue or a return, which moves one material to or from an order. */
+export function useOrderMovementForm<Body extends object>(
+  schema: z.ZodType<Body>,
+  request: (options: { body: Body & { id?: string } }) => Promise<{ data: StockMovementRead }>,
+) {
+  const create = useCreateRecord(request);
+  return useForm({
+    schema,
+    initialValues: { ...useMovementParams(), qty: '', date: useToday(), reason: '' },
+    onSubmit: async (body) => finishMovement((await create({ body })).record),
+  });
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import i18next from 'i18next';
+import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,7 +23,7 @@ export const measuresSchema = z.object({
 
 export function validateGrossWeight({ netKg, grossKg }: CartonMeasures, context: z.RefinementCtx): void {
   if (Big(grossKg).lt(netKg))
-    context.addIssue({ code: 'custom', path: ['grossKg'], message: i18next.t('errors.gross_below_net') });
+    context.addIssue({ code: 'custom', path: ['grossKg'], message: t('errors.gross_below_net') });
 }
 
 export function buildMeasureValues(carton: CartonMeasures | undefined): CartonMeasures {

@@ -6,13 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { ColourSwatch } from '@/components/base-data/ColourLabel';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { MetricRow } from '@/components/common/Metrics';
 import { useContentPadding } from '@/components/common/ScrollContent';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { formatNumber } from '@/lib/numbers';
-import { countPieces, numberCartons, type NumberedRange, type PackingTotals } from '@/lib/packing';
+import { countPieces, formatRangeTitle, formatWeight, numberCartons, type NumberedRange } from '@/lib/packing';
 import { spacing } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { CartonRange } from '@/services/generated';
@@ -45,39 +44,10 @@ export function CartonRangeList({ ranges, header, footer, onSelect, refreshContr
   );
 }
 
-function formatWeight(kilograms: string): string {
-  return formatNumber(kilograms, 3, 1);
-}
-
-export function PackingTotalsCard({ totals }: { totals: PackingTotals }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <MetricRow
-        metrics={[
-          { label: t('packing.cartons'), value: formatNumber(totals.cartons) },
-          { label: t('packing.pieces'), value: formatNumber(totals.totalQty) },
-          { label: t('packing.netKg'), value: formatWeight(totals.netKg) },
-          { label: t('packing.grossKg'), value: formatWeight(totals.grossKg) },
-          { label: t('packing.cbm'), value: formatNumber(totals.cbm, 3, 3) },
-        ]}
-      />
-    </Card>
-  );
-}
-
-export function useRangeTitle(): (range: NumberedRange) => string {
-  const { t } = useTranslation();
-  return ({ firstCartonNo: first, cartonCount }) =>
-    cartonCount === 1
-      ? t('packing.carton', { first })
-      : t('packing.cartonRange', { first, last: first + cartonCount - 1 });
-}
-
 function CartonRangeCard({ range, onPress }: { range: NumberedRange; onPress?: () => void }) {
   const { t } = useTranslation();
   const describeColour = useColourDisplay();
-  const getRangeTitle = useRangeTitle();
+
   const piecesPerCarton = countPieces(range.contents);
   const colours = [...new Set(range.contents.map((item) => item.colour))];
   const dimensions = [range.lengthCm, range.widthCm, range.heightCm].map((length) => formatNumber(length)).join(' × ');
@@ -93,7 +63,7 @@ function CartonRangeCard({ range, onPress }: { range: NumberedRange; onPress?: (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="xs">
         <Text variant="title" flex>
-          {getRangeTitle(range)}
+          {formatRangeTitle(range)}
         </Text>
         <Text weight="semibold" tabular>
           {formatPieces(piecesPerCarton * range.cartonCount)}

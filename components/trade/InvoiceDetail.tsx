@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { DetailRow, ListRow } from '@/components/common/ListRow';
-import { HeadlineAmount } from '@/components/common/Metrics';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -13,7 +13,8 @@ import { formatPieces, joinDetails } from '@/lib/units';
 import type { InvoiceRead } from '@/services/generated';
 
 import { OrderLinkRow } from './OrderLinkRow';
-import { TradeDocLinkRow, TradeDocNotice } from './TradeDocParts';
+import { TradeDocNotice } from './TradeDocNotice';
+import { TradeDocLinkRow } from './TradeDocRow';
 
 const DETAIL_SECTIONS = [
   {
@@ -30,8 +31,7 @@ export function InvoiceDetail({ invoice }: { invoice: InvoiceRead }) {
       <TradeDocNotice document={invoice} />
       <Card>
         <Column gap="xs">
-          <Text variant="caption">{invoice.customerName}</Text>
-          <HeadlineAmount value={invoice.totalAmount} currency={invoice.currency} />
+          <HeadlineFigure label={invoice.customerName} value={invoice.totalAmount} currency={invoice.currency} />
           <Text variant="secondary">{joinDetails(formatPieces(invoice.totalQty), formatFullDate(invoice.date))}</Text>
         </Column>
       </Card>

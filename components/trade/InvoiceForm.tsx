@@ -60,7 +60,8 @@ export function InvoiceForm({ title, draft, hint, onSubmit }: InvoiceFormProps) 
   });
   const [priceGroups] = useState(() => groupCellsByPrice(draft.lines));
   const [initialValues] = useState(() => ({
-    ...headerSchema.parse({ notes: '', ...draft }),
+    notes: '',
+    ...draft,
     prices: priceGroups.map((group) => group.initialPrice),
   }));
   const form = useForm({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
-import type { MismatchedCell, TradeDocMismatch, TradeDocType } from '@/services/generated';
+import type { MismatchedCell } from '@/services/generated';
 
 const COLLAPSED_CELL_COUNT = 4;
 
@@ -27,15 +27,4 @@ export function MismatchNotice({ title, cells }: { title: string; cells: readonl
       onPress={hiddenCount > 0 ? () => setIsExpanded(true) : undefined}
     />
   );
-}
-
-/** The mismatch of a saved document, named from the side of `type`. */
-export function SavedMismatchNotice({ type, mismatch }: { type: TradeDocType; mismatch: TradeDocMismatch | null }) {
-  const { t } = useTranslation();
-  if (!mismatch) return null;
-  const title =
-    type === 'invoice'
-      ? t('tradeDocs.differsFromPackingList', { docNo: mismatch.packingList.docNo })
-      : t('tradeDocs.differsFromInvoice', { docNo: mismatch.invoice.docNo });
-  return <MismatchNotice title={title} cells={mismatch.cells} />;
 }

@@ -10,9 +10,11 @@ import { countPieces, listPackedLines, listUnpackedLines } from '@/lib/packing';
 import { formatPieces } from '@/lib/units';
 import type { PackingListRead } from '@/services/generated';
 
-import { CartonRangeList, PackingTotalsCard } from './CartonRangeList';
+import { CartonRangeList } from './CartonRangeList';
 import { OrderLinkRow } from './OrderLinkRow';
-import { TradeDocLinkRow, TradeDocNotice } from './TradeDocParts';
+import { PackingTotalsCard } from './PackingTotalsCard';
+import { TradeDocNotice } from './TradeDocNotice';
+import { TradeDocLinkRow } from './TradeDocRow';
 
 export function PackingListDetail({ packingList }: { packingList: PackingListRead }) {
   const { t } = useTranslation();

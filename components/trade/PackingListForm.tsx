@@ -21,6 +21,7 @@ import {
   countPieces,
   findFullestRange,
   findMismatchedCells,
+  formatRangeTitle,
   listUnpackedLines,
   numberCartons,
 } from '@/lib/packing';
@@ -29,10 +30,11 @@ import { longText, requiredChoice } from '@/lib/validation';
 import { confirmAction } from '@/services/feedback';
 import type { CartonRange, InvoiceRead, PackingListRead } from '@/services/generated';
 
-import { CartonRangeList, PackingTotalsCard, useRangeTitle } from './CartonRangeList';
+import { CartonRangeList } from './CartonRangeList';
 import { CartonRangeSheet } from './CartonRangeSheet';
 import { MismatchNotice } from './MismatchNotice';
 import { PackBySizeSheet } from './PackBySizeSheet';
+import { PackingTotalsCard } from './PackingTotalsCard';
 
 const detailsSchema = z.object({ date: requiredChoice, notes: longText });
 // Each range has been validated by the sheet that produced it.
@@ -53,7 +55,7 @@ interface PackingListFormProps {
 
 export function PackingListForm({ title, invoice, packingList, initialSheet = null, onSubmit }: PackingListFormProps) {
   const { t } = useTranslation();
-  const getRangeTitle = useRangeTitle();
+
   const detailsSheet = useDisclosure();
   const [sheet, setSheet] = useState(initialSheet);
   const [initialValues] = useState({
@@ -69,7 +71,7 @@ export function PackingListForm({ title, invoice, packingList, initialSheet = nu
   const unpackedLines = listUnpackedLines(mismatchedCells);
   const unpackedPieces = formatPieces(countPieces(unpackedLines));
   const selectedRange = typeof sheet === 'number' ? numberCartons(ranges)[sheet] : undefined;
-  const isFrozen = form.isLocked || form.isSubmitting;
+  const isReadOnly = form.isLocked || form.isSubmitting;
 
   function replaceRange(index: number, ...replacements: CartonRange[]): void {
     form.setValues({ lines: [...ranges.slice(0, index), ...replacements, ...ranges.slice(index + 1)] });
@@ -122,9 +124,9 @@ export function PackingListForm({ title, invoice, packingList, initialSheet = nu
         <ActionMenu
           title={title}
           actions={[
-            !isFrozen && { label: t('packing.addRange'), icon: 'plus', onPress: () => setSheet(ranges.length) },
-            !isFrozen && { label: t('packing.dateAndRemarks'), icon: 'calendar-edit', onPress: detailsSheet.open },
-            !isFrozen &&
+            !isReadOnly && { label: t('packing.addRange'), icon: 'plus', onPress: () => setSheet(ranges.length) },
+            !isReadOnly && { label: t('packing.dateAndRemarks'), icon: 'calendar-edit', onPress: detailsSheet.open },
+            !isReadOnly &&
               ranges.length > 0 && {
                 label: t('packing.removeAll'),
                 icon: 'trash-can-outline',
@@ -135,7 +137,7 @@ export function PackingListForm({ title, invoice, packingList, initialSheet = nu
         />
       }
     >
-      <View style={{ flex: 1, pointerEvents: isFrozen ? 'none' : 'auto' }}>
+      <View style={{ flex: 1, pointerEvents: isReadOnly ? 'none' : 'auto' }}>
         <CartonRangeList
           ranges={ranges}
           onSelect={setSheet}
@@ -165,7 +167,7 @@ export function PackingListForm({ title, invoice, packingList, initialSheet = nu
       )}
       {typeof sheet === 'number' && (
         <CartonRangeSheet
-          title={selectedRange ? getRangeTitle(selectedRange) : t('packing.newRange')}
+          title={selectedRange ? formatRangeTitle(selectedRange) : t('packing.newRange')}
           colours={[...new Set([...invoice.colours, ...(packingList?.colours ?? [])])]}
           sizes={[...new Set([...invoice.sizes, ...(packingList?.sizes ?? [])])]}
           range={selectedRange}

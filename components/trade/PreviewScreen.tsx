@@ -1,17 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { usePdfSharing } from '@/hooks/trade/usePrintouts';
-import { useAccount, useHasRole } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { QueryState } from '@/hooks/usePagedQuery';
 import { parseDocumentNumber } from '@/lib/printouts';
+
+import { LetterheadNotice } from './LetterheadNotice';
 
 interface PreviewScreenProps {
   title: string;
@@ -34,19 +33,6 @@ export function PreviewScreen({ title, query, renderFooter }: PreviewScreenProps
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-/** Shown while the company lacks the name or address that documents print. */
-export function LetterheadNotice() {
-  const { t } = useTranslation();
-  const { company } = useAccount();
-  const isAdmin = useHasRole('admin');
-  if (company.englishName && company.address) return null;
-  return isAdmin ? (
-    <Notice tone="warning" title={t('printouts.completeProfile')} onPress={() => router.push('/company')} />
-  ) : (
-    <Notice tone="warning" title={t('printouts.askToCompleteProfile')} />
   );
 }
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -33,7 +33,7 @@ export function StatusListScreen<Item extends { id: string }, Status extends str
 ) {
   const { title, searchPlaceholder, statuses, useRecords, renderItem, empty, addLabel, addRoute, createOperation } =
     props;
-  const { t } = useTranslation();
+
   const search = useSearch();
   const [status, setStatus] = useState<Status>();
   const query = useRecords({ search: search.term, status });
@@ -52,9 +52,7 @@ export function StatusListScreen<Item extends { id: string }, Status extends str
         <>
           <SearchField search={search} placeholder={searchPlaceholder} />
           <ChipBar>
-            {[{ value: undefined, label: t('common.all') }, ...statuses].map(({ value, label }) => (
-              <Chip key={label} label={label} isSelected={value === status} onPress={() => setStatus(value)} />
-            ))}
+            <FilterChoiceChips options={statuses} value={status} onChange={setStatus} />
           </ChipBar>
         </>
       }

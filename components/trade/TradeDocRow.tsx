@@ -8,9 +8,9 @@ import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import type { Tone } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
-import type { TradeDocSummary, TradeDocType } from '@/services/generated';
+import type { TradeDocReference, TradeDocSummary, TradeDocType } from '@/services/generated';
 
-export const TRADE_DOC_ICONS: Record<TradeDocType, IconName> = {
+const TRADE_DOC_ICONS: Record<TradeDocType, IconName> = {
   invoice: 'file-document-outline',
   packing_list: 'package-variant-closed',
 };
@@ -49,6 +49,17 @@ export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps)
       }
       hasChevron={!document.voidedAt && !document.hasMismatch}
       onPress={onPress ?? (() => router.push(`/trade-docs/${document.id}`))}
+    />
+  );
+}
+
+export function TradeDocLinkRow({ type, document }: { type: TradeDocType; document: TradeDocReference }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<IconTile name={TRADE_DOC_ICONS[type]} tone="neutral" />}
+      title={`${t(`tradeDocs.${type}`)} ${document.docNo}`}
+      onPress={() => router.push(`/trade-docs/${document.id}`)}
     />
   );
 }

@@ -31,8 +31,8 @@ export function useOpenEntries(query: NonNullable<ListLedgerEntriesData['query']
   });
 }
 
-export function usePurchaseOrderEntries(purchaseOrderId: string) {
-  return useQuery(listLedgerEntriesOptions({ query: { purchaseOrderId, limit: MAX_PAGE_SIZE } }));
+export function useDocumentEntries(query: { orderId?: string; purchaseOrderId?: string }) {
+  return useQuery(listLedgerEntriesOptions({ query: { ...query, limit: MAX_PAGE_SIZE } }));
 }
 
 export function usePartyBalances(query: ListPartyBalancesData['query']) {

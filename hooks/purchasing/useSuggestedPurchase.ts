@@ -18,9 +18,10 @@ export interface SuggestedPurchase {
   /** Creates the drafts, after asking for a supplier if a line has none. */
   start: (lines: PurchaseLine[]) => void;
   isPending: boolean;
-  /** The lines that wait for `chooseSupplier`. */
+  /** The lines that wait for `assignSupplier`. */
   linesWithoutSupplier: PurchaseLine[];
-  chooseSupplier: (supplierId: string) => void;
+  /** Sets the supplier of `lines`, and creates the drafts once every line has one. */
+  assignSupplier: (lines: PurchaseLine[], supplierId: string) => void;
   dismissSupplierPrompt: () => void;
 }
 
@@ -34,7 +35,7 @@ interface SuggestedPurchaseOptions {
 export function useSuggestedPurchase({ orderId, onCreated }: SuggestedPurchaseOptions): SuggestedPurchase {
   const { t } = useTranslation();
   const create = useCreateRecord(createSuggestedPurchaseOrders);
-  const [waitingLines, setWaitingLines] = useState<PurchaseLine[]>([]);
+  const [pendingLines, setPendingLines] = useState<PurchaseLine[]>([]);
   const action = useApiAction(
     (lines: PurchaseLine[]) =>
       create({
@@ -51,12 +52,17 @@ export function useSuggestedPurchase({ orderId, onCreated }: SuggestedPurchaseOp
       },
     },
   );
+  function start(lines: PurchaseLine[]): void {
+    if (lines.every((line) => line.supplierId)) action.run(lines);
+    else setPendingLines(lines);
+  }
+
   return {
-    start: (lines) => (lines.every((line) => line.supplierId) ? action.run(lines) : setWaitingLines(lines)),
+    start,
     isPending: action.isPending,
-    linesWithoutSupplier: waitingLines.filter((line) => !line.supplierId),
-    chooseSupplier: (supplierId) =>
-      action.run(waitingLines.map((line) => ({ ...line, supplierId: line.supplierId ?? supplierId }))),
-    dismissSupplierPrompt: () => setWaitingLines([]),
+    linesWithoutSupplier: pendingLines.filter((line) => !line.supplierId),
+    assignSupplier: (lines, supplierId) =>
+      start(pendingLines.map((line) => (lines.includes(line) ? { ...line, supplierId } : line))),
+    dismissSupplierPrompt: () => setPendingLines([]),
   };
 }

@@ -6,7 +6,11 @@ import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SearchToggle } from '@/components/common/SearchToggle';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { EMPTY_PURCHASE_ORDER_FILTER, PurchaseOrderFilters } from '@/components/purchasing/PurchaseOrderFilters';
+import {
+  AWAITING_GOODS_FILTER,
+  EMPTY_PURCHASE_ORDER_FILTER,
+  PurchaseOrderFilters,
+} from '@/components/purchasing/PurchaseOrderFilters';
 import { PurchaseOrderList } from '@/components/purchasing/PurchaseOrderList';
 import { SuggestionList } from '@/components/purchasing/SuggestionList';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
@@ -21,10 +25,13 @@ const SEGMENTS = ['suggestions', 'purchase-orders', 'stock'] as const;
 export default function SupplyScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ segment?: string }>();
-  const defaultSegment = useAccount().user.role === 'warehouse' ? 'stock' : 'suggestions';
+  const isWarehouseClerk = useAccount().user.role === 'warehouse';
+  const defaultSegment = isWarehouseClerk ? 'stock' : 'suggestions';
   const segment = SEGMENTS.find((candidate) => candidate === params.segment) ?? defaultSegment;
   const search = useToggledSearch();
-  const [purchaseOrderFilter, setPurchaseOrderFilter] = useState(EMPTY_PURCHASE_ORDER_FILTER);
+  const [purchaseOrderFilter, setPurchaseOrderFilter] = useState(
+    isWarehouseClerk ? AWAITING_GOODS_FILTER : EMPTY_PURCHASE_ORDER_FILTER,
+  );
   const [stockFilter, setStockFilter] = useState(EMPTY_STOCK_FILTER);
 
   function clearFilters(): void {

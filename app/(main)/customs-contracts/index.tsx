@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RoleGate } from '@/components/common/StateViews';
 import { ContractCard } from '@/components/customs/ContractCard';
 import { StatusListScreen } from '@/components/trade/StatusListScreen';
-import { useCustomsContractList } from '@/hooks/trade/useTradeRecords';
+import { useCustomsContractList } from '@/hooks/customs/useCustomsContracts';
 
 const STATUSES = ['open', 'written_off'] as const;
 

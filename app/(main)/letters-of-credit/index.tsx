@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RoleGate } from '@/components/common/StateViews';
 import { LetterOfCreditCard } from '@/components/letters-of-credit/LetterOfCreditCard';
 import { StatusListScreen } from '@/components/trade/StatusListScreen';
-import { useLetterOfCreditList } from '@/hooks/trade/useTradeRecords';
+import { useLetterOfCreditList } from '@/hooks/letters-of-credit/useLettersOfCredit';
 
 const STATUSES = ['received', 'presented', 'paid', 'expired'] as const;
 

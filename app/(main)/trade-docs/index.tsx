@@ -3,24 +3,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { TradeDocRow } from '@/components/trade/TradeDocRow';
-import { useTradeDocList } from '@/hooks/trade/useTradeRecords';
+import { useTradeDocList } from '@/hooks/trade/useTradeDocs';
 import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
-const ALL_DOCUMENTS = { labelKey: 'common.all', query: {} } as const;
-const FILTERS = [
-  ALL_DOCUMENTS,
-  { labelKey: 'tradeDocs.invoices', query: { type: 'invoice' } },
-  { labelKey: 'tradeDocs.packingLists', query: { type: 'packing_list' } },
-  { labelKey: 'tradeDocs.mismatch', query: { hasMismatch: true } },
-] as const;
+const FILTER_NAMES = ['invoices', 'packingLists', 'mismatch'] as const;
+const FILTER_QUERIES = {
+  invoices: { type: 'invoice' },
+  packingLists: { type: 'packing_list' },
+  mismatch: { hasMismatch: true },
+} as const;
 
 export default function TradeDocListScreen() {
   const { t } = useTranslation();
@@ -34,14 +34,14 @@ export default function TradeDocListScreen() {
 function TradeDocList() {
   const { t } = useTranslation();
   const search = useSearch();
-  const [activeFilter, setActiveFilter] = useState<(typeof FILTERS)[number]>(ALL_DOCUMENTS);
-  const query = useTradeDocList({ search: search.term, ...activeFilter.query });
+  const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>();
+  const query = useTradeDocList({ search: search.term, ...(filterName && FILTER_QUERIES[filterName]) });
   const hasPendingRecords = usePendingRecords({ operations: ['createTradeDoc'] }).length > 0;
   const addAction = { label: t('tradeDocs.newInvoice'), onPress: () => router.push('/trade-docs/new-invoice') };
 
   function clearFilters(): void {
     search.setText('');
-    setActiveFilter(ALL_DOCUMENTS);
+    setFilterName(undefined);
   }
 
   return (
@@ -51,14 +51,11 @@ function TradeDocList() {
         <>
           <SearchField search={search} placeholder={t('tradeDocs.searchPlaceholder')} />
           <ChipBar>
-            {FILTERS.map((filter) => (
-              <Chip
-                key={filter.labelKey}
-                label={t(filter.labelKey)}
-                isSelected={filter === activeFilter}
-                onPress={() => setActiveFilter(filter)}
-              />
-            ))}
+            <FilterChoiceChips
+              options={FILTER_NAMES.map((value) => ({ value, label: t(`tradeDocs.${value}`) }))}
+              value={filterName}
+              onChange={setFilterName}
+            />
           </ChipBar>
         </>
       }
@@ -69,7 +66,7 @@ function TradeDocList() {
         header={hasPendingRecords && <PendingRecords operations={['createTradeDoc']} />}
         renderItem={(document) => <TradeDocRow document={document} showsOrder />}
         hasFloatingButton
-        onClearFilters={(search.term !== '' || activeFilter !== ALL_DOCUMENTS) && clearFilters}
+        onClearFilters={(search.term !== '' || filterName !== undefined) && clearFilters}
         empty={{
           icon: 'file-document-outline',
           title: t('tradeDocs.emptyTitle'),

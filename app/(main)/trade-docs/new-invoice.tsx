@@ -1,64 +1,32 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { SectionLabel } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
-import { PagedList } from '@/components/common/PagedList';
 import { QueryScreen } from '@/components/common/QueryView';
-import { goBack, Screen } from '@/components/common/Screen';
-import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
-import { getOrderSource } from '@/components/orders/OrderPickerField';
+import { OrderChoiceScreen } from '@/components/orders/OrderChoiceScreen';
 import { InvoiceForm } from '@/components/trade/InvoiceForm';
-import { useCreateTradeDoc } from '@/hooks/trade/useCreateTradeDoc';
-import { useInvoiceDraft } from '@/hooks/trade/useTradeRecords';
-import { useSearch } from '@/hooks/useSearch';
+import { useCreateTradeDoc } from '@/components/trade/useCreateTradeDoc';
+import { useInvoiceDraft } from '@/hooks/trade/useTradeDocs';
 import { countPieces } from '@/lib/packing';
-import type { InvoiceDraft, OrderStage } from '@/services/generated';
-
-const INVOICEABLE_STAGES: OrderStage[] = ['confirmed', 'in_production', 'shipped'];
+import type { InvoiceDraft } from '@/services/generated';
 
 export default function NewInvoiceScreen() {
   const { t } = useTranslation();
   const { orderId, shipmentId } = useLocalSearchParams<{ orderId?: string; shipmentId?: string }>();
   return (
     <RoleGate roles={['sales', 'finance']} title={t('tradeDocs.newInvoice')}>
-      {orderId ? <NewInvoiceForm orderId={orderId} shipmentId={shipmentId || undefined} /> : <OrderChoice />}
+      {orderId ? (
+        <NewInvoiceForm orderId={orderId} shipmentId={shipmentId || undefined} />
+      ) : (
+        <OrderChoiceScreen title={t('tradeDocs.newInvoice')} prompt={t('tradeDocs.chooseOrder')} />
+      )}
     </RoleGate>
-  );
-}
-
-function OrderChoice() {
-  const { t } = useTranslation();
-  const search = useSearch();
-  const { useRecords, describeRecord, emptyMessage } = getOrderSource({ stages: INVOICEABLE_STAGES });
-  return (
-    <Screen title={t('tradeDocs.newInvoice')} header={<SearchField search={search} />}>
-      <PagedList
-        query={useRecords(search.term)}
-        layout="rows"
-        header={<SectionLabel label={t('tradeDocs.chooseOrder')} />}
-        renderItem={(order) => {
-          const { label, description, leading } = describeRecord(order);
-          return (
-            <ListRow
-              title={label}
-              subtitle={description}
-              leading={leading}
-              onPress={() => router.setParams({ orderId: order.id })}
-            />
-          );
-        }}
-        onClearFilters={search.term !== '' && (() => search.setText(''))}
-        empty={{ icon: 'clipboard-text-outline', title: t('common.nothingToChoose'), message: emptyMessage }}
-      />
-    </Screen>
   );
 }
 
 function NewInvoiceForm({ orderId, shipmentId }: { orderId: string; shipmentId?: string }) {
   const { t } = useTranslation();
-  const create = useCreateTradeDoc(goBack);
+  const create = useCreateTradeDoc();
 
   function describeSource(draft: InvoiceDraft): string {
     if (shipmentId) return t('tradeDocs.prefilledFromShipment');

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/common/Card';
 import { QueryScreen } from '@/components/common/QueryView';
-import { goBack, Screen } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
 import { PackingListForm } from '@/components/trade/PackingListForm';
 import { TradeDocRow } from '@/components/trade/TradeDocRow';
-import { useCreateTradeDoc } from '@/hooks/trade/useCreateTradeDoc';
-import { useInvoice, useOrderTradeDocs } from '@/hooks/trade/useTradeRecords';
+import { useCreateTradeDoc } from '@/components/trade/useCreateTradeDoc';
+import { useInvoice, useOrderTradeDocs } from '@/hooks/trade/useTradeDocs';
 import { listUnpackedInvoices } from '@/lib/packing';
 import type { TradeDocSummary } from '@/services/generated';
 
@@ -61,7 +61,7 @@ function InvoiceChoice({ orderId, invoices }: { orderId: string; invoices: Trade
 
 function NewPackingListForm({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation();
-  const create = useCreateTradeDoc(goBack);
+  const create = useCreateTradeDoc();
   return (
     <QueryScreen title={t('packing.newTitle')} query={useInvoice(invoiceId)}>
       {(invoice) => (

@@ -51,6 +51,7 @@ export const customs = {
     destroyed: 'Destroyed',
   },
   voidEntry: 'Void entry',
+  entryVoided: 'Entry voided',
   voidEntryMessage: '{{qty}} returns to the balance of {{name}}.',
   voidedBecause: 'Voided: {{reason}}',
   writeOff: 'Write off',

@@ -67,6 +67,8 @@ export const ledger = {
     addHint: 'An opening balance or an extra charge',
     total: 'Customers owe',
     pay: 'Record money in',
+    documentEntries: 'Payments',
+    noDocumentEntries: 'Nothing is owed or paid yet. Each shipment posts a receivable.',
     emptyTitle: 'No open receivables',
     emptyMessage: 'Each shipment adds one. You can also enter an opening balance.',
   },
@@ -77,6 +79,8 @@ export const ledger = {
     addHint: 'An opening balance or a bill',
     total: 'We owe',
     pay: 'Record money out',
+    documentEntries: 'Payments',
+    noDocumentEntries: 'Nothing is owed or paid yet. Each receipt posts a payable.',
     emptyTitle: 'No open payables',
     emptyMessage: 'Receiving a purchase order adds one. You can also enter an opening balance.',
   },
@@ -126,8 +130,6 @@ export const ledger = {
     cash_out: 'Move to another purchase order',
   },
   depositMoved: 'Deposit moved',
-  purchaseOrderEntries: 'Payments',
-  noPurchaseOrderEntries: 'Nothing is owed or paid yet. Each receipt posts a payable.',
   noPurchaseOrders: 'Purchase orders are created on the Supply tab.',
 };
 

@@ -33,8 +33,9 @@ export const suggestions = {
   suggestedQty: 'Suggested: {{qty}}',
   select: 'Select for purchase',
   createPo: 'Create PO',
-  chooseSupplier_one: 'Who supplies {{name}}?',
-  chooseSupplier_other: 'Who supplies these {{count}} materials?',
+
+  chooseSupplier: 'Who supplies {{name}}?',
+  sameSupplier: 'The same supplier for all {{count}} materials',
   created_one: 'Draft {{poNo}} created',
   created_other: '{{count}} drafts created',
 };
@@ -63,6 +64,8 @@ export const purchasing = {
   emptyTitle: 'No purchase orders yet',
   emptyMessage: 'Create them from the suggestions, or enter one yourself.',
   supplier: 'Supplier',
+  noDeliveriesTitle: 'Nothing to receive',
+  noDeliveriesMessage: 'A purchase order appears here once it is placed with its supplier.',
   expectedDate: 'Expected date',
   expectedDateHint: 'If left empty, it follows the planned fabric date of the linked orders.',
   orderedDate: 'Ordered',

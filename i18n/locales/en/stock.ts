@@ -61,8 +61,7 @@ export const stock = {
   receive: {
     title: 'Receive stock',
     notesPlaceholder: 'Such as opening stock',
-    onOrderTitle: '{{qty}} is on order',
-    onOrderMessage: 'If this is that delivery, receive it on its purchase order instead.',
+    expectedDeliveries: 'Is it a purchase order’s delivery? Receive it there.',
   },
   return: {
     title: 'Return to stock',
@@ -83,6 +82,7 @@ export const stock = {
   orderIssue: {
     title: 'Issue to an order',
     description: 'All of an order’s remaining materials in one form',
+    chooseOrder: 'Choose the order',
     lineFigures: 'Needs {{required}} · {{issued}} issued · {{onHand}} on hand',
     shortQty: '{{qty}} short',
     complete: 'Everything has been issued. Enter a quantity to issue extra.',

@@ -23,6 +23,7 @@ export const tradeDocs = {
   voided: 'Voided',
   void: 'Void',
   voidDocument: 'Void {{docNo}}',
+  documentVoided: '{{docNo}} voided',
   voidInvoiceMessage: 'Its packing list is voided too, and its pieces can be invoiced again.',
   voidPackingListMessage: 'It stays in the history, and you can make a new one.',
   differsFromInvoice: 'Does not match invoice {{docNo}}',

@@ -54,6 +54,7 @@ export const customs: Translation<typeof en.customs> = {
     destroyed: '销毁',
   },
   voidEntry: '作废记录',
+  entryVoided: '记录已作废',
   voidEntryMessage: '{{qty}} 将退回{{name}}的余量。',
   voidedBecause: '已作废：{{reason}}',
   writeOff: '核销',

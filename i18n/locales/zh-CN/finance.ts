@@ -70,6 +70,8 @@ export const ledger: Translation<typeof en.ledger> = {
     addHint: '期初余额或额外收费',
     total: '客户欠款',
     pay: '登记收款',
+    documentEntries: '应收与收款',
+    noDocumentEntries: '还没有应收或收款。每次出货会自动生成应收。',
     emptyTitle: '没有未收账款',
     emptyMessage: '每次出货会自动生成应收，也可以手工录入期初余额。',
   },
@@ -80,6 +82,8 @@ export const ledger: Translation<typeof en.ledger> = {
     addHint: '期初余额或账单',
     total: '应付账款',
     pay: '登记付款',
+    documentEntries: '应付与付款',
+    noDocumentEntries: '还没有应付或付款。每次收货会自动生成应付。',
     emptyTitle: '没有未付账款',
     emptyMessage: '采购收货会自动生成应付，也可以手工录入期初余额。',
   },
@@ -126,8 +130,6 @@ export const ledger: Translation<typeof en.ledger> = {
     cash_out: '转到其他采购单',
   },
   depositMoved: '定金已转移',
-  purchaseOrderEntries: '应付与付款',
-  noPurchaseOrderEntries: '还没有应付或付款。每次收货会自动生成应付。',
   noPurchaseOrders: '采购单在“供应”页创建。',
 };
 

@@ -33,7 +33,8 @@ export const suggestions: Translation<typeof en.suggestions> = {
   suggestedQty: '建议 {{qty}}',
   select: '加入采购',
   createPo: '生成采购单',
-  chooseSupplier_other: '为 {{count}} 项物料选择供应商',
+  chooseSupplier: '“{{name}}”向谁采购？',
+  sameSupplier: '这 {{count}} 项物料都向同一家采购',
   created_other: '已生成 {{count}} 张采购单草稿',
 };
 
@@ -59,6 +60,8 @@ export const purchasing: Translation<typeof en.purchasing> = {
   emptyTitle: '还没有采购单',
   emptyMessage: '可以从采购建议生成，也可以手动新建。',
   supplier: '供应商',
+  noDeliveriesTitle: '没有待收货的采购单',
+  noDeliveriesMessage: '采购单下单后会显示在这里。',
   expectedDate: '预计到货日期',
   expectedDateHint: '留空则取关联订单的计划面料到仓日期。',
   orderedDate: '下单日期',

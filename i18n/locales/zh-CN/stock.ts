@@ -57,8 +57,7 @@ export const stock: Translation<typeof en.stock> = {
   receive: {
     title: '入库',
     notesPlaceholder: '例如：期初库存',
-    onOrderTitle: '该物料在途 {{qty}}',
-    onOrderMessage: '如果是这批到货，请改到采购单上收货。',
+    expectedDeliveries: '如果是采购到货，请按采购单收货',
   },
   return: {
     title: '退料',
@@ -79,6 +78,7 @@ export const stock: Translation<typeof en.stock> = {
   orderIssue: {
     title: '按订单领料',
     description: '一次领齐订单还需要的物料',
+    chooseOrder: '选择要领料的订单',
     lineFigures: '需求 {{required}} · 已领 {{issued}} · 库存 {{onHand}}',
     shortQty: '缺 {{qty}}',
     complete: '物料已领齐。如需补料，请填写数量。',

@@ -26,6 +26,7 @@ export const tradeDocs: Translation<typeof en.tradeDocs> = {
   voided: '已作废',
   void: '作废',
   voidDocument: '作废 {{docNo}}',
+  documentVoided: '{{docNo}} 已作废',
   voidInvoiceMessage: '其装箱单将一并作废，这些数量可以重新开票。',
   voidPackingListMessage: '作废后仍保留记录，可以重新制作。',
   differsFromInvoice: '与发票 {{docNo}} 不一致',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import { ContractForm } from '@/components/customs/ContractForm';
-import { useCustomsContract } from '@/hooks/trade/useTradeRecords';
+import { useCustomsContract } from '@/hooks/customs/useCustomsContracts';
 
 export default function EditCustomsContractScreen() {
   const { t } = useTranslation();

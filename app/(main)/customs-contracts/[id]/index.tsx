@@ -5,12 +5,13 @@ import { IconButton } from '@/components/common/Button';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ContractDetail } from '@/components/customs/ContractDetail';
-import { useCustomsContract } from '@/hooks/trade/useTradeRecords';
+import { useCustomsContract, useCustomsEntryList } from '@/hooks/customs/useCustomsContracts';
 
 export default function CustomsContractScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCustomsContract(id);
+  const entryQuery = useCustomsEntryList(id);
   const canEdit = query.data?.allowedActions.includes('edit');
   return (
     <Screen
@@ -25,7 +26,9 @@ export default function CustomsContractScreen() {
         )
       }
     >
-      <QueryView query={query}>{(contract) => <ContractDetail contract={contract} />}</QueryView>
+      <QueryView query={query}>
+        {(contract) => <ContractDetail contract={contract} entryQuery={entryQuery} />}
+      </QueryView>
     </Screen>
   );
 }

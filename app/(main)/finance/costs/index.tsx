@@ -3,33 +3,40 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { RoleGate } from '@/components/common/StateViews';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { CostSheetRow } from '@/components/finance/CostSheetRow';
 import { useCostSheetList } from '@/hooks/finance/useCosts';
 import { useAccount } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
 
-const FILTERS = [
-  { value: undefined, label: 'common.all' },
-  { value: true, label: 'costs.provisional' },
-  { value: false, label: 'costs.final' },
-] as const;
+const STATUSES = ['provisional', 'final'] as const;
 
 export default function CostSheetListScreen() {
   const { t } = useTranslation();
+  return (
+    <RoleGate roles={['finance']} title={t('costs.title')}>
+      <CostSheetList />
+    </RoleGate>
+  );
+}
+
+function CostSheetList() {
+  const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const search = useSearch();
-  const [isProvisional, setIsProvisional] = useState<boolean>();
-  const query = useCostSheetList({ search: search.term, isProvisional });
+  const [status, setStatus] = useState<(typeof STATUSES)[number]>();
+  const query = useCostSheetList({ search: search.term, isProvisional: status && status === 'provisional' });
   const hasRows = Boolean(query.data?.length);
 
   function clearFilters(): void {
     search.setText('');
-    setIsProvisional(undefined);
+    setStatus(undefined);
   }
 
   return (
@@ -39,14 +46,11 @@ export default function CostSheetListScreen() {
         <>
           <SearchField search={search} placeholder={t('costs.searchPlaceholder')} />
           <ChipBar>
-            {FILTERS.map(({ value, label }) => (
-              <Chip
-                key={label}
-                label={t(label)}
-                isSelected={value === isProvisional}
-                onPress={() => setIsProvisional(value)}
-              />
-            ))}
+            <FilterChoiceChips
+              options={STATUSES.map((value) => ({ value, label: t(`costs.${value}`) }))}
+              value={status}
+              onChange={setStatus}
+            />
           </ChipBar>
         </>
       }
@@ -61,7 +65,7 @@ export default function CostSheetListScreen() {
           )
         }
         renderItem={(sheet) => <CostSheetRow sheet={sheet} figure="unitCost" />}
-        onClearFilters={(search.term !== '' || isProvisional !== undefined) && clearFilters}
+        onClearFilters={(search.term !== '' || status !== undefined) && clearFilters}
         empty={{
           icon: 'calculator-variant-outline',
           title: t('costs.emptyTitle'),

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import type { PaymentKind } from '@/components/finance/entry-kinds';
+import { toFinanceDocument } from '@/components/finance/finance-document';
 import { PaymentForm } from '@/components/finance/PaymentForm';
-import { toFinanceDocument, useOrderDocument, usePurchaseOrderDocument } from '@/hooks/finance/useDocuments';
+import { useOrder } from '@/hooks/orders/useOrders';
+import { usePurchaseOrder } from '@/hooks/purchasing/usePurchasing';
 import type { CashCategory, OrderRead, PurchaseOrderRead } from '@/services/generated';
 
 export default function NewPaymentScreen() {
@@ -18,8 +20,8 @@ export default function NewPaymentScreen() {
     purchaseOrderId?: string;
   }>();
   const { kind = 'cash_in', category, currency, orderId = '', purchaseOrderId = '' } = params;
-  const orderQuery = useOrderDocument(orderId);
-  const purchaseOrderQuery = usePurchaseOrderDocument(purchaseOrderId);
+  const orderQuery = useOrder(orderId);
+  const purchaseOrderQuery = usePurchaseOrder(purchaseOrderId);
   const title = t(`ledger.kinds.${kind}`);
   return (
     <RoleGate roles={['finance']} title={title}>

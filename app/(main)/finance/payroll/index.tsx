@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { RoleGate } from '@/components/common/StateViews';
 import { AmountRow } from '@/components/finance/AmountRow';
 import { NewPayrollRunSheet } from '@/components/finance/NewPayrollRunSheet';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
@@ -17,9 +19,18 @@ import { formatMoney } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { PayrollStatus } from '@/services/generated';
 
-const STATUS_FILTERS = [undefined, 'draft', 'approved', 'paid'] as const;
+const STATUSES = ['draft', 'approved', 'paid'] as const;
 
 export default function PayrollListScreen() {
+  const { t } = useTranslation();
+  return (
+    <RoleGate roles={['finance']} title={t('payroll.title')}>
+      <PayrollRunList />
+    </RoleGate>
+  );
+}
+
+function PayrollRunList() {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const [status, setStatus] = useState<PayrollStatus>();
@@ -31,14 +42,11 @@ export default function PayrollListScreen() {
       title={t('payroll.title')}
       header={
         <ChipBar>
-          {STATUS_FILTERS.map((value) => (
-            <Chip
-              key={value ?? 'all'}
-              label={value ? t(`payroll.statuses.${value}`) : t('common.all')}
-              isSelected={value === status}
-              onPress={() => setStatus(value)}
-            />
-          ))}
+          <FilterChoiceChips
+            options={STATUSES.map((value) => ({ value, label: t(`payroll.statuses.${value}`) }))}
+            value={status}
+            onChange={setStatus}
+          />
         </ChipBar>
       }
     >

@@ -3,22 +3,22 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { AgeingChart } from '@/components/finance/AgeingChart';
 import { AmountRow } from '@/components/finance/AmountRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
-import { calculateShare } from '@/components/finance/figures';
-import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
-import { OverdueCaption } from '@/components/finance/PartyBalanceList';
+import { OverdueCaption } from '@/components/finance/OverdueCaption';
 import { TableRow } from '@/components/finance/TableRow';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { toSinglePage } from '@/hooks/list-queries';
 import { useAgeingReport } from '@/hooks/finance/useReports';
+import { toSinglePage } from '@/hooks/list-queries';
 import { useAccount } from '@/hooks/useAccount';
+import { calculateSharePct } from '@/lib/figures';
 import { formatAmount, formatPercent } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
-import { exportReceivablesAgeing, type AgeingReport } from '@/services/generated';
+import { type AgeingReport, exportReceivablesAgeing } from '@/services/generated';
 
 export default function AgeingReportScreen() {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ function AgeingSummary({ report }: { report: AgeingReport }) {
             key={code}
             cells={[
               t(`ledger.bucketNames.${code}`),
-              formatPercent(calculateShare(amount, report.totalAmount)),
+              formatPercent(calculateSharePct(amount, report.totalAmount)),
               formatAmount(amount, baseCurrency),
             ]}
             onPress={() => router.push(`/finance/receivables?bucket=${code}`)}

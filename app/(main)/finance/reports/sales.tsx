@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/common/BarChart';
 import { Card, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
-import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
 import { TableRow } from '@/components/finance/TableRow';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/common/BarChart';
 import { Card } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { MetricRow } from '@/components/common/Metrics';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { AmountRow } from '@/components/finance/AmountRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
-import { calculateShare, formatWholeAmount } from '@/components/finance/figures';
-import { HeadlineFigure } from '@/components/finance/HeadlineFigure';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
-import { toSinglePage } from '@/hooks/list-queries';
 import { useStockValueReport } from '@/hooks/finance/useReports';
+import { toSinglePage } from '@/hooks/list-queries';
 import { useAccount } from '@/hooks/useAccount';
+import { calculateSharePct, formatWholeAmount } from '@/lib/figures';
 import { formatAmount, formatMoney, formatNumber, formatPercent } from '@/lib/numbers';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import { exportStockValue, type StockValueReport } from '@/services/generated';
@@ -43,7 +43,7 @@ export default function StockValueScreen() {
               `${formatQuantity(row.onHand, row.unit)} × ${formatNumber(row.avgCost, 4, 2)}`,
             )}
             amount={formatAmount(row.stockValue, baseCurrency)}
-            detail={formatPercent(calculateShare(row.stockValue, report?.totalAmount ?? 0))}
+            detail={formatPercent(calculateSharePct(row.stockValue, report?.totalAmount ?? 0))}
             onPress={() => router.push(`/stock/${row.materialId}`)}
           />
         )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
 import { LetterOfCreditForm } from '@/components/letters-of-credit/LetterOfCreditForm';
-import { useLetterOfCredit } from '@/hooks/trade/useTradeRecords';
+import { useLetterOfCredit } from '@/hooks/letters-of-credit/useLettersOfCredit';
 
 export default function EditLetterOfCreditScreen() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { CreditActionBar } from '@/components/letters-of-credit/CreditActionBar';
 import { LetterOfCreditDetail } from '@/components/letters-of-credit/LetterOfCreditDetail';
-import { useLetterOfCredit } from '@/hooks/trade/useTradeRecords';
+import { useLetterOfCredit } from '@/hooks/letters-of-credit/useLettersOfCredit';
 import { useApiAction } from '@/hooks/useApiAction';
 import { revertLetterOfCredit } from '@/services/generated';
 

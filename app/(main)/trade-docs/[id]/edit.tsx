@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryView';
-import { goBack } from '@/components/common/Screen';
+import { finishUpdate } from '@/components/form/finish-save';
 import { InvoiceForm } from '@/components/trade/InvoiceForm';
 import { PackingListForm } from '@/components/trade/PackingListForm';
-import { useInvoice, useInvoiceDraft, useTradeDoc } from '@/hooks/trade/useTradeRecords';
+import { useInvoice, useInvoiceDraft, useTradeDoc } from '@/hooks/trade/useTradeDocs';
 import { mergeInvoiceLines } from '@/lib/invoice-prices';
-import { showSnackbar } from '@/services/feedback';
 import { type InvoiceRead, type PackingListRead, type TradeDocUpdate, updateTradeDoc } from '@/services/generated';
 
 export default function EditTradeDocScreen() {
@@ -34,8 +33,7 @@ function TradeDocEditor({ document }: { document: InvoiceRead | PackingListRead 
     title: t('tradeDocs.editDocument', { docNo: original.docNo }),
     onSubmit: async (changes) => {
       await updateTradeDoc({ path: { id: original.id }, body: { ...changes, version: original.version } });
-      showSnackbar(t('common.saved'));
-      goBack();
+      finishUpdate();
     },
   };
   return original.type === 'invoice' ? (

@@ -5,11 +5,11 @@ import { useWindowDimensions } from 'react-native';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { InvoiceDetail } from '@/components/trade/InvoiceDetail';
+import { LetterheadNotice } from '@/components/trade/LetterheadNotice';
 import { PackingListDetail } from '@/components/trade/PackingListDetail';
-import { LetterheadNotice } from '@/components/trade/PreviewScreen';
 import { SendBar } from '@/components/trade/SendBar';
-import { TradeDocActions } from '@/components/trade/TradeDocParts';
-import { useTradeDoc } from '@/hooks/trade/useTradeRecords';
+import { TradeDocActions } from '@/components/trade/TradeDocActions';
+import { useTradeDoc } from '@/hooks/trade/useTradeDocs';
 
 const MIN_WIDTH_FOR_TYPE_IN_TITLE = 375;
 

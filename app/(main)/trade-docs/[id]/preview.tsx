@@ -2,10 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
-import { LetterheadNotice, PreviewScreen } from '@/components/trade/PreviewScreen';
+import { LetterheadNotice } from '@/components/trade/LetterheadNotice';
+import { PreviewScreen } from '@/components/trade/PreviewScreen';
 import { SendBar } from '@/components/trade/SendBar';
 import { useTradeDocPage } from '@/hooks/trade/usePrintouts';
-import { useTradeDoc } from '@/hooks/trade/useTradeRecords';
+import { useTradeDoc } from '@/hooks/trade/useTradeDocs';
 
 export default function TradeDocPreviewScreen() {
   const { t } = useTranslation();

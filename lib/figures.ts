@@ -1,7 +1,7 @@
 import Big, { type BigSource } from 'big.js';
 
-import { formatNumber } from '@/lib/numbers';
-import type { ColorName } from '@/lib/tokens';
+import { formatNumber } from './numbers';
+import type { ColorName } from './tokens';
 
 /** `1,284,500`, for summaries and report tables. */
 export function formatWholeAmount(value: BigSource): string {
@@ -13,6 +13,11 @@ export function getLossColor(value: BigSource): ColorName | undefined {
 }
 
 /** `part` as a percentage of `total`, or zero if the total is not positive. */
-export function calculateShare(part: BigSource, total: BigSource): Big {
+export function calculateSharePct(part: BigSource, total: BigSource): Big {
   return Big(total).gt(0) ? Big(part).times(100).div(total) : Big(0);
+}
+
+/** Returns `part` as a percentage of `whole`, for a progress bar. An empty `whole` is complete. */
+export function calculateProgressPct(part: BigSource, whole: BigSource): number {
+  return Big(whole).eq(0) ? 100 : Big(part).div(whole).times(100).toNumber();
 }

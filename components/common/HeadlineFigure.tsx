@@ -1,12 +1,12 @@
 import type { BigSource } from 'big.js';
 import type { ReactNode } from 'react';
 
-import { HeadlineAmount } from '@/components/common/Metrics';
-import { Column, Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/useAccount';
+import { getLossColor } from '@/lib/figures';
 
-import { getLossColor } from './figures';
+import { HeadlineAmount } from './Metrics';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 interface HeadlineFigureProps {
   label: string;
@@ -17,6 +17,7 @@ interface HeadlineFigureProps {
   accessory?: ReactNode;
 }
 
+/** A card's main amount under its label. A negative amount is red. */
 export function HeadlineFigure({ label, value, currency, accessory }: HeadlineFigureProps) {
   const { baseCurrency } = useAccount().company;
   return (
