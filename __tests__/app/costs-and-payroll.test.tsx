@@ -8,9 +8,10 @@ import OrderProfitScreen from '@/app/(main)/finance/reports/profit';
 import SalesByMonthScreen from '@/app/(main)/finance/reports/sales';
 import StockValueScreen from '@/app/(main)/finance/reports/stock';
 import { OrderCostCard } from '@/components/finance/OrderCostCard';
+import { buildPage } from '@/dev/fakes/api';
 import type { OrderProfitReport, Role, SalesByMonthReport, StockValueReport } from '@/services/generated';
 
-import { buildCostSheet, buildCostSources, buildPayrollRun } from '../fixtures/finance';
+import { buildCostSheet, buildCostSources, buildEntry, buildPayrollRun } from '../fixtures/finance';
 import { buildOrder } from '../fixtures/orders';
 import {
   api,

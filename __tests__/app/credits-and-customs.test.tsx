@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import CustomsContractScreen from '@/app/(main)/customs-contracts/[id]';
 import LetterOfCreditListScreen from '@/app/(main)/letters-of-credit';
@@ -8,8 +8,9 @@ import { getTodayInTimeZone, shiftDate } from '@/lib/dates';
 import type { CustomsContractRead, LetterOfCreditRead } from '@/services/generated';
 
 import { buildCompany } from '../fixtures/account';
+import { buildDeposit } from '../fixtures/finance';
 import { buildCustomsContract, buildCustomsEntry, buildLetterOfCredit } from '../fixtures/trade';
-import { api, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 
 describe('letters of credit', () => {
   function renderCredit(credit: LetterOfCreditRead) {

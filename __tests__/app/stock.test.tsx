@@ -12,6 +12,7 @@ import { buildPage } from '@/dev/fakes/api';
 import type { OrderStockLine, Role, StockReport } from '@/services/generated';
 
 import { buildMaterial } from '../fixtures/base-data';
+import { buildPurchaseOrder } from '../fixtures/purchasing';
 import { buildMovement, buildOrderStockLine, buildStockItem, ORDER_REFERENCE } from '../fixtures/stock';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 

@@ -77,6 +77,7 @@ export function SuggestionList({ search, onClearSearch, onShowDrafts }: Suggesti
       <PagedList
         query={toSinglePage(query, () => groupSuggestionsBySupplier(filterSuggestions(selection.suggestions, search)))}
         layout="custom"
+        getItemType={(item) => item.type}
         renderItem={renderItem}
         empty={{ icon: 'cart-check', title: t('suggestions.emptyTitle'), message: t('suggestions.emptyMessage') }}
         onClearFilters={selection.suggestions.length > 0 && onClearSearch}

@@ -1,9 +1,9 @@
 import type { ApiUser } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 function getEntryRoute(query: string, suffix = '') {
-  return async (user: ApiUser) =>
-    `/finance/entries/${(await user.get(`/ledger-entries?${query}`)).items[0].id}${suffix}`;
+  return buildRecordRoute(`/ledger-entries?${query}`, `/finance/entries/{id}${suffix}`);
 }
 
 async function getDraftRun(user: ApiUser) {
@@ -60,10 +60,10 @@ captureScreen('finance-report-shipments', async (user) => {
 });
 captureScreen('finance-report-profit', '/finance/reports/profit');
 captureScreen('finance-report-stock', '/finance/reports/stock');
-captureScreen('finance-cost-card', async (user) => `/orders/${(await user.get('/orders?search=45001')).items[0].id}`, {
+captureScreen('finance-cost-card', buildRecordRoute('/orders?search=45001', '/orders/{id}'), {
   prepare: (app, t) => app.getButton(t('costs.add')).scrollIntoViewIfNeeded(),
 });
 captureScreen(
   'finance-customer-receivables',
-  async (user) => `/finance/receivables?partyId=${(await user.get('/parties?search=Maison')).items[0].id}`,
+  buildRecordRoute('/parties?search=Maison', '/finance/receivables?partyId={id}'),
 );

@@ -1,13 +1,8 @@
 import { type ApiUser, getDate } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
-async function findOrderId(user: ApiUser) {
-  return (await user.get('/orders?search=45001')).items[0].id;
-}
-
-async function getFormRoute(user: ApiUser) {
-  return `/production/new?orderId=${await findOrderId(user)}`;
-}
+const ORDERS = '/orders?search=45001';
 
 async function createEmptyOrderFormRoute({ post }: ApiUser) {
   const customer = await post('/parties', {
@@ -34,7 +29,7 @@ captureScreen('production-record', '/production?view=records', {
   prepare: (app) => app.tap(app.getText('徐晓红').first()),
 });
 captureScreen('production-worker-records', '/production?view=worker', { prepare: (app) => app.tapText('黄小梅') });
-captureScreen('production-new', getFormRoute, {
+captureScreen('production-new', buildRecordRoute(ORDERS, '/production/new?orderId={id}'), {
   prepare: async (app, t) => {
     await app.tapButton(t('processes.sewing'));
     await app.choose(t('production.worker'), '张秀英');
@@ -51,7 +46,7 @@ captureScreen('production-saved', createEmptyOrderFormRoute, {
     await app.expectText('40%');
   },
 });
-captureScreen('production-order-card', async (user) => `/orders/${await findOrderId(user)}`, {
+captureScreen('production-order-card', buildRecordRoute(ORDERS, '/orders/{id}'), {
   user: 'production',
   height: 1200,
 });

@@ -1,17 +1,15 @@
-import type { ApiUser } from '../support/api';
 import type { App } from '../support/app';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const KNIT_MILL = '柯桥针织面料厂';
 
 function getPurchaseOrderRoute(filter: string, suffix = '') {
-  return async (user: ApiUser) =>
-    `/purchase-orders/${(await user.get(`/purchase-orders?${filter}`)).items[0].id}${suffix}`;
+  return buildRecordRoute(`/purchase-orders?${filter}`, `/purchase-orders/{id}${suffix}`);
 }
 
 function getMaterialsRoute(customerPoNo: string) {
-  return async (user: ApiUser) =>
-    `/orders/${(await user.get(`/orders?search=${customerPoNo}`)).items[0].id}?tab=materials`;
+  return buildRecordRoute(`/orders?search=${customerPoNo}`, '/orders/{id}?tab=materials');
 }
 
 function selectKnitMill(app: App) {
@@ -35,6 +33,7 @@ captureScreen('purchase-order-reverse', getPurchaseOrderRoute('status=partly_rec
   user: 'warehouse',
   prepare: (app, t) => app.tapButton(t('receipts.reverse')),
 });
+captureScreen('purchase-order-edit', getPurchaseOrderRoute('status=draft', '/edit'), { user: 'buyer' });
 captureScreen('purchase-order-new', '/purchase-orders/new', {
   user: 'buyer',
   height: 1100,

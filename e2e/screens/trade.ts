@@ -1,13 +1,6 @@
-import type { ApiUser } from '../support/api';
+import { type ApiUser, getDate } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
-
-async function findFirst(user: ApiUser, url: string) {
-  return (await user.get(url)).items[0];
-}
-
-function routeTo(listUrl: string, buildRoute: (id: string) => string) {
-  return async (user: ApiUser) => buildRoute((await findFirst(user, listUrl)).id);
-}
 
 const INVOICES = '/trade-docs?type=invoice&hasMismatch=false';
 const PACKING_LISTS = '/trade-docs?type=packing_list&hasMismatch=false';
@@ -15,100 +8,81 @@ const MISMATCHES = '/trade-docs?type=packing_list&hasMismatch=true';
 const OPEN_CONTRACTS = '/customs-contracts?status=open';
 const ORDERS = '/orders?search=45001';
 
-captureScreen(
-  'print-proforma',
-  routeTo(ORDERS, (id) => `/orders/${id}/proforma`),
-);
-captureScreen(
-  'print-status-report',
-  routeTo(ORDERS, (id) => `/orders/${id}/status-report`),
-);
+async function createOrderId({ post }: ApiUser): Promise<string> {
+  const customer = await post('/parties', { type: 'customer', name: 'Nordvik Apparel', currency: 'CNY' });
+  const lines = [{ colour: 'Navy', size: 'M', qty: 1000, unitPrice: '10' }];
+  const order = await post('/orders', { customerId: customer.id, currency: 'CNY', shipDate: getDate(60), lines });
+  return (await post(`/orders/${order.id}/submit`)).id;
+}
+
+async function createInvoiceChoiceRoute(user: ApiUser) {
+  const orderId = await createOrderId(user);
+  for (const qty of [600, 400]) {
+    const lines = [{ colour: 'Navy', size: 'M', qty, unitPrice: '10' }];
+    await user.post('/trade-docs', { type: 'invoice', orderId, lines });
+  }
+  return `/trade-docs/new-packing-list?orderId=${orderId}`;
+}
+
+async function createPaidCreditRoute(user: ApiUser) {
+  const money = { orderId: await createOrderId(user), amount: '10000', currency: 'CNY' };
+  const dates = { latestShipDate: getDate(60), expiry: getDate(81) };
+  const { id } = await user.post('/letters-of-credit', { lcNo: 'LC-778', ...money, ...dates });
+  await user.post(`/letters-of-credit/${id}/present`, {});
+  await user.post(`/letters-of-credit/${id}/pay`, {});
+  await user.post('/ledger-entries', { kind: 'cash_in', ...money });
+  return `/letters-of-credit/${id}`;
+}
+
+captureScreen('print-proforma', buildRecordRoute(ORDERS, '/orders/{id}/proforma'));
+captureScreen('print-status-report', buildRecordRoute(ORDERS, '/orders/{id}/status-report'));
 captureScreen(
   'print-purchase-order',
-  routeTo('/purchase-orders?status=ordered', (id) => `/purchase-orders/${id}/print`),
+  buildRecordRoute('/purchase-orders?status=ordered', '/purchase-orders/{id}/print'),
 );
-captureScreen(
-  'print-mismatch',
-  routeTo(MISMATCHES, (id) => `/trade-docs/${id}/preview`),
-);
+captureScreen('print-mismatch', buildRecordRoute(MISMATCHES, '/trade-docs/{id}/preview'));
 
 captureScreen('trade-docs', '/trade-docs');
 captureScreen('trade-docs-empty', '/trade-docs', { user: 'new_company' });
-captureScreen(
-  'trade-invoice',
-  routeTo(INVOICES, (id) => `/trade-docs/${id}`),
-  { height: 1300 },
-);
-captureScreen(
-  'trade-invoice-email',
-  routeTo(INVOICES, (id) => `/trade-docs/${id}`),
-  { prepare: (app, t) => app.tapButton(t('tradeDocs.email')) },
-);
+captureScreen('trade-invoice', buildRecordRoute(INVOICES, '/trade-docs/{id}'), { height: 1300 });
+captureScreen('trade-invoice-email', buildRecordRoute(INVOICES, '/trade-docs/{id}'), {
+  prepare: (app, t) => app.tapButton(t('tradeDocs.email')),
+});
 captureScreen('trade-invoice-order', '/trade-docs/new-invoice');
-captureScreen(
-  'trade-invoice-new',
-  routeTo(ORDERS, (id) => `/trade-docs/new-invoice?orderId=${id}`),
-  { height: 1300 },
-);
-captureScreen(
-  'trade-packing-list',
-  routeTo(MISMATCHES, (id) => `/trade-docs/${id}`),
-);
-captureScreen(
-  'trade-packing-list-new',
-  routeTo(INVOICES, (id) => `/trade-docs/new-packing-list?invoiceId=${id}`),
-);
-captureScreen(
-  'trade-packing-list-edit',
-  routeTo(PACKING_LISTS, (id) => `/trade-docs/${id}/edit`),
-);
-captureScreen(
-  'trade-pack-by-size',
-  routeTo(MISMATCHES, (id) => `/trade-docs/${id}/edit?pack=true`),
-);
-captureScreen(
-  'trade-carton-range',
-  routeTo(PACKING_LISTS, (id) => `/trade-docs/${id}/edit?range=0`),
-);
+captureScreen('trade-invoice-new', buildRecordRoute(ORDERS, '/trade-docs/new-invoice?orderId={id}'), { height: 1300 });
+captureScreen('trade-invoice-edit', buildRecordRoute(INVOICES, '/trade-docs/{id}/edit'));
+captureScreen('trade-invoice-choice', createInvoiceChoiceRoute, { user: 'new_company' });
+captureScreen('trade-packing-list', buildRecordRoute(MISMATCHES, '/trade-docs/{id}'));
+captureScreen('trade-packing-list-new', buildRecordRoute(INVOICES, '/trade-docs/new-packing-list?invoiceId={id}'));
+captureScreen('trade-packing-list-edit', buildRecordRoute(PACKING_LISTS, '/trade-docs/{id}/edit'));
+captureScreen('trade-pack-by-size', buildRecordRoute(MISMATCHES, '/trade-docs/{id}/edit?pack=true'));
+captureScreen('trade-carton-range', buildRecordRoute(PACKING_LISTS, '/trade-docs/{id}/edit?range=0'));
 
 captureScreen('credits', '/letters-of-credit');
-captureScreen(
-  'credit',
-  routeTo('/letters-of-credit', (id) => `/letters-of-credit/${id}`),
-);
-captureScreen(
-  'credit-new',
-  routeTo(ORDERS, (id) => `/letters-of-credit/new?orderId=${id}`),
-);
+captureScreen('credit', buildRecordRoute('/letters-of-credit', '/letters-of-credit/{id}'));
+captureScreen('credit-new', buildRecordRoute(ORDERS, '/letters-of-credit/new?orderId={id}'));
 
+captureScreen('credit-edit', buildRecordRoute('/letters-of-credit?status=received', '/letters-of-credit/{id}/edit'), {
+  height: 1300,
+});
+captureScreen('credit-paid', createPaidCreditRoute, { user: 'new_company' });
+
+captureScreen('customs-contract-new', '/customs-contracts/new');
 captureScreen('customs-contracts', '/customs-contracts');
-captureScreen(
-  'customs-contract',
-  routeTo(OPEN_CONTRACTS, (id) => `/customs-contracts/${id}`),
-);
-captureScreen(
-  'customs-entry',
-  routeTo(OPEN_CONTRACTS, (id) => `/customs-contracts/${id}`),
-  { prepare: (app, t) => app.tapButton(t('customs.recordEntry')) },
-);
-captureScreen(
-  'customs-write-off-refused',
-  routeTo(OPEN_CONTRACTS, (id) => `/customs-contracts/${id}`),
-  { prepare: (app, t) => app.tapButton(t('customs.writeOff')) },
-);
-captureScreen(
-  'customs-contract-edit',
-  routeTo(OPEN_CONTRACTS, (id) => `/customs-contracts/${id}/edit`),
-  { height: 1300 },
-);
+captureScreen('customs-contract', buildRecordRoute(OPEN_CONTRACTS, '/customs-contracts/{id}'));
+captureScreen('customs-entry', buildRecordRoute(OPEN_CONTRACTS, '/customs-contracts/{id}'), {
+  prepare: (app, t) => app.tapButton(t('customs.recordEntry')),
+});
+captureScreen('customs-write-off-refused', buildRecordRoute(OPEN_CONTRACTS, '/customs-contracts/{id}'), {
+  prepare: (app, t) => app.tapButton(t('customs.writeOff')),
+});
+captureScreen('customs-contract-edit', buildRecordRoute(OPEN_CONTRACTS, '/customs-contracts/{id}/edit'), {
+  height: 1300,
+});
 
-captureScreen(
-  'trade-order-documents',
-  routeTo('/orders?search=MA-2402', (id) => `/orders/${id}?tab=shipping`),
-  { height: 1300 },
-);
-captureScreen(
-  'trade-order-credit',
-  routeTo('/orders?search=MS-0561', (id) => `/orders/${id}?tab=shipping`),
-  { height: 1300 },
-);
+captureScreen('trade-order-documents', buildRecordRoute('/orders?search=MA-2402', '/orders/{id}?tab=shipping'), {
+  height: 1300,
+});
+captureScreen('trade-order-credit', buildRecordRoute('/orders?search=MS-0561', '/orders/{id}?tab=shipping'), {
+  height: 1300,
+});
