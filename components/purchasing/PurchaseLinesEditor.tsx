@@ -43,7 +43,7 @@ export function PurchaseLinesEditor({ form }: { form: Form<PurchaseOrderValues> 
 
   function createMaterial(): void {
     materialSheet.close();
-    requestNewRecord('material', '/materials/new', addLine);
+    requestNewRecord('materials', '/materials/new', addLine);
   }
 
   return (

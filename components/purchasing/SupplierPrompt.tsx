@@ -28,7 +28,7 @@ function SupplierSheet({ line, purchase }: { line: PurchaseLine; purchase: Sugge
 
   function addSupplier(): void {
     purchase.dismissSupplierPrompt();
-    requestNewRecord('party', '/parties/new?type=supplier', selectSupplier);
+    requestNewRecord('parties', '/parties/new?type=supplier', selectSupplier);
   }
 
   return (
