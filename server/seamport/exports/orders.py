@@ -71,9 +71,7 @@ class Step(NamedTuple):
 
 
 def build_orders_table(session: Session, actor: Actor, query: OrderListQuery) -> ExportTable:
-    totals = list_orders(
-        session, actor, query.model_copy(update={"limit": 1, "cursor": None, "include_totals": True})
-    ).totals
+    totals = list_orders(session, actor, query.model_copy(update={"limit": 1, "include_totals": True})).totals
     assert totals is not None
     validate_row_count(totals.order_count, MAX_ORDERS)
     price_columns = PRICE_COLUMNS if actor.can_read_prices else ()

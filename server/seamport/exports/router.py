@@ -2,10 +2,11 @@ import gc
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query, Request
 
 from seamport.core.actor import Actor
 from seamport.core.database import SessionDep
+from seamport.core.errors import RuleError
 from seamport.core.spreadsheets import WorkbookResponse, write_workbook
 from seamport.exports import finance, orders, stock
 from seamport.exports.tables import ExportTable
@@ -13,6 +14,13 @@ from seamport.identity.dependencies import CurrentActor, FinanceActor
 from seamport.inventory.schemas import StockQuery
 from seamport.reports.schemas import OrderProfitQuery, ReportRangeQuery
 from seamport.tracking.schemas import OrderListQuery
+
+
+async def reject_cursor(request: Request) -> None:
+    """An export takes the query of its list, but always has every page."""
+    if "cursor" in request.query_params:
+        raise RuleError("invalid_cursor", "cursor does not apply to an export", field="cursor")
+
 
 router = APIRouter(prefix="/exports", tags=["exports"], default_response_class=WorkbookResponse)
 
@@ -24,14 +32,14 @@ def build_response(actor: Actor, table: ExportTable) -> WorkbookResponse:
     return WorkbookResponse(content)
 
 
-@router.get("/orders")
+@router.get("/orders", dependencies=[Depends(reject_cursor)])
 def export_orders(
     session: SessionDep, actor: CurrentActor, query: Annotated[OrderListQuery, Query()]
 ) -> WorkbookResponse:
     return build_response(actor, orders.build_orders_table(session, actor, query))
 
 
-@router.get("/stock")
+@router.get("/stock", dependencies=[Depends(reject_cursor)])
 def export_stock(session: SessionDep, actor: CurrentActor, query: Annotated[StockQuery, Query()]) -> WorkbookResponse:
     return build_response(actor, stock.build_stock_table(session, actor, query))
 
@@ -58,7 +66,7 @@ def export_receivables_ageing(session: SessionDep, actor: FinanceActor) -> Workb
     return build_response(actor, finance.build_ageing_table(session, actor))
 
 
-@router.get("/order-profit")
+@router.get("/order-profit", dependencies=[Depends(reject_cursor)])
 def export_order_profit(
     session: SessionDep, actor: FinanceActor, query: Annotated[OrderProfitQuery, Query()]
 ) -> WorkbookResponse:

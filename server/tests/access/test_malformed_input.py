@@ -1,60 +1,89 @@
-"""Replaces each value of each operation's valid request with malformed ones."""
+"""Sends every operation of the OpenAPI document each kind of malformed input."""
 
-from copy import deepcopy
+import json
 from dataclasses import replace
 
-from tests.access.cases import UUID_PATTERN, for_each_case, send_request
-from tests.support.api import generate_id
+import pytest
 
-DATE_LENGTH = len("2027-01-31")
+from seamport.core.body_limit import BYTES_PER_MEGABYTE, MAX_JSON_MEGABYTES, MAX_UPLOAD_MEGABYTES
+from tests.access.cases import OPENAPI_DOCUMENT, ROUTE_CASES, parametrize_cases, send_request
+from tests.access.malformed_values import RequestMutator
+from tests.identity.route_cases import PUBLIC_CASES
+from tests.support.api import get_error
 
-
-def list_malformed_values(value):
-    """Return values that no field of the same kind as `value` may accept."""
-    text = str(value)
-    if isinstance(value, bool):
-        return ["maybe"]
-    if UUID_PATTERN.fullmatch(text):
-        return ["not-a-uuid"]
-    if len(text) == DATE_LENGTH and text[4] == text[7] == "-":
-        return ["9999-12-31", "0001-01-01", "2027-02-30"]
-    if text.replace(".", "", 1).isdigit():
-        return ["NaN", "-1000000", "1e400", 10**30]
-    return ["a\x00b", "x" * 5000]
+ALL_CASES = [*ROUTE_CASES, *PUBLIC_CASES]
+# These name a cause that is not the format of one field.
+CAUSE_CODES = {"not_found", "stale_version", "invalid_credentials"}
 
 
-def iterate_leaves(container):
-    """Yield `(parent, key)` for each scalar in `container`; of a list, only the first item."""
-    for key in container if isinstance(container, dict) else range(min(len(container), 1)):
-        if isinstance(container[key], dict | list):
-            yield from iterate_leaves(container[key])
-        elif container[key] is not None:
-            yield container, key
+def select_cases(media_type):
+    def get_media_types(case):
+        method, path = case.operation.split()
+        return OPENAPI_DOCUMENT["paths"][path][method.lower()].get("requestBody", {}).get("content", {})
+
+    return [case for case in ALL_CASES if media_type in get_media_types(case)]
 
 
-def build_malformed_requests(request):
-    for part in ("query", "json", "form"):
-        values = deepcopy(getattr(request, part)) or {}
-        for parent, key in list(iterate_leaves(values)):
-            valid_value = parent[key]
-            for parent[key] in list_malformed_values(valid_value):
-                yield f"{key}={str(parent[key])[:12]!r}", replace(request, **{part: deepcopy(values)})
-            parent[key] = valid_value
-    for name, value in request.path.items():
-        for malformed_value in ("0", generate_id()) if UUID_PATTERN.fullmatch(value) else ("0",):
-            yield f"{name}={malformed_value}", replace(request, path={**request.path, name: malformed_value})
-    if request.json is not None:
-        yield "a list as the body", replace(request, json=[])
-    if request.files:
-        yield "a file of random bytes", replace(request, files={"file": ("file", bytes(range(256)))})
+for_each_json_case = parametrize_cases(select_cases("application/json"))
+for_each_upload_case = parametrize_cases(select_cases("multipart/form-data"))
 
 
-@for_each_case
-def test_malformed_input_returns_a_4xx_that_names_the_cause(company, case):
-    malformed_requests = list(build_malformed_requests(case.build_request(company)))
+def is_cause_named(response, field):
+    if not response.is_client_error:
+        return False
+    error = response.json()
+    return error["code"] in CAUSE_CODES or field in error["message"] or any(field in path for path in error["fields"])
 
-    responses = {description: send_request(company.admin, case, request) for description, request in malformed_requests}
 
-    unexpected = {key: response.status_code for key, response in responses.items() if not response.is_client_error}
-    assert unexpected == {}
-    assert all(response.json()["code"] != "value_out_of_range" for response in responses.values())
+def send_json_text(company, case, request, text):
+    method, path = case.operation.split()
+    headers = {"Authorization": f"Bearer {company.admin.token}", "Content-Type": "application/json"}
+    return company.client.request(method, path.format(**request.path), content=text, headers=headers)
+
+
+@pytest.mark.usefixtures("reset_rate_limits")
+@parametrize_cases(ALL_CASES)
+def test_malformed_field_returns_a_4xx_that_names_the_cause(company, case):
+    mutations = RequestMutator(OPENAPI_DOCUMENT).mutate_request(case.operation, case.build_request(company))
+
+    responses = [(field, value, send_request(company.admin, case, request)) for field, value, request in mutations]
+
+    assert [
+        f"{field}={str(value)[:12]!r} returned {response.status_code} {response.text[:100]}"
+        for field, value, response in responses
+        if not is_cause_named(response, field)
+    ] == []
+
+
+@for_each_json_case
+def test_malformed_json_body_returns_a_4xx(company, case):
+    request = case.build_request(company)
+    texts = {"truncated": '{"a":', "list": "[]", "oversized": " " * (MAX_JSON_MEGABYTES * BYTES_PER_MEGABYTE + 1)}
+
+    errors = {name: get_error(send_json_text(company, case, request, text)) for name, text in texts.items()}
+
+    invalid = (422, "validation_failed")
+    assert errors == {"truncated": invalid, "list": invalid, "oversized": (413, "body_too_large")}
+
+
+@for_each_json_case
+def test_value_that_json_cannot_return_is_not_a_server_error(company, case):
+    request = case.build_request(company)
+    body = request.json or {}
+    bodies = [{**body, name: value} for name in body for value in (float("nan"), "\ud800")]
+
+    responses = [send_json_text(company, case, request, json.dumps(body)) for body in [*bodies, {**body, "\ud800": 1}]]
+
+    assert [response.text for response in responses if response.is_server_error] == []
+
+
+@for_each_upload_case
+@pytest.mark.parametrize(
+    ("content", "expected_status"),
+    [(bytes(range(256)), 422), (b"", 422), (bytes(MAX_UPLOAD_MEGABYTES * BYTES_PER_MEGABYTE + 1), 413)],
+    ids=["binary", "empty", "oversized"],
+)
+def test_malformed_file_returns_a_4xx(company, case, content, expected_status):
+    request = replace(case.build_request(company), files={"file": ("file", content)})
+
+    assert send_request(company.admin, case, request).status_code == expected_status

@@ -6,19 +6,13 @@ from dataclasses import replace
 
 import pytest
 
-from tests.access.cases import ROUTE_CASES, UUID_PATTERN, for_each_case, send_request
+from tests.access.cases import ROUTE_CASES, UUID_PATTERN, parametrize_cases, send_request
+from tests.identity.route_cases import PUBLIC_CASES
 from tests.support.api import ROLES, ApiCompany, generate_id, get_error
 from tests.support.route_case import RouteRequest
 
-PUBLIC_OPERATIONS = {
-    "GET /health",
-    "HEAD /health",
-    "POST /auth/register",
-    "POST /auth/login",
-    "POST /auth/join",
-    "POST /auth/forgot-password",
-    "POST /auth/reset-password",
-}
+HEALTH_OPERATIONS = {"GET /health", "HEAD /health"}
+for_each_case = parametrize_cases(ROUTE_CASES)
 
 
 def build_unknown_id_request(case):
@@ -45,7 +39,7 @@ def staffed_company(client):
 def test_every_operation_is_public_or_has_a_case(app):
     operations = {f"{method.upper()} {path}" for path, item in app.openapi()["paths"].items() for method in item}
 
-    assert operations == PUBLIC_OPERATIONS | {case.operation for case in ROUTE_CASES}
+    assert operations == HEALTH_OPERATIONS | {case.operation for case in [*PUBLIC_CASES, *ROUTE_CASES]}
 
 
 @for_each_case

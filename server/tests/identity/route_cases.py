@@ -1,4 +1,4 @@
-from tests.support.api import PASSWORD
+from tests.support.api import PASSWORD, build_join_request, build_registration
 from tests.support.route_case import (
     ADMIN,
     ALL_ROLES,
@@ -19,6 +19,29 @@ def create_colleague(company):
     return {"id": company.get_user("sales").id}
 
 
+def build_join(company):
+    return RouteRequest(json=build_join_request(create_invite(company)["code"]))
+
+
+def build_login(company):
+    return RouteRequest(json={"email": company.admin.email, "password": PASSWORD})
+
+
+def build_password_reset(company):
+    code = company.admin.post(f"/users/{company.admin.id}/sign-in-code")["code"]
+    return RouteRequest(json={"email": company.admin.email, "code": code, "password": "another password"})
+
+
+# These need no token.
+PUBLIC_CASES = [
+    RouteCase("POST /auth/register", ALL_ROLES, lambda company: RouteRequest(json=build_registration())),
+    RouteCase("POST /auth/login", ALL_ROLES, build_login),
+    RouteCase("POST /auth/join", ALL_ROLES, build_join),
+    RouteCase(
+        "POST /auth/forgot-password", ALL_ROLES, lambda company: RouteRequest(json={"email": company.admin.email})
+    ),
+    RouteCase("POST /auth/reset-password", ALL_ROLES, build_password_reset),
+]
 ROUTE_CASES = [
     RouteCase("GET /auth/me", ALL_ROLES),
     RouteCase("PATCH /auth/me", ALL_ROLES, lambda company: RouteRequest(json={"language": "zh"})),
