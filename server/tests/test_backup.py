@@ -1,6 +1,14 @@
-import subprocess
+"""Dumps the demo company with pg_dump, restores it to an empty database and compares the two."""
 
+import subprocess
+from contextlib import contextmanager
+from io import BytesIO
+
+import psycopg
+import pytest
 from fastapi.testclient import TestClient
+from PIL import Image
+from psycopg import sql
 
 from dev.databases import create_temporary_database
 from dev.demo.company import LOGINS
@@ -9,42 +17,67 @@ from dev.mailers import FakeMailer
 from dev.push_gateways import FakePushGateway
 from dev.settings import build_disposable_settings
 from seamport.app import create_app
+from seamport.tables import load_metadata
 from tests.support.api import ApiUser, parse_success
 
-LIST_PATHS = (
-    "/orders",
-    "/samples",
-    "/stock",
-    "/purchase-orders",
-    "/ledger-entries",
-    "/production-records",
-    "/trade-docs",
-)
+
+@pytest.fixture(scope="module")
+def source_url():
+    with create_temporary_database("source") as database_url:
+        seed_demo_company(build_disposable_settings(database_url))
+        yield database_url
 
 
-def read_company(database_url):
-    """Return what the demo administrator sees: the main lists and each sample's cover photo."""
+@pytest.fixture
+def restored_url(source_url):
+    dump = subprocess.run(["pg_dump", "--format=custom", source_url], check=True, capture_output=True).stdout
+    with create_temporary_database("restored", migrate=False) as database_url:
+        subprocess.run(["pg_restore", "--no-owner", "--dbname", database_url], input=dump, check=True)
+        yield database_url
+
+
+@contextmanager
+def log_in_as_administrator(database_url):
     app = create_app(build_disposable_settings(database_url), FakePushGateway(), FakeMailer(), run_deadline_timer=False)
     with TestClient(app) as client:
         login = {"email": LOGINS["users"][0]["email"], "password": LOGINS["password"]}
-        admin = ApiUser(client, parse_success(client.post("/auth/login", json=login)))
-        lists = {path: admin.list_items(path) for path in LIST_PATHS}
-        photos = [
-            admin.request("GET", f"/sample-photos/{sample['coverPhotoId']}").content for sample in lists["/samples"]
-        ]
-    return {**lists, "photos": photos}
+        yield ApiUser(client, parse_success(client.post("/auth/login", json=login)))
 
 
-def test_pg_dump_restored_to_an_empty_database_gives_the_same_company():
-    with (
-        create_temporary_database("source") as source_url,
-        create_temporary_database("restored", migrate=False) as restored_url,
-    ):
-        seed_demo_company(build_disposable_settings(source_url))
-        dump = subprocess.run(["pg_dump", "--format=custom", source_url], check=True, capture_output=True).stdout
+def read_tables(database_url):
+    query = sql.SQL("SELECT record::text FROM {} AS record ORDER BY 1")
+    with psycopg.connect(database_url) as connection:
+        return {
+            name: connection.execute(query.format(sql.Identifier(name))).fetchall()
+            for name in [*load_metadata().tables, "alembic_version"]
+        }
 
-        subprocess.run(["pg_restore", "--no-owner", "--dbname", restored_url], input=dump, check=True)
 
-        source_company = read_company(source_url)
-        assert all(source_company.values())
-        assert read_company(restored_url) == source_company
+def download_photos(database_url):
+    with log_in_as_administrator(database_url) as admin:
+        samples = [admin.get(f"/samples/{sample['id']}") for sample in admin.list_items("/samples")]
+        photo_ids = [photo_id for sample in samples for photo_id in sample["photos"]]
+        return [admin.request("GET", f"/sample-photos/{photo_id}").content for photo_id in photo_ids]
+
+
+def test_restored_database_has_every_row_of_every_table(source_url, restored_url):
+    source_tables = read_tables(source_url)
+
+    assert source_tables["sales_orders"]
+    assert read_tables(restored_url) == source_tables
+
+
+def test_restored_server_serves_every_photo(source_url, restored_url):
+    photos = download_photos(restored_url)
+
+    assert {Image.open(BytesIO(photo)).format for photo in photos} == {"JPEG"}
+    assert photos == download_photos(source_url)
+
+
+def test_restored_server_continues_the_history_of_an_order(restored_url):
+    with log_in_as_administrator(restored_url) as admin:
+        path = f"/orders/{admin.list_items('/orders')[0]['id']}"
+
+        comment = admin.post(f"{path}/comments", {"text": "Written after the restore"})
+
+        assert admin.list_items(f"{path}/activity")[0] == comment
