@@ -42,7 +42,8 @@ def find_latest_approval(session: Session, actor: Actor, entity_id: UUID) -> App
     """Return the pending approval of `entity_id` or, if there is none, its most recent one."""
     statement = select_records(actor, Approval).where(Approval.entity_id == entity_id)
     ordering = (col(Approval.status) != ApprovalStatus.PENDING, col(Approval.created_at).desc())
-    return session.exec(statement.order_by(*ordering).limit(1)).first()
+    # The session may hold the approval as it was before the caller locked the document.
+    return session.exec(statement.order_by(*ordering).limit(1).execution_options(populate_existing=True)).first()
 
 
 def can_withdraw_approval(actor: Actor, approval: Approval | None) -> bool:

@@ -1,10 +1,23 @@
 from functools import partial
+from uuid import UUID
 
 import pytest
 
+from seamport.approvals.models import Approval
+from seamport.core.errors import ConflictError
+from seamport.identity.authentication import build_actor
+from seamport.identity.models import Company, User
+from seamport.workflows.approvals import withdraw_request
 from tests.approvals.factories import approve_request, create_approval, reject_request, request_decision
 from tests.purchasing.factories import create_pending_purchase_order
-from tests.sales_orders.factories import build_line, create_order, create_pending_order, read_order
+from tests.sales_orders.factories import (
+    amend_order,
+    build_line,
+    create_confirmed_order,
+    create_order,
+    create_pending_order,
+    read_order,
+)
 from tests.support.api import get_error, run_concurrently
 
 
@@ -116,6 +129,18 @@ def test_withdrawn_request_cannot_be_decided(company):
     company.get_user("sales").post(f"/approvals/{approval['id']}/withdraw")
 
     assert get_error(request_decision(company.admin, approval)) == (409, "approval_not_pending")
+
+
+def test_amendment_approved_while_its_withdrawal_waits_for_the_lock_is_not_withdrawn(company, session):
+    amend_order(company, create_confirmed_order(company), lines=[build_line(qty=6000)])
+    [pending] = company.admin.list_items("/approvals")
+    requester = session.get_one(User, UUID(pending["requestedBy"]))
+    actor = build_actor(requester, session.get_one(Company, requester.company_id))
+    stale_approval = session.get_one(Approval, UUID(pending["id"]))
+    approve_request(company, pending)
+
+    with pytest.raises(ConflictError, match="no pending approval"):
+        withdraw_request(session, actor, stale_approval.id)
 
 
 @pytest.mark.parametrize(("decision", "expected_status"), [("approved", "ordered"), ("rejected", "draft")])
