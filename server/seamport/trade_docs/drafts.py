@@ -8,16 +8,16 @@ from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
-from seamport.core.errors import RuleError
+from seamport.core.errors import ConflictError, RuleError
 from seamport.core.records import get_record, select_records
 from seamport.letters_of_credit.models import LetterOfCredit
-from seamport.sales_orders.lines import list_lines
+from seamport.sales_orders.lines import Cell, list_lines
 from seamport.sales_orders.models import SalesOrder
 from seamport.sales_orders.schemas import OrderLineInput
 from seamport.samples.models import Sample
 from seamport.shipments.models import Shipment, ShipmentLine
 from seamport.trade_docs.models import TradeDoc, TradeDocType
-from seamport.trade_docs.quantities import Cell, count_invoiced_pieces, parse_invoice_lines
+from seamport.trade_docs.quantities import count_invoiced_pieces, parse_invoice_lines
 from seamport.trade_docs.schemas import InvoiceDraft, InvoiceDraftLine, InvoiceHeader
 from seamport.trade_docs.terms import describe_trade_terms
 
@@ -43,6 +43,8 @@ def build_invoice_draft(session: Session, actor: Actor, order: SalesOrder, shipm
     shipment = get_record(session, actor, Shipment, shipment_id)
     if shipment.order_id != order.id:
         raise RuleError("order_mismatch", f"shipmentId is not a shipment of {order.order_no}", field="shipmentId")
+    if shipment.voided_at:
+        raise ConflictError("already_voided", f"{shipment.shipment_no} is voided", field="shipmentId")
     shipped_lines = session.exec(select_records(actor, ShipmentLine).where(ShipmentLine.shipment_id == shipment.id))
     lines = {(line.colour, line.size): line for line in _build_lines(order_lines, Counter())}
     lines |= {(line.colour, line.size): InvoiceDraftLine.model_validate(line) for line in shipped_lines}

@@ -26,18 +26,20 @@ from seamport.trade_docs.service import record_document_activity
 MAX_MAILS_PER_HOUR = 60
 MAX_FILE_NAME_LENGTH = 120
 PDF_SIGNATURE = b"%PDF-"
+# The email package decodes an RFC 2047 encoded word in a header value, including any line break that it holds.
+ENCODED_WORD_PREFIX = "=?"
 TITLES = {TradeDocType.INVOICE: "Commercial invoice", TradeDocType.PACKING_LIST: "Packing list"}
 
 
-def reject_line_break(value: object) -> object:
-    """Reject a line break before address parsing strips it, because it indicates an attempt to add a header."""
-    if isinstance(value, str) and ("\r" in value or "\n" in value):
-        raise PydanticCustomError("value_error", "recipient must not contain a line break")
+def reject_header_syntax(value: object) -> object:
+    """Reject what could add a header. It runs before address parsing, which would strip a line break."""
+    if isinstance(value, str) and any(text in value for text in ("\r", "\n", ENCODED_WORD_PREFIX)):
+        raise PydanticCustomError("value_error", "recipient must not contain a line break or an encoded word")
     return value
 
 
 class TradeDocEmailRequest(Schema):
-    recipient: Annotated[Email, BeforeValidator(reject_line_break)]
+    recipient: Annotated[Email, BeforeValidator(reject_header_syntax)]
     file: UploadFile
     message: LongText = ""
 
@@ -62,7 +64,7 @@ def prepare_document_mail(
     message = EmailMessage()
     message["To"] = request.recipient
     message["Reply-To"] = get_record(session, actor, User, actor.user_id).email
-    message["Subject"] = " ".join(f"{document_reference} - {company_name}".split())
+    message["Subject"] = _sanitize_header(f"{document_reference} - {company_name}")
     text = request.message or f"Dear Sir or Madam,\n\n{document_reference} is attached."
     message.set_content(f"{text}\n\nBest regards,\n{actor.name}\n{company_name}\n", cte="quoted-printable")
     file_name = _get_attachment_name(request.file.filename, document)
@@ -76,9 +78,13 @@ def record_document_mail(session: Session, actor: Actor, document_id: UUID, reci
     return build_trade_doc_read(session, actor, document)
 
 
+def _sanitize_header(text: str) -> str:
+    return " ".join(text.split()).replace(ENCODED_WORD_PREFIX, "= ?")
+
+
 def _get_attachment_name(uploaded_name: str | None, document: TradeDoc) -> str:
     """Return the uploaded file's base name if it is a usable PDF name, and the document number otherwise."""
     # PureWindowsPath splits on both path separators.
     name = PureWindowsPath(uploaded_name or "").name
     is_usable = name.lower().endswith(".pdf") and name.isprintable() and len(name) <= MAX_FILE_NAME_LENGTH
-    return name if is_usable else f"{document.doc_no}.pdf"
+    return _sanitize_header(name) if is_usable else f"{document.doc_no}.pdf"

@@ -6,14 +6,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from seamport.core.decimals import ZERO, round_amount, round_half_up
+from seamport.sales_orders.lines import Cell
 from seamport.trade_docs.models import TradeDoc
 from seamport.trade_docs.schemas import CartonRange, InvoiceLine, MismatchedCell
 
 MEASURE_PLACES = 3
 CUBIC_CM_PER_CBM = 1_000_000
-
-# (colour, size)
-Cell = tuple[str, str]
 
 
 @dataclass(frozen=True)

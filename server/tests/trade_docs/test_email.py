@@ -10,6 +10,8 @@ from tests.trade_docs.factories import (
     void_trade_doc,
 )
 
+ENCODED_LINE_BREAK = "=?utf-8?q?a=0D=0ABcc=3A_b?="
+
 
 def get_latest_activity(company, document):
     return company.admin.list_items(f"/orders/{document['orderId']}/activity")[0]
@@ -32,6 +34,20 @@ def test_subject_names_the_document_and_the_customer_po(company, mailer):
     assert mailer.messages[0]["Subject"] == "Commercial invoice INV-0001 for PO 45001 B - Test Garments"
 
 
+def test_encoded_word_in_the_customer_po_adds_no_header(company, mailer):
+    invoice = create_invoice(company, create_two_size_order(company, customerPoNo=ENCODED_LINE_BREAK))
+
+    request_document_mail(company.admin, invoice)
+
+    assert b"\nBcc:" not in mailer.messages[0].as_bytes()
+
+
+def test_encoded_word_in_the_file_name_adds_no_header(company, mailer):
+    request_document_mail(company.admin, create_invoice(company), file_name=f"{ENCODED_LINE_BREAK}.pdf")
+
+    assert b"\nBcc:" not in mailer.messages[0].as_bytes()
+
+
 def test_message_attaches_the_uploaded_pdf(company, mailer):
     request_document_mail(company.admin, create_invoice(company))
 
@@ -48,7 +64,7 @@ def test_body_contains_the_typed_message(company, mailer):
 @pytest.mark.parametrize(
     ("file_name", "expected_name"), [("发票.pdf", "发票.pdf"), ("cache/a.pdf", "a.pdf"), ("blob", "INV-0001.pdf")]
 )
-def test_attachment_name(company, mailer, file_name, expected_name):
+def test_attachment_keeps_a_usable_file_name(company, mailer, file_name, expected_name):
     request_document_mail(company.admin, create_invoice(company), file_name=file_name)
 
     [attachment] = mailer.messages[0].iter_attachments()
@@ -85,7 +101,10 @@ def test_no_database_connection_is_held_during_delivery(app, company, mailer, mo
     assert connection_counts == [0]
 
 
-@pytest.mark.parametrize("recipient", ["a@example.com\r\nBcc: b@example.com", "a@example.com\n", "not an address"])
+@pytest.mark.parametrize(
+    "recipient",
+    ["a@example.com\r\nBcc: b@example.com", "a@example.com\n", f"{ENCODED_LINE_BREAK}@example.com", "not an address"],
+)
 def test_invalid_recipient_returns_422(company, recipient):
     response = request_document_mail(company.admin, create_invoice(company), recipient=recipient)
 

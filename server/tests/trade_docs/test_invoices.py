@@ -4,7 +4,7 @@ from tests.base_data.factories import create_customer
 from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.sales_orders.factories import build_line, cancel_order
 from tests.samples.factories import create_sample
-from tests.shipments.factories import create_shipment
+from tests.shipments.factories import create_shipment, void_shipment
 from tests.support.api import generate_id, get_error, run_concurrently
 from tests.trade_docs.factories import (
     build_invoice,
@@ -134,6 +134,13 @@ def test_shipment_of_another_order_returns_422(company):
     response = request_invoice(company, create_two_size_order(company), shipmentId=shipment["id"])
 
     assert get_error(response) == (422, "order_mismatch")
+
+
+def test_invoice_for_a_voided_shipment_returns_409(company):
+    order = create_two_size_order(company)
+    shipment = void_shipment(company, create_shipment(company, order))
+
+    assert get_error(request_invoice(company, order, shipmentId=shipment["id"])) == (409, "already_voided")
 
 
 def test_invoice_on_a_cancelled_order_returns_409(company):
