@@ -40,7 +40,7 @@ def allocate_payment(session: Session, actor: Actor, payment: LedgerEntry, entry
 def apply_deposit_share(session: Session, actor: Actor, entry: LedgerEntry, document_amount: Decimal) -> None:
     """Apply its document's deposits to the new `entry`, in proportion to its share of the unposted value."""
     document = get_document_key(entry)
-    if document is None or not (deposits := _list_document_deposits(session, document)):
+    if document is None or not (deposits := _list_applicable_deposits(session, document, entry)):
         return
     earlier_amount = session.exec(
         select(func.coalesce(func.sum(LedgerEntry.amount), ZERO))
@@ -57,7 +57,8 @@ def apply_remaining_deposits(session: Session, actor: Actor, document: DocumentK
     kind = EntryKind.RECEIVABLE if document.order_id else EntryKind.PAYABLE
     entries = session.exec(select_open_entries(actor, kind).filter_by(**vars(document))).all()
     for entry in sorted(entries, key=lambda entry: entry.sequence, reverse=True):
-        _apply_deposits(session, actor, _list_document_deposits(session, document), entry, entry.open_amount)
+        deposits = _list_applicable_deposits(session, document, entry)
+        _apply_deposits(session, actor, deposits, entry, entry.open_amount)
 
 
 def void_entry(session: Session, actor: Actor, entry: LedgerEntry, reason: str) -> None:
@@ -94,12 +95,18 @@ def _add_settlement(actor: Actor, entries: Sequence[LedgerEntry], amount: Decima
         update_open_amount(actor, entry)
 
 
-def _list_document_deposits(session: Session, document: DocumentKey) -> Sequence[tuple[LedgerEntry, Decimal]]:
-    """Return each payment that is reserved for `document` with the reserved amount, oldest first."""
+def _list_applicable_deposits(
+    session: Session, document: DocumentKey, entry: LedgerEntry
+) -> Sequence[tuple[LedgerEntry, Decimal]]:
+    """Return each payment that is reserved for `document` with the reserved amount, oldest first.
+
+    A draft can change its party or currency after a deposit, which then cannot settle `entry`.
+    """
     return session.exec(
         select(LedgerEntry, col(Deposit.amount))
         .join(Deposit, col(Deposit.payment_id) == LedgerEntry.id)
         .filter_by(**vars(document))
+        .where(LedgerEntry.party_id == entry.party_id, LedgerEntry.currency == entry.currency)
         .order_by(col(LedgerEntry.date), col(LedgerEntry.sequence))
         .execution_options(populate_existing=True)
     ).all()

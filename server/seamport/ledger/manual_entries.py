@@ -94,7 +94,7 @@ def _create_payment(
     payment = _insert_requested_entry(session, actor, request, references, date, date, category)
     if request.allocations:
         settle_entries(session, actor, payment, request.allocations)
-    elif request.allocations is None and category in SETTLING_CATEGORIES.values():
+    elif request.allocations is None and category in TRADE_CATEGORIES:
         settle_oldest_first(session, actor, payment)
     reserve_deposit(session, payment, get_document_key(payment), payment.open_amount)
     code = "payment_received" if payment.kind is EntryKind.CASH_IN else "deposit_refunded"

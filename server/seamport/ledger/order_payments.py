@@ -14,6 +14,7 @@ from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
 from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
 from seamport.ledger.models import Allocation, Deposit, EntryKind, LedgerEntry
+from seamport.sales_orders.models import SalesOrder
 
 RECEIPT = aliased(LedgerEntry)
 IS_ORDER_RECEIVABLE = (
@@ -44,7 +45,9 @@ SELECT_ALLOCATION_DATES = (
 SELECT_DEPOSITS = (
     select(col(Deposit.order_id), func.sum(Deposit.amount), func.min(LedgerEntry.date))
     .join(LedgerEntry, col(LedgerEntry.id) == Deposit.payment_id)
+    .join(SalesOrder, col(SalesOrder.id) == Deposit.order_id)
     .where(col(Deposit.company_id) == COMPANY_ID, col(Deposit.order_id) == ANY_ORDER_ID)
+    .where(col(LedgerEntry.party_id) == SalesOrder.customer_id, col(LedgerEntry.currency) == SalesOrder.currency)
     .group_by(col(Deposit.order_id))
 )
 

@@ -13,7 +13,7 @@ from seamport.core.records import get_records
 from seamport.ledger.allocations import allocate_payment
 from seamport.ledger.entries import select_open_entries
 from seamport.ledger.formulas import distribute_amount
-from seamport.ledger.models import EntryKind, LedgerEntry
+from seamport.ledger.models import CashCategory, EntryKind, LedgerEntry
 from seamport.ledger.schemas import AllocationInput
 
 SETTLED_KINDS = {EntryKind.CASH_IN: EntryKind.RECEIVABLE, EntryKind.CASH_OUT: EntryKind.PAYABLE}
@@ -21,8 +21,12 @@ REFUNDED_KINDS = {EntryKind.CASH_IN: EntryKind.CASH_OUT, EntryKind.CASH_OUT: Ent
 
 
 def settle_oldest_first(session: Session, actor: Actor, payment: LedgerEntry) -> None:
-    """Allocate `payment` to the open entries of its document, or of its party if it names no document."""
-    statement = select_open_entries(actor, SETTLED_KINDS[payment.kind]).where(
+    """Allocate `payment` to the open entries of its document, or of its party if it names no document.
+
+    A refund is allocated to open payments.
+    """
+    kinds = REFUNDED_KINDS if payment.category is CashCategory.REFUND else SETTLED_KINDS
+    statement = select_open_entries(actor, kinds[payment.kind]).where(
         LedgerEntry.party_id == payment.party_id, LedgerEntry.currency == payment.currency
     )
     if payment.purchase_order_id:

@@ -2,6 +2,8 @@ from decimal import Decimal
 
 import pytest
 
+from tests.base_data.factories import create_customer
+from tests.follow_up.factories import get_tracking
 from tests.ledger.factories import (
     build_allocation,
     build_entry,
@@ -17,7 +19,14 @@ from tests.ledger.factories import (
     void_entry,
 )
 from tests.purchasing.factories import create_placed_purchase_order, receive_purchase_order
-from tests.sales_orders.factories import advance_order, build_line, cancel_order, create_confirmed_order
+from tests.sales_orders.factories import (
+    advance_order,
+    build_line,
+    cancel_order,
+    create_confirmed_order,
+    create_order,
+    update_order,
+)
 from tests.shipments.factories import create_shipment, void_shipment
 from tests.support.api import get_error
 
@@ -26,6 +35,18 @@ from tests.support.api import get_error
 def order(company):
     """An order of 1,000 pieces worth CNY 10,000."""
     return create_confirmed_order(company)
+
+
+@pytest.fixture(params=["customer", "currency"])
+def order_changed_after_its_deposit(request, company):
+    """An order worth 1,000 that took a deposit of 300 as a draft, and then changed its customer or its currency."""
+    draft = create_order(company, lines=[build_line(unitPrice="1")])
+    create_deposit(company, draft, 300)
+    if request.param == "customer":
+        update_order(company, draft, customerId=create_customer(company)["id"])
+    else:
+        update_order(company, draft, currency="USD", exchangeRate="7.10")
+    return company.admin.post(f"/orders/{draft['id']}/submit")
 
 
 def list_deposits(company, payment):
@@ -157,6 +178,15 @@ def test_refund_reduces_the_deposit(company, order):
     assert list_deposits(company, deposit) == {order["id"]: 2000}
 
 
+def test_refund_without_allocations_returns_the_deposit_of_its_order(company, order):
+    other_order = create_confirmed_order(company, customerId=order["customerId"])
+    deposits = [create_deposit(company, other_order, 3000), create_deposit(company, order, 3000)]
+
+    create_entry(company, "cash_out", 1000, partyId=order["customerId"], orderId=order["id"])
+
+    assert [get_open_amount(company, deposit) for deposit in deposits] == [3000, 2000]
+
+
 def test_refund_above_the_deposit_is_refused(company, order):
     request = build_payment(create_deposit(company, order, 3000), "3000.01")
 
@@ -224,3 +254,14 @@ def test_deposit_in_another_currency_than_its_order_is_refused(company, order):
     request = build_entry("cash_in", 100, orderId=order["id"], currency="USD", exchangeRate="7.10")
 
     assert get_error(company.admin.request("POST", "/ledger-entries", request)) == (422, "ledger_currency_mismatch")
+
+
+@pytest.mark.parametrize("is_final", [False, True])
+def test_deposit_does_not_settle_another_party_or_currency(company, order_changed_after_its_deposit, is_final):
+    create_shipment(company, order_changed_after_its_deposit, isFinal=is_final)
+
+    assert list_open_amounts(company) == [1000]
+
+
+def test_deposit_of_another_party_or_currency_does_not_count_as_paid(company, order_changed_after_its_deposit):
+    assert Decimal(get_tracking(company, order_changed_after_its_deposit)["payment"]["paidAmount"]) == 0

@@ -21,7 +21,7 @@ class LedgerDriver:
         terms = {"customerId": self.customer["id"], "currency": "USD", "lines": [build_line(unitPrice="1.005")]}
         self.orders = [create_confirmed_order(company, **terms, exchangeRate=rate) for rate in ("7.10", "7.153")]
 
-    def post(self, path, body):
+    def send_request(self, path, body):
         status_code = self.user.request("POST", path, body).status_code
         assert status_code in (200, 201, 409, 422)
 
@@ -32,10 +32,10 @@ class LedgerDriver:
     def post_entry(self, kind, size, **fields):
         rate = Decimal(7) + Decimal(size) / 1000
         body = build_entry(kind, f"{size}.33", self.customer, currency="USD", exchangeRate=str(rate), **fields)
-        self.post("/ledger-entries", body)
+        self.send_request("/ledger-entries", body)
 
-    def ship(self, index, size):
-        self.post("/shipments", build_shipment(self.orders[index % 2], size, isFinal=index > 7))
+    def ship_order(self, index, size):
+        self.send_request("/shipments", build_shipment(self.orders[index % 2], size, isFinal=index > 7))
 
     def add_receivable(self, index, size):
         self.post_entry("receivable", size, dueDate=get_date(20 - index * 15))
@@ -49,39 +49,39 @@ class LedgerDriver:
     def pay_or_refund(self, index, size):
         if entry := self.pick_entry(index, status="open"):
             amount = min(Decimal(size), Decimal(entry["openAmount"]))
-            self.post("/ledger-entries", build_payment(entry, amount, exchangeRate="7.2"))
+            self.send_request("/ledger-entries", build_payment(entry, amount, exchangeRate="7.2"))
 
-    def allocate(self, index, size):
+    def allocate_payment(self, index, size):
         payment = self.pick_entry(index, kind="cash_in", status="open")
         if payment and (entry := self.pick_entry(index, kind="receivable", status="open")):
             amount = min(Decimal(size), Decimal(payment["openAmount"]), Decimal(entry["openAmount"]))
             body = {"expectedOpenAmount": payment["openAmount"], "allocations": [build_allocation(entry, amount)]}
-            self.post(f"/ledger-entries/{payment['id']}/allocate", body)
+            self.send_request(f"/ledger-entries/{payment['id']}/allocate", body)
 
     def move_deposit(self, index, size):
         if payment := self.pick_entry(index, kind="cash_in", status="open"):
-            self.post(f"/ledger-entries/{payment['id']}/move-deposit", {"orderId": self.orders[size % 2]["id"]})
+            self.send_request(f"/ledger-entries/{payment['id']}/move-deposit", {"orderId": self.orders[size % 2]["id"]})
 
-    def write_off(self, index, size):
+    def write_off_entry(self, index, size):
         if entry := self.pick_entry(index, kind="receivable", status="open"):
-            self.post(f"/ledger-entries/{entry['id']}/write-off", REASON)
+            self.send_request(f"/ledger-entries/{entry['id']}/write-off", REASON)
 
-    def void(self, index, size):
+    def void_entry(self, index, size):
         if entry := self.pick_entry(index):
             path = f"/shipments/{entry['shipmentId']}" if entry["shipmentId"] else f"/ledger-entries/{entry['id']}"
-            self.post(f"{path}/void", REASON)
+            self.send_request(f"{path}/void", REASON)
 
 
 OPERATIONS = (
-    LedgerDriver.ship,
+    LedgerDriver.ship_order,
     LedgerDriver.add_receivable,
     LedgerDriver.receive_deposit,
     LedgerDriver.receive_payment,
     LedgerDriver.pay_or_refund,
-    LedgerDriver.allocate,
+    LedgerDriver.allocate_payment,
     LedgerDriver.move_deposit,
-    LedgerDriver.write_off,
-    LedgerDriver.void,
+    LedgerDriver.write_off_entry,
+    LedgerDriver.void_entry,
 )
 STEPS = st.tuples(st.sampled_from(OPERATIONS), st.integers(0, 9), st.integers(1, 500))
 

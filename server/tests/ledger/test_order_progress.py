@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.follow_up.factories import get_milestone
 from tests.ledger.factories import create_deposit, list_posted_entries, pay_entry, void_entry, write_off_entry
 from tests.sales_orders.factories import create_confirmed_order
 from tests.shipments.factories import create_shipment
@@ -19,15 +20,10 @@ def receivable(company, order):
     return list_posted_entries(company, "receivable")[0]
 
 
-def get_completed_date(company, order, code):
-    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
-    return next(milestone["completedDate"] for milestone in milestones if milestone["code"] == code)
-
-
 def test_deposit_completes_its_milestone_on_the_date_received(company, order):
     create_deposit(company, order, 3000, date=get_date(-2))
 
-    assert get_completed_date(company, order, "deposit_received") == get_date(-2)
+    assert get_milestone(company, order, "deposit_received")["completedDate"] == get_date(-2)
 
 
 def test_moving_the_deposit_away_reopens_its_milestone(company, order):
@@ -35,13 +31,13 @@ def test_moving_the_deposit_away_reopens_its_milestone(company, order):
 
     company.admin.post(f"/ledger-entries/{deposit['id']}/move-deposit", {})
 
-    assert get_completed_date(company, order, "deposit_received") is None
+    assert get_milestone(company, order, "deposit_received")["completedDate"] is None
 
 
 def test_settling_the_last_receivable_completes_the_balance_milestone(company, order, receivable):
     pay_entry(company, receivable)
 
-    assert get_completed_date(company, order, "balance_received") == get_date()
+    assert get_milestone(company, order, "balance_received")["completedDate"] == get_date()
 
 
 def test_writing_off_the_rest_completes_the_balance_milestone(company, order, receivable):
@@ -49,13 +45,13 @@ def test_writing_off_the_rest_completes_the_balance_milestone(company, order, re
 
     write_off_entry(company, receivable)
 
-    assert get_completed_date(company, order, "balance_received") == get_date()
+    assert get_milestone(company, order, "balance_received")["completedDate"] == get_date()
 
 
 def test_voiding_the_payment_reopens_the_balance_milestone(company, order, receivable):
     void_entry(company, pay_entry(company, receivable))
 
-    assert get_completed_date(company, order, "balance_received") is None
+    assert get_milestone(company, order, "balance_received")["completedDate"] is None
 
 
 def test_payment_that_names_no_order_appears_in_the_history_of_the_order_it_settles(company, order, receivable):
