@@ -8,9 +8,10 @@ from sqlmodel import Session
 from dev.demo.context import TIME_ZONE, Demo
 from seamport.core.settings import Settings
 from seamport.identity.authentication import build_actor
+from seamport.identity.companies import update_company
+from seamport.identity.invites import create_invite, join_company
 from seamport.identity.models import Company
 from seamport.identity.schemas import CompanyUpdate, InviteCreate, JoinRequest, RegisterRequest
-from seamport.identity.service import create_invite, join_company, update_company
 from seamport.workflows.companies import register_company
 
 LOGINS = json.loads(Path(__file__).with_name("logins.json").read_text(encoding="utf-8"))

@@ -9,7 +9,8 @@ from seamport.core.database import SessionDep
 from seamport.core.dependencies import MailerDep, SettingsDep
 from seamport.core.rate_limits import consume_attempt, refund_attempt
 from seamport.core.records import get_record
-from seamport.identity import authentication, service
+from seamport.identity import authentication, invites, service
+from seamport.identity.credentials import generate_code, hash_secret
 from seamport.identity.dependencies import CurrentActor
 from seamport.identity.models import User
 from seamport.identity.schemas import (
@@ -65,7 +66,7 @@ def login(session: SessionDep, settings: SettingsDep, request: Request, body: Lo
 @router.post("/join", status_code=201)
 def join_company(session: SessionDep, settings: SettingsDep, request: Request, body: JoinRequest) -> SessionRead:
     with limit_failed_attempts(session, request, f"join:{body.email}"):
-        user = service.join_company(session, settings, body)
+        user = invites.join_company(session, settings, body)
     return authentication.start_session(session, settings, user)
 
 
@@ -78,6 +79,9 @@ def request_sign_in_code(
     if user := authentication.lock_active_user(session, body.email):
         sign_in_code = authentication.issue_sign_in_code(settings, user)
         tasks.add_task(send_sign_in_code, mailer, user.email, user.language, sign_in_code.code)
+    else:
+        # Takes as long as issuing a code, so that the response time does not reveal unknown accounts.
+        hash_secret(generate_code(), settings.password_hash_rounds)
 
 
 @router.post("/reset-password")

@@ -9,7 +9,7 @@ from seamport.core.dependencies import SettingsDep
 from seamport.core.exchange_rates import get_last_exchange_rates
 from seamport.core.pagination import ListQuery, Page
 from seamport.core.records import get_record
-from seamport.identity import authentication, service
+from seamport.identity import authentication, companies, invites, service
 from seamport.identity.dependencies import AdminActor, CurrentActor
 from seamport.identity.models import User
 from seamport.identity.schemas import (
@@ -29,7 +29,7 @@ router = APIRouter(tags=["identity"])
 
 @router.get("/company")
 def get_company(session: SessionDep, actor: CurrentActor) -> CompanyRead:
-    return CompanyRead.model_validate(service.get_company(session, actor))
+    return CompanyRead.model_validate(companies.get_company(session, actor))
 
 
 @router.patch("/company")
@@ -65,14 +65,14 @@ def issue_sign_in_code(session: SessionDep, settings: SettingsDep, actor: AdminA
 
 @router.post("/invites", status_code=201)
 def create_invite(session: SessionDep, actor: AdminActor, body: InviteCreate) -> InviteRead:
-    return InviteRead.model_validate(service.create_invite(session, actor, body))
+    return InviteRead.model_validate(invites.create_invite(session, actor, body))
 
 
 @router.get("/invites")
 def list_invites(session: SessionDep, actor: AdminActor, query: Annotated[ListQuery, Query()]) -> Page[InviteRead]:
-    return service.list_open_invites(session, actor, query)
+    return invites.list_open_invites(session, actor, query)
 
 
 @router.post("/invites/{id}/revoke")
 def revoke_invite(session: SessionDep, actor: AdminActor, id: UUID) -> InviteRead:
-    return InviteRead.model_validate(service.revoke_invite(session, actor, id))
+    return InviteRead.model_validate(invites.revoke_invite(session, actor, id))

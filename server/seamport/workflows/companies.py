@@ -8,9 +8,9 @@ from seamport.core.models import DocumentCounter
 from seamport.core.records import select_records
 from seamport.core.settings import Settings
 from seamport.identity.authentication import build_actor
+from seamport.identity.companies import create_company, update_company
 from seamport.identity.models import Company, User
 from seamport.identity.schemas import CompanyUpdate, RegisterRequest
-from seamport.identity.service import create_company, update_company
 from seamport.inventory.models import StockMovement
 
 

@@ -9,18 +9,18 @@ from tests.sales_orders.factories import create_order
 from tests.support.api import build_registration, get_error, parse_success, run_concurrently
 
 
-def register(client, **overrides):
+def request_registration(client, **overrides):
     return client.post("/auth/register", json=build_registration(**overrides))
 
 
 def test_first_user_becomes_the_administrator(client):
-    session = parse_success(register(client))
+    session = parse_success(request_registration(client))
 
     assert session["user"]["role"] == "admin"
 
 
 def test_new_company_has_the_default_approval_threshold(client):
-    assert parse_success(register(client))["company"]["approvalThreshold"] == "50000"
+    assert parse_success(request_registration(client))["company"]["approvalThreshold"] == "50000"
 
 
 def test_new_company_starts_with_common_sizes_in_order(company):
@@ -32,15 +32,18 @@ def test_new_company_starts_with_common_colours(company):
 
 
 def test_email_is_unique_per_server_ignoring_case_and_spaces(client, company):
-    assert get_error(register(client, email=f" {company.admin.email.upper()} ")) == (422, "email_in_use")
+    assert get_error(request_registration(client, email=f" {company.admin.email.upper()} ")) == (422, "email_in_use")
 
 
 def test_short_password_names_its_field(client):
-    assert register(client, password="short").json()["fields"]["password"]["code"] == "string_too_short"
+    assert request_registration(client, password="short").json()["fields"]["password"]["code"] == "string_too_short"
 
 
 def test_unknown_time_zone_returns_422(client):
-    assert register(client, timeZone="Mars/Olympus").json()["fields"]["timeZone"]["code"] == "unknown_time_zone"
+    assert (
+        request_registration(client, timeZone="Mars/Olympus").json()["fields"]["timeZone"]["code"]
+        == "unknown_time_zone"
+    )
 
 
 def test_closed_server_accepts_exactly_one_company():
@@ -48,7 +51,7 @@ def test_closed_server_accepts_exactly_one_company():
         settings = build_disposable_settings(database_url).model_copy(update={"open_registration": False})
         app = create_app(settings, FakePushGateway(), FakeMailer(), run_deadline_timer=False)
         with TestClient(app) as client:
-            responses = run_concurrently([lambda: register(client)] * 4)
+            responses = run_concurrently([lambda: request_registration(client)] * 4)
 
     assert sorted(response.status_code for response in responses) == [201, 403, 403, 403]
 

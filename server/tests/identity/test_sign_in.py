@@ -1,6 +1,8 @@
 import re
 from datetime import timedelta
+from unittest.mock import patch
 
+import bcrypt
 import time_machine
 
 from seamport.core.clock import get_now
@@ -104,6 +106,21 @@ def test_forgotten_password_for_an_unknown_email_sends_nothing(client, mailer):
     response = client.post("/auth/forgot-password", json={"email": generate_email()})
 
     assert (response.status_code, mailer.messages) == (204, [])
+
+
+def test_forgotten_password_hashes_a_code_for_an_unknown_email_too(client):
+    with patch.object(bcrypt, "hashpw", wraps=bcrypt.hashpw) as hash_function:
+        client.post("/auth/forgot-password", json={"email": generate_email()})
+
+    assert hash_function.call_count == 1
+
+
+def test_fourth_code_request_returns_429(client, company):
+    request = {"email": company.admin.email}
+
+    statuses = [client.post("/auth/forgot-password", json=request).status_code for _ in range(4)]
+
+    assert statuses == [204, 204, 204, 429]
 
 
 def test_sign_in_code_is_single_use(client, company, mailer):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import pytest
 import time_machine
 
 from seamport.core.clock import get_now
@@ -10,7 +11,7 @@ def create_invite(company, role="buyer"):
     return company.admin.post("/invites", {"role": role})
 
 
-def join(client, code):
+def request_join(client, code):
     return client.post("/auth/join", json=build_join_request(code))
 
 
@@ -19,7 +20,7 @@ def request_user_update(administrator, user, **changes):
 
 
 def test_invite_code_carries_its_role_and_company(client, company):
-    session = parse_success(join(client, create_invite(company, "warehouse")["code"]))
+    session = parse_success(request_join(client, create_invite(company, "warehouse")["code"]))
 
     assert (session["user"]["role"], session["company"]["id"]) == ("warehouse", company.id)
 
@@ -27,13 +28,13 @@ def test_invite_code_carries_its_role_and_company(client, company):
 def test_invite_code_is_accepted_as_the_app_displays_it(client, company):
     code = create_invite(company)["code"]
 
-    assert join(client, f" {code[:5]}-{code[5:]} ".lower()).status_code == 201
+    assert request_join(client, f" {code[:5]}-{code[5:]} ".lower()).status_code == 201
 
 
 def test_invite_code_admits_one_of_several_concurrent_users(client, company):
     code = create_invite(company)["code"]
 
-    responses = run_concurrently([lambda: join(client, code)] * 4)
+    responses = run_concurrently([lambda: request_join(client, code)] * 4)
 
     assert sorted(response.status_code for response in responses) == [201, 422, 422, 422]
 
@@ -42,18 +43,30 @@ def test_invite_code_expires_after_7_days(client, company):
     code = create_invite(company)["code"]
 
     with time_machine.travel(get_now() + timedelta(days=7, minutes=1)):
-        assert get_error(join(client, code)) == (422, "invalid_invite_code")
+        assert get_error(request_join(client, code)) == (422, "invalid_invite_code")
 
 
 def test_revoked_invite_code_is_refused(client, company):
     invite = create_invite(company)
     company.admin.post(f"/invites/{invite['id']}/revoke")
 
-    assert get_error(join(client, invite["code"])) == (422, "invalid_invite_code")
+    assert get_error(request_join(client, invite["code"])) == (422, "invalid_invite_code")
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_status"), [({"active": False}, 422), ({"role": "sales"}, 422), ({"role": "admin"}, 201)]
+)
+def test_invite_code_works_only_while_its_issuer_is_an_administrator(client, company, changes, expected_status):
+    issuer = company.add_user("admin")
+    code = issuer.post("/invites", {"role": "admin"})["code"]
+
+    company.update_user(issuer, **changes)
+
+    assert request_join(client, code).status_code == expected_status
 
 
 def test_failed_invite_attempts_are_rate_limited_by_address(client):
-    statuses = [join(client, "WRONGCODE2").status_code for _ in range(101)]
+    statuses = [request_join(client, "WRONGCODE2").status_code for _ in range(101)]
 
     assert statuses[-2:] == [422, 429]
 
