@@ -1,10 +1,11 @@
 """Raises deadline alerts. Each query has an upper date bound only, so a scan also finds what downtime skipped."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
+from sqlalchemy import ARRAY, String, any_, literal
 from sqlmodel import Session, col, func, select
 
 from seamport.base_data.models import Party
@@ -179,7 +180,10 @@ def raise_deadline_alerts(session: Session, company: Company) -> int:
     if not session.exec(select(func.pg_try_advisory_xact_lock(lock_key))).one():
         return 0
     users = session.exec(select(User).where(User.company_id == company.id, col(User.active)))
-    scan = Scan(session, company.id, get_local_date(get_now(), company.time_zone), {u.id: u.role for u in users})
+    today = get_local_date(get_now(), company.time_zone)
+    scan = Scan(session, company.id, today, {user.id: user.role for user in users})
+    deadlines = [deadline for find_deadlines in DEADLINE_FINDERS for deadline in find_deadlines(scan)]
+    raised_alerts = _find_raised_alerts(scan, deadlines)
     notifications = [
         Notification(
             company_id=company.id,
@@ -191,8 +195,17 @@ def raise_deadline_alerts(session: Session, company: Company) -> int:
             ref_id=deadline.ref_id,
             deduplication_key=deadline.deduplication_key,
         )
-        for find_deadlines in DEADLINE_FINDERS
-        for deadline in find_deadlines(scan)
+        for deadline in deadlines
         for recipient_id in deadline.recipient_ids
+        if (recipient_id, deadline.deduplication_key) not in raised_alerts
     ]
     return store_notifications(session, notifications)
+
+
+def _find_raised_alerts(scan: Scan, deadlines: Iterable[Deadline]) -> set[tuple[UUID, str | None]]:
+    """Return the recipient and key of each stored alert. A deadline is found again on every scan until it is met."""
+    keys = literal([deadline.deduplication_key for deadline in deadlines], ARRAY(String))
+    statement = select(col(Notification.user_id), col(Notification.deduplication_key)).where(
+        col(Notification.user_id).in_(scan.active_user_roles), col(Notification.deduplication_key) == any_(keys)
+    )
+    return set(scan.session.exec(statement))

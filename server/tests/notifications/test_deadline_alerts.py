@@ -18,7 +18,8 @@ from seamport.identity.models import Company
 from seamport.notifications.step_names import STEP_NAMES
 from seamport.workflows import deadline_timer
 from seamport.workflows.deadline_alerts import raise_deadline_alerts
-from tests.base_data.factories import create_material
+from tests.customs.factories import create_customs_contract
+from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
 from tests.support.api import ROLES, ApiCompany, get_date, run_concurrently
@@ -37,20 +38,6 @@ def list_alerts(user, kind):
 
 def list_alerted_roles(company, kind):
     return {role for role in ROLES if list_alerts(company.get_user(role), kind)}
-
-
-def create_credit(company, order, *, latest_ship_day, expiry_day):
-    terms = {"latestShipDate": get_date(latest_ship_day), "expiry": get_date(expiry_day)}
-    request = {"lcNo": "LC-1", "orderId": order["id"], "amount": "10000", "currency": "CNY", **terms}
-    return company.admin.post("/letters-of-credit", request)
-
-
-def create_contract(company, *, expiry_day):
-    allowances = {
-        "materialAllowances": [{"materialId": create_material(company)["id"], "qty": "100"}],
-        "productAllowances": [{"styleNo": "P2701", "qty": 80}],
-    }
-    return company.admin.post("/customs-contracts", {"contractNo": "C-1", "expiry": get_date(expiry_day), **allowances})
 
 
 @pytest.mark.parametrize(("ship_day", "expected_count"), [(7, 1), (8, 0)])
@@ -106,8 +93,8 @@ def test_concurrent_scans_raise_an_alert_once(company):
 
 def test_scan_after_three_days_of_downtime_raises_each_alert_once(company):
     order = create_confirmed_order(company, shipDate=get_date(8))
-    create_credit(company, order, latest_ship_day=15, expiry_day=60)
-    create_contract(company, expiry_day=31)
+    create_letter_of_credit(company, order, latestShipDate=get_date(15), expiry=get_date(60))
+    create_customs_contract(company, expiry=get_date(31))
     assign_task(company.admin, company.admin, dueDate=get_date(1))
     run_scan(company)
 
@@ -174,7 +161,9 @@ def test_every_template_step_has_a_name():
 
 @pytest.mark.parametrize(("latest_ship_day", "expiry_day", "expected_count"), [(15, 30, 0), (14, 15, 1), (10, 14, 2)])
 def test_credit_alerts_start_14_days_before_each_date(company, latest_ship_day, expiry_day, expected_count):
-    create_credit(company, create_confirmed_order(company), latest_ship_day=latest_ship_day, expiry_day=expiry_day)
+    create_letter_of_credit(
+        company, create_confirmed_order(company), latestShipDate=get_date(latest_ship_day), expiry=get_date(expiry_day)
+    )
 
     run_scan(company)
 
@@ -183,7 +172,7 @@ def test_credit_alerts_start_14_days_before_each_date(company, latest_ship_day, 
 
 def test_shipped_order_raises_no_latest_shipment_alert(company):
     order = create_confirmed_order(company)
-    create_credit(company, order, latest_ship_day=5, expiry_day=30)
+    create_letter_of_credit(company, order, latestShipDate=get_date(5), expiry=get_date(30))
     create_shipment(company, order, isFinal=True)
 
     run_scan(company)
@@ -193,7 +182,7 @@ def test_shipped_order_raises_no_latest_shipment_alert(company):
 
 def test_credit_alert_goes_to_finance_the_order_owner_and_administrators(company):
     order = create_confirmed_order(company, ownerId=company.get_user("sales").id)
-    create_credit(company, order, latest_ship_day=5, expiry_day=30)
+    create_letter_of_credit(company, order, latestShipDate=get_date(5), expiry=get_date(30))
     for role in ROLES:
         company.get_user(role)
 
@@ -205,7 +194,7 @@ def test_credit_alert_goes_to_finance_the_order_owner_and_administrators(company
 @pytest.mark.parametrize(("expiry_day", "expected_count"), [(30, 1), (31, 0)])
 def test_customs_alert_starts_30_days_before_expiry(company, expiry_day, expected_count):
     finance = company.get_user("finance")
-    create_contract(company, expiry_day=expiry_day)
+    create_customs_contract(company, expiry=get_date(expiry_day))
 
     run_scan(company)
 
