@@ -50,10 +50,11 @@ def update_letter_of_credit(
     current_order_id = get_record(session, actor, LetterOfCredit, credit_id).order_id
     orders = get_records(session, actor, SalesOrder, [current_order_id, request.order_id], lock=True)
     credit = get_record(session, actor, LetterOfCredit, credit_id, lock=True)
-    if credit.status is Status.PAID:
-        raise ConflictError("lc_paid", f"Letter of credit {credit.lc_no} is paid and read-only")
+    _validate_not_paid(credit)
     if request.order_id and request.order_id != credit.order_id:
         validate_not_ended(orders[request.order_id])
+        # The order that loses the credit records the change too.
+        _record_credit_activity(session, actor, credit, "lc_updated")
     if request.lc_no:
         lc_no_column = col(LetterOfCredit.lc_no)
         validate_unique_text(session, actor, LetterOfCredit, lc_no_column, request.lc_no, record=credit, field="lcNo")
@@ -68,8 +69,7 @@ def present_letter_of_credit(
     session: Session, actor: Actor, credit_id: UUID, presented_date: date | None
 ) -> LetterOfCredit:
     credit = get_record(session, actor, LetterOfCredit, credit_id, lock=True)
-    if credit.status is Status.PAID:
-        raise ConflictError("lc_paid", f"Letter of credit {credit.lc_no} is paid and read-only")
+    _validate_not_paid(credit)
     _change_status(credit, Status.PRESENTED)
     credit.presented_date = presented_date or actor.today
     _record_credit_activity(session, actor, credit, "lc_presented")
@@ -102,6 +102,11 @@ def _change_status(credit: LetterOfCredit, status: Status) -> None:
     validate_transition(TRANSITIONS, credit.status, status)
     credit.status = status
     credit.version += 1
+
+
+def _validate_not_paid(credit: LetterOfCredit) -> None:
+    if credit.status is Status.PAID:
+        raise ConflictError("lc_paid", f"Letter of credit {credit.lc_no} is paid and read-only")
 
 
 def _validate_expiry(latest_ship_date: date, expiry: date) -> None:

@@ -11,7 +11,7 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
-from seamport.core.pagination import Page, paginate
+from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.periods import get_period_range
 from seamport.core.records import get_records, select_records
 from seamport.core.rows import fetch_rows
@@ -104,6 +104,7 @@ def list_plan_orders(session: Session, actor: Actor, query: PlanOrderQuery) -> P
     statement = select_records(actor, SalesOrder).where(
         col(SalesOrder.stage).in_(BOOKED_STAGES),
         col(SalesOrder.ship_date).between(*get_period_range(query.period)),
+        match_search(query.search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no)),
         *_build_order_conditions(query),
     )
     orders, next_cursor = paginate(session, statement, query, (col(SalesOrder.ship_date), col(SalesOrder.order_no)))

@@ -7,7 +7,7 @@ from seamport.base_data.models import PartyType
 from seamport.base_data.parties import get_party
 from seamport.core.actor import Actor
 from seamport.core.errors import ConflictError, RuleError
-from seamport.core.pagination import Page, paginate
+from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import (
     acquire_advisory_lock,
     find_replayed_record,
@@ -49,6 +49,7 @@ def select_scope_targets(actor: Actor, scope: PlanScope) -> SelectOfScalar[Sales
 def list_targets(session: Session, actor: Actor, query: SalesTargetQuery) -> Page[SalesTargetRead]:
     is_scoped = query.customer_id or query.owner_id
     statement = select_scope_targets(actor, query) if is_scoped else select_records(actor, SalesTarget)
+    statement = statement.where(match_search(query.search, col(SalesTarget.period)))
     if query.year:
         statement = statement.where(col(SalesTarget.period).startswith(str(query.year)))
     targets, next_cursor = paginate(session, statement, query, (col(SalesTarget.period), col(SalesTarget.id)))

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from seamport.letters_of_credit.terms import calculate_presentation_deadline
+from tests.follow_up.factories import get_milestone
 from tests.letters_of_credit.factories import (
     build_letter_of_credit,
     create_letter_of_credit,
@@ -21,11 +22,6 @@ def request_credit(company, order, **overrides):
 
 def create_expired_credit(company):
     return create_letter_of_credit(company, latestShipDate=get_date(-20), expiry=get_date(-1))
-
-
-def get_deposit_completion_date(company, order):
-    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
-    return next(milestone["completedDate"] for milestone in milestones if milestone["code"] == "deposit_received")
 
 
 @pytest.mark.parametrize(
@@ -191,7 +187,7 @@ def test_credit_completes_the_deposit_milestone(company):
 
     create_letter_of_credit(company, order)
 
-    assert get_deposit_completion_date(company, order) == get_date()
+    assert get_milestone(company, order, "deposit_received")["completedDate"] == get_date()
 
 
 def test_moving_the_credit_to_another_order_reopens_the_deposit_milestone(company):
@@ -201,4 +197,14 @@ def test_moving_the_credit_to_another_order_reopens_the_deposit_milestone(compan
     changes = {"version": 1, "orderId": create_confirmed_order(company)["id"]}
     company.admin.patch(f"/letters-of-credit/{credit['id']}", changes)
 
-    assert get_deposit_completion_date(company, order) is None
+    assert get_milestone(company, order, "deposit_received")["completedDate"] is None
+
+
+def test_moving_the_credit_appears_in_the_history_of_the_previous_order(company):
+    credit = create_letter_of_credit(company)
+
+    changes = {"version": 1, "orderId": create_confirmed_order(company)["id"]}
+    company.admin.patch(f"/letters-of-credit/{credit['id']}", changes)
+
+    history = company.admin.list_items(f"/orders/{credit['orderId']}/activity")
+    assert "lc_updated" in [entry["code"] for entry in history]

@@ -82,6 +82,22 @@ def test_month_lists_its_booked_orders(company):
     assert [item["id"] for item in company.admin.list_items("/sales-plan/orders", period=MARCH)] == [order["id"]]
 
 
+def test_search_of_a_month_matches_the_customer_po_number(company):
+    create_confirmed_order(company, shipDate=SHIP_DATE)
+    order = create_confirmed_order(company, shipDate=SHIP_DATE, customerPoNo="45001")
+
+    items = company.admin.list_items("/sales-plan/orders", period=MARCH, search="4500")
+
+    assert [item["id"] for item in items] == [order["id"]]
+
+
+def test_search_of_targets_matches_the_period(company):
+    create_target(company, period=f"{NEXT_YEAR}-01")
+    create_target(company)
+
+    assert [target["period"] for target in company.admin.list_items("/sales-targets", search=MARCH)] == [MARCH]
+
+
 def test_targets_create_no_purchase_suggestions(company):
     create_target(company, qty=5000)
 
