@@ -49,7 +49,7 @@ def load_secret_key() -> SecretStr:
     return SecretStr(path.read_text())
 
 
-def serve(settings: Settings, arguments: argparse.Namespace) -> None:
+def serve_api(settings: Settings, arguments: argparse.Namespace) -> None:
     app = create_app(settings, WebSocketPushGateway(settings), FileMailer(arguments.mail_directory))
     app.add_middleware(
         CORSMiddleware,
@@ -76,11 +76,11 @@ def main() -> None:
         # Uvicorn re-raises SIGTERM after shutdown; exit normally so that the database is dropped.
         signal.signal(signal.SIGTERM, lambda *_: sys.exit())
         with create_temporary_database("e2e") as temporary_url:
-            serve(build_disposable_settings(temporary_url), arguments)
+            serve_api(build_disposable_settings(temporary_url), arguments)
     else:
         create_database_if_missing(database_url)
         migrate_database(database_url)
-        serve(Settings(database_url=database_url, secret_key=load_secret_key(), open_registration=True), arguments)
+        serve_api(Settings(database_url=database_url, secret_key=load_secret_key(), open_registration=True), arguments)
 
 
 if __name__ == "__main__":

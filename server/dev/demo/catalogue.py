@@ -54,6 +54,7 @@ MATERIALS = (
 )
 
 CUTTING_ROOM, SEWING_LINE, FINISHING_ROOM, OUTSIDE_FACTORY = "裁剪车间", "缝制一组", "后整车间", "象山恒达制衣厂"
+OUTSOURCED_STYLE_NO = "K2710"
 # name, workshop, piece rate
 WORKERS = (
     ("刘志刚", CUTTING_ROOM, "0.60"),

@@ -35,7 +35,6 @@ BANK_CHARGE = Decimal(35)
 TAX_REBATE_SHARE = Decimal("0.07")
 RATE_CHANGES = tuple(Decimal(change) for change in ("0.06", "-0.03", "0.04", "0.09", "-0.05"))
 PAYMENT_TERMS = {name: terms_days for name, _, _, terms_days, *_ in catalogue.CUSTOMERS}
-OUTSOURCED_STYLE_NO = "K2710"
 CLAIMED_ORDER, CLAIM_AMOUNT = "MS-0418", Decimal(850)
 PARTLY_PAID_ORDER, PARTLY_PAID_DAY = "KO-7902", -60
 
@@ -72,7 +71,7 @@ def _plan_order_events(demo: Demo, plan: OrderPlan, rate_change: Decimal) -> lis
     ]
     if not plan.pays_by_lc:
         events.append(Event(plan.ship_day + DEPOSIT_DAY, partial(_receive_deposit, demo, plan)))
-    if plan.style_no == OUTSOURCED_STYLE_NO:
+    if plan.style_no == catalogue.OUTSOURCED_STYLE_NO:
         fee = partial(add_cost, CostCategory.SUBCONTRACTING, qty * 18, catalogue.OUTSIDE_FACTORY)
         events.append(Event(plan.ship_day + SUBCONTRACTING_DAY, fee))
     if plan.customer_po_no == PARTLY_PAID_ORDER:

@@ -76,13 +76,16 @@ def _parse_path(path: str) -> list[Point]:
     return points
 
 
-def _interpolate(start: Point, end: Point, share: float) -> Point:
+def _interpolate_point(start: Point, end: Point, share: float) -> Point:
     return start[0] + (end[0] - start[0]) * share, start[1] + (end[1] - start[1]) * share
 
 
 def _sample_curve(start: Point, control: Point, end: Point) -> list[Point]:
     shares = (index / CURVE_SEGMENT_COUNT for index in range(1, CURVE_SEGMENT_COUNT + 1))
-    return [_interpolate(_interpolate(start, control, t), _interpolate(control, end, t), t) for t in shares]
+    return [
+        _interpolate_point(_interpolate_point(start, control, t), _interpolate_point(control, end, t), t)
+        for t in shares
+    ]
 
 
 def _build_point_lists(shape: Shape) -> list[list[Point]]:
@@ -109,7 +112,7 @@ def _draw_points(canvas: ImageDraw.ImageDraw, points: list[Point], paint: Paint,
 
 def _draw_dashed_line(canvas: ImageDraw.ImageDraw, points: list[Point], colour: Rgb) -> None:
     pixel_points = [
-        _interpolate(start, end, step / dist(start, end))
+        _interpolate_point(start, end, step / dist(start, end))
         for start, end in pairwise(points)
         for step in range(round(dist(start, end)))
     ]

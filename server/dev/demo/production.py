@@ -17,7 +17,6 @@ from seamport.workflows.milestones import sync_milestones
 DAILY_RECORDS_FROM_DAY = -14
 DAILY_WEIGHTS = (7, 10, 9, 12, 8, 11, 13)
 SEWING_LEAD_PCT = 32
-OUTSOURCED_STYLE_NO = "K2710"
 
 
 @dataclass(frozen=True)
@@ -45,7 +44,9 @@ def _plan_processes(plan: OrderPlan) -> list[ProcessPlan]:
     def get_day(days_before_shipping: int) -> int:
         return min(plan.ship_day - days_before_shipping, 0)
 
-    sewing_workshop = catalogue.OUTSIDE_FACTORY if plan.style_no == OUTSOURCED_STYLE_NO else catalogue.SEWING_LINE
+    sewing_workshop = (
+        catalogue.OUTSIDE_FACTORY if plan.style_no == catalogue.OUTSOURCED_STYLE_NO else catalogue.SEWING_LINE
+    )
     sewn_pct = min(plan.packed_pct + SEWING_LEAD_PCT, 100)
     return [
         ProcessPlan(CUTTING_PROCESS, catalogue.CUTTING_ROOM, get_day(37), get_day(35), 100),

@@ -14,13 +14,15 @@ VESSELS = ("Eastern Crane V.112W", "Pacific Heron V.047E", "Northern Tern V.209W
 
 def plan_shipments_events(demo: Demo) -> list[Event]:
     return [
-        Event(plan.ship_day if plan.shipped_pct == 100 else PARTIAL_SHIPMENT_DAY, partial(_ship, demo, plan, index))
+        Event(
+            plan.ship_day if plan.shipped_pct == 100 else PARTIAL_SHIPMENT_DAY, partial(_ship_order, demo, plan, index)
+        )
         for index, plan in enumerate(ORDER_PLANS)
         if plan.shipped_pct
     ]
 
 
-def _ship(demo: Demo, plan: OrderPlan, index: int) -> None:
+def _ship_order(demo: Demo, plan: OrderPlan, index: int) -> None:
     order_id = demo.order_ids[plan.customer_po_no]
     request = ShipmentCreate(
         order_id=order_id,

@@ -5,6 +5,7 @@ from sqlmodel import Session
 from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor, Language
 from seamport.core.spreadsheets import CellFormat, SheetColumn, SheetValue
+from seamport.core.units import CHINESE_UNITS
 from seamport.exports.tables import (
     ExportTable,
     build_amount_column,
@@ -53,4 +54,5 @@ def _build_columns(currency: str) -> list[SheetColumn]:
 
 def _build_cells(item: StockItemRead | StockValueRow, language: Language) -> list[SheetValue]:
     kind = select_translation(language, *KIND_NAMES[item.kind])
-    return [item.code, item.name, kind, item.unit, item.on_hand, item.avg_cost, item.stock_value]
+    unit = select_translation(language, item.unit, CHINESE_UNITS.get(item.unit, item.unit))
+    return [item.code, item.name, kind, unit, item.on_hand, item.avg_cost, item.stock_value]

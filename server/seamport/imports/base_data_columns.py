@@ -1,6 +1,7 @@
 """The columns of each base data import. A `key` is the attribute of the create schema that the column fills."""
 
 from seamport.base_data.models import MaterialKind
+from seamport.core.units import CHINESE_UNITS
 from seamport.imports.headers import Column
 from seamport.imports.schemas import ImportKind
 
@@ -82,12 +83,11 @@ MATERIAL_KINDS = {
     **dict.fromkeys(("fabric", "fabrics", "面料", "里料", "布料"), MaterialKind.FABRIC),
     **dict.fromkeys(("trim", "trims", "accessory", "accessories", "辅料"), MaterialKind.TRIM),
 }
-# Units are stored by their English abbreviation, which the app translates.
-UNITS = {"米": "m", "码": "yd", "公斤": "kg", "千克": "kg", "个": "pcs", "套": "set", "卷": "roll", "筒": "cone"}
+UNITS = {name: unit for unit, name in CHINESE_UNITS.items()} | {"千克": "kg"}
 # How a Chinese preview shows the stored values of these columns. Reversed, so that the first spelling wins.
 CHINESE_VALUES: dict[str, dict[str, str]] = {
     "kind": {kind: name for name, kind in reversed(MATERIAL_KINDS.items()) if not name.isascii()},
-    "unit": {unit: name for name, unit in reversed(UNITS.items())},
+    "unit": CHINESE_UNITS,
 }
 CURRENCIES = {
     "RMB": "CNY",

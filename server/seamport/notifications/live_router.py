@@ -39,7 +39,7 @@ class TokenChecker:
     def is_due(self) -> bool:
         return time.monotonic() - self._checked_at >= TOKEN_CHECK_INTERVAL_SECONDS
 
-    async def authenticate(self) -> Actor:
+    async def authenticate_user(self) -> Actor:
         """Return the token's user. Raise `UnauthorizedError` once the token is expired or revoked."""
         self._checked_at = time.monotonic()
         async with self._database.open_transaction() as session:
@@ -78,7 +78,7 @@ async def forward_events(websocket: WebSocket, subscription: Subscription, token
         while True:
             event = await wait_for_event(subscription)
             if token_checker.is_due or may_revoke_token(event, subscription):
-                await token_checker.authenticate()
+                await token_checker.authenticate_user()
             await websocket.send_text(event.model_dump_json(by_alias=True))
 
 
@@ -91,7 +91,7 @@ async def stream_live_events(
     try:
         credentials = await receive_credentials(websocket)
         token_checker = TokenChecker(database, settings, credentials.token)
-        actor = await token_checker.authenticate()
+        actor = await token_checker.authenticate_user()
         if credentials.push_token:
             await push_gateway.register(actor.user_id, credentials.push_token)
         subscription = Subscription(actor.company_id, actor.user_id, credentials.push_token)

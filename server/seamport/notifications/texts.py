@@ -9,12 +9,11 @@ from babel.dates import format_date
 from babel.numbers import format_decimal
 
 from seamport.core.actor import Language
+from seamport.core.units import CHINESE_UNITS
 
 LOCALES = {Language.EN: "en_GB", Language.ZH: "zh_CN"}
 DATE_PARAMS = frozenset({"date"})
 QUANTITY_PARAMS = frozenset({"onHand", "safetyStock"})
-# The units that the app offers. Any other unit is shown as it was typed.
-CHINESE_UNITS = {"m": "米", "yd": "码", "kg": "公斤", "pcs": "个", "set": "套", "roll": "卷", "cone": "筒"}
 
 
 @dataclass(frozen=True)

@@ -122,6 +122,15 @@ def test_text_stays_text(company, name):
     assert (cell.value, cell.data_type, cell.hyperlink) == (name, "s", None)
 
 
+def test_chinese_stock_export_translates_kind_and_unit(company):
+    create_material(company, kind="fabric", unit="m")
+    company.admin.patch("/auth/me", {"language": "zh"})
+
+    [row] = export_rows(company.admin, "stock")
+
+    assert (row["类别"], row["单位"]) == ("面料", "米")
+
+
 def test_stock_export_covers_every_page(company, monkeypatch):
     monkeypatch.setattr(tables, "PAGE_SIZE", 2)
     for code in "ABC":

@@ -95,7 +95,7 @@ def test_record_of_an_approved_run_cannot_be_voided(company, order):
 
     response = company.admin.request("POST", f"/production-records/{record['id']}/void", REASON)
 
-    assert response.status_code == 409
+    assert get_error(response) == (409, "output_in_approved_payroll")
 
 
 def test_deleting_a_draft_releases_its_records(company):

@@ -2,17 +2,10 @@
 
 from decimal import Decimal
 
+from tests.follow_up.factories import get_milestone, get_tracking
 from tests.production.factories import record_output, void_output
 from tests.sales_orders.factories import create_confirmed_order
 from tests.support.api import get_date
-
-
-def get_tracking(company, order):
-    return company.admin.get(f"/orders/{order['id']}/tracking")
-
-
-def get_completed_date(company, order, code):
-    return next(row["completedDate"] for row in get_tracking(company, order)["milestones"] if row["code"] == code)
 
 
 def test_finished_output_sets_the_order_progress(company):
@@ -28,7 +21,7 @@ def test_first_cutting_output_completes_cutting_started_on_its_date(company):
 
     record_output(company, order, process="cutting", date=get_date(-2))
 
-    assert get_completed_date(company, order, "cutting_started") == get_date(-2)
+    assert get_milestone(company, order, "cutting_started")["completedDate"] == get_date(-2)
 
 
 def test_voiding_the_only_cutting_output_reopens_cutting_started(company):
@@ -36,4 +29,4 @@ def test_voiding_the_only_cutting_output_reopens_cutting_started(company):
 
     void_output(company, record_output(company, order, process="cutting"))
 
-    assert get_completed_date(company, order, "cutting_started") is None
+    assert get_milestone(company, order, "cutting_started")["completedDate"] is None

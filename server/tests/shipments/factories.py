@@ -23,7 +23,3 @@ def void_shipment(company, shipment, reason="Entered twice"):
 
 def request_shipment(company, order, qty=None, **overrides):
     return company.admin.request("POST", "/shipments", build_shipment(order, qty, **overrides))
-
-
-def reload_order(company, order):
-    return company.admin.get(f"/orders/{order['id']}")

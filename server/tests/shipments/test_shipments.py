@@ -3,15 +3,22 @@ from functools import partial
 
 import pytest
 
-from tests.sales_orders.factories import advance_order, build_line, cancel_order, create_confirmed_order, create_order
-from tests.shipments.factories import build_shipment, create_shipment, reload_order, request_shipment
+from tests.sales_orders.factories import (
+    advance_order,
+    build_line,
+    cancel_order,
+    create_confirmed_order,
+    create_order,
+    read_order,
+)
+from tests.shipments.factories import build_shipment, create_shipment, request_shipment
 from tests.support.api import generate_id, get_date, get_error, run_concurrently
 
 
 def test_partial_shipment_keeps_the_stage(company, order):
     create_shipment(company, order, 400)
 
-    assert reload_order(company, order)["stage"] == "confirmed"
+    assert read_order(company, order)["stage"] == "confirmed"
 
 
 def test_order_lines_show_the_shipped_qty(company):
@@ -19,13 +26,13 @@ def test_order_lines_show_the_shipped_qty(company):
     create_shipment(company, order, 400)
     create_shipment(company, order, 100)
 
-    assert [line["shippedQty"] for line in reload_order(company, order)["lines"]] == [500, 0]
+    assert [line["shippedQty"] for line in read_order(company, order)["lines"]] == [500, 0]
 
 
 def test_final_shipment_moves_the_order_to_shipped_on_its_date(company, order):
     create_shipment(company, order, isFinal=True, date=get_date(-1))
 
-    shipped_order = reload_order(company, order)
+    shipped_order = read_order(company, order)
     assert (shipped_order["stage"], shipped_order["shippedDate"]) == ("shipped", get_date(-1))
 
 
@@ -85,13 +92,13 @@ def test_concurrent_replays_of_a_final_shipment_ship_once(company, order):
 
     run_concurrently([create] * 3)
 
-    assert reload_order(company, order)["shippedQty"] == 1000
+    assert read_order(company, order)["shippedQty"] == 1000
 
 
 def test_partial_shipment_sets_the_balance_date(company, order):
     create_shipment(company, order, 400, balanceShipDate=get_date(100))
 
-    assert reload_order(company, order)["balanceShipDate"] == get_date(100)
+    assert read_order(company, order)["balanceShipDate"] == get_date(100)
 
 
 def test_balance_date_before_the_shipment_returns_422(company, order):

@@ -2,15 +2,15 @@ from functools import partial
 
 import pytest
 
-from tests.sales_orders.factories import advance_order, build_line, create_confirmed_order
-from tests.shipments.factories import create_shipment, reload_order, request_shipment, void_shipment
+from tests.sales_orders.factories import advance_order, build_line, create_confirmed_order, read_order
+from tests.shipments.factories import create_shipment, request_shipment, void_shipment
 from tests.support.api import get_date, get_error, run_concurrently
 
 
 @pytest.fixture
 def order_awaiting_replacement(company, order):
     void_shipment(company, create_shipment(company, order, isFinal=True))
-    return reload_order(company, order)
+    return read_order(company, order)
 
 
 def request_void(company, shipment, reason="Entered twice"):
@@ -20,7 +20,7 @@ def request_void(company, shipment, reason="Entered twice"):
 def test_void_undoes_the_shipped_qty(company, order):
     void_shipment(company, create_shipment(company, order, 400))
 
-    assert reload_order(company, order)["shippedQty"] == 0
+    assert read_order(company, order)["shippedQty"] == 0
 
 
 def test_voided_shipment_stays_readable_with_its_reason(company, order):
@@ -45,7 +45,7 @@ def test_void_restores_the_previous_balance_date(company, order):
 
     void_shipment(company, create_shipment(company, order, 100, balanceShipDate=get_date(100)))
 
-    assert reload_order(company, order)["balanceShipDate"] == get_date(95)
+    assert read_order(company, order)["balanceShipDate"] == get_date(95)
 
 
 def test_rounding_ignores_a_voided_shipment(company):
