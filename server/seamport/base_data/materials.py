@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col
 
+from seamport.base_data.bulk import lock_base_data
 from seamport.base_data.models import Material, Party, PartyType
 from seamport.base_data.parties import get_party
 from seamport.base_data.schemas import MaterialCreate, MaterialQuery, MaterialRead, MaterialUpdate
@@ -57,7 +58,7 @@ def create_material(session: Session, actor: Actor, request: MaterialCreate) -> 
         return material
     if request.supplier_id:
         get_party(session, actor, request.supplier_id, PartyType.SUPPLIER, field="supplierId")
-    validate_unique_text(session, actor, Material, col(Material.code), request.code, field="code")
+    _validate_unique_code(session, actor, request.code)
     return insert_record(session, actor, Material, **request.model_dump())
 
 
@@ -66,5 +67,10 @@ def update_material(session: Session, actor: Actor, material_id: UUID, request: 
     if request.supplier_id:
         get_party(session, actor, request.supplier_id, PartyType.SUPPLIER, field="supplierId")
     if request.code:
-        validate_unique_text(session, actor, Material, col(Material.code), request.code, record=material, field="code")
+        _validate_unique_code(session, actor, request.code, material)
     return update_record(material, request)
+
+
+def _validate_unique_code(session: Session, actor: Actor, code: str, material: Material | None = None) -> None:
+    lock_base_data(session, actor)
+    validate_unique_text(session, actor, Material, col(Material.code), code, record=material, field="code")

@@ -8,13 +8,12 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
-from seamport.base_data.bulk import insert_base_data
+from seamport.base_data.bulk import insert_base_data, lock_base_data
 from seamport.base_data.models import BaseDataRecord, Material, Party, PartyType, Worker, Workshop
 from seamport.base_data.schemas import MaterialCreate, PartyCreate, WorkerCreate, WorkshopCreate
 from seamport.core.actor import Actor, Language
 from seamport.core.decimals import ZERO, Price, Quantity, round_amount
 from seamport.core.errors import RuleError
-from seamport.core.records import acquire_advisory_lock
 from seamport.core.schemas import RequiredText, Schema
 from seamport.imports.base_data_columns import CHINESE_VALUES, COLUMNS
 from seamport.imports.base_data_rows import SourceRow, read_source_rows
@@ -99,8 +98,7 @@ def _format_preview_cell(source: SourceRow, key: str, language: Language) -> str
 
 
 def import_base_data(session: Session, actor: Actor, kind: ImportKind, sheets: Sequence[Sheet]) -> ImportResult:
-    # Serialised, so that a retry which overlaps the first attempt finds its rows.
-    acquire_advisory_lock(session, f"import:{actor.company_id}")
+    lock_base_data(session, actor)
     plan = _plan_import(session, actor, kind, sheets)
     for model, records in plan.new_records.items():
         for batch in _split_into_batches(records):

@@ -5,7 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from seamport.imports import base_data_import
-from tests.base_data.factories import create_material, create_supplier, create_workshop
+from tests.base_data.factories import build_material, create_material, create_supplier, create_workshop
 from tests.imports.factories import (
     build_csv,
     build_xlsx,
@@ -100,6 +100,18 @@ def test_concurrent_imports_of_a_file_create_each_row_once(company):
     results = run_concurrently([lambda: import_file(company, "customers", read_sample("customers.csv"))] * 3)
 
     assert sorted(result["createdCount"] for result in results) == [0, 0, 3]
+
+
+def test_material_created_during_an_import_of_its_code_is_stored_once(company):
+    content = build_csv(HEADER, *(f"M{index},Zip,trim,pcs" for index in range(100)))
+    actions = [
+        lambda: upload_file(company, "materials", content),
+        lambda: company.admin.request("POST", "/materials", build_material(code="M99")),
+    ]
+
+    imported, created = run_concurrently(actions)
+
+    assert (imported.json()["createdCount"], created.status_code) in {(99, 201), (100, 422)}
 
 
 def test_existing_material_is_left_unchanged(company):
