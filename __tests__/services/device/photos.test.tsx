@@ -15,8 +15,10 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (uri: string) => ({
       resize: mockResize,
+      release: () => {},
       renderAsync: async () => ({
         ...mockImageSize,
+        release: () => {},
         saveAsync: async ({ format }: { format: string }) => ({ uri: `${uri}.${format}` }),
       }),
     }),
