@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { OfflineRecords } from '@/services/offline-records';
+import type { OfflineRecords, OfflineResource } from '@/services/offline-records';
 import { getQueuedRecords } from '@/services/sync/queue';
 import { listQueuedItems } from '@/services/sync/queued-items';
 
@@ -12,6 +12,17 @@ type Resource = 'parties' | 'materials' | 'samples';
 type PickerRequests = { [Name in Resource]?: (record: OfflineRecords[Name]) => void };
 
 const pendingRequests: PickerRequests = {};
+
+/** Returns a function that passes a created record, or the picker item of a queued one, to `onCreate`. */
+export function buildResultHandler<Name extends OfflineResource>(
+  resource: Name,
+  onCreate: (record: OfflineRecords[Name]) => void,
+): (result: CreateResult<OfflineRecords[Name]>) => void {
+  return ({ id, record }) => {
+    const item = record ?? listQueuedItems(resource, getQueuedRecords()).find((queuedItem) => queuedItem.id === id);
+    if (item) onCreate(item);
+  };
+}
 
 /** Opens the form at `route`, which passes the record that it creates to `onCreate`. */
 export function requestNewRecord<Name extends Resource>(resource: Name, route: string, onCreate: PickerRequests[Name]) {
@@ -27,9 +38,5 @@ export function usePickerRequest<Name extends Resource>(
   useEffect(() => {
     pendingRequests[resource] = undefined;
   }, [resource]);
-  if (!onCreate) return undefined;
-  return ({ id, record }) => {
-    const item = record ?? listQueuedItems(resource, getQueuedRecords()).find((queuedItem) => queuedItem.id === id);
-    if (item) onCreate(item);
-  };
+  return onCreate && buildResultHandler(resource, onCreate);
 }

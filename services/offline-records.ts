@@ -9,7 +9,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { queryClient } from './query-client';
 
-const PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 /** At most one refresh of a copy starts in this period, because `materials` changes with every stock movement. */
 const REFRESH_INTERVAL_MS = 20_000;
 
@@ -54,7 +54,7 @@ async function listRecords<Item>({ listPage, maxPageCount }: Source<Item>, signa
   const records: Item[] = [];
   let cursor: string | undefined;
   for (let pageCount = 0; pageCount < maxPageCount; pageCount += 1) {
-    const { data: page } = await listPage({ query: { limit: PAGE_SIZE, cursor }, signal });
+    const { data: page } = await listPage({ query: { limit: MAX_PAGE_SIZE, cursor }, signal });
     records.push(...page.items);
     if (!page.nextCursor) break;
     cursor = page.nextCursor;
@@ -76,7 +76,7 @@ const FIRST_PAGE = { initialPageParam: '', getNextPageParam: () => null, staleTi
 const PREFETCHERS: Partial<Record<string, () => Promise<void>>> = {
   colours: () =>
     queryClient.prefetchInfiniteQuery({
-      ...listColoursInfiniteOptions({ query: { limit: PAGE_SIZE } }),
+      ...listColoursInfiniteOptions({ query: { limit: MAX_PAGE_SIZE } }),
       ...FIRST_PAGE,
     }),
   materials: () => queryClient.prefetchQuery(getOfflineRecordsOptions('materials')),
@@ -84,7 +84,10 @@ const PREFETCHERS: Partial<Record<string, () => Promise<void>>> = {
   sales_orders: () => queryClient.prefetchQuery(getOfflineRecordsOptions('sales_orders')),
   samples: () => queryClient.prefetchQuery(getOfflineRecordsOptions('samples')),
   sizes: () =>
-    queryClient.prefetchInfiniteQuery({ ...listSizesInfiniteOptions({ query: { limit: PAGE_SIZE } }), ...FIRST_PAGE }),
+    queryClient.prefetchInfiniteQuery({
+      ...listSizesInfiniteOptions({ query: { limit: MAX_PAGE_SIZE } }),
+      ...FIRST_PAGE,
+    }),
   used_exchange_rates: () => queryClient.prefetchQuery({ ...getExchangeRatesOptions(), staleTime: 0 }),
   users: () => queryClient.prefetchQuery(getOfflineRecordsOptions('users')),
   workers: () => queryClient.prefetchQuery(getOfflineRecordsOptions('workers')),

@@ -1,5 +1,6 @@
 /** Stores the token in the secure store and the account in AsyncStorage, so that the app opens offline. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 
 import { useSessionStore } from '@/stores/session';
 
@@ -41,7 +42,7 @@ export async function updateAccount(account: AccountRead): Promise<void> {
   }
 }
 
-/** Clears the session and the cached responses. The sync queue stays stored for this user's next sign-in. */
+/** Clears the session, the cached responses and photos. The sync queue stays stored for this user's next sign-in. */
 export async function endSession(secureStore: SecureStore, reason: 'signed_out' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: reason === 'expired' });
   await Promise.all([
@@ -49,5 +50,6 @@ export async function endSession(secureStore: SecureStore, reason: 'signed_out' 
     AsyncStorage.removeItem(ACCOUNT_KEY),
     clearQueryCache(),
     clearStoredQueries(),
+    Image.clearDiskCache(),
   ]);
 }

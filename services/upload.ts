@@ -1,4 +1,4 @@
-import { getAuthorizationHeader, httpClient } from './api-client';
+import { getAuthorizationHeader, httpClient, REQUEST_TIMEOUT_MS } from './api-client';
 import type { FileStore, LocalFile } from './device/file-store';
 
 /**
@@ -10,10 +10,11 @@ export async function uploadFile<Response>(
   path: string,
   file: LocalFile,
   fields: Record<string, string> = {},
+  timeout = REQUEST_TIMEOUT_MS,
 ): Promise<Response> {
   const formData = new FormData();
   Object.entries(fields).forEach(([name, value]) => formData.append(name, value));
   await fileStore.appendToFormData(formData, 'file', file);
   const headers = { Authorization: getAuthorizationHeader(), 'Content-Type': 'multipart/form-data' };
-  return (await httpClient.post<Response>(path, formData, { headers })).data;
+  return (await httpClient.post<Response>(path, formData, { headers, timeout })).data;
 }

@@ -5,6 +5,7 @@ import PartyListScreen from '@/app/(main)/parties';
 import SyncScreen from '@/app/(main)/sync';
 import QueuedRecordScreen from '@/app/(main)/sync/[id]';
 import { MaterialPickerField, PartyPickerField } from '@/components/base-data/PickerFields';
+import { WorkshopPickerField } from '@/components/base-data/WorkshopPickerField';
 import { Button } from '@/components/common/Button';
 import { buildPage } from '@/dev/fakes/api';
 import { useSignOut } from '@/hooks/account/useSignOut';
@@ -58,6 +59,11 @@ function MaterialPicker() {
   return <MaterialPickerField label="Material" value={value} onChange={setValue} />;
 }
 
+function WorkshopPicker() {
+  const [value, setValue] = useState('');
+  return <WorkshopPickerField label="Workshop" value={value} onChange={setValue} />;
+}
+
 function CustomerPicker() {
   const [value, setValue] = useState('');
   return <PartyPickerField type="customer" label="Customer" value={value} onChange={setValue} />;
@@ -77,6 +83,14 @@ describe('sync screen', () => {
 
     expect(await screen.findByText('Draft order · 1,200 pcs · 15 Mar 2030')).toBeOnTheScreen();
     expect(screen.getAllByText('Maison Arlet')).toHaveLength(2);
+  });
+
+  it('names a party by its type', async () => {
+    await renderScreen(SyncScreen);
+
+    await queueOffline(CUSTOMER);
+
+    expect(await screen.findByText('Customer')).toBeOnTheScreen();
   });
 
   it('shows the reason of a rejection and what waits for it', async () => {
@@ -247,6 +261,18 @@ describe('queued records elsewhere', () => {
     await pressButton('Material');
 
     expect(await screen.findByText(/^Pending sync · T-9/)).toBeOnTheScreen();
+  });
+
+  it('selects a workshop that was added offline from its picker', async () => {
+    await renderScreen(WorkshopPicker);
+    await setOnline(false);
+
+    await pressButton('Workshop');
+    await pressButton('New workshop');
+    await fillField('Name', 'Line 9');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Line 9')).toBeOnTheScreen();
   });
 
   it('searches the offline copy in a picker that was never opened online', async () => {

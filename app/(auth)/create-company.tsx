@@ -4,11 +4,11 @@ import { EMPTY_ACCOUNT, NewAccountFields, newAccountSchema } from '@/components/
 import { Card } from '@/components/common/Card';
 import { CurrencyPickerField } from '@/components/form/CurrencyFields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { useStartSession } from '@/hooks/account/useStartSession';
 import { useForm } from '@/hooks/useForm';
 import { getDeviceTimeZone, listTimeZoneOptions } from '@/lib/time-zones';
-import { PickerField } from '@/components/form/PickerField';
 import { requiredChoice, requiredText } from '@/lib/validation';
 import { register } from '@/services/generated';
 

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useAccountRefresh } from '@/hooks/account/useAccountRefresh';
-import { useSystemNotifications } from '@/hooks/inbox/useNotifications';
+import { useSystemNotifications } from '@/hooks/inbox/useSystemNotifications';
 
 export { ScreenErrorBoundary as ErrorBoundary } from '@/components/app/ScreenErrorBoundary';
 

@@ -15,7 +15,6 @@ import type { DescribeCell } from '@/components/orders/SizeMatrixCell';
 import { useAccount } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
-import { offerApproverOptions } from '@/hooks/useNoApproverOffer';
 import { type SizeMatrix, useMatrixLines, useSizeMatrix } from '@/hooks/useSizeMatrix';
 import { formatFullDate, shiftDate } from '@/lib/dates';
 import { formatMoney, roundAmount } from '@/lib/numbers';
@@ -23,6 +22,7 @@ import { unitPriceSchema } from '@/lib/order-form';
 import { applyPricing, calculateOrderTotal, extractPricing, type Pricing } from '@/lib/order-pricing';
 import { getCellKey } from '@/lib/size-matrix';
 import { requiredChoice, requiredLongText } from '@/lib/validation';
+import { offerApproverOptions } from '@/services/approver-offer';
 import { showSnackbar } from '@/services/feedback';
 import { createAmendment, type OrderRead } from '@/services/generated';
 

@@ -69,7 +69,7 @@ export function BaseDataListScreen<Item extends { id: string }>(props: BaseDataL
         onClearFilters={(search.term !== '' || archived) && clearFilters}
         empty={{
           icon: BASE_DATA_ICONS[kind],
-          title: t(`baseData.${kind}.emptyTitle`),
+          title: t(hasPendingRecords ? 'sync.noneSynced' : `baseData.${kind}.emptyTitle`),
           message: t(`baseData.${kind}.emptyMessage`),
           action: addAction,
         }}

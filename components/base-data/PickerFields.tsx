@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { PickerField, type PickerFrameProps } from '@/components/form/PickerField';
 import { type RecordFieldProps, RecordPickerField } from '@/components/form/RecordPickerField';
 import { useUser } from '@/hooks/account/useUsers';
-import { useColourList, useMaterial, useSizeList, useWorker, useWorkshop } from '@/hooks/base-data/useBaseData';
+import { useColourList, useMaterial, useSizeList } from '@/hooks/base-data/useBaseData';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { useHasRole } from '@/hooks/useAccount';
 import type { FieldProps } from '@/hooks/useForm';
 import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { requestNewRecord } from '@/hooks/usePickerRequest';
-import type { MaterialRead, PartyRead, PartyType, UserRead, WorkerRead, WorkshopRead } from '@/services/generated';
+import type { MaterialRead, PartyRead, PartyType, UserRead } from '@/services/generated';
 
-import { getMaterialSource, getPartySource, getUserSource, getWorkerSource, getWorkshopSource } from './record-sources';
+import { getMaterialSource, getPartySource, getUserSource } from './record-sources';
 
 /** Without `type`, it lists customers and suppliers. */
 export function PartyPickerField({ type, ...props }: RecordFieldProps<PartyRead> & { type?: PartyType }) {
@@ -52,16 +52,6 @@ export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
       }
     />
   );
-}
-
-export function WorkshopPickerField(props: RecordFieldProps<WorkshopRead>) {
-  const workshop = useRecordOrOfflineCopy('workshops', props.value, useWorkshop(props.value).data);
-  return <RecordPickerField {...props} {...getWorkshopSource()} record={workshop} />;
-}
-
-export function WorkerPickerField({ workshopId, ...props }: RecordFieldProps<WorkerRead> & { workshopId?: string }) {
-  const worker = useRecordOrOfflineCopy('workers', props.value, useWorker(props.value).data);
-  return <RecordPickerField {...props} {...getWorkerSource(workshopId)} record={worker} />;
 }
 
 export function UserPickerField(props: RecordFieldProps<UserRead>) {

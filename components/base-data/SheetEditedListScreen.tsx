@@ -2,6 +2,7 @@ import { type ComponentProps, type ComponentType, type ReactNode, useState } fro
 
 import { ListRow } from '@/components/common/ListRow';
 import { useHasRole } from '@/hooks/useAccount';
+import type { CreateResult } from '@/hooks/useCreateRecord';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 
 import { BaseDataListScreen } from './BaseDataListScreen';
@@ -11,6 +12,8 @@ export interface EditorSheetProps<Item> {
   /** Undefined for a new record. */
   record?: Item;
   close: () => void;
+  /** Set when a picker opened the sheet. */
+  onCreate?: (result: CreateResult<Item>) => void;
 }
 
 interface SheetEditedListScreenProps<Item> {

@@ -11,22 +11,33 @@ import { decimal, requiredChoice, requiredText } from '@/lib/validation';
 import { createWorker, updateWorker, type WorkerRead } from '@/services/generated';
 
 import { ArchiveButton } from './ArchiveButton';
-import { WorkshopPickerField } from './PickerFields';
 import type { EditorSheetProps } from './SheetEditedListScreen';
+import { WorkshopPickerField } from './WorkshopPickerField';
 
 const schema = z.object({ name: requiredText, workshopId: requiredChoice, pieceRate: decimal() });
 
-export function WorkerSheet({ record, close }: EditorSheetProps<WorkerRead>) {
+/** `workshopId` prefills the workshop of a new worker. */
+export function WorkerSheet({
+  record,
+  close,
+  onCreate,
+  workshopId = '',
+}: EditorSheetProps<WorkerRead> & { workshopId?: string }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const form = useForm({
     schema,
     initialValues: {
       name: record?.name ?? '',
-      workshopId: record?.workshopId ?? '',
+      workshopId: record?.workshopId ?? workshopId,
       pieceRate: formatDecimalInput(record?.pieceRate),
     },
-    onSubmit: useSaveBaseData<z.output<typeof schema>>(record, { create: createWorker, update: updateWorker }, close),
+    onSubmit: useSaveBaseData<z.output<typeof schema>, WorkerRead>(
+      record,
+      { create: createWorker, update: updateWorker },
+      close,
+      onCreate,
+    ),
   });
   return (
     <FormSheet

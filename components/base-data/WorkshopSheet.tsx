@@ -14,15 +14,16 @@ import type { EditorSheetProps } from './SheetEditedListScreen';
 
 const schema = z.object({ name: requiredText, isOutsideFactory: z.boolean() });
 
-export function WorkshopSheet({ record, close }: EditorSheetProps<WorkshopRead>) {
+export function WorkshopSheet({ record, close, onCreate }: EditorSheetProps<WorkshopRead>) {
   const { t } = useTranslation();
   const form = useForm({
     schema,
     initialValues: { name: record?.name ?? '', isOutsideFactory: record?.isOutsideFactory ?? false },
-    onSubmit: useSaveBaseData<z.output<typeof schema>>(
+    onSubmit: useSaveBaseData<z.output<typeof schema>, WorkshopRead>(
       record,
       { create: createWorkshop, update: updateWorkshop },
       close,
+      onCreate,
     ),
   });
   return (

@@ -30,11 +30,11 @@ export function NotificationRow({ notification }: { notification: NotificationRe
     <Touchable onPress={() => openNotification(notification)} style={styles.row}>
       {kind === 'message' ? <Avatar name={title} /> : <IconTile {...KIND_TILES[kind]} />}
       <Column gap="none" flex>
-        <Row>
-          <Text weight={read ? 'medium' : 'semibold'} color={read ? 'secondary' : 'text'} numberOfLines={1} flex>
+        <Row align="flex-start">
+          <Text weight={read ? 'medium' : 'semibold'} color={read ? 'secondary' : 'text'} numberOfLines={2} flex>
             {title}
           </Text>
-          <Text variant="caption" tabular>
+          <Text variant="caption" tabular style={styles.time}>
             {formatClockTime(at)}
           </Text>
           {!read && (
@@ -60,6 +60,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
-  unreadDot: { width: 8, height: 8, borderRadius: 4 },
+  unreadDot: { width: 8, height: 8, borderRadius: 4, marginTop: 6 },
+  time: { marginTop: 1 },
   text: { marginTop: 2 },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkerPickerField, WorkshopPickerField } from '@/components/base-data/PickerFields';
+import { WorkerPickerField } from '@/components/base-data/WorkerPickerField';
+import { WorkshopPickerField } from '@/components/base-data/WorkshopPickerField';
 import { getWorkerSource } from '@/components/base-data/record-sources';
 import { Card } from '@/components/common/Card';
 import { RecordSheet } from '@/components/common/RecordSheet';

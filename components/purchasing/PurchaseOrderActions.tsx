@@ -9,8 +9,8 @@ import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { useToday } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useNoApproverOffer } from '@/hooks/useNoApproverOffer';
 import { shiftDate } from '@/lib/dates';
+import { reportSubmissionError } from '@/services/approver-offer';
 import { showSnackbar } from '@/services/feedback';
 import {
   cancelPurchaseOrder,
@@ -120,7 +120,7 @@ function SubmitButton({ purchaseOrder: { id, poNo, needsApproval } }: ActionsPro
         onPress: () => router.push(`/purchase-orders/${id}/print`),
       });
     },
-    onError: useNoApproverOffer(),
+    onError: reportSubmissionError,
   });
   const label = t(needsApproval ? 'purchasing.submitForApproval' : 'purchasing.submit');
   return <Button flex label={label} isLoading={submit.isPending} onPress={submit.run} />;

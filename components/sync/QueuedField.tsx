@@ -6,9 +6,9 @@ import {
   PartyPickerField,
   SizePickerField,
   UserPickerField,
-  WorkerPickerField,
-  WorkshopPickerField,
 } from '@/components/base-data/PickerFields';
+import { WorkerPickerField } from '@/components/base-data/WorkerPickerField';
+import { WorkshopPickerField } from '@/components/base-data/WorkshopPickerField';
 import { Column } from '@/components/common/Stack';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchField';

@@ -46,9 +46,20 @@ const ICONS: Record<Operation, IconName> = {
   sendMessage: 'message-text-outline',
   uploadSamplePhoto: 'image-outline',
 };
-const NAME_FIELDS = ['title', 'text', 'lcNo', 'contractNo', 'styleNo', 'name'];
+const NAME_FIELDS = ['title', 'text', 'lcNo', 'contractNo', 'styleNo', 'name', 'code'];
 const DATE_FIELDS = ['date', 'shipDate', 'dueDate', 'expiry'];
 const MAX_NAME_COUNT = 3;
+/** The values of `type` or `kind` that name a record better than its operation does. */
+const SUBTYPES = [
+  'customer',
+  'supplier',
+  'invoice',
+  'packing_list',
+  'receivable',
+  'payable',
+  'cash_in',
+  'cash_out',
+] as const;
 
 export interface RecordSummary {
   icon: IconName;
@@ -70,15 +81,32 @@ function formatFigure({ amount, currency, qty, lines }: RecordBody): string | un
   if (typeof qty === 'number') return formatPieces(qty);
   if (typeof qty === 'string') return t('sync.quantity', { qty: formatNumber(qty) });
   if (!Array.isArray(lines)) return undefined;
+  const cartonCount = sumIntegers(lines.map((line: RecordBody) => Number(line.cartonCount ?? 0)));
+  if (cartonCount > 0) return t('sync.cartonCount', { count: cartonCount });
   // Pieces are integers; material quantities are decimal strings, in units that cannot be added.
   const pieceCounts = lines.map((line: RecordBody) => line.qty).filter((value) => typeof value === 'number');
   if (pieceCounts.length === 0) return t('sync.lineCount', { count: lines.length });
   return formatPieces(sumIntegers(pieceCounts));
 }
 
-export function describeQueuedRecord({ operation, body, referencedIds, labels }: QueuedRecord): RecordSummary {
-  const kind = t(`sync.operations.${operation}`);
-  const referenceNames = referencedIds.flatMap((id) => labels[id] ?? []);
+function formatKind({ operation, body }: QueuedRecord): string {
+  const subtype = SUBTYPES.find((name) => name === body.type || name === body.kind);
+  return t(subtype ? `sync.subtypes.${subtype}` : `sync.operations.${operation}`);
+}
+
+/** The customer comes first, and the owner, who is usually the user, is left out. */
+function listReferenceNames({ body, referencedIds, labels }: QueuedRecord): string[] {
+  const isCustomer = (id: string) => Number(id === body.customerId);
+  return referencedIds
+    .filter((id) => id !== body.ownerId)
+    .sort((first, second) => isCustomer(second) - isCustomer(first))
+    .flatMap((id) => labels[id] ?? []);
+}
+
+export function describeQueuedRecord(record: QueuedRecord): RecordSummary {
+  const { operation, body } = record;
+  const kind = formatKind(record);
+  const referenceNames = listReferenceNames(record);
   const [title = kind, ...otherNames] = [...listTexts(body, NAME_FIELDS), ...referenceNames].slice(0, MAX_NAME_COUNT);
   const [date] = listTexts(body, DATE_FIELDS);
   return {

@@ -12,8 +12,13 @@ captureScreen('join', '/join', { user: 'signed_out' });
 captureScreen('reset-password', '/reset-password', { user: 'signed_out' });
 captureScreen('me', '/me', { height: 1100 });
 captureScreen('change-password', '/me', { prepare: (app, t) => app.tapText(t('account.changePassword')) });
+captureScreen('profile', '/me', { prepare: (app, t) => app.tapButton(t('account.editProfile')) });
+captureScreen('sign-out', '/me', { prepare: (app, t) => app.tapButton(t('account.signOut')) });
+captureScreen('not-found', '/no-such-screen');
+captureScreen('company-no-permission', '/company', { user: 'warehouse' });
 captureScreen('company', '/company', { height: 1300 });
 captureScreen('staff', '/staff');
+captureScreen('staff-actions', '/staff', { prepare: (app) => app.tapText('Amy Lin') });
 captureScreen('staff-no-permission', '/staff', { user: 'warehouse' });
 captureScreen('staff-invite', '/staff', {
   user: 'new_company',

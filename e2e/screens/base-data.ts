@@ -4,6 +4,10 @@ captureScreen('customers', '/parties?type=customer');
 captureScreen('customers-empty', '/parties?type=customer', { user: 'new_company' });
 captureScreen('customer', async (user) => `/parties/${(await user.get('/parties?type=customer')).items[0].id}`);
 captureScreen('customer-new', '/parties/new?type=customer', { prepare: (app, t) => app.tapButton(t('common.save')) });
+captureScreen(
+  'customer-edit',
+  async (user) => `/parties/${(await user.get('/parties?type=customer')).items[0].id}/edit`,
+);
 captureScreen('currency-picker', '/parties/new?type=customer', {
   prepare: (app, t) => app.tapButton(t('common.currency')),
 });
@@ -11,6 +15,7 @@ captureScreen('base-data', '/base-data');
 captureScreen('suppliers', '/parties?type=supplier');
 captureScreen('materials', '/materials');
 captureScreen('material-new', '/materials/new');
+captureScreen('material-no-permission', '/materials/new', { user: 'warehouse' });
 captureScreen('material-edit', async (user) => `/materials/${(await user.get('/materials')).items[0].id}`, {
   height: 950,
 });

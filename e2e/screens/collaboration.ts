@@ -38,6 +38,10 @@ captureScreen('tasks-done', '/tasks?segment=done');
 captureScreen('tasks-empty', '/tasks', { user: 'new_company' });
 captureScreen('tasks-offline', '/tasks', { user: 'sales', prepare: queueTaskOffline });
 captureScreen('task', async (user) => `/tasks/${(await user.get('/tasks?scope=mine&done=false')).items[0].id}`);
+captureScreen(
+  'task-edit',
+  async (user) => `/tasks/${(await user.get('/tasks?scope=assigned_by_me')).items[0].id}/edit`,
+);
 captureScreen('task-new', '/tasks/new');
 captureScreen('alerts', '/alerts');
 captureScreen('alerts-empty', '/alerts', { user: 'new_company' });
@@ -47,6 +51,11 @@ captureScreen('messages-conversation', getConversationRoute, { user: 'sales' });
 captureScreen('work-logs', '/work-logs', { user: 'sales' });
 captureScreen('work-logs-team', '/work-logs', { prepare: (app, t) => app.tapTab(t('workLogs.segments.team')) });
 captureScreen('work-logs-new', '/work-logs/new');
+captureScreen(
+  'work-logs-edit',
+  async (user) => `/work-logs/${(await user.get(`/work-logs?userId=${user.session.user.id}`)).items[0].id}`,
+  { user: 'sales' },
+);
 captureScreen('work-logs-compare', '/work-logs', {
   user: 'sales',
   prepare: async (app, t) => {
@@ -69,3 +78,16 @@ captureScreen('sync-edit', '/materials/new', {
     await app.tapButton(t('common.edit'));
   },
 });
+captureScreen(
+  'sync-edit-lines',
+  async (user) => `/shipments/new?orderId=${(await user.get('/orders?stage=in_production')).items[0].id}`,
+  {
+    height: 1100,
+    prepare: async (app, t) => {
+      await app.page.context().setOffline(true);
+      await app.tapButton(t('common.save'));
+      await app.tapText(t('sync.pendingCount', { count: 1 }));
+      await app.tapText(t('sync.operations.createShipment'));
+    },
+  },
+);

@@ -22,8 +22,7 @@ import {
   listWorkersInfiniteOptions,
   listWorkshopsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE } from '@/services/offline-records';
 
 export function usePartyList(query: ListPartiesData['query']) {
   return usePagedQuery(listPartiesInfiniteOptions({ query }));

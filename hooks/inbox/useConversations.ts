@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
-import { prependQueuedItems } from '@/hooks/list-queries';
+import { mapItems, prependQueuedItems } from '@/hooks/list-queries';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
 import {
@@ -21,7 +21,7 @@ export type ConversationMessage = MessageRead & { queuedRecord?: QueuedRecord<Me
 
 export function useConversationList(search: string): PagedQuery<ConversationRead & { id: string }> {
   const query = usePagedQuery(listConversationsInfiniteOptions({ query: { search } }));
-  return { ...query, data: query.data?.map((conversation) => ({ ...conversation, id: conversation.colleague.id })) };
+  return mapItems(query, (conversation) => ({ ...conversation, id: conversation.colleague.id }));
 }
 
 /** The messages exchanged with `colleagueId`, newest first, including queued ones. Those shown are marked read. */

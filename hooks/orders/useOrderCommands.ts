@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { type Disclosure, useDisclosure } from '@/hooks/useDisclosure';
-import { useNoApproverOffer } from '@/hooks/useNoApproverOffer';
 import { listOrderCommands, type OrderCommand } from '@/lib/order-commands';
 import { formatPieces } from '@/lib/units';
+import { reportSubmissionError } from '@/services/approver-offer';
 import { confirmAction, showSnackbar } from '@/services/feedback';
 import { advanceOrder, type OrderRead, type OrderStage, submitOrder, withdrawOrder } from '@/services/generated';
 
@@ -30,7 +30,7 @@ export function useOrderCommands(order: OrderRead): OrderCommands {
       showSnackbar(
         t(data.stage === 'confirmed' ? 'orderEditor.confirmed' : 'orderEditor.sentForApproval', { orderNo }),
       ),
-    onError: useNoApproverOffer(),
+    onError: reportSubmissionError,
   });
   const withdraw = useApiAction(() => withdrawOrder({ path }), {
     successMessage: t('orderDetail.withdrawn', { orderNo }),

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useNoApproverOffer } from '@/hooks/useNoApproverOffer';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
+import { reportSubmissionError } from '@/services/approver-offer';
 import { showSnackbar } from '@/services/feedback';
 import { createOrder, type OrderCreate, type OrderRead, submitOrder, updateOrder } from '@/services/generated';
 
@@ -15,7 +15,6 @@ type SaveOrder = (body: OrderCreate, shouldSubmit: boolean, onSaved: () => void)
 export function useSaveOrder(draft: OrderRead | undefined): SaveOrder {
   const { t } = useTranslation();
   const create = useCreateRecord(createOrder);
-  const reportSubmissionError = useNoApproverOffer();
 
   async function storeOrder(body: OrderCreate): Promise<OrderRead | undefined> {
     if (!draft) return (await create({ body })).record;

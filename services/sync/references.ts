@@ -5,7 +5,7 @@ import { queryClient } from '../query-client';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 /** In order of preference: an order has a style number too, and a sample has a name too. */
-const LABEL_FIELDS = ['poNo', 'contractNo', 'docNo', 'orderNo', 'styleNo', 'name'];
+const LABEL_FIELDS = ['entryNo', 'poNo', 'contractNo', 'docNo', 'orderNo', 'styleNo', 'name'];
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;

@@ -13,6 +13,8 @@ import { sendRecord, type SyncDevice } from './send';
 export const MAX_SERVER_ERROR_COUNT = 5;
 const MIN_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/** On a weak signal a photo can exceed the usual timeout on every attempt, and would block the queue. */
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export function isSendable(record: QueuedRecord, records: QueuedRecord[]): boolean {
   return !record.rejection && !findBlockingRecord(record, records);
@@ -89,7 +91,7 @@ class QueueReplayer {
     const record = getQueuedRecords().find((queuedRecord) => queuedRecord.id === id);
     if (!record || this.isStopped) return true;
 
-    const result = await sendRecord(record, this.device);
+    const result = await sendRecord(record, this.device, UPLOAD_TIMEOUT_MS);
     if (result.outcome === 'accepted') {
       await removeRecord(scope, record, this.device.attachmentStore);
       return true;

@@ -37,7 +37,12 @@ async function classifyFailure(cause: unknown): Promise<SendResult> {
   return { outcome: 'deferred', cause };
 }
 
-export async function sendRecord(record: QueuedRecord, device: SyncDevice): Promise<SendResult> {
+/** `uploadTimeoutMs` replaces the usual timeout for a record with an attachment. */
+export async function sendRecord(
+  record: QueuedRecord,
+  device: SyncDevice,
+  uploadTimeoutMs?: number,
+): Promise<SendResult> {
   const { id, operation, parentId, attachment } = record;
   try {
     let data: unknown;
@@ -47,7 +52,8 @@ export async function sendRecord(record: QueuedRecord, device: SyncDevice): Prom
         const cause = new Error(`The attachment of record ${id} is missing`);
         return { outcome: 'rejected', error: buildLocalError('attachment_missing'), cause };
       }
-      data = await uploadFile(device.fileStore, `/samples/${parentId}/photos`, { ...attachment, uri }, { id });
+      const path = `/samples/${parentId}/photos`;
+      data = await uploadFile(device.fileStore, path, { ...attachment, uri }, { id }, uploadTimeoutMs);
     } else {
       data = await postRecord(record);
     }

@@ -73,6 +73,7 @@ export const baseData = {
   contact: 'Contact',
   contactName: 'Contact person',
   addressHint: 'Printed on invoices and purchase orders.',
+  noAppForLink: 'No app on this phone can open this.',
   customerOrders: 'Orders from this customer',
   code: 'Code',
   kind: 'Kind',

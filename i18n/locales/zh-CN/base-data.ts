@@ -75,6 +75,7 @@ export const baseData: Translation<typeof en.baseData> = {
   contact: '联系方式',
   contactName: '联系人',
   addressHint: '将打印在发票和采购单上。',
+  noAppForLink: '手机上没有可以打开它的应用。',
   customerOrders: '该客户的订单',
   code: '编码',
   kind: '类别',

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { ArchiveButton } from '@/components/base-data/ArchiveButton';
 import { Avatar } from '@/components/common/Avatar';
@@ -14,6 +15,7 @@ import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { useParty } from '@/hooks/base-data/useBaseData';
 import { useHasRole } from '@/hooks/useAccount';
+import { showSnackbar } from '@/services/feedback';
 import { type PartyRead, updateParty } from '@/services/generated';
 
 export default function PartyScreen() {
@@ -30,6 +32,9 @@ function PartyDetail({ party }: { party: PartyRead }) {
   const { t } = useTranslation();
   const isAdmin = useHasRole('admin');
   const hasContact = Boolean(party.contactName || party.email || party.phone || party.address);
+  const canSeeLedger = useHasRole('finance');
+  const isCustomer = party.type === 'customer';
+  const openLink = (url: string) => Linking.openURL(url).catch(() => showSnackbar(t('baseData.noAppForLink')));
   return (
     <>
       <ScrollContent>
@@ -48,18 +53,35 @@ function PartyDetail({ party }: { party: PartyRead }) {
         {hasContact && (
           <Card title={t('baseData.contact')}>
             <DetailRow label={t('baseData.contactName')} value={party.contactName} />
-            <DetailRow label={t('account.email')} value={party.email} />
-            <DetailRow label={t('account.phone')} value={party.phone} />
+            <DetailRow
+              label={t('account.email')}
+              value={party.email}
+              onPress={() => openLink(`mailto:${party.email}`)}
+            />
+            <DetailRow
+              label={t('account.phone')}
+              value={party.phone}
+              onPress={() => openLink(`tel:${party.phone.replace(/[^\d+]/g, '')}`)}
+            />
             <DetailRow label={t('account.address')} value={party.address} />
           </Card>
         )}
-        {party.type === 'customer' && (
+        {(isCustomer || canSeeLedger) && (
           <ListCard>
-            <ListRow
-              icon="clipboard-text-outline"
-              title={t('baseData.customerOrders')}
-              onPress={() => router.navigate(`/orders?customerId=${party.id}`)}
-            />
+            {isCustomer && (
+              <ListRow
+                icon="clipboard-text-outline"
+                title={t('baseData.customerOrders')}
+                onPress={() => router.navigate(`/orders?customerId=${party.id}`)}
+              />
+            )}
+            {canSeeLedger && (
+              <ListRow
+                icon="cash-multiple"
+                title={t(isCustomer ? 'ledger.receivable.title' : 'ledger.payable.title')}
+                onPress={() => router.push(`/finance/${isCustomer ? 'receivables' : 'payables'}?partyId=${party.id}`)}
+              />
+            )}
           </ListCard>
         )}
       </ScrollContent>
