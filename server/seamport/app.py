@@ -11,7 +11,7 @@ from seamport.core.mailer import Mailer
 from seamport.core.push import PushGateway
 from seamport.core.settings import Settings
 from seamport.notifications.live_hub import LiveHub
-from seamport.routes import api_router
+from seamport.routes import ROUTERS
 from seamport.tables import load_metadata
 from seamport.workflows.deadline_timer import scan_deadlines_periodically
 
@@ -50,5 +50,6 @@ def create_app(
     app.state.mailer = mailer
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
-    app.include_router(api_router)
+    for router in ROUTERS:
+        app.include_router(router)
     return app

@@ -1,7 +1,5 @@
 """The only module that imports routers."""
 
-from fastapi import APIRouter
-
 from seamport.activity.router import router as activity_router
 from seamport.approvals.router import router as approvals_router
 from seamport.base_data.router import router as base_data_router
@@ -37,38 +35,40 @@ from seamport.trade_docs.mail_router import router as trade_docs_mail_router
 from seamport.trade_docs.router import router as trade_docs_router
 from seamport.work_logs.router import router as work_logs_router
 
-api_router = APIRouter()
-api_router.include_router(activity_router)
-api_router.include_router(approvals_router)
-api_router.include_router(base_data_router)
-api_router.include_router(core_router)
-api_router.include_router(costing_router)
-api_router.include_router(customs_router)
-api_router.include_router(exports_router)
-api_router.include_router(follow_up_router)
-api_router.include_router(home_router)
-api_router.include_router(identity_auth_router)
-api_router.include_router(identity_router)
-api_router.include_router(imports_router)
-api_router.include_router(inventory_router)
-api_router.include_router(ledger_router)
-api_router.include_router(letters_of_credit_router)
-api_router.include_router(notifications_live_router)
-api_router.include_router(notifications_router)
-api_router.include_router(payroll_router)
-api_router.include_router(production_router)
-api_router.include_router(purchasing_printout_router)
-api_router.include_router(purchasing_router)
-api_router.include_router(reports_router)
-api_router.include_router(sales_orders_amendments_router)
-api_router.include_router(sales_orders_router)
-api_router.include_router(sales_plan_router)
-api_router.include_router(samples_photo_router)
-api_router.include_router(samples_router)
-api_router.include_router(shipments_router)
-api_router.include_router(tasks_router)
-api_router.include_router(tracking_router)
-api_router.include_router(tracking_status_report_router)
-api_router.include_router(trade_docs_mail_router)
-api_router.include_router(trade_docs_router)
-api_router.include_router(work_logs_router)
+# A request is matched against each route in turn, so the most used routers come first.
+ROUTERS = (
+    tracking_router,
+    sales_orders_router,
+    inventory_router,
+    purchasing_router,
+    follow_up_router,
+    home_router,
+    notifications_router,
+    activity_router,
+    approvals_router,
+    base_data_router,
+    core_router,
+    costing_router,
+    customs_router,
+    exports_router,
+    identity_auth_router,
+    identity_router,
+    imports_router,
+    ledger_router,
+    letters_of_credit_router,
+    notifications_live_router,
+    payroll_router,
+    production_router,
+    purchasing_printout_router,
+    reports_router,
+    sales_orders_amendments_router,
+    sales_plan_router,
+    samples_photo_router,
+    samples_router,
+    shipments_router,
+    tasks_router,
+    tracking_status_report_router,
+    trade_docs_mail_router,
+    trade_docs_router,
+    work_logs_router,
+)
