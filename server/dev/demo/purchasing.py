@@ -25,7 +25,7 @@ from seamport.purchasing.schemas import (
     SuggestedLineInput,
     SuggestedPurchaseCreate,
 )
-from seamport.purchasing.suggestions import create_suggested_purchase_orders
+from seamport.purchasing.suggested_drafts import create_suggested_purchase_orders
 from seamport.sales_orders.models import BOOKED_STAGES
 from seamport.workflows.approvals import decide_approval
 from seamport.workflows.milestones import sync_material_milestones

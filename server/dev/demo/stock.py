@@ -19,7 +19,7 @@ from seamport.inventory.schemas import (
 from seamport.inventory.stock_reads import get_order_stock, get_stock_detail
 from seamport.purchasing.formulas import round_up_to_unit
 from seamport.sales_orders.models import OrderStage
-from seamport.workflows.milestones import sync_material_milestones
+from seamport.workflows.milestones import sync_issue_milestones, sync_material_milestones
 
 OPENING_DAY = min(plan.order_day for plan in ORDER_PLANS) - 7
 OPENING_STOCK_RATIO = Decimal("1.2")
@@ -58,7 +58,7 @@ def _issue_order_materials(demo: Demo, plan: OrderPlan) -> None:
         for line in get_order_stock(demo.session, demo.warehouse, order_id).lines
     ]
     service.issue_order_materials(demo.session, demo.warehouse, OrderIssueRequest(order_id=order_id, lines=lines))
-    sync_material_milestones(demo.session, demo.warehouse, [line.material_id for line in lines])
+    sync_issue_milestones(demo.session, demo.warehouse, order_id)
 
 
 def _return_leftover_fabric(demo: Demo) -> None:

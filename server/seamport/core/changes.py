@@ -17,7 +17,10 @@ LIVE_CHANNEL = "seamport_live"
 # Keeps a NOTIFY payload under PostgreSQL's limit of 8,000 bytes.
 MAX_IDS_PER_CHANGE = 100
 # Bookkeeping, and tables whose rows are private: their services publish to the users concerned.
-UNTRACKED_TABLES = frozenset({"document_counters", "rate_limit_counters", "messages", "notifications", "push_devices"})
+UNTRACKED_TABLES = frozenset(
+    {"cash_totals", "document_counters", "rate_limit_counters", "messages", "notifications", "push_devices"}
+)
+NOTIFY_PAYLOADS = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
 
 
 class ChangeEvent(Schema):
@@ -82,8 +85,7 @@ def notify_workers(session: Session, envelopes: Sequence[Schema]) -> None:
     """Queue one NOTIFY per envelope. PostgreSQL delivers them only if the transaction commits."""
     if envelopes:
         payloads = [envelope.model_dump_json() for envelope in envelopes]
-        statement = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
-        session.connection().execute(statement, {"channel": LIVE_CHANNEL, "payloads": payloads})
+        session.connection().execute(NOTIFY_PAYLOADS, {"channel": LIVE_CHANNEL, "payloads": payloads})
 
 
 def commit_with_changes(session: Session) -> None:

@@ -18,6 +18,8 @@ from seamport.core.push import PushGateway, get_queued_pushes, send_pushes
 from seamport.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Prepare a statement on its second execution. A rollback discards prepared statements, so the default of 5 is slow.
+PREPARE_THRESHOLD = 1
 # JIT compilation takes longer than any query here. The default random_page_cost of 4 models a spinning disk, and
 # makes the planner scan all closed orders' rows to find those of the open ones.
 SET_PLANNER_OPTIONS = "SET jit = off; SET random_page_cost = 1.1"
@@ -37,7 +39,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         # The most recently used connection has the statements prepared.
         pool_use_lifo=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "prepare_threshold": PREPARE_THRESHOLD},
     )
     event.listen(engine, "connect", _configure_connection)
     return engine
@@ -82,9 +84,9 @@ async def get_push_gateway(connection: HTTPConnection) -> PushGateway:
 PushGatewayDep = Annotated[PushGateway, Depends(get_push_gateway)]
 
 
-async def get_session(
-    database: DatabaseDep, push_gateway: PushGatewayDep, background_tasks: BackgroundTasks
-) -> AsyncIterator[Session]:
+async def get_session(connection: HTTPConnection, background_tasks: BackgroundTasks) -> AsyncIterator[Session]:
+    # Called directly, because FastAPI resolves the sub-dependencies again for each use of SessionDep in a request.
+    database, push_gateway = await get_database(connection), await get_push_gateway(connection)
     async with database.open_transaction() as session:
         # Background tasks run after the response, and only if the route and the commit succeeded.
         background_tasks.add_task(send_pushes, push_gateway, get_queued_pushes(session))

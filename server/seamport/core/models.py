@@ -27,6 +27,18 @@ def build_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 - SQLMode
     return Enum(enum_class, native_enum=False, length=40, values_callable=lambda members: [m.value for m in members])
 
 
+def build_search_index(*column_names: str) -> Index:
+    """Return a trigram index, which finds text of three or more characters anywhere in `column_names`."""
+    return Index(
+        None,
+        *column_names,
+        postgresql_using="gin",
+        postgresql_ops=dict.fromkeys(column_names, "gin_trgm_ops"),
+        # Otherwise new rows wait in a list that every search reads whole.
+        postgresql_with={"fastupdate": "off"},
+    )
+
+
 class RecordType(StrEnum):
     """The kinds of record that an approval, a notification or an activity entry can refer to."""
 

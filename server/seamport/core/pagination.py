@@ -6,18 +6,21 @@ from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, SQLColumnExpression, literal, or_, true, tuple_
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, or_, true, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel import Session, SQLModel
 from sqlmodel.sql.expression import SelectOfScalar
 
+from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
+from seamport.core.rows import fetch_rows
 from seamport.core.schemas import Schema, Text
 
 MAX_PAGE_SIZE = 200
 
 ItemT = TypeVar("ItemT")
 ModelT = TypeVar("ModelT", bound=SQLModel)
+SelectT = TypeVar("SelectT", bound=Select[Any])
 
 
 class ListQuery(Schema):
@@ -52,17 +55,46 @@ def paginate(
 
     `sort_columns` are non-null columns of the selected model that together are unique.
     """
+    rows = session.exec(_select_page(statement, query, sort_columns, descending=descending)).all()
+    return _split_page(rows, query, sort_columns)
+
+
+def paginate_rows(
+    session: Session,
+    actor: Actor,
+    statement: Select[Any],
+    query: ListQuery,
+    sort_columns: Sequence[Mapped[Any]],
+    *,
+    descending: bool = False,
+) -> tuple[list[Row[Any]], str | None]:
+    """Like `paginate`, for a `statement` that selects columns, including `sort_columns`, and may use COMPANY_ID."""
+    page = _select_page(statement, query, sort_columns, descending=descending)
+    rows = fetch_rows(session, page, company_id=actor.company_id)
+    return _split_page(rows, query, sort_columns)
+
+
+def _select_page(
+    statement: SelectT, query: ListQuery, sort_columns: Sequence[Mapped[Any]], *, descending: bool
+) -> SelectT:
+    """Select one row more than the page holds, which shows whether another page follows."""
     columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)
     if query.cursor:
         sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(query.cursor, columns))
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in columns]
-    rows = list(session.exec(statement.order_by(*ordering).limit(query.limit + 1)))
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
+def _split_page(
+    rows: Sequence[ItemT], query: ListQuery, sort_columns: Sequence[Mapped[Any]]
+) -> tuple[list[ItemT], str | None]:
     if len(rows) <= query.limit:
-        return rows, None
+        return list(rows), None
+    columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)
     last_row = rows[query.limit - 1]
     next_cursor = urlsafe_b64encode(to_json([getattr(last_row, column.key) for column in columns])).decode()
-    return rows[: query.limit], next_cursor
+    return list(rows[: query.limit]), next_cursor
 
 
 def _decode_cursor(cursor: str, columns: Sequence[InstrumentedAttribute[Any]]) -> list[ColumnElement[Any]]:

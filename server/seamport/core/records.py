@@ -1,11 +1,12 @@
 """Company-scoped reads, row locks, idempotent creates and versioned updates."""
 
 from collections.abc import Iterable, Mapping, Sequence
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, cast, column, literal
+from sqlalchemy import JSON, bindparam, cast, column, literal
 from sqlalchemy.orm import class_mapper
 from sqlmodel import Session, col, func, insert, select
 from sqlmodel.sql.expression import SelectOfScalar
@@ -14,11 +15,14 @@ from seamport.core.actor import Actor
 from seamport.core.clock import get_now
 from seamport.core.errors import ConflictError, NotFoundError
 from seamport.core.models import CompanyRow, Record, VersionedRecord, VoidableRecord
+from seamport.core.rows import COMPANY_ID, fetch_rows
 from seamport.core.schemas import UpdateSchema
 
 RowT = TypeVar("RowT", bound=CompanyRow)
 RecordT = TypeVar("RecordT", bound=Record)
 VersionedT = TypeVar("VersionedT", bound=VersionedRecord)
+
+SELECT_ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 
 def select_records(actor: Actor, model: type[RowT]) -> SelectOfScalar[RowT]:
@@ -27,6 +31,15 @@ def select_records(actor: Actor, model: type[RowT]) -> SelectOfScalar[RowT]:
 
 def count_rows(session: Session, statement: SelectOfScalar[Any]) -> int:
     return session.exec(select(func.count()).select_from(statement.subquery())).one()
+
+
+@cache
+def _select_by_ids(model: type[CompanyRow], *, lock: bool) -> SelectOfScalar[Any]:
+    statement = select(model).where(model.company_id == COMPANY_ID, col(model.id).in_(bindparam("ids")))
+    if not lock:
+        return statement
+    # FOR NO KEY UPDATE does not conflict with the key-share locks that foreign key checks take.
+    return statement.order_by(col(model.id)).with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def get_records(
@@ -39,12 +52,8 @@ def get_records(
     expected_ids = {record_id for record_id in record_ids if record_id is not None}
     if not expected_ids:
         return {}
-    statement = select_records(actor, model).where(col(model.id).in_(expected_ids))
-    if lock:
-        # FOR NO KEY UPDATE does not conflict with the key-share locks that foreign key checks take.
-        statement = statement.order_by(col(model.id)).with_for_update(key_share=True)
-        statement = statement.execution_options(populate_existing=True)
-    records = {record.id: record for record in session.exec(statement)}
+    parameters = {"company_id": actor.company_id, "ids": list(expected_ids)}
+    records = {record.id: record for record in session.exec(_select_by_ids(model, lock=lock), params=parameters)}
     if missing_ids := expected_ids - records.keys():
         raise NotFoundError("not_found", f"{model.__name__} {min(missing_ids)} was not found")
     return records
@@ -56,7 +65,7 @@ def get_record(session: Session, actor: Actor, model: type[RowT], record_id: UUI
 
 def acquire_advisory_lock(session: Session, key: str) -> None:
     """Block until no other transaction holds `key`. The lock is released when the transaction ends."""
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0)))).one()
+    fetch_rows(session, SELECT_ADVISORY_LOCK, key=key)
 
 
 def find_replayed_record(session: Session, actor: Actor, model: type[RecordT], record_id: UUID) -> RecordT | None:

@@ -20,6 +20,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
+from sqlalchemy import Row
 
 from seamport.core.decimals import format_decimal
 
@@ -76,9 +77,11 @@ class Schema(BaseModel):
     )
 
     @classmethod
-    def from_row(cls, row: BaseModel, **values: object) -> Self:
+    def from_row(cls, row: BaseModel | Row[Any], **values: object) -> Self:
         """Build a response from the columns of `row`, with `values` added or overriding them."""
-        return cls.model_validate({**vars(row), **values})
+        columns = vars(row) if isinstance(row, BaseModel) else dict(zip(row._fields, row, strict=True))
+        # Looking up the camelCase alias first would raise an AttributeError for each field of a nested row.
+        return cls.model_validate({**columns, **values}, by_alias=False, by_name=True)
 
 
 class CreateSchema(Schema):

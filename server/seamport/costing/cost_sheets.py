@@ -5,18 +5,19 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select
-from sqlmodel import Session, col, or_, select
+from sqlalchemy import Select
+from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import select_records
-from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
+from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows, match_members
 from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct, calculate_unit_cost
 from seamport.costing.schemas import CostSheetQuery, CostSheetRead
 from seamport.sales_orders.models import BOOKED_STAGES, OPEN_STAGES, SalesOrder
+from seamport.sales_orders.search import match_order_search
 from seamport.samples.models import Sample
 
 
@@ -28,26 +29,11 @@ def get_cost_sheet(session: Session, actor: Actor, order: SalesOrder) -> CostShe
 def list_cost_sheets(session: Session, actor: Actor, query: CostSheetQuery) -> Page[CostSheetRead]:
     stages = {None: BOOKED_STAGES, True: OPEN_STAGES, False: FINISHED_STAGES}[query.is_provisional]
     statement = select_records(actor, SalesOrder).where(
-        col(SalesOrder.stage).in_(stages), match_order_search(actor, query.search)
+        match_members(col(SalesOrder.stage), stages), match_order_search(session, actor, query.search)
     )
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     return Page(items=build_cost_sheets(session, actor, (order.id for order in orders)), next_cursor=next_cursor)
-
-
-def match_order_search(actor: Actor, search: str) -> ColumnElement[bool]:
-    matches_order = match_search(search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no))
-    if not search:
-        return matches_order
-    customer_ids = select(Party.id).where(Party.company_id == actor.company_id, match_search(search, col(Party.name)))
-    sample_ids = select(Sample.id).where(
-        Sample.company_id == actor.company_id, match_search(search, col(Sample.style_no))
-    )
-    return or_(
-        matches_order,
-        col(SalesOrder.customer_id).in_(customer_ids.correlate(None)),
-        col(SalesOrder.sample_id).in_(sample_ids.correlate(None)),
-    )
 
 
 @cache

@@ -10,6 +10,7 @@ from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import col
 
 from seamport.core.decimals import ZERO, round_amount
+from seamport.core.rows import SQL_ZERO, match_members
 from seamport.costing.models import CostItem
 from seamport.inventory.models import StockMovement
 from seamport.ledger.models import EntryKind, LedgerEntry
@@ -51,12 +52,12 @@ def select_order_figures(currency: str) -> Select[Any]:
     )
     write_offs = sum_by_order(
         LedgerEntry,
-        (col(LedgerEntry.written_off_amount) > ZERO) & col(LedgerEntry.voided_at).is_(None),
+        (col(LedgerEntry.written_off_amount) > SQL_ZERO) & col(LedgerEntry.voided_at).is_(None),
         amount=build_write_off_column(currency),
     )
 
     zero_amount = round_amount(ZERO, currency)
-    is_final = col(SalesOrder.stage).in_(FINISHED_STAGES) & shipped.c.qty.is_not(None)
+    is_final = match_members(col(SalesOrder.stage), FINISHED_STAGES) & shipped.c.qty.is_not(None)
     is_cancelled = col(SalesOrder.stage) == OrderStage.CANCELLED
     revenue = case((is_cancelled, zero_amount), (is_final, shipped.c.amount), else_=col(SalesOrder.base_amount))
     statement = select(

@@ -1,7 +1,9 @@
 """Sign-in, token checks and password changes."""
 
 from datetime import timedelta
+from typing import Any
 
+import sqlalchemy
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
@@ -9,6 +11,7 @@ from seamport.core.actor import Actor
 from seamport.core.clock import get_now
 from seamport.core.errors import RuleError, UnauthorizedError
 from seamport.core.records import get_record
+from seamport.core.rows import fetch_rows
 from seamport.core.settings import Settings
 from seamport.identity.credentials import decode_token, encode_token, generate_code, hash_secret, verify_secret
 from seamport.identity.models import Company, User
@@ -25,10 +28,21 @@ from seamport.identity.schemas import (
 
 SIGN_IN_CODE_LIFETIME = timedelta(minutes=30)
 # Every request runs this, so it is built once.
-SELECT_ACCOUNT = (
-    select(User, Company)
+SELECT_ACTOR: sqlalchemy.Select[Any] = (
+    sqlalchemy.select(
+        col(User.id).label("user_id"),
+        col(User.name),
+        col(User.role),
+        col(User.language),
+        col(User.company_id),
+        col(Company.base_currency),
+        col(Company.time_zone),
+        col(Company.approval_threshold),
+    )
     .join(Company)
-    .where(User.id == bindparam("user_id"), User.token_version == bindparam("token_version"), col(User.active))
+    .where(
+        col(User.id) == bindparam("user_id"), col(User.token_version) == bindparam("token_version"), col(User.active)
+    )
 )
 
 
@@ -47,10 +61,10 @@ def build_actor(user: User, company: Company) -> Actor:
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Actor:
     user_id, token_version = decode_token(settings, token)
-    row = session.exec(SELECT_ACCOUNT, params={"user_id": user_id, "token_version": token_version}).first()
-    if row is None:
+    rows = fetch_rows(session, SELECT_ACTOR, user_id=user_id, token_version=token_version)
+    if not rows:
         raise UnauthorizedError("invalid_token", "The bearer token has been revoked")
-    return build_actor(*row)
+    return Actor(**rows[0]._asdict())
 
 
 def build_account(session: Session, user: User) -> AccountRead:

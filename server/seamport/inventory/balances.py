@@ -5,13 +5,15 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import Session, col
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, select
 
 from seamport.base_data.models import Material
 from seamport.core.actor import Actor, Role
 from seamport.core.errors import RuleError
 from seamport.core.models import RecordType
-from seamport.core.records import get_records, select_records
+from seamport.core.records import get_records
+from seamport.core.rows import COMPANY_ID
 from seamport.identity.service import list_active_user_ids
 from seamport.inventory.models import StockBalance
 from seamport.inventory.valuation import ValuedQuantity
@@ -19,6 +21,11 @@ from seamport.notifications.models import NotificationKind
 from seamport.notifications.service import notify_users
 
 LOW_STOCK_RECIPIENT_ROLES = (Role.ADMIN, Role.BUYER, Role.WAREHOUSE)
+SELECT_BALANCES = (
+    select(StockBalance)
+    .where(StockBalance.company_id == COMPANY_ID, col(StockBalance.material_id).in_(bindparam("material_ids")))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -38,8 +45,8 @@ class StockItem:
 def load_stock_items(session: Session, actor: Actor, materials: Iterable[Material]) -> dict[UUID, StockItem]:
     """Pair `materials` with their balances. A material without a balance row gets an unsaved one at zero."""
     materials_by_id = {material.id: material for material in materials}
-    statement = select_records(actor, StockBalance).where(col(StockBalance.material_id).in_(materials_by_id))
-    balances = {row.material_id: row for row in session.exec(statement.execution_options(populate_existing=True))}
+    parameters = {"company_id": actor.company_id, "material_ids": list(materials_by_id)}
+    balances = {row.material_id: row for row in session.exec(SELECT_BALANCES, params=parameters)}
     return {
         material_id: StockItem(
             material, balances.get(material_id) or StockBalance(company_id=actor.company_id, material_id=material_id)

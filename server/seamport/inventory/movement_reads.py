@@ -1,44 +1,66 @@
 """Movement history, with the documents that each movement belongs to."""
 
 from collections.abc import Sequence
+from typing import Any
 
-from sqlmodel import Session, col, select
+from sqlalchemy import Select, exists, select
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, col
 
 from seamport.base_data.models import Material
+from seamport.base_data.schemas import MaterialReference
 from seamport.core.actor import Actor, Role
 from seamport.core.pagination import Page, match_search, paginate
-from seamport.core.records import get_records, select_records
+from seamport.core.records import select_records
+from seamport.core.rows import ANY_ID, fetch_rows
+from seamport.core.search import match_reference
 from seamport.identity.models import User
 from seamport.inventory.models import StockMovement
 from seamport.inventory.schemas import MovementAction, StockMovementQuery, StockMovementRead
 from seamport.purchasing.models import PurchaseOrder, PurchaseReceipt
 from seamport.sales_orders.models import SalesOrder
 
+REVERSAL = aliased(StockMovement)
+# What a movement's response needs from other rows.
+SELECT_CONTEXT: Select[Any] = (
+    select(
+        col(StockMovement.id),
+        col(Material.code),
+        col(Material.name),
+        col(Material.kind),
+        col(Material.unit),
+        col(User.name).label("user_name"),
+        col(SalesOrder.order_no),
+        col(PurchaseOrder.id).label("purchase_order_id"),
+        col(PurchaseOrder.po_no),
+        exists().where(col(REVERSAL.reversal_of_id) == StockMovement.id).label("is_reversed"),
+    )
+    .join(Material, col(Material.id) == StockMovement.material_id)
+    .join(User, col(User.id) == StockMovement.created_by_id)
+    .outerjoin(SalesOrder, col(SalesOrder.id) == StockMovement.order_id)
+    .outerjoin(PurchaseReceipt, col(PurchaseReceipt.id) == StockMovement.receipt_id)
+    .outerjoin(PurchaseOrder, col(PurchaseOrder.id) == PurchaseReceipt.purchase_order_id)
+    .where(col(StockMovement.id) == ANY_ID)
+)
+
 
 def build_movement_reads(session: Session, actor: Actor, movements: Sequence[StockMovement]) -> list[StockMovementRead]:
-    materials = get_records(session, actor, Material, (movement.material_id for movement in movements))
-    users = get_records(session, actor, User, (movement.created_by_id for movement in movements))
-    orders = get_records(session, actor, SalesOrder, (movement.order_id for movement in movements))
-    receipts = get_records(session, actor, PurchaseReceipt, (movement.receipt_id for movement in movements))
-    purchase_orders = get_records(session, actor, PurchaseOrder, (row.purchase_order_id for row in receipts.values()))
-    reversal_of_id = col(StockMovement.reversal_of_id)
-    reversed_ids = set(session.exec(select(reversal_of_id).where(reversal_of_id.in_([row.id for row in movements]))))
+    contexts = {row.id: row for row in fetch_rows(session, SELECT_CONTEXT, ids=[movement.id for movement in movements])}
 
     def build_read(movement: StockMovement) -> StockMovementRead:
-        purchase_order_id = receipts[movement.receipt_id].purchase_order_id if movement.receipt_id else None
-        is_reversed = movement.id in reversed_ids
-        is_reversible = not (is_reversed or movement.reversal_of_id or movement.receipt_id)
+        context = contexts[movement.id]
+        is_reversible = not (context.is_reversed or movement.reversal_of_id or movement.receipt_id)
         return StockMovementRead.from_row(
             movement,
-            material=materials[movement.material_id],
-            ref_id=movement.order_id or purchase_order_id,
-            order_no=orders[movement.order_id].order_no if movement.order_id else None,
-            purchase_order_id=purchase_order_id,
-            po_no=purchase_orders[purchase_order_id].po_no if purchase_order_id else None,
-            is_reversed=is_reversed,
+            material=MaterialReference.from_row(context, id=movement.material_id),
+            ref_id=movement.order_id or context.purchase_order_id,
+            order_no=context.order_no,
+            purchase_order_id=context.purchase_order_id,
+            po_no=context.po_no,
+            is_reversed=context.is_reversed,
             at=movement.created_at,
             user_id=movement.created_by_id,
-            user_name=users[movement.created_by_id].name,
+            user_name=context.user_name,
             allowed_actions=[MovementAction.REVERSE] if is_reversible and actor.has_role(Role.WAREHOUSE) else [],
         )
 
@@ -53,8 +75,10 @@ def list_movements(session: Session, actor: Actor, query: StockMovementQuery) ->
     """List movements in reverse posting order."""
     statement = select_records(actor, StockMovement)
     if query.search:
-        statement = statement.join(Material).where(
-            match_search(query.search, col(Material.code), col(Material.name), col(StockMovement.reason))
+        matches_material = match_search(query.search, col(Material.code), col(Material.name))
+        statement = statement.where(
+            match_search(query.search, col(StockMovement.reason))
+            | match_reference(session, actor, col(StockMovement.material_id), Material, matches_material)
         )
     if query.material_id:
         statement = statement.where(StockMovement.material_id == query.material_id)

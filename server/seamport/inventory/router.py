@@ -26,7 +26,7 @@ from seamport.inventory.schemas import (
     StockReturnRequest,
     StockSummary,
 )
-from seamport.workflows.milestones import sync_material_milestones
+from seamport.workflows.milestones import sync_issue_milestones, sync_material_milestones
 
 router = APIRouter(tags=["stock"])
 
@@ -70,14 +70,14 @@ def receive_stock(session: SessionDep, actor: WarehouseActor, body: StockReceive
 @router.post("/stock/issue", status_code=201)
 def issue_stock(session: SessionDep, actor: WarehouseActor, body: StockIssueRequest) -> StockMovementRead:
     movement = service.issue_stock(session, actor, body)
-    sync_material_milestones(session, actor, [movement.material_id])
+    sync_issue_milestones(session, actor, movement.order_id)
     return build_movement_read(session, actor, movement)
 
 
 @router.post("/stock/issue-order", status_code=201)
 def issue_order_materials(session: SessionDep, actor: WarehouseActor, body: OrderIssueRequest) -> StockMovementList:
     movements = service.issue_order_materials(session, actor, body)
-    sync_material_milestones(session, actor, [movement.material_id for movement in movements])
+    sync_issue_milestones(session, actor, movements[0].order_id)
     return StockMovementList(items=build_movement_reads(session, actor, movements))
 
 

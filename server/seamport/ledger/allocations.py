@@ -8,6 +8,7 @@ from sqlmodel import Session, col, func, or_, select
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
 from seamport.core.records import get_records, insert_record, mark_voided, select_records
+from seamport.ledger.cash_totals import add_to_cash_total
 from seamport.ledger.deposits import DocumentKey, clear_deposits, consume_deposits, get_document_key, reserve_deposit
 from seamport.ledger.entries import select_open_entries, update_open_amount
 from seamport.ledger.formulas import calculate_deposit_share, calculate_exchange_gain, distribute_amount
@@ -73,6 +74,8 @@ def void_entry(session: Session, actor: Actor, entry: LedgerEntry, reason: str) 
         _void_allocation(session, actor, allocation, reason)
     clear_deposits(session, entry)
     update_open_amount(actor, entry)
+    if entry.kind in PAYMENT_KINDS:
+        add_to_cash_total(session, entry, -entry.amount)
 
 
 def _void_allocation(session: Session, actor: Actor, allocation: Allocation, reason: str) -> None:

@@ -10,6 +10,7 @@ from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.document_numbers import allocate_document_number
 from seamport.core.records import acquire_advisory_lock, insert_record, select_records
+from seamport.ledger.cash_totals import add_to_cash_total
 from seamport.ledger.models import PAYMENT_KINDS, TRADE_CATEGORIES, EntryKind, LedgerEntry
 
 NUMBER_PREFIXES = {
@@ -67,6 +68,8 @@ def insert_entry(
     )
     entry.bank_charge = round_amount(entry.bank_charge, currency)
     update_open_amount(actor, entry)
+    if kind in PAYMENT_KINDS:
+        add_to_cash_total(session, entry, amount)
     return entry
 
 

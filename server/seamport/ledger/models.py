@@ -4,10 +4,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index, UniqueConstraint, text
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import CompanyRow, VoidableRecord, build_enum_type
+from seamport.core.models import CompanyRow, VoidableRecord, build_enum_type, build_search_index
 
 
 class EntryKind(StrEnum):
@@ -48,6 +48,15 @@ class LedgerEntry(VoidableRecord, table=True):
         CheckConstraint("open_amount >= 0", "open_amount"),
         CheckConstraint("settled_amount BETWEEN 0 AND amount + bank_charge - written_off_amount", "settled_amount"),
         Index(None, "company_id", "date", "sequence"),
+        Index(
+            "ix_ledger_entries_payments",
+            "company_id",
+            "currency",
+            "date",
+            "sequence",
+            postgresql_where=text("kind IN ('cash_in', 'cash_out')"),
+        ),
+        build_search_index("entry_no", "note"),
         Index("ix_ledger_entries_open", "company_id", "kind", "due_date", postgresql_where=text("open_amount > 0")),
         Index("ix_ledger_entries_written_off", "company_id", postgresql_where=text("written_off_amount > 0")),
     )
@@ -86,6 +95,18 @@ class LedgerEntry(VoidableRecord, table=True):
     # What is still owed, or on a payment what is still unallocated. Zero once the entry is voided.
     open_amount: Decimal = ZERO
     open_base_amount: Decimal = ZERO
+
+
+class CashTotal(SQLModel, table=True):
+    """The sums of one month's unvoided payments, so that a balance does not read every payment."""
+
+    __tablename__ = "cash_totals"
+
+    company_id: UUID = Field(foreign_key="companies.id", primary_key=True)
+    currency: str = Field(primary_key=True)
+    period: str = Field(primary_key=True)
+    in_amount: Decimal
+    out_amount: Decimal
 
 
 class Allocation(VoidableRecord, table=True):

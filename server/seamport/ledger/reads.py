@@ -13,6 +13,7 @@ from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_reference
 from seamport.identity.models import User
 from seamport.ledger.actions import get_allowed_actions
 from seamport.ledger.ageing import build_bucket_column
@@ -38,7 +39,7 @@ def list_entries(session: Session, actor: Actor, query: LedgerEntryQuery) -> Pag
     statement = (
         select_records(actor, LedgerEntry)
         .filter_by(**query.model_dump(include=EQUALITY_FILTERS, exclude_none=True))
-        .where(match_entry_search(actor, query.search))
+        .where(match_entry_search(session, actor, query.search))
     )
     if query.status:
         statement = statement.where(_match_status(query.status, actor.today))
@@ -50,7 +51,7 @@ def list_entries(session: Session, actor: Actor, query: LedgerEntryQuery) -> Pag
     return Page(items=build_entry_rows(session, actor, entries), next_cursor=next_cursor)
 
 
-def match_entry_search(actor: Actor, search: str) -> ColumnElement[bool]:
+def match_entry_search(session: Session, actor: Actor, search: str) -> ColumnElement[bool]:
     matches_entry = match_search(search, col(LedgerEntry.entry_no), col(LedgerEntry.note))
     if not search:
         return matches_entry
@@ -60,8 +61,7 @@ def match_entry_search(actor: Actor, search: str) -> ColumnElement[bool]:
         (col(LedgerEntry.purchase_order_id), PurchaseOrder, col(PurchaseOrder.po_no)),
     )
     matches_references = (
-        key.in_(select(model.id).where(model.company_id == actor.company_id, match_search(search, label)))
-        for key, model, label in references
+        match_reference(session, actor, key, model, match_search(search, label)) for key, model, label in references
     )
     return or_(matches_entry, *matches_references)
 

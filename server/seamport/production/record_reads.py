@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, or_
 from sqlmodel import Session, col, select
 
 from seamport.base_data.models import Worker, Workshop
@@ -8,6 +8,7 @@ from seamport.core.actor import Actor, Role
 from seamport.core.dates import validate_date_order
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_records
+from seamport.core.search import match_reference
 from seamport.identity.models import User
 from seamport.production.models import ProductionRecord
 from seamport.production.schemas import (
@@ -69,12 +70,16 @@ def list_production_records(session: Session, actor: Actor, query: ProductionRec
     """List records, voided ones included, latest date first."""
     statement = select(ProductionRecord).where(*build_filter_conditions(actor, query))
     if query.search:
-        statement = (
-            statement.join(SalesOrder)
-            .join(Workshop, col(Workshop.id) == ProductionRecord.workshop_id)
-            .outerjoin(Worker, col(Worker.id) == ProductionRecord.worker_id)
-            .where(match_search(query.search, col(SalesOrder.order_no), col(Workshop.name), col(Worker.name)))
+        references = (
+            (col(ProductionRecord.order_id), SalesOrder, col(SalesOrder.order_no)),
+            (col(ProductionRecord.workshop_id), Workshop, col(Workshop.name)),
+            (col(ProductionRecord.worker_id), Worker, col(Worker.name)),
         )
+        matches = (
+            match_reference(session, actor, key, model, match_search(query.search, label))
+            for key, model, label in references
+        )
+        statement = statement.where(or_(*matches))
     sort_columns = (col(ProductionRecord.date), col(ProductionRecord.created_at), col(ProductionRecord.id))
     records, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     return Page(items=build_record_reads(session, actor, records), next_cursor=next_cursor)

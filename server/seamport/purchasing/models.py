@@ -7,7 +7,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_enum_type
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_enum_type, build_search_index
 
 
 class PurchaseOrderStatus(StrEnum):
@@ -31,6 +31,7 @@ class PurchaseOrder(VersionedRecord, table=True):
         UniqueConstraint("company_id", "po_no"),
         Index(None, "company_id", "status"),
         Index(None, "company_id", "created_at", "po_no"),
+        build_search_index("po_no"),
     )
 
     po_no: str
@@ -53,7 +54,11 @@ class PurchaseOrder(VersionedRecord, table=True):
 
 class PurchaseOrderLine(CompanyRow, table=True):
     __tablename__ = "purchase_order_lines"
-    __table_args__ = (UniqueConstraint("purchase_order_id", "material_id"),)
+    __table_args__ = (
+        UniqueConstraint("purchase_order_id", "material_id"),
+        # On-order quantities are summed from this index alone.
+        Index(None, "purchase_order_id", postgresql_include=["material_id", "qty", "received_qty"]),
+    )
 
     purchase_order_id: UUID = Field(foreign_key="purchase_orders.id")
     position: int
@@ -70,10 +75,10 @@ class PurchaseOrderLink(CompanyRow, table=True):
     """Links a purchase order to a sales order that it serves."""
 
     __tablename__ = "purchase_order_links"
-    __table_args__ = (UniqueConstraint("purchase_order_id", "order_id"),)
+    __table_args__ = (UniqueConstraint("purchase_order_id", "order_id"), Index(None, "order_id", "purchase_order_id"))
 
     purchase_order_id: UUID = Field(foreign_key="purchase_orders.id")
-    order_id: UUID = Field(foreign_key="sales_orders.id", index=True)
+    order_id: UUID = Field(foreign_key="sales_orders.id")
 
 
 class PurchaseReceipt(VoidableRecord, table=True):

@@ -1,20 +1,27 @@
 """One sales order's materials: its requirements, their readiness and its linked purchase orders."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
+from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlalchemy import Row
+from sqlmodel import Session, col
 
-from seamport.base_data.models import Material, Party
+from seamport.base_data.models import Material
 from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO
 from seamport.core.records import get_record
+from seamport.core.rows import ANY_MATERIAL_ID, fetch_rows
 from seamport.inventory.requirements import list_order_requirements
-from seamport.purchasing.formulas import Coverage, round_up_to_unit
-from seamport.purchasing.readiness import MaterialReadiness, calculate_readiness
+from seamport.purchasing.formulas import round_up_to_unit
+from seamport.purchasing.readiness import Coverage, MaterialReadiness, calculate_readiness
 from seamport.purchasing.reads import list_linked_purchase_orders
 from seamport.purchasing.schemas import OrderMaterialRead, OrderMaterialsAction, OrderMaterialsRead, ReadinessStatus
+from seamport.purchasing.suggestions import SELECT_PURCHASE_TERMS
 from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, SalesOrder
+
+SELECT_MATERIALS = SELECT_PURCHASE_TERMS.where(col(Material.id) == ANY_MATERIAL_ID)
 
 
 def get_order_materials(session: Session, actor: Actor, order_id: UUID) -> OrderMaterialsRead:
@@ -29,54 +36,40 @@ def get_order_materials(session: Session, actor: Actor, order_id: UUID) -> Order
 
 def list_material_reads(session: Session, actor: Actor, order: SalesOrder) -> list[OrderMaterialRead]:
     if order.stage in OPEN_STAGES:
-        return build_material_reads(session, actor, calculate_readiness(session, actor, [order.id]).get(order.id, []))
-    sources = {
-        requirement.material_id: (
-            Coverage(requirement.required_qty, requirement.issued_qty, ZERO, ZERO, ZERO, ZERO),
-            None,
+        return build_material_reads(session, actor, calculate_readiness(session, actor, [order.id]))
+    requirements = list_order_requirements(session, actor, order.id)
+    materials = _get_materials(session, actor, [requirement.material_id for requirement in requirements])
+    return [
+        _build_read(
+            materials[row.material_id], row.issued_qty, Coverage(row.required_qty, ZERO, ZERO, ZERO, ZERO), None
         )
-        for requirement in list_order_requirements(session, actor, order.id)
-    }
-    return _build_reads(session, actor, sources)
+        for row in requirements
+    ]
 
 
 def build_material_reads(
     session: Session, actor: Actor, readiness: Sequence[MaterialReadiness]
 ) -> list[OrderMaterialRead]:
-    """Build the responses for one open order's `readiness`. `issuedQty` includes any excess over the requirement."""
-    sources = {
-        demand.material_id: (
-            demand.with_wastage._replace(issued_qty=demand.issued_qty),
-            _get_status(demand.without_wastage),
-        )
-        for demand in readiness
-    }
-    return _build_reads(session, actor, sources)
+    """Build the responses for one open order's `readiness`."""
+    materials = _get_materials(session, actor, [row.material_id for row in readiness])
+    return [
+        _build_read(materials[row.material_id], row.issued_qty, row.with_wastage, _get_status(row.without_wastage))
+        for row in readiness
+    ]
 
 
-def _build_reads(
-    session: Session, actor: Actor, sources: Mapping[UUID, tuple[Coverage, ReadinessStatus | None]]
-) -> list[OrderMaterialRead]:
-    statement = (
-        select(Material, col(Party.id))
-        .outerjoin(Party, (col(Party.id) == Material.supplier_id) & ~col(Party.archived))
-        .where(Material.company_id == actor.company_id, col(Material.id).in_(sources))
+def _get_materials(session: Session, actor: Actor, material_ids: list[UUID]) -> dict[UUID, Row[Any]]:
+    rows = fetch_rows(session, SELECT_MATERIALS, company_id=actor.company_id, material_ids=material_ids)
+    return {row.material_id: row for row in rows}
+
+
+def _build_read(
+    material: Row[Any], issued_qty: Decimal, coverage: Coverage, status: ReadinessStatus | None
+) -> OrderMaterialRead:
+    purchase_qty = round_up_to_unit(coverage.shortage_qty)
+    return OrderMaterialRead.from_row(
+        material, issued_qty=issued_qty, status=status, purchase_qty=purchase_qty, **coverage._asdict()
     )
-    materials = {material.id: (material, supplier_id) for material, supplier_id in session.exec(statement)}
-    reads = []
-    for material_id, (coverage, status) in sources.items():
-        material, supplier_id = materials[material_id]
-        reads.append(
-            OrderMaterialRead.from_row(
-                material,
-                material_id=material_id,
-                supplier_id=supplier_id,
-                status=status,
-                purchase_qty=round_up_to_unit(coverage.shortage_qty),
-                **coverage._asdict(),
-            )
-        )
-    return reads
 
 
 def _get_status(coverage: Coverage) -> ReadinessStatus:

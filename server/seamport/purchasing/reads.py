@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, select
 
 from seamport.approvals.inbox import get_approval_summaries
@@ -14,7 +15,10 @@ from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_records, select_records
+from seamport.core.rows import match_members
+from seamport.core.search import match_reference
 from seamport.identity.models import Company, User
+from seamport.inventory.requirements import IS_PLACED
 from seamport.purchasing.formulas import calculate_receivable_qty
 from seamport.purchasing.models import (
     PLACED_STATUSES,
@@ -53,26 +57,37 @@ SORT_COLUMNS = (col(PurchaseOrder.created_at), col(PurchaseOrder.po_no))
 def list_purchase_orders(session: Session, actor: Actor, query: PurchaseOrderQuery) -> Page[PurchaseOrderSummary]:
     """Return one page, newest first. `search` matches the number, the supplier and the materials."""
     statement = select_records(actor, PurchaseOrder)
-    lines = select(PurchaseOrderLine).where(PurchaseOrderLine.purchase_order_id == PurchaseOrder.id)
     if query.search:
-        matching_lines = lines.join(Material).where(match_search(query.search, col(Material.code), col(Material.name)))
-        statement = statement.join(Party).where(
-            match_search(query.search, col(PurchaseOrder.po_no), col(Party.name)) | matching_lines.exists()
+        matches_material = match_search(query.search, col(Material.code), col(Material.name))
+        is_matching_line = match_reference(
+            session, actor, col(PurchaseOrderLine.material_id), Material, matches_material
+        )
+        matching_ids = select(PurchaseOrderLine.purchase_order_id).where(is_matching_line)
+        statement = statement.where(
+            match_number_or_supplier(session, actor, query.search)
+            | match_reference(
+                session, actor, col(PurchaseOrder.id), PurchaseOrder, col(PurchaseOrder.id).in_(matching_ids)
+            )
         )
     if query.status:
-        statement = statement.where(col(PurchaseOrder.status).in_(query.status))
+        statement = statement.where(match_members(col(PurchaseOrder.status), query.status))
     if query.supplier_id:
         statement = statement.where(PurchaseOrder.supplier_id == query.supplier_id)
     if query.order_id:
         statement = statement.join(PurchaseOrderLink).where(PurchaseOrderLink.order_id == query.order_id)
     if query.material_id:
-        statement = statement.where(lines.where(PurchaseOrderLine.material_id == query.material_id).exists())
+        statement = statement.join(PurchaseOrderLine).where(PurchaseOrderLine.material_id == query.material_id)
     if query.overdue:
-        statement = statement.where(
-            col(PurchaseOrder.status).in_(PLACED_STATUSES), col(PurchaseOrder.expected_date) < actor.today
-        )
+        statement = statement.where(IS_PLACED, col(PurchaseOrder.expected_date) < actor.today)
     purchase_orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=True)
     return Page(items=build_purchase_order_summaries(session, actor, purchase_orders), next_cursor=next_cursor)
+
+
+def match_number_or_supplier(session: Session, actor: Actor, search: str) -> ColumnElement[bool]:
+    matches_supplier = match_search(search, col(Party.name))
+    return match_search(search, col(PurchaseOrder.po_no)) | match_reference(
+        session, actor, col(PurchaseOrder.supplier_id), Party, matches_supplier
+    )
 
 
 def list_linked_purchase_orders(session: Session, actor: Actor, order_id: UUID) -> list[PurchaseOrderSummary]:

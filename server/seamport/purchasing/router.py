@@ -10,7 +10,7 @@ from seamport.core.pagination import Page
 from seamport.core.records import get_record
 from seamport.core.schemas import ReasonRequest
 from seamport.identity.dependencies import BuyerActor, BuyerOrWarehouseActor, CurrentActor
-from seamport.purchasing import editing, lifecycle, order_materials, reads, receipts, suggestions
+from seamport.purchasing import editing, lifecycle, order_materials, reads, receipts, suggested_drafts, suggestions
 from seamport.purchasing.documents import get_material_ids
 from seamport.purchasing.models import PurchaseOrder
 from seamport.purchasing.schemas import (
@@ -55,7 +55,7 @@ def list_purchase_suggestions(
 def create_suggested_purchase_orders(
     session: SessionDep, actor: BuyerActor, body: SuggestedPurchaseCreate
 ) -> PurchaseOrderBatch:
-    drafts = suggestions.create_suggested_purchase_orders(session, actor, body)
+    drafts = suggested_drafts.create_suggested_purchase_orders(session, actor, body)
     sync_material_milestones(session, actor, [line.material_id for line in body.lines])
     return PurchaseOrderBatch(items=[reads.build_purchase_order_read(session, actor, draft) for draft in drafts])
 

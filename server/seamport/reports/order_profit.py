@@ -13,13 +13,14 @@ from seamport.core.pagination import paginate
 from seamport.core.periods import get_period, get_period_range, shift_period
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
-from seamport.costing.cost_sheets import build_cost_sheets, match_order_search
+from seamport.costing.cost_sheets import build_cost_sheets
 from seamport.costing.figures import FINISHED_STAGES, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct
 from seamport.costing.schemas import CostSheetRead
 from seamport.reports.ranges import ReportRange, build_period_column, get_report_range
 from seamport.reports.schemas import OrderProfitQuery, OrderProfitReport, ProfitMonth, ProfitTotals
 from seamport.sales_orders.models import BOOKED_STAGES, SalesOrder
+from seamport.sales_orders.search import match_order_search
 
 MAX_DEFAULT_MONTHS_AHEAD = 6
 
@@ -29,7 +30,7 @@ def build_order_profit_report(session: Session, actor: Actor, query: OrderProfit
     report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
     is_in_report = _match_report_orders(report_range, query)
     month_rows = _fetch_month_rows(session, actor, is_in_report)
-    statement = select_records(actor, SalesOrder).where(is_in_report, _match_row_filters(actor, query))
+    statement = select_records(actor, SalesOrder).where(is_in_report, _match_row_filters(session, actor, query))
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     months = [
@@ -47,7 +48,7 @@ def build_order_profit_report(session: Session, actor: Actor, query: OrderProfit
 def list_order_profit_rows(session: Session, actor: Actor, query: OrderProfitQuery) -> list[CostSheetRead]:
     """Return the rows of every page of the report."""
     report_range = get_report_range(actor, query.end_period or _get_default_end_period(session, actor))
-    conditions = (_match_report_orders(report_range, query), _match_row_filters(actor, query))
+    conditions = (_match_report_orders(report_range, query), _match_row_filters(session, actor, query))
     statement = select(col(SalesOrder.id)).where(col(SalesOrder.company_id) == actor.company_id, *conditions)
     return build_cost_sheets(session, actor, session.scalars(statement))
 
@@ -57,8 +58,8 @@ def _match_report_orders(report_range: ReportRange, query: OrderProfitQuery) -> 
     return is_booked & col(SalesOrder.stage).in_(FINISHED_STAGES) if query.finished_only else is_booked
 
 
-def _match_row_filters(actor: Actor, query: OrderProfitQuery) -> ColumnElement[bool]:
-    matches_search = match_order_search(actor, query.search)
+def _match_row_filters(session: Session, actor: Actor, query: OrderProfitQuery) -> ColumnElement[bool]:
+    matches_search = match_order_search(session, actor, query.search)
     if query.period is None:
         return matches_search
     return matches_search & col(SalesOrder.ship_date).between(*get_period_range(query.period))

@@ -4,11 +4,19 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from seamport.core.models import TEXT_ARRAY, BomLineRow, CompanyRow, Record, VersionedRecord, build_enum_type
+from seamport.core.models import (
+    TEXT_ARRAY,
+    BomLineRow,
+    CompanyRow,
+    Record,
+    VersionedRecord,
+    build_enum_type,
+    build_search_index,
+)
 
 
 class OrderStage(StrEnum):
@@ -38,8 +46,16 @@ class SalesOrder(VersionedRecord, table=True):
     __tablename__ = "sales_orders"
     __table_args__ = (
         UniqueConstraint("company_id", "order_no"),
-        Index(None, "company_id", "stage", "ship_date"),
+        Index(None, "company_id", "stage", "ship_date", postgresql_include=["total_qty"]),
         Index(None, "company_id", "ship_date", "order_no"),
+        Index(
+            "ix_sales_orders_unended",
+            "company_id",
+            "ship_date",
+            "order_no",
+            postgresql_where=text("stage NOT IN ('closed', 'cancelled')"),
+        ),
+        build_search_index("order_no", "customer_po_no"),
     )
 
     order_no: str
@@ -90,8 +106,17 @@ class OrderLine(CompanyRow, table=True):
 
 class OrderBomLine(BomLineRow, table=True):
     __tablename__ = "order_bom_lines"
+    __table_args__ = (
+        # Requirements are summed from this index alone.
+        Index(
+            None,
+            "order_id",
+            "material_id",
+            postgresql_include=["piece_count", "usage_per_piece", "wastage_pct", "position"],
+        ),
+    )
 
-    order_id: UUID = Field(foreign_key="sales_orders.id", index=True)
+    order_id: UUID = Field(foreign_key="sales_orders.id")
     # The ordered pieces that this line applies to. Rewritten whenever the order's lines or BOM change,
     # so that requirements are computed without reading order_lines.
     piece_count: int

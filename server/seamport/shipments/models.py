@@ -5,12 +5,16 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
-from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_search_index
 
 
 class Shipment(VoidableRecord, VersionedRecord, table=True):
     __tablename__ = "shipments"
-    __table_args__ = (UniqueConstraint("company_id", "shipment_no"), Index(None, "company_id", "date"))
+    __table_args__ = (
+        UniqueConstraint("company_id", "shipment_no"),
+        Index(None, "company_id", "date"),
+        build_search_index("shipment_no", "vessel", "bill_of_lading_no"),
+    )
 
     shipment_no: str
     order_id: UUID = Field(foreign_key="sales_orders.id", index=True)

@@ -1,31 +1,46 @@
 """The order list, with each order's progress, next step and risks."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select, bindparam, select
+from sqlalchemy import ColumnElement, Row, Select, select
 from sqlmodel import Session, col, func
-from sqlmodel.sql.expression import SelectOfScalar
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
-from seamport.core.pagination import paginate
-from seamport.core.records import select_records
-from seamport.core.rows import ANY_ORDER_ID, fetch_order_rows, fetch_rows, match_ids
+from seamport.core.pagination import paginate_rows
+from seamport.core.rows import fetch_rows, match_ids, match_members
 from seamport.follow_up.schedule import get_due_date
 from seamport.production.progress import calculate_progress_pct, get_finished_quantities
+from seamport.purchasing.readiness import list_shortages
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
+from seamport.sales_orders.search import match_order_search
 from seamport.samples.models import Sample
 from seamport.tracking.outlook import Outlook, calculate_outlooks
 from seamport.tracking.schemas import NextStep, OrderList, OrderListItem, OrderListQuery, OrderTotals
-from seamport.tracking.search import match_order
 
 SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
-# The customer and style fields of each order, without loading their rows.
-SELECT_LABELS: Select[Any] = (
-    select(
-        col(SalesOrder.id),
+# The columns of `OutlookOrder`.
+SELECT_OUTLOOK_ORDERS: Select[Any] = select(
+    col(SalesOrder.id),
+    col(SalesOrder.stage),
+    col(SalesOrder.ship_date),
+    col(SalesOrder.balance_ship_date),
+    col(SalesOrder.shipped_date),
+    col(SalesOrder.colours),
+)
+SELECT_LIST_ITEMS = (
+    SELECT_OUTLOOK_ORDERS.add_columns(
+        col(SalesOrder.order_no),
+        col(SalesOrder.version),
+        col(SalesOrder.customer_id),
+        col(SalesOrder.sample_id),
+        col(SalesOrder.owner_id),
+        col(SalesOrder.customer_po_no),
+        col(SalesOrder.currency),
+        col(SalesOrder.total_qty),
+        col(SalesOrder.total_amount),
         col(Party.name).label("customer_name"),
         col(Sample.style_no),
         col(Sample.name).label("style_name"),
@@ -33,59 +48,56 @@ SELECT_LABELS: Select[Any] = (
     )
     .join(Party, col(Party.id) == SalesOrder.customer_id)
     .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
-    .where(col(SalesOrder.id) == ANY_ORDER_ID)
+)
+SELECT_TOTALS = select(
+    func.count().label("order_count"), func.coalesce(func.sum(SalesOrder.total_qty), 0).label("total_qty")
 )
 
 
 def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderList:
-    statement = _select_matching_orders(actor, query)
+    conditions = list(_build_conditions(session, actor, query))
     if query.at_risk:
-        open_ids = statement.where(col(SalesOrder.stage).in_(OPEN_STAGES)).with_only_columns(col(SalesOrder.id))
-        outlooks = calculate_outlooks(session, actor, session.scalars(open_ids).all())
+        open_orders = SELECT_OUTLOOK_ORDERS.where(*conditions, match_members(col(SalesOrder.stage), OPEN_STAGES))
+        outlooks = _calculate_list_outlooks(session, actor, fetch_rows(session, open_orders))
         at_risk_ids = [order_id for order_id, outlook in outlooks.items() if outlook.risks]
-        statement = select_records(actor, SalesOrder).where(match_ids(col(SalesOrder.id), at_risk_ids))
-    orders, next_cursor = paginate(session, statement, query, SORT_COLUMNS, descending=query.descending)
+        conditions = [match_ids(col(SalesOrder.id), at_risk_ids)]
+    statement = SELECT_LIST_ITEMS.where(*conditions)
+    orders, next_cursor = paginate_rows(session, actor, statement, query, SORT_COLUMNS, descending=query.descending)
     if not query.at_risk:
-        outlooks = calculate_outlooks(session, actor, [order.id for order in orders])
-    return OrderList(
-        items=_build_items(session, actor, orders, outlooks),
-        next_cursor=next_cursor,
-        totals=_calculate_totals(session, statement) if query.include_totals and not query.cursor else None,
-    )
+        outlooks = _calculate_list_outlooks(session, actor, orders)
+    totals = None
+    if query.include_totals and not query.cursor:
+        totals = OrderTotals.from_row(fetch_rows(session, SELECT_TOTALS.where(*conditions))[0])
+    return OrderList(items=_build_items(session, actor, orders, outlooks), next_cursor=next_cursor, totals=totals)
 
 
-def _select_matching_orders(actor: Actor, query: OrderListQuery) -> SelectOfScalar[SalesOrder]:
-    statement = select_records(actor, SalesOrder).where(match_order(actor, query.search))
+def _build_conditions(session: Session, actor: Actor, query: OrderListQuery) -> Iterator[ColumnElement[bool]]:
+    yield col(SalesOrder.company_id) == actor.company_id
+    yield match_order_search(session, actor, query.search)
     if query.stage:
-        # Inlined, because a generic plan walks the ship date index through all closed orders to reach the open ones.
-        stages: BindParameter[Any] = bindparam("stages", query.stage, expanding=True, literal_execute=True)
-        statement = statement.where(col(SalesOrder.stage).in_(stages))
+        yield match_members(col(SalesOrder.stage), query.stage)
     if query.customer_id:
-        statement = statement.where(SalesOrder.customer_id == query.customer_id)
+        yield col(SalesOrder.customer_id) == query.customer_id
     if query.owner_id:
-        statement = statement.where(SalesOrder.owner_id == query.owner_id)
+        yield col(SalesOrder.owner_id) == query.owner_id
     if query.sample_id:
-        statement = statement.where(SalesOrder.sample_id == query.sample_id)
+        yield col(SalesOrder.sample_id) == query.sample_id
     if query.ship_date_from:
-        statement = statement.where(SalesOrder.ship_date >= query.ship_date_from)
+        yield col(SalesOrder.ship_date) >= query.ship_date_from
     if query.ship_date_to:
-        statement = statement.where(SalesOrder.ship_date <= query.ship_date_to)
-    return statement
+        yield col(SalesOrder.ship_date) <= query.ship_date_to
 
 
-def _calculate_totals(session: Session, statement: SelectOfScalar[SalesOrder]) -> OrderTotals:
-    totals = statement.with_only_columns(func.count(), func.coalesce(func.sum(SalesOrder.total_qty), 0))
-    order_count, total_qty = fetch_rows(session, totals)[0]
-    return OrderTotals(order_count=order_count, total_qty=total_qty)
+def _calculate_list_outlooks(session: Session, actor: Actor, orders: Sequence[Row[Any]]) -> dict[UUID, Outlook]:
+    shortages = list_shortages(session, actor, [order.id for order in orders if order.stage in OPEN_STAGES])
+    return calculate_outlooks(session, actor, orders, shortages)
 
 
 def _build_items(
-    session: Session, actor: Actor, orders: Sequence[SalesOrder], outlooks: Mapping[UUID, Outlook]
+    session: Session, actor: Actor, orders: Sequence[Row[Any]], outlooks: Mapping[UUID, Outlook]
 ) -> list[OrderListItem]:
-    order_ids = [order.id for order in orders]
-    labels = {row.id: row._asdict() for row in fetch_order_rows(session, actor, SELECT_LABELS, order_ids)}
-    finished_quantities = get_finished_quantities(session, actor, order_ids)
-    today = actor.today
+    finished_quantities = get_finished_quantities(session, actor, [order.id for order in orders])
+    today, can_read_prices = actor.today, actor.can_read_prices
     items = []
     for order in orders:
         outlook, next_step = outlooks[order.id], None
@@ -94,8 +106,7 @@ def _build_items(
         items.append(
             OrderListItem.from_row(
                 order,
-                **labels[order.id],
-                total_amount=order.total_amount if actor.can_read_prices else None,
+                total_amount=order.total_amount if can_read_prices else None,
                 due_date=get_due_date(order),
                 progress_pct=calculate_progress_pct(finished_quantities[order.id], order.total_qty),
                 forecast_ship_date=outlook.forecast_ship_date,

@@ -14,6 +14,7 @@ from seamport.follow_up.schedule import get_due_date
 from seamport.ledger.order_payments import OrderPayments, get_order_payments
 from seamport.production.progress import calculate_progress_pct, get_finished_quantities
 from seamport.purchasing.order_materials import build_material_reads, list_material_reads
+from seamport.purchasing.readiness import calculate_readiness, extract_shortages
 from seamport.purchasing.reads import list_linked_purchase_orders
 from seamport.purchasing.schemas import OrderMaterialRead, ReadinessStatus
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
@@ -25,12 +26,13 @@ from seamport.tracking.schemas import OrderTracking, PaymentProgress
 
 
 def build_order_tracking(session: Session, actor: Actor, order: SalesOrder) -> OrderTracking:
-    outlook = calculate_outlooks(session, actor, [order.id])[order.id]
-    finished_qty = get_finished_quantities(session, actor, [order.id])[order.id]
     if order.stage in OPEN_STAGES:
-        materials = build_material_reads(session, actor, outlook.materials)
+        readiness = calculate_readiness(session, actor, [order.id])
+        materials, shortages = build_material_reads(session, actor, readiness), extract_shortages(readiness)
     else:
-        materials = list_material_reads(session, actor, order)
+        materials, shortages = list_material_reads(session, actor, order), []
+    outlook = calculate_outlooks(session, actor, [order], shortages)[order.id]
+    finished_qty = get_finished_quantities(session, actor, [order.id])[order.id]
     shipments = _list_shipments(session, actor, order)
     return OrderTracking(
         due_date=get_due_date(order),

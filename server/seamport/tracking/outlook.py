@@ -1,8 +1,9 @@
 """Forecast, risks and next step of any number of orders. Computed on read and never stored."""
 
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass, field
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
+from typing import NamedTuple, Protocol
 from uuid import UUID
 
 from sqlmodel import Session
@@ -10,59 +11,75 @@ from sqlmodel import Session
 from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor
 from seamport.follow_up.models import MilestoneCode
-from seamport.purchasing.readiness import MaterialReadiness
-from seamport.sales_orders.models import OPEN_STAGES
-from seamport.tracking.forecast import MilestoneDates, find_largest_slip, find_next_milestone, get_planned_date
-from seamport.tracking.outlook_inputs import OutlookInputs, load_outlook_inputs
+from seamport.follow_up.schedule import ShipDates, get_due_date
+from seamport.follow_up.template import DEFAULT_STEPS
+from seamport.purchasing.readiness import Shortage
+from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, OrderStage
+from seamport.tracking.outlook_inputs import NextMilestone, OutlookInputs, load_outlook_inputs
 from seamport.tracking.risks import (
+    LateForecastRisk,
     Risk,
-    build_forecast_risk,
     find_colour_risks,
     find_credit_risks,
     find_purchase_risks,
     find_shortage_risks,
 )
 
-# A shortage of each kind of material is a risk once the planned date of this milestone has passed.
-SHORTAGE_DEADLINE_CODES = {
-    MaterialKind.FABRIC: MilestoneCode.MATERIALS_ORDERED,
-    MaterialKind.TRIM: MilestoneCode.SEWING_STARTED,
-}
+
+class OutlookOrder(ShipDates, Protocol):
+    """A `SalesOrder`, or a row with these columns of one."""
+
+    id: UUID
+    stage: OrderStage
+    shipped_date: date | None
+    colours: list[str]
 
 
-@dataclass(frozen=True)
-class Outlook:
+class Outlook(NamedTuple):
     forecast_ship_date: date
-    next_milestone: MilestoneDates | None
-    delay_days: int = 0
-    risks: list[Risk] = field(default_factory=list)
-    materials: Sequence[MaterialReadiness] = ()
+    next_milestone: NextMilestone | None
+    delay_days: int
+    risks: list[Risk]
 
 
-def calculate_outlooks(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, Outlook]:
-    """Return the outlook of each of `order_ids`. Only confirmed and in-production orders have delays and risks."""
+def calculate_outlooks(
+    session: Session, actor: Actor, orders: Sequence[OutlookOrder], shortages: Iterable[Shortage]
+) -> dict[UUID, Outlook]:
+    """Return the outlook of each of `orders`, whose `shortages` the caller loads. Only open orders have risks."""
     today = actor.today
-    inputs = load_outlook_inputs(session, actor, order_ids)
-    return {order_id: _calculate_outlook(order, today) for order_id, order in inputs.items()}
+    inputs = load_outlook_inputs(session, [order.id for order in orders if order.stage not in ENDED_STAGES], today)
+    shortages_by_order = defaultdict(list)
+    for shortage in shortages:
+        shortages_by_order[shortage.order_id].append(shortage)
+
+    outlooks = {}
+    for order in orders:
+        if order.stage in OPEN_STAGES:
+            outlooks[order.id] = _calculate_open_outlook(order, inputs[order.id], shortages_by_order[order.id], today)
+        else:
+            next_milestone = None if order.stage in ENDED_STAGES else inputs[order.id].next_milestone
+            outlooks[order.id] = Outlook(order.shipped_date or get_due_date(order), next_milestone, 0, [])
+    return outlooks
 
 
-def _calculate_outlook(order: OutlookInputs, today: date) -> Outlook:
-    next_milestone = find_next_milestone(order.milestones)
-    if order.stage not in OPEN_STAGES:
-        return Outlook(order.shipped_date or order.due_date, next_milestone)
+def _calculate_open_outlook(
+    order: OutlookOrder, inputs: OutlookInputs, shortages: Sequence[Shortage], today: date
+) -> Outlook:
+    due_date = get_due_date(order)
+    delay_days = inputs.slip.days if inputs.slip else 0
+    forecast_date = due_date + timedelta(delay_days)
 
-    fabric_purchases = (purchase for purchase in order.purchases if purchase.has_unreceived_fabric)
-    last_fabric_purchase = max(fabric_purchases, key=lambda purchase: purchase.expected_date, default=None)
-    fabric_expected_date = last_fabric_purchase.expected_date if last_fabric_purchase else None
-    slip = find_largest_slip(order.milestones, today, fabric_expected_date)
-    delay_days = slip.days if slip else 0
-    forecast_date = order.due_date + timedelta(delay_days)
+    risks: list[Risk] = [LateForecastRisk(**inputs.slip._asdict())] if inputs.slip else []
+    risks += find_credit_risks(forecast_date, inputs.latest_ship_date)
+    # A shortage is a risk once the step that needs the material is past its planned date.
+    if today > (inputs.materials_ordered_date or _get_default_date(MilestoneCode.MATERIALS_ORDERED, due_date)):
+        risks += find_shortage_risks(shortages, MaterialKind.FABRIC)
+    if today > (inputs.sewing_started_date or _get_default_date(MilestoneCode.SEWING_STARTED, due_date)):
+        risks += find_shortage_risks(shortages, MaterialKind.TRIM)
+    risks += find_purchase_risks(inputs.overdue_purchases, today)
+    risks += find_colour_risks(order.colours, inputs.fabric_colours)
+    return Outlook(forecast_date, inputs.next_milestone, delay_days, risks)
 
-    risks: list[Risk] = [build_forecast_risk(slip, last_fabric_purchase)] if slip else []
-    risks += find_credit_risks(forecast_date, order.latest_ship_date)
-    for kind, code in SHORTAGE_DEADLINE_CODES.items():
-        if today > get_planned_date(order.milestones, code, order.due_date):
-            risks += find_shortage_risks(order.materials, kind)
-    risks += find_purchase_risks(order.purchases, today)
-    risks += find_colour_risks(order.colours, order.fabric_colours or [])
-    return Outlook(forecast_date, next_milestone, delay_days, risks, order.materials)
+
+def _get_default_date(code: MilestoneCode, due_date: date) -> date:
+    return due_date + timedelta(DEFAULT_STEPS[code].offset_days)

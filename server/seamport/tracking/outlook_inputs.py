@@ -1,126 +1,120 @@
-"""Loads what forecasts and risks depend on, in four queries for any number of orders.
+"""Loads what the forecasts and risks of any number of orders depend on, with one row per order."""
 
-The statements are constants because building them takes longer than running them for one order.
-"""
-
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass, field
+from collections import defaultdict
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import case, select, true
 from sqlmodel import Session, col, func
 
-from seamport.base_data.models import Material, MaterialKind
-from seamport.core.actor import Actor
-from seamport.core.rows import ANY_ORDER_ID, fetch_order_rows
-from seamport.follow_up.models import Milestone
+from seamport.core.rows import ANY_ORDER_ID, fetch_rows
+from seamport.follow_up.models import MilestoneCode, MilestoneStatus
+from seamport.inventory.requirements import IS_PLACED
 from seamport.letters_of_credit.models import LetterOfCredit
-from seamport.purchasing.models import (
-    ON_ORDER_STATUSES,
-    PLACED_STATUSES,
-    PurchaseOrder,
-    PurchaseOrderLine,
-    PurchaseOrderLink,
+from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLink
+from seamport.sales_orders.models import OrderBomLine, SalesOrder
+from seamport.tracking.forecast import (
+    FABRIC_PURCHASE,
+    IS_FABRIC_LINE,
+    LARGEST_SLIP,
+    NEXT_MILESTONE,
+    TODAY,
+    select_planned_date,
 )
-from seamport.purchasing.readiness import MaterialReadiness, calculate_readiness
-from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, OrderBomLine, OrderStage, SalesOrder
-from seamport.tracking.forecast import MilestoneDates
 
 
-class AwaitedPurchase(NamedTuple):
-    """A linked purchase order that has an expected date and is not fully received."""
+class NextMilestone(NamedTuple):
+    code: MilestoneCode
+    name: str
+    planned_date: date
 
+
+class Slip(NamedTuple):
+    days: int
+    step_code: MilestoneCode
+    step_name: str
+    step_status: MilestoneStatus
+    # Set when the expected date of this purchase order causes the delay.
+    purchase_order_id: UUID | None
+    po_no: str | None
+
+
+class OverduePurchase(NamedTuple):
     id: UUID
     po_no: str
     expected_date: date
-    is_placed: bool
-    has_unreceived_fabric: bool
 
 
-@dataclass
-class OutlookInputs:
-    stage: OrderStage
-    due_date: date
-    shipped_date: date | None
-    colours: list[str]
-    # The colour limits of each fabric line of the BOM, where [] applies to every colour. None without fabric.
-    fabric_colours: list[list[str]] | None
+class OutlookInputs(NamedTuple):
+    next_milestone: NextMilestone | None
+    slip: Slip | None
+    # Null if the company disabled the step.
+    materials_ordered_date: date | None
+    sewing_started_date: date | None
     # The last date on which a letter of credit lets the order ship.
     latest_ship_date: date | None
-    milestones: list[MilestoneDates] = field(default_factory=list)
-    materials: Sequence[MaterialReadiness] = ()
-    purchases: list[AwaitedPurchase] = field(default_factory=list)
+    # The colour limits of each fabric line of the BOM, where [] applies to every colour.
+    fabric_colours: list[list[str]]
+    overdue_purchases: list[OverduePurchase]
 
 
-# A lookup by key. With a join, the planner scans all materials once per order.
-IS_FABRIC_LINE = (
-    select(col(Material.kind) == MaterialKind.FABRIC)
-    .where(col(Material.id) == OrderBomLine.material_id)
-    .scalar_subquery()
+SELECT_INPUTS = (
+    select(
+        col(SalesOrder.id),
+        NEXT_MILESTONE.c.code.label("next_code"),
+        NEXT_MILESTONE.c.name.label("next_name"),
+        NEXT_MILESTONE.c.planned_date.label("next_date"),
+        LARGEST_SLIP.c.days,
+        LARGEST_SLIP.c.code,
+        LARGEST_SLIP.c.name,
+        LARGEST_SLIP.c.status,
+        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.id)).label("purchase_order_id"),
+        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.po_no)).label("po_no"),
+        select_planned_date(MilestoneCode.MATERIALS_ORDERED).label("materials_ordered_date"),
+        select_planned_date(MilestoneCode.SEWING_STARTED).label("sewing_started_date"),
+        select(func.max(LetterOfCredit.latest_ship_date))
+        .where(col(LetterOfCredit.order_id) == SalesOrder.id)
+        .label("latest_ship_date"),
+        select(func.json_agg(OrderBomLine.colours))
+        .where(col(OrderBomLine.order_id) == SalesOrder.id, IS_FABRIC_LINE)
+        .label("fabric_colours"),
+    )
+    .select_from(SalesOrder)
+    .outerjoin(NEXT_MILESTONE, true())
+    .outerjoin(FABRIC_PURCHASE, true())
+    .outerjoin(LARGEST_SLIP, true())
+    .where(col(SalesOrder.id) == ANY_ORDER_ID)
 )
 
-SELECT_ORDERS = select(
-    col(SalesOrder.id),
-    col(SalesOrder.stage),
-    func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date),
-    col(SalesOrder.shipped_date),
-    col(SalesOrder.colours),
-    select(func.json_agg(OrderBomLine.colours))
-    .where(col(OrderBomLine.order_id) == SalesOrder.id, IS_FABRIC_LINE)
-    .scalar_subquery(),
-    select(func.max(LetterOfCredit.latest_ship_date))
-    .where(col(LetterOfCredit.order_id) == SalesOrder.id)
-    .scalar_subquery(),
-).where(col(SalesOrder.id) == ANY_ORDER_ID)
-
-SELECT_MILESTONES = (
-    select(col(Milestone.order_id), *(getattr(Milestone, name) for name in MilestoneDates._fields))
-    .where(col(Milestone.order_id) == ANY_ORDER_ID)
-    .order_by(col(Milestone.position))
-)
-
-SELECT_PURCHASES = (
+SELECT_OVERDUE_PURCHASES = (
     select(
         col(PurchaseOrderLink.order_id),
         col(PurchaseOrder.id),
         col(PurchaseOrder.po_no),
         col(PurchaseOrder.expected_date),
-        col(PurchaseOrder.status).in_(PLACED_STATUSES),
-        # A purchase order may serve several orders, so only the fabrics in this order's BOM count.
-        select(PurchaseOrderLine)
-        .join(OrderBomLine, col(OrderBomLine.material_id) == PurchaseOrderLine.material_id)
-        .where(
-            col(PurchaseOrderLine.purchase_order_id) == PurchaseOrder.id,
-            col(PurchaseOrderLine.received_qty) < PurchaseOrderLine.qty,
-            IS_FABRIC_LINE,
-            col(OrderBomLine.order_id) == PurchaseOrderLink.order_id,
-        )
-        .exists(),
     )
     .join_from(PurchaseOrderLink, PurchaseOrder)
-    .where(
-        col(PurchaseOrderLink.order_id) == ANY_ORDER_ID,
-        col(PurchaseOrder.status).in_(ON_ORDER_STATUSES),
-        col(PurchaseOrder.expected_date).is_not(None),
-    )
+    .where(col(PurchaseOrderLink.order_id) == ANY_ORDER_ID, IS_PLACED, col(PurchaseOrder.expected_date) < TODAY)
     .order_by(col(PurchaseOrder.expected_date), col(PurchaseOrder.po_no))
 )
 
 
-def load_outlook_inputs(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, OutlookInputs]:
-    """`order_ids` must belong to the company of `actor`."""
-    order_rows = fetch_order_rows(session, actor, SELECT_ORDERS, order_ids)
-    inputs = {order_id: OutlookInputs(*values) for order_id, *values in order_rows}
-
-    unended_ids = [order_id for order_id, order in inputs.items() if order.stage not in ENDED_STAGES]
-    for row in fetch_order_rows(session, actor, SELECT_MILESTONES, unended_ids):
-        inputs[row[0]].milestones.append(MilestoneDates._make(row[1:]))
-
-    open_ids = [order_id for order_id, order in inputs.items() if order.stage in OPEN_STAGES]
-    for row in fetch_order_rows(session, actor, SELECT_PURCHASES, open_ids):
-        inputs[row[0]].purchases.append(AwaitedPurchase._make(row[1:]))
-    for order_id, materials in calculate_readiness(session, actor, open_ids).items():
-        inputs[order_id].materials = materials
-    return inputs
+def load_outlook_inputs(session: Session, order_ids: list[UUID], today: date) -> dict[UUID, OutlookInputs]:
+    if not order_ids:
+        return {}
+    overdue_purchases = defaultdict(list)
+    for order_id, *columns in fetch_rows(session, SELECT_OVERDUE_PURCHASES, order_ids=order_ids, today=today):
+        overdue_purchases[order_id].append(OverduePurchase(*columns))
+    return {
+        row.id: OutlookInputs(
+            NextMilestone(row.next_code, row.next_name, row.next_date) if row.next_code else None,
+            Slip(row.days, row.code, row.name, row.status, row.purchase_order_id, row.po_no) if row.days else None,
+            row.materials_ordered_date,
+            row.sewing_started_date,
+            row.latest_ship_date,
+            row.fabric_colours or [],
+            overdue_purchases[row.id],
+        )
+        for row in fetch_rows(session, SELECT_INPUTS, order_ids=order_ids, today=today)
+    }

@@ -11,9 +11,8 @@ from seamport.base_data.models import MaterialKind
 from seamport.core.decimals import DecimalString
 from seamport.core.schemas import Schema
 from seamport.follow_up.models import MilestoneCode, MilestoneStatus
-from seamport.purchasing.readiness import MaterialReadiness
-from seamport.tracking.forecast import Slip
-from seamport.tracking.outlook_inputs import AwaitedPurchase
+from seamport.purchasing.readiness import Shortage
+from seamport.tracking.outlook_inputs import OverduePurchase
 
 
 class LateForecastRisk(Schema):
@@ -58,47 +57,27 @@ Risk = Annotated[
 ]
 
 
-def build_forecast_risk(slip: Slip, last_fabric_purchase: AwaitedPurchase | None) -> LateForecastRisk:
-    milestone = slip.milestone
-    is_purchase_cause = (
-        last_fabric_purchase is not None
-        and milestone.code is MilestoneCode.FABRIC_RECEIVED
-        and milestone.status is MilestoneStatus.OPEN
-        and (last_fabric_purchase.expected_date - milestone.baseline_date).days == slip.days
-    )
-    purchase = last_fabric_purchase if is_purchase_cause else None
-    return LateForecastRisk(
-        days=slip.days,
-        step_code=milestone.code,
-        step_name=milestone.name,
-        step_status=milestone.status,
-        purchase_order_id=purchase.id if purchase else None,
-        po_no=purchase.po_no if purchase else None,
-    )
-
-
 def find_credit_risks(forecast_date: date, latest_ship_date: date | None) -> Iterator[CreditDeadlineRisk]:
     if latest_ship_date and forecast_date > latest_ship_date:
         yield CreditDeadlineRisk(days=(forecast_date - latest_ship_date).days)
 
 
-def find_shortage_risks(materials: Sequence[MaterialReadiness], kind: MaterialKind) -> Iterator[ShortageRisk]:
-    for material in materials:
-        if material.kind is kind and (shortage_qty := material.without_wastage.shortage_qty):
+def find_shortage_risks(shortages: Sequence[Shortage], kind: MaterialKind) -> Iterator[ShortageRisk]:
+    for shortage in shortages:
+        if shortage.kind is kind:
             yield ShortageRisk(
                 code="fabric_short" if kind is MaterialKind.FABRIC else "trim_short",
-                material_id=material.material_id,
-                material_name=material.name,
-                shortage_qty=shortage_qty,
-                unit=material.unit,
+                material_id=shortage.material_id,
+                material_name=shortage.name,
+                shortage_qty=shortage.shortage_qty,
+                unit=shortage.unit,
             )
 
 
-def find_purchase_risks(purchases: Sequence[AwaitedPurchase], today: date) -> Iterator[OverduePurchaseRisk]:
+def find_purchase_risks(purchases: Sequence[OverduePurchase], today: date) -> Iterator[OverduePurchaseRisk]:
     for purchase in purchases:
-        if purchase.is_placed and purchase.expected_date < today:
-            days = (today - purchase.expected_date).days
-            yield OverduePurchaseRisk(days=days, purchase_order_id=purchase.id, po_no=purchase.po_no)
+        days = (today - purchase.expected_date).days
+        yield OverduePurchaseRisk(days=days, purchase_order_id=purchase.id, po_no=purchase.po_no)
 
 
 def find_colour_risks(

@@ -1,6 +1,5 @@
 """One search across orders, styles, parties, purchase orders and materials. Results hold no prices."""
 
-from sqlalchemy import ColumnElement, true
 from sqlmodel import Session, col, select
 
 from seamport.base_data.models import Material, Party
@@ -8,8 +7,10 @@ from seamport.core.actor import Actor
 from seamport.core.pagination import match_search
 from seamport.core.records import select_records
 from seamport.purchasing.models import PurchaseOrder
+from seamport.purchasing.reads import match_number_or_supplier
 from seamport.sales_orders.models import SalesOrder
 from seamport.sales_orders.references import get_order_references
+from seamport.sales_orders.search import match_order_search
 from seamport.samples.models import Sample
 from seamport.tracking.schemas import (
     MaterialMatch,
@@ -20,23 +21,6 @@ from seamport.tracking.schemas import (
     SearchQuery,
     SearchResults,
 )
-
-
-def match_order(actor: Actor, search: str) -> ColumnElement[bool]:
-    """Return a condition that an order's number, customer PO number, customer or style contains `search`."""
-    if not search:
-        return true()
-    customer_ids = select(Party.id).where(Party.company_id == actor.company_id, match_search(search, col(Party.name)))
-    sample_ids = select(Sample.id).where(Sample.company_id == actor.company_id, _match_sample(search))
-    return (
-        match_search(search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no))
-        | col(SalesOrder.customer_id).in_(customer_ids)
-        | col(SalesOrder.sample_id).in_(sample_ids)
-    )
-
-
-def _match_sample(search: str) -> ColumnElement[bool]:
-    return match_search(search, col(Sample.style_no), col(Sample.name))
 
 
 def search_records(session: Session, actor: Actor, query: SearchQuery) -> SearchResults:
@@ -52,7 +36,7 @@ def search_records(session: Session, actor: Actor, query: SearchQuery) -> Search
 def _search_orders(session: Session, actor: Actor, query: SearchQuery) -> list[OrderMatch]:
     statement = (
         select_records(actor, SalesOrder)
-        .where(match_order(actor, query.search))
+        .where(match_order_search(session, actor, query.search))
         .order_by(col(SalesOrder.ship_date).desc(), col(SalesOrder.order_no).desc())
     )
     orders = session.exec(statement.limit(query.limit)).all()
@@ -61,7 +45,11 @@ def _search_orders(session: Session, actor: Actor, query: SearchQuery) -> list[O
 
 
 def _search_samples(session: Session, actor: Actor, query: SearchQuery) -> list[SampleMatch]:
-    statement = select_records(actor, Sample).where(_match_sample(query.search)).order_by(col(Sample.style_no))
+    statement = (
+        select_records(actor, Sample)
+        .where(match_search(query.search, col(Sample.style_no), col(Sample.name)))
+        .order_by(col(Sample.style_no))
+    )
     return [SampleMatch.model_validate(sample) for sample in session.exec(statement.limit(query.limit))]
 
 
@@ -78,10 +66,7 @@ def _search_purchase_orders(session: Session, actor: Actor, query: SearchQuery) 
     statement = (
         select(PurchaseOrder, Party.name)
         .join(Party)
-        .where(
-            PurchaseOrder.company_id == actor.company_id,
-            match_search(query.search, col(PurchaseOrder.po_no), col(Party.name)),
-        )
+        .where(PurchaseOrder.company_id == actor.company_id, match_number_or_supplier(session, actor, query.search))
         .order_by(col(PurchaseOrder.created_at).desc(), col(PurchaseOrder.po_no).desc())
     )
     return [

@@ -8,7 +8,9 @@ from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
 from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_reference
 from seamport.sales_orders.models import ENDED_STAGES, SalesOrder
+from seamport.sales_orders.search import match_order_search
 from seamport.trade_docs.models import TradeDoc, TradeDocType
 from seamport.trade_docs.quantities import (
     count_invoiced_pieces,
@@ -31,14 +33,13 @@ from seamport.trade_docs.service import get_invoice, list_packing_lists, validat
 
 
 def list_trade_docs(session: Session, actor: Actor, query: TradeDocQuery) -> Page[TradeDocSummary]:
-    searched_columns = (col(TradeDoc.doc_no), col(SalesOrder.order_no), col(SalesOrder.customer_po_no), col(Party.name))
-    statement = (
-        select_records(actor, TradeDoc)
-        .options(defer(TradeDoc.lines))  # type: ignore[arg-type]
-        .join(SalesOrder, col(SalesOrder.id) == TradeDoc.order_id)
-        .join(Party, col(Party.id) == SalesOrder.customer_id)
-        .where(match_search(query.search, *searched_columns))
-    )
+    statement = select_records(actor, TradeDoc).options(defer(TradeDoc.lines))  # type: ignore[arg-type]
+    if query.search:
+        matches_order = match_order_search(session, actor, query.search)
+        statement = statement.where(
+            match_search(query.search, col(TradeDoc.doc_no))
+            | match_reference(session, actor, col(TradeDoc.order_id), SalesOrder, matches_order)
+        )
     if query.type:
         statement = statement.where(TradeDoc.type == query.type)
     if query.order_id:

@@ -11,17 +11,29 @@ from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
-from seamport.core.rows import match_ids
+from seamport.core.rows import ANY_MATERIAL_ID, SQL_ZERO, fetch_rows, match_members
 from seamport.follow_up.models import MilestoneCode
 from seamport.inventory.models import MovementType, StockMovement
 from seamport.ledger.order_payments import OrderPayments, get_order_payments
 from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.production.models import CUTTING_PROCESS, FINAL_PROCESS, SEWING_PROCESS
 from seamport.production.progress import ProcessOutput, get_finished_qty, get_process_outputs
-from seamport.purchasing.readiness import calculate_readiness
+from seamport.purchasing.readiness import MaterialReadiness, calculate_readiness
 from seamport.sales_orders.models import SalesOrder
 
 SatisfiedDates = dict[MilestoneCode, date | None]
+
+# One index lookup per material. GROUP BY would read each material's whole history.
+SELECT_LAST_RECEIPT_DATES = select(
+    col(Material.id),
+    select(func.max(StockMovement.date))
+    .where(
+        col(StockMovement.material_id) == Material.id,
+        match_members(col(StockMovement.type), [MovementType.RECEIVE, MovementType.ADJUST]),
+        col(StockMovement.qty) > SQL_ZERO,
+    )
+    .scalar_subquery(),
+).where(col(Material.id) == ANY_MATERIAL_ID)
 
 
 def calculate_minimum_qty(total_qty: int, tolerance_pct: Decimal) -> int:
@@ -55,11 +67,10 @@ def evaluate_fabric_conditions(
     session: Session, actor: Actor, order_ids: Collection[UUID]
 ) -> dict[UUID, SatisfiedDates]:
     """Evaluate the fabric conditions of the open orders `order_ids`. They never hold for a BOM without fabric."""
-    readiness = calculate_readiness(session, actor, order_ids)
-    fabrics_by_order = {
-        order_id: [material for material in readiness.get(order_id, []) if material.kind is MaterialKind.FABRIC]
-        for order_id in order_ids
-    }
+    fabrics_by_order: dict[UUID, list[MaterialReadiness]] = {order_id: [] for order_id in order_ids}
+    for material in calculate_readiness(session, actor, order_ids):
+        if material.kind is MaterialKind.FABRIC:
+            fabrics_by_order[material.order_id].append(material)
     fabric_ids = {fabric.material_id for fabrics in fabrics_by_order.values() for fabric in fabrics}
     receipt_dates = _get_last_receipt_dates(session, fabric_ids)
     today = actor.today
@@ -107,11 +118,5 @@ def _get_first_credit_dates(session: Session, order_ids: Collection[UUID]) -> di
 
 
 def _get_last_receipt_dates(session: Session, material_ids: Collection[UUID]) -> dict[UUID, date]:
-    # One index lookup per material. GROUP BY would read each material's whole history.
-    last_date = select(func.max(StockMovement.date)).where(
-        col(StockMovement.material_id) == Material.id,
-        col(StockMovement.type).in_([MovementType.RECEIVE, MovementType.ADJUST]),
-        col(StockMovement.qty) > 0,
-    )
-    statement = select(col(Material.id), last_date.scalar_subquery()).where(match_ids(col(Material.id), material_ids))
-    return {material_id: receipt_date for material_id, receipt_date in session.execute(statement) if receipt_date}
+    rows = fetch_rows(session, SELECT_LAST_RECEIPT_DATES, material_ids=list(material_ids))
+    return {material_id: receipt_date for material_id, receipt_date in rows if receipt_date}

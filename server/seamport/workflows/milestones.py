@@ -9,6 +9,7 @@ from sqlmodel import Session, col, select
 
 from seamport.core.actor import Actor
 from seamport.core.records import select_records
+from seamport.core.rows import ANY_ORDER_ID, build_any_id, match_members
 from seamport.follow_up.models import FABRIC_CODES, Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.schedule import create_milestones, get_due_date, lock_milestones, shift_milestones
 from seamport.follow_up.status import apply_condition, skip_obsolete_milestones
@@ -18,6 +19,17 @@ from seamport.workflows.milestone_conditions import evaluate_fabric_conditions, 
 
 # Later packing records or receipts of the same fabric do not move the date on which these were first satisfied.
 FIRST_DATE_CODES = FABRIC_CODES | {MilestoneCode.PACKING_COMPLETED}
+SELECT_FABRIC_MILESTONES = (
+    select(Milestone, col(SalesOrder.order_date))
+    .join(SalesOrder)
+    .where(
+        col(Milestone.order_id) == ANY_ORDER_ID,
+        match_members(col(SalesOrder.stage), OPEN_STAGES),
+        match_members(col(Milestone.code), FABRIC_CODES),
+        (col(Milestone.status) == MilestoneStatus.OPEN) | (col(Milestone.order_id) == build_any_id("reopenable_ids")),
+    )
+    .order_by(col(Milestone.position))
+)
 
 
 def sync_milestones(session: Session, actor: Actor, order_ids: Iterable[UUID | None]) -> None:
@@ -65,6 +77,13 @@ def sync_material_milestones(
     _sync_fabric_milestones(session, actor, completable_ids=order_ids, reopenable_ids=order_ids if allow_reopen else [])
 
 
+def sync_issue_milestones(session: Session, actor: Actor, order_id: UUID | None) -> None:
+    """Update the fabric milestones after an issue to `order_id`. An issue adds no supply for any other order."""
+    if order_id:
+        lock_milestones(session, actor)
+        _sync_fabric_milestones(session, actor, completable_ids=[order_id], reopenable_ids=[])
+
+
 def _load_milestones(session: Session, order_ids: Collection[UUID]) -> defaultdict[UUID, list[Milestone]]:
     statement = select(Milestone).where(col(Milestone.order_id).in_(order_ids)).order_by(col(Milestone.position))
     milestones_by_order = defaultdict(list)
@@ -78,14 +97,8 @@ def _sync_fabric_milestones(
 ) -> None:
     if not completable_ids and not reopenable_ids:
         return
-    is_completable = col(Milestone.order_id).in_(completable_ids) & (col(Milestone.status) == MilestoneStatus.OPEN)
-    statement = (
-        select(Milestone, col(SalesOrder.order_date))
-        .join(SalesOrder)
-        .where(col(Milestone.code).in_(FABRIC_CODES), is_completable | col(Milestone.order_id).in_(reopenable_ids))
-        .order_by(col(Milestone.position))
-    )
-    rows = session.exec(statement).all()
+    parameters = {"order_ids": [*completable_ids, *reopenable_ids], "reopenable_ids": reopenable_ids}
+    rows = session.exec(SELECT_FABRIC_MILESTONES, params=parameters).all()
     if not rows:
         return
     conditions = evaluate_fabric_conditions(session, actor, {milestone.order_id for milestone, _ in rows})

@@ -18,7 +18,14 @@ from tests.follow_up.factories import (
 from tests.inventory.factories import issue_stock, receive_stock, reverse_movement
 from tests.production.factories import build_output, record_output, void_output
 from tests.purchasing.factories import build_purchase_line, create_purchase_order, receive_purchase_order
-from tests.sales_orders.factories import advance_order, amend_order, build_line, cancel_order, update_order
+from tests.sales_orders.factories import (
+    advance_order,
+    amend_order,
+    build_line,
+    cancel_order,
+    create_order,
+    update_order,
+)
 from tests.samples.factories import build_bom_line
 from tests.shipments.factories import create_shipment
 from tests.support.api import get_date, run_concurrently
@@ -105,6 +112,25 @@ def test_fabric_received_stays_completed_when_the_fabric_is_issued(company, fabr
     issue_stock(company, fabric, "1200", order)
 
     assert get_status(company, order, "fabric_received") == "completed"
+
+
+def test_issue_completes_fabric_received_for_an_order_that_had_no_priority(company, fabric):
+    receive_stock(company, fabric, "1200")
+    create_order_needing(company, fabric)
+    second_order = create_order_needing(company, fabric)
+
+    issue_stock(company, fabric, "1200", second_order)
+
+    assert get_status(company, second_order, "fabric_received") == "completed"
+
+
+def test_issue_to_a_draft_order_succeeds_without_milestones(company, fabric):
+    receive_stock(company, fabric, "10")
+    order = create_order(company)
+
+    issue_stock(company, fabric, "10", order)
+
+    assert get_milestones(company, order) == {}
 
 
 def test_purchase_for_another_order_does_not_reopen_fabric_received(company, fabric):

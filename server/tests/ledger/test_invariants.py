@@ -113,3 +113,8 @@ def test_ledger_stays_consistent_after_any_sequence(client, steps):
     receivables = [entry for entry in entries if entry["kind"] == "receivable"]
     buckets = company.admin.get("/reports/receivables-ageing")["buckets"]
     assert sum_amounts(buckets) == sum(calculate_open_base_amount(entry) for entry in receivables)
+    received, paid = (
+        sum_amounts(entry for entry in entries if entry["kind"] == kind and not entry["voidedAt"])
+        for kind in ("cash_in", "cash_out")
+    )
+    assert sum(Decimal(row["balance"]) for row in company.admin.list_items("/cash-balances")) == received - paid

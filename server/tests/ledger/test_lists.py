@@ -1,6 +1,8 @@
+from functools import partial
+
 from tests.base_data.factories import create_customer
 from tests.ledger.factories import create_entry, create_receivable, pay_entry, void_entry
-from tests.support.api import get_date
+from tests.support.api import get_date, run_concurrently
 
 
 def list_balances(company, **query):
@@ -72,6 +74,29 @@ def test_running_balance_includes_payments_outside_the_page_and_the_filter(compa
         create_entry(company, "cash_out", 100, category=category)
 
     assert list_balances(company, category="rent", limit=1) == ["-400.00"]
+
+
+def test_running_balance_continues_from_earlier_months(company):
+    create_entry(company, "cash_in", 1000, date=get_date(-80))
+    create_entry(company, "cash_out", 300, date=get_date(-40))
+    create_entry(company, "cash_out", 50)
+
+    assert list_balances(company, limit=2) == ["650.00", "700.00"]
+
+
+def test_voiding_a_payment_of_an_earlier_month_changes_later_balances(company):
+    payment = create_entry(company, "cash_out", 300, date=get_date(-40))
+    create_entry(company, "cash_in", 1000)
+
+    void_entry(company, payment)
+
+    assert list_balances(company, limit=1) == ["1000.00"]
+
+
+def test_concurrent_payments_all_reach_the_cash_balance(company):
+    run_concurrently([partial(create_entry, company, kind, 10) for kind in ["cash_in"] * 6 + ["cash_out"] * 4])
+
+    assert company.admin.list_items("/cash-balances")[0]["balance"] == "20.00"
 
 
 def test_voided_payment_stays_in_the_cash_book_without_changing_the_balance(company):

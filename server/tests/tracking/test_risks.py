@@ -82,6 +82,17 @@ def test_shortage_is_measured_without_wastage(company):
     assert (risk["materialId"], float(risk["shortageQty"])) == (fabric["id"], 50)
 
 
+def test_list_reports_the_same_shortages_as_tracking(company):
+    fabric = create_fabric(company)
+    receive_stock(company, fabric, "1500")
+    orders = [create_order_on_schedule(company, fabric, MATERIALS_ORDERED_DAY + 1) for _ in range(3)]
+
+    listed_risks = [item["risks"] for item in company.admin.list_items("/orders")]
+
+    assert [[float(risk["shortageQty"]) for risk in risks] for risks in listed_risks] == [[], [900], [1200]]
+    assert listed_risks == [get_tracking(company, order)["risks"] for order in orders]
+
+
 def test_shortage_is_reported_when_the_template_has_no_materials_step(company):
     parse_success(put_template(company, build_template(company, "materials_ordered", isEnabled=False)))
 

@@ -53,5 +53,13 @@ def test_limit_applies_to_each_kind(company):
     assert [len(ids) for ids in search_ids(company, "alpha", limit=1).values()] == [1, 1]
 
 
+def test_orders_are_found_when_more_customers_match_than_are_inlined(company, monkeypatch):
+    monkeypatch.setattr("seamport.core.search.MAX_INLINED_IDS", 1)
+    orders = [create_order(company, customerId=create_customer(company, name=f"Alpha {n}")["id"]) for n in range(3)]
+    create_order(company)
+
+    assert sorted(search_ids(company, "alpha")["orders"]) == sorted(order["id"] for order in orders)
+
+
 def test_blank_search_returns_422(company):
     assert company.admin.request("GET", "/search", params={"search": " "}).status_code == 422

@@ -1,0 +1,30 @@
+"""Text search that reaches into other tables without reading a company's whole history."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, false
+from sqlmodel import Session, select
+
+from seamport.core.actor import Actor
+from seamport.core.models import CompanyRow
+from seamport.core.rows import match_ids
+
+MAX_INLINED_IDS = 200
+
+
+def match_reference(
+    session: Session,
+    actor: Actor,
+    key: SQLColumnExpression[Any],
+    model: type[CompanyRow],
+    condition: ColumnElement[bool],
+) -> ColumnElement[bool]:
+    """Return a condition that `key` is the id of a row of `model` that satisfies `condition`.
+
+    The ids are read first if they are few, because PostgreSQL cannot use an index for a subquery inside an OR.
+    """
+    statement = select(model.id).where(model.company_id == actor.company_id, condition).correlate(None)
+    ids = session.exec(statement.limit(MAX_INLINED_IDS + 1)).all()
+    if not ids:
+        return false()
+    return match_ids(key, ids) if len(ids) <= MAX_INLINED_IDS else key.in_(statement)
