@@ -215,3 +215,13 @@ test('Next scrolls to a missing ship date on a small phone', async ({ app, page,
 
   await expect(page.getByRole('alert').filter({ visible: true })).toBeInViewport();
 });
+
+test('an order of five sizes shows its last size on a small phone without swiping', async ({ app, page, company }) => {
+  const lines = ['S', 'M', 'L', 'XL', 'XXL'].map((size) => ({ colour: 'Navy', size, qty: 1000, unitPrice: '5' }));
+  const order = await company.createConfirmedOrder({ lines });
+  await page.setViewportSize({ width: 320, height: 1200 });
+
+  await app.open(company.admin, `/orders/${order.id}`);
+
+  await expect(app.getText('XXL')).toBeInViewport({ ratio: 1 });
+});

@@ -68,7 +68,7 @@ function getStages(filter: StageFilter): OrderStage[] | undefined {
   return filter === 'open' ? UNSHIPPED_STAGES : [filter];
 }
 
-export function getPresetRange(preset: ShipRangePreset, today: string): ShipDateRange {
+export function getShipDateRange(preset: ShipRangePreset, today: string): ShipDateRange {
   if (preset === 'next30Days') return { shipDateFrom: today, shipDateTo: shiftDate(today, 30) };
   const month = addMonths(parseISO(today), preset === 'nextMonth' ? 1 : 0);
   return { shipDateFrom: toIsoDate(startOfMonth(month)), shipDateTo: toIsoDate(endOfMonth(month)) };

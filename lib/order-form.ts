@@ -47,7 +47,16 @@ export function buildOrderSchema(baseCurrency: string) {
   );
 }
 
-export interface OrderFormValues extends Pricing, z.input<typeof orderDetailsSchema> {
+interface OrderTerms {
+  tradeTerms: string;
+  portOfLoading: string;
+  portOfDischarge: string;
+  paymentMethod: PaymentMethod;
+  depositPct: string;
+  tolerancePct: string;
+}
+
+export interface OrderFormValues extends Pricing, OrderTerms, z.input<typeof orderDetailsSchema> {
   sampleId: string;
   customerId: string;
   skipSampleApprovals: boolean;
@@ -56,10 +65,28 @@ export interface OrderFormValues extends Pricing, z.input<typeof orderDetailsSch
   /** Blank until the first step is complete, when it defaults to the customer's. */
   currency: string;
   exchangeRate: string;
-  tradeTerms: string;
-  paymentMethod: PaymentMethod;
-  depositPct: string;
-  tolerancePct: string;
+}
+
+const DEFAULT_TERMS: OrderTerms = {
+  tradeTerms: 'FOB',
+  portOfLoading: '',
+  portOfDischarge: '',
+  paymentMethod: 'tt',
+  depositPct: '0',
+  tolerancePct: '3',
+};
+
+/** Returns the terms of `order`, or the default terms without one. */
+export function getOrderTerms(order: OrderRead | undefined): OrderTerms {
+  if (!order) return DEFAULT_TERMS;
+  return {
+    tradeTerms: order.tradeTerms,
+    portOfLoading: order.portOfLoading,
+    portOfDischarge: order.portOfDischarge,
+    paymentMethod: order.paymentMethod,
+    depositPct: formatDecimalInput(order.depositPct),
+    tolerancePct: formatDecimalInput(order.tolerancePct),
+  };
 }
 
 export function buildNewOrderValues(today: string, ownerId: string): OrderFormValues {
@@ -73,12 +100,7 @@ export function buildNewOrderValues(today: string, ownerId: string): OrderFormVa
     currency: '',
     exchangeRate: '',
     ...extractPricing([]),
-    tradeTerms: 'FOB',
-    portOfLoading: '',
-    portOfDischarge: '',
-    paymentMethod: 'tt',
-    depositPct: '0',
-    tolerancePct: '3',
+    ...DEFAULT_TERMS,
     ownerId,
     notes: '',
   };
@@ -95,12 +117,7 @@ export function buildDraftValues(order: OrderRead): OrderFormValues {
     currency: order.currency,
     exchangeRate: formatDecimalInput(order.exchangeRate),
     ...extractPricing(order.lines),
-    tradeTerms: order.tradeTerms,
-    portOfLoading: order.portOfLoading,
-    portOfDischarge: order.portOfDischarge,
-    paymentMethod: order.paymentMethod,
-    depositPct: formatDecimalInput(order.depositPct),
-    tolerancePct: formatDecimalInput(order.tolerancePct),
+    ...getOrderTerms(order),
     ownerId: order.ownerId,
     notes: order.notes,
   };

@@ -17,15 +17,21 @@ const COMPACT_SCALES = {
   ],
 } as const;
 
+function findCommonUnit(unit: string) {
+  return COMMON_UNITS.find((candidate) => candidate === unit);
+}
+
 /** Translates a common unit; a unit that the company typed stays as typed. */
 export function formatUnit(unit: string): string {
-  const commonUnit = COMMON_UNITS.find((candidate) => candidate === unit);
+  const commonUnit = findCommonUnit(unit);
   return commonUnit ? t(`units.${commonUnit}`) : unit;
 }
 
-/** `1,260 m` */
+/** `1,260 m`, `3 rolls` or `1 roll` */
 export function formatQuantity(value: BigSource, unit: string): string {
-  return `${formatNumber(value)} ${formatUnit(unit)}`;
+  const commonUnit = findCommonUnit(unit);
+  const unitText = commonUnit ? t(`units.${commonUnit}`, { count: Big(value).toNumber() }) : unit;
+  return `${formatNumber(value)} ${unitText}`;
 }
 
 /** `6,000 pcs`: a count of garments. */

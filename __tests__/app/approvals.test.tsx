@@ -47,7 +47,7 @@ describe('approval request', () => {
     await renderApproval();
 
     expect(screen.getAllByText('500')).toHaveLength(4);
-    expect(screen.getByText('USD 8.50')).toBeOnTheScreen();
+    expect(screen.getByText('USD 8.50 / pc')).toBeOnTheScreen();
   });
 
   it('shows the old and new total of an amendment', async () => {

@@ -285,3 +285,27 @@ describe('amendments', () => {
     expect(currentRoute.pathname).toBe('/orders/order-1/amend');
   });
 });
+
+describe('terms of a returning customer', () => {
+  beforeEach(() => {
+    const latestOrder = buildOrder({ orderNo: 'SO-0007', tradeTerms: 'CIF', portOfDischarge: 'Gothenburg' });
+    api.respond('GET /orders', buildPage([latestOrder]));
+    api.respond('GET /orders/{id}', latestOrder);
+  });
+
+  it('copies them from the latest order and names it', async () => {
+    await openTermsStep();
+    expect(screen.getByText(/SO-0007/)).toBeOnTheScreen();
+    await pressButton('Save draft');
+
+    expect(await getCreatedOrder()).toMatchObject({ tradeTerms: 'CIF', portOfDischarge: 'Gothenburg' });
+  });
+
+  it('keeps an edited term after a return to the quantities', async () => {
+    await openTermsStep();
+    await fillField('Port of discharge', 'Hamburg');
+    await pressButtons('Back', 'Next', 'Save draft');
+
+    expect(await getCreatedOrder()).toMatchObject({ portOfDischarge: 'Hamburg' });
+  });
+});

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import { describeAutomation, getStepName } from '@/lib/milestones';
-import { buildOrderListQuery, getPresetRange, UNSHIPPED_STAGES } from '@/lib/order-filters';
+import { buildOrderListQuery, getShipDateRange, UNSHIPPED_STAGES } from '@/lib/order-filters';
 import { describeRisk, getRiskLabel } from '@/lib/risks';
 
 import { buildLateForecastRisk, buildMilestone } from '../fixtures/follow-up';
@@ -19,9 +19,12 @@ describe('buildOrderListQuery', () => {
   });
 });
 
-describe('getPresetRange', () => {
+describe('getShipDateRange', () => {
   it('covers the whole of a shorter next month', () => {
-    expect(getPresetRange('nextMonth', '2028-01-31')).toEqual({ shipDateFrom: '2028-02-01', shipDateTo: '2028-02-29' });
+    expect(getShipDateRange('nextMonth', '2028-01-31')).toEqual({
+      shipDateFrom: '2028-02-01',
+      shipDateTo: '2028-02-29',
+    });
   });
 });
 

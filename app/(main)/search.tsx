@@ -23,7 +23,7 @@ export default function SearchScreen() {
       {search.term === '' ? (
         <EmptyListView icon="magnify" title={t('globalSearch.idleTitle')} message={t('globalSearch.idleMessage')} />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} isList>
           {(results) =>
             Object.values(results).some((matches) => matches.length > 0) ? (
               <SearchResultList key={search.term} results={results} />

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { BaseTextInput } from '@/components/common/BaseTextInput';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { BottomBar } from '@/components/common/Screen';
+import { StickyBar } from '@/components/common/StickyBar';
 import { useCommentDraft } from '@/hooks/activity/useCommentDraft';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
@@ -21,7 +19,6 @@ const schema = z.object({ text: requiredLongText });
 export function CommentBar({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const bottomInset = useBottomInset();
   const create = useCreateRecord(createOrderComment);
   const { initialText, saveDraft } = useCommentDraft(orderId);
   const form = useForm({
@@ -37,31 +34,29 @@ export function CommentBar({ orderId }: { orderId: string }) {
   const isBlank = field.value.trim() === '';
   const error = field.error ?? form.errorMessage;
   return (
-    <KeyboardStickyView offset={{ opened: Math.max(bottomInset - spacing.md, 0) }}>
-      <BottomBar above={error && !isBlank ? <Notice tone="danger" title={error} /> : null}>
-        <View style={[styles.box, { backgroundColor: colors.fill }]}>
-          <BaseTextInput
-            aria-label={t('activity.comment')}
-            placeholder={t('activity.commentPlaceholder')}
-            value={field.value}
-            onChange={(text) => {
-              field.onChange(text);
-              saveDraft(text);
-            }}
-            readOnly={form.isLocked}
-            multiline
-            style={styles.input}
-          />
-        </View>
-        <Button
-          compact
-          label={t(form.isLocked ? 'common.retry' : 'activity.send')}
-          disabled={isBlank}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
+    <StickyBar above={error && !isBlank ? <Notice tone="danger" title={error} /> : null}>
+      <View style={[styles.box, { backgroundColor: colors.fill }]}>
+        <BaseTextInput
+          aria-label={t('activity.comment')}
+          placeholder={t('activity.commentPlaceholder')}
+          value={field.value}
+          onChange={(text) => {
+            field.onChange(text);
+            saveDraft(text);
+          }}
+          readOnly={form.isLocked}
+          multiline
+          style={styles.input}
         />
-      </BottomBar>
-    </KeyboardStickyView>
+      </View>
+      <Button
+        compact
+        label={t(form.isLocked ? 'common.retry' : 'activity.send')}
+        disabled={isBlank}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </StickyBar>
   );
 }
 

@@ -39,14 +39,12 @@ export function ApprovalActions({ approval }: { approval: ApprovalDetail }) {
   );
 
   async function confirmWithdrawal(): Promise<void> {
-    if (
-      await confirmAction({
-        title: t('approvals.withdrawTitle'),
-        message: consequence,
-        confirmLabel: t('approvals.withdraw'),
-      })
-    )
-      withdraw.run();
+    const isConfirmed = await confirmAction({
+      title: t('approvals.withdrawTitle'),
+      message: consequence,
+      confirmLabel: t('approvals.withdraw'),
+    });
+    if (isConfirmed) withdraw.run();
   }
 
   if (allowedActions.includes('withdraw')) {

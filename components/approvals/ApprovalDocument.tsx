@@ -6,37 +6,13 @@ import { AmendmentChanges } from '@/components/amendments/AmendmentChanges';
 import { Card, CardLink, ListCard } from '@/components/common/Card';
 import { DetailRow, ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import { SizeMatrixTable } from '@/components/orders/SizeMatrixTable';
-import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { OrderLinesCard } from '@/components/order-detail/OrderLinesCard';
 import { formatFullDate } from '@/lib/dates';
 import { formatAmount, formatPercent, formatPrice } from '@/lib/numbers';
-import { extractPricing } from '@/lib/order-pricing';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { ApprovalDetail, OrderRead, PurchaseOrderRead } from '@/services/generated';
 
-function OrderLinesCard({ order }: { order: OrderRead }) {
-  const { t } = useTranslation();
-  const getColourDisplay = useColourDisplay();
-  const { unitPrice, sizePrices, cellPrices } = extractPricing(order.lines);
-  const exceptions = [
-    ...sizePrices.map(({ size, price }) => ({ label: size, price })),
-    ...cellPrices.map(({ colour, size, price }) => ({
-      label: joinDetails(getColourDisplay(colour).label, size),
-      price,
-    })),
-  ];
-  return (
-    <Card title={t('orderEditor.coloursAndSizes')}>
-      <SizeMatrixTable colours={order.colours} sizes={order.sizes} lines={order.lines} />
-      <DetailRow label={t('orderEditor.unitPrice')} value={unitPrice && formatPrice(unitPrice, order.currency)} />
-      {exceptions.map(({ label, price }) => (
-        <DetailRow key={label} label={t('approvals.priceOf', { label })} value={formatPrice(price, order.currency)} />
-      ))}
-    </Card>
-  );
-}
-
-function OrderTermsCard({ order }: { order: OrderRead }) {
+function OrderTermsSummary({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const deposit =
     Number(order.depositPct) > 0 && t('approvals.deposit', { percent: formatPercent(order.depositPct ?? 0) });
@@ -117,7 +93,7 @@ export function ApprovalDocument({ approval: { order, amendment, purchaseOrder }
         </Card>
       )}
       {order && !amendment && <OrderLinesCard order={order} />}
-      {order && <OrderTermsCard order={order} />}
+      {order && <OrderTermsSummary order={order} />}
       {purchaseOrder && <PurchaseOrderCards purchaseOrder={purchaseOrder} />}
     </>
   );

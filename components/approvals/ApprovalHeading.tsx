@@ -28,7 +28,7 @@ export function ApprovalHeading({ approval }: { approval: ApprovalRead }) {
       <IconTile name={DOCUMENT_ICONS[approval.entityType]} size={44} />
       <Column gap="none" flex>
         <Row>
-          <Text variant="title" numberOfLines={1} flex>
+          <Text variant="title" numberOfLines={2} flex>
             {approval.partyName}
           </Text>
           <StatusTag label={t(`approvals.statuses.${approval.status}`)} tone={APPROVAL_STATUS_TONES[approval.status]} />

@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} isList>
       {(items) => (
         <FlashList
           data={items}

@@ -16,19 +16,22 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** For a query that fills one card among others. */
   isInline?: boolean;
+  /** Shows the skeleton of a list in place of that of a document. */
+  isList?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-function PendingView({ query, isInline }: Omit<QueryViewProps<unknown>, 'children'>) {
+function PendingView({ query, isInline, isList }: Omit<QueryViewProps<unknown>, 'children'>) {
   if (query.error) return <ErrorView error={query.error} onRetry={query.refetch} />;
-  return <Skeleton isInline={isInline} cardCount={isInline ? 1 : undefined} />;
+  if (isInline) return <Skeleton layout="card" />;
+  return <Skeleton layout={isList ? 'list' : 'detail'} />;
 }
 
 /** Renders a skeleton, an error with a retry, or `children` with the data. Cached data outlives a failed refresh. */
-export function QueryView<Data>({ query, isInline, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, isInline, isList, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const isOnline = useConnectivityStore((state) => state.isOnline);
-  if (query.data === undefined) return <PendingView query={query} isInline={isInline} />;
+  if (query.data === undefined) return <PendingView query={query} isInline={isInline} isList={isList} />;
   return (
     <>
       {query.error && isOnline && !isInline ? (
@@ -51,7 +54,7 @@ export function QueryScreen<Data>({
   title,
   query,
   children,
-}: Omit<QueryViewProps<Data>, 'isInline'> & { title: string }) {
+}: Pick<QueryViewProps<Data>, 'query' | 'children'> & { title: string }) {
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>

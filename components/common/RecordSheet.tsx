@@ -39,7 +39,7 @@ function OpenRecordSheet<Item extends { id: string }>(props: Omit<RecordSheetPro
   const query = useRecords(search.term);
   return (
     <Sheet isOpen isList close={close} title={title} header={<SearchField search={search} />} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} isList>
         {(items) => (
           <FlashList
             data={items}

@@ -68,10 +68,18 @@ export function Screen({ title, isTab = false, actions, header, onBack = goBack,
   );
 }
 
+export interface BottomBarProps {
+  above?: ReactNode;
+  /** False when something below the bar, such as a keypad, clears the home indicator instead. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
 /** The fixed bar of main actions. Place it after the scrolling content; its children form a row. */
-export function BottomBar({ above, children }: { above?: ReactNode; children: ReactNode }) {
+export function BottomBar({ above, hasBottomInset = true, children }: BottomBarProps) {
   const colors = useColors();
-  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const bottomInset = useBottomInset();
+  const paddingBottom = hasBottomInset ? Math.max(bottomInset, spacing.md) : spacing.md;
   return (
     <Column
       gap="sm"

@@ -172,7 +172,7 @@ function PaymentAllocation({ form, query }: { form: Form<PaymentValues>; query: 
     return query.error ? (
       <Notice tone="warning" icon="refresh" title={t('payments.entriesUnavailable')} onPress={query.refetch} />
     ) : (
-      <Skeleton isInline cardCount={1} />
+      <Skeleton layout="card" />
     );
   }
   return (

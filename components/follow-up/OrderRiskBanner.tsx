@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { useRiskDescriber } from '@/hooks/follow-up/useRiskDescriber';
 import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { describeRisk, isScheduleRisk, type Risk } from '@/lib/risks';
+import { isScheduleRisk, type Risk } from '@/lib/risks';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import type { OrderRead } from '@/services/generated';
 
@@ -21,24 +21,15 @@ export function OrderRiskBanner({ order }: { order: OrderRead }) {
   const backgroundColor = useColors().dangerTint;
   const expansion = useDisclosure();
   const risks = useOrderTracking(order.id).data?.risks ?? [];
-  const getColourDisplay = useColourDisplay();
+  const describeCause = useRiskDescriber();
   if (risks.length === 0) return null;
-
-  function translateColours(risk: Risk): Risk {
-    return 'colours' in risk ? { ...risk, colours: risk.colours.map((name) => getColourDisplay(name).label) } : risk;
-  }
 
   const isCollapsed = !expansion.isOpen && risks.length > COLLAPSED_RISK_COUNT + 1;
   const visibleRisks = isCollapsed ? risks.slice(0, COLLAPSED_RISK_COUNT) : risks;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       {visibleRisks.map((risk, index) => (
-        <BannerRow
-          key={index}
-          icon="alert-circle"
-          label={describeRisk(translateColours(risk))}
-          onPress={() => openRiskSource(risk)}
-        />
+        <BannerRow key={index} icon="alert-circle" label={describeCause(risk)} onPress={() => openRiskSource(risk)} />
       ))}
       {isCollapsed && (
         <BannerRow

@@ -1,11 +1,12 @@
-import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { ListRow } from '@/components/common/ListRow';
+import { Column } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
-import type { WorklistItem } from '@/services/generated';
+import { Text } from '@/components/common/Text';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { describeDueDays, getStepName } from '@/lib/milestones';
 import { joinDetails } from '@/lib/units';
+import type { WorklistItem } from '@/services/generated';
 
 interface WorklistRowProps {
   item: WorklistItem;
@@ -15,9 +16,10 @@ interface WorklistRowProps {
 
 export function WorklistRow({ item, showsOwner = false, onPress }: WorklistRowProps) {
   const { order, dueInDays, owner } = item;
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListRow
-      leading={<StyleThumbnail photoId={order.coverPhotoId} size={40} />}
+      leading={!isNarrow && <StyleThumbnail photoId={order.coverPhotoId} size={40} />}
       title={getStepName(item)}
       subtitle={joinDetails(order.orderNo, order.customerName)}
       trailing={

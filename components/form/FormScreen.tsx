@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { BottomBar, Screen, type ScreenProps } from '@/components/common/Screen';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { Screen, type ScreenProps } from '@/components/common/Screen';
+import { StickyBar } from '@/components/common/StickyBar';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { spacing } from '@/lib/tokens';
 
 import { FormError, FormFields, SubmitButton, type SubmitButtonProps } from './FormControls';
 
-interface FormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButtonProps {
+export interface FormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButtonProps {
   /** Shown left of the submit button: a total or a second button. */
   footerStart?: ReactNode;
   /** Replaces the submit button, for a step that ends in "Next". */
@@ -25,7 +25,6 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps) {
-  const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   useUnsavedChangesGuard(form.isDirty && !form.isSubmitting);
   return (
@@ -39,15 +38,13 @@ export function FormScreen({
           {children}
         </FormFields>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: Math.max(bottomInset - spacing.md, 0) }}
+      <StickyBar
+        above={<FormError form={form} />}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        <BottomBar above={<FormError form={form} />}>
-          {footerStart}
-          {footerButton ?? <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
-        </BottomBar>
-      </KeyboardStickyView>
+        {footerStart}
+        {footerButton ?? <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
+      </StickyBar>
     </Screen>
   );
 }

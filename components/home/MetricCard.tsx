@@ -9,7 +9,7 @@ import { radius, spacing } from '@/lib/tokens';
 import type { HomeRead } from '@/services/generated';
 
 /** Home's three counts, overlapping the lower edge of the header. */
-export function MetricCard({ home }: { home: HomeRead | undefined }) {
+export function MetricCard({ home, isLoading }: { home: HomeRead | undefined; isLoading: boolean }) {
   const { t } = useTranslation();
   const colors = useColors();
   const metrics = [
@@ -20,11 +20,11 @@ export function MetricCard({ home }: { home: HomeRead | undefined }) {
   return (
     <View>
       <View style={[styles.headerOverlap, { backgroundColor: colors.brand }]} />
-      <View aria-busy={home === undefined} style={[styles.card, { backgroundColor: colors.card }]}>
+      <View aria-busy={isLoading} style={[styles.card, { backgroundColor: colors.card }]}>
         {metrics.map(({ label, count, route, isUrgent }, index) => (
           <Touchable
             key={route}
-            aria-label={`${label}: ${count ?? t('common.loading')}`}
+            aria-label={count === undefined ? label : `${label}: ${count}`}
             onPress={() => router.push(route)}
             style={[styles.metric, index > 0 && { borderLeftWidth: 1, borderColor: colors.divider }]}
           >
@@ -44,5 +44,5 @@ export function MetricCard({ home }: { home: HomeRead | undefined }) {
 const styles = StyleSheet.create({
   headerOverlap: { position: 'absolute', top: 0, left: 0, right: 0, height: 32 },
   card: { flexDirection: 'row', marginHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card },
-  metric: { flex: 1, alignItems: 'center' },
+  metric: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
 });

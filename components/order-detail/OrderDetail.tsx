@@ -39,6 +39,9 @@ export function OrderDetail({ order, query, tab, onTabChange }: OrderDetailProps
   const { t } = useTranslation();
   const commands = useOrderCommands(order);
   const TabComponent = TAB_COMPONENTS[tab];
+  // The other tabs have a bottom bar of their own; Follow-up has one once confirmation has created its steps.
+  const hasActionBar =
+    tab === 'overview' || tab === 'shipping' || (tab === 'follow-up' && order.confirmedDate === null);
   const tabOptions = ORDER_TABS.map((value) => ({ value, label: t(`orderDetail.tabs.${value}`) }));
   return (
     <Screen
@@ -52,8 +55,7 @@ export function OrderDetail({ order, query, tab, onTabChange }: OrderDetailProps
       }
     >
       <QueryView query={query}>{() => <TabComponent order={order} />}</QueryView>
-      {/* The other tabs have a bottom bar of their own. */}
-      {(tab === 'overview' || tab === 'shipping') && <OrderActionBar commands={commands} />}
+      {hasActionBar && <OrderActionBar commands={commands} />}
       <CloseOrderSheet {...commands.closeSheet} order={order} />
       <CancelOrderSheet {...commands.cancelSheet} order={order} />
     </Screen>

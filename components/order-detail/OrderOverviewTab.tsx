@@ -18,6 +18,7 @@ import { StageTimeline } from './StageTimeline';
 export function OrderOverviewTab({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const isConfirmed = order.confirmedDate !== null;
+  const hasProduction = order.stage === 'cancelled' ? order.productionDate !== null : isConfirmed;
   return (
     <ScrollContent>
       <OrderRiskBanner order={order} />
@@ -34,7 +35,7 @@ export function OrderOverviewTab({ order }: { order: OrderRead }) {
       <StageTimeline order={order} />
       <OrderValueCard order={order} />
       <OrderLinesCard order={order} />
-      {isConfirmed && <OrderProductionCard order={order} />}
+      {hasProduction && <OrderProductionCard order={order} />}
       {isConfirmed && <OrderCostCard order={order} />}
       <OrderTermsCard order={order} />
       <OrderPlanCard order={order} />

@@ -54,7 +54,7 @@ export function OrderSummary({ order }: { order: OrderRead }) {
       )}
       <Column gap="none" flex>
         <Row>
-          <Text variant={isNarrow ? 'title' : 'header'} numberOfLines={1} flex>
+          <Text variant={isNarrow ? 'title' : 'header'} numberOfLines={2} flex>
             {order.customerName}
           </Text>
           <OrderStageTag stage={order.stage} />

@@ -13,7 +13,7 @@ import { formatMoney, formatPercent } from '@/lib/numbers';
 import { formatPieces } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
 
-// Holds the place of a figure that has not loaded.
+// Shown for a figure that has not loaded or does not apply.
 const PLACEHOLDER = '–';
 
 /** The order's value, or its quantity for roles that cannot read prices, and its progress once confirmed. */
@@ -24,26 +24,26 @@ export function OrderValueCard({ order }: { order: OrderRead }) {
   const tolerance = `±${formatPercent(order.tolerancePct)}`;
   return (
     <Card>
-      <Row justify="space-between" align="flex-end" wrap>
-        <Column gap="none" style={styles.headline}>
-          <Text variant="caption">{t(totalAmount === null ? 'orderDetail.quantity' : 'orderDetail.value')}</Text>
+      <Column gap="none">
+        <Row justify="space-between" wrap style={styles.line}>
+          <Text variant="secondary">{t(totalAmount === null ? 'orderDetail.quantity' : 'orderDetail.value')}</Text>
+          <Text variant="secondary" tabular>
+            {totalAmount === null ? tolerance : `${formatPieces(order.totalQty)} ${tolerance}`}
+          </Text>
+        </Row>
+        <Row justify="space-between" align="baseline" wrap style={styles.line}>
           {totalAmount === null ? (
             <Text variant="amount">{formatPieces(order.totalQty)}</Text>
           ) : (
             <HeadlineAmount value={totalAmount} currency={currency} />
           )}
-        </Column>
-        <Column gap="none" align="flex-end" style={styles.aside}>
-          <Text variant="secondary" tabular>
-            {totalAmount === null ? tolerance : `${formatPieces(order.totalQty)} ${tolerance}`}
-          </Text>
           {baseAmount !== null && currency !== baseCurrency && (
             <Text variant="secondary" tabular>
               {formatMoney(baseAmount, baseCurrency)}
             </Text>
           )}
-        </Column>
-      </Row>
+        </Row>
+      </Column>
       {order.confirmedDate !== null && order.stage !== 'cancelled' && <OrderProgress order={order} />}
     </Card>
   );
@@ -101,8 +101,7 @@ function ProgressRow({ label, percent, value }: { label: string; percent: number
 }
 
 const styles = StyleSheet.create({
-  headline: { flexShrink: 1 },
-  aside: { flexGrow: 1 },
+  line: { rowGap: 0 },
   label: { minWidth: 74 },
   value: { minWidth: 78 },
 });

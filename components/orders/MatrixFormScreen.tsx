@@ -1,17 +1,12 @@
-import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { type Ref, useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { Screen, type ScreenProps } from '@/components/common/Screen';
-import { Column, Row } from '@/components/common/Stack';
-import { FormError, FormFields, SubmitButton, type SubmitButtonProps } from '@/components/form/FormControls';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useColors } from '@/hooks/useColors';
+import { Screen } from '@/components/common/Screen';
+import { StickyBar } from '@/components/common/StickyBar';
+import { FormError, FormFields, SubmitButton } from '@/components/form/FormControls';
+import type { FormScreenProps } from '@/components/form/FormScreen';
 import { RevealViewContext, useRevealedView } from '@/hooks/useRevealedView';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -24,14 +19,10 @@ export interface MatrixFormScreenHandle {
   scrollToEnd: () => void;
 }
 
-interface MatrixFormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButtonProps {
+interface MatrixFormScreenProps extends FormScreenProps {
   ref?: Ref<MatrixFormScreenHandle>;
   /** Call its `markSaved` before leaving the screen after a save. */
   matrix: SizeMatrix;
-  /** Shown left of the submit button: a total or a second button. */
-  footerStart?: ReactNode;
-  /** Replaces the submit button, for a step that ends in "Next". */
-  footerButton?: ReactNode;
   /** The content returns to the top when this changes, as between the steps of a form. */
   scrollKey?: string | number;
 }
@@ -40,19 +31,13 @@ interface MatrixFormScreenProps extends Omit<ScreenProps, 'isTab'>, SubmitButton
 export function MatrixFormScreen({ ref, ...props }: MatrixFormScreenProps) {
   const { matrix, form, submitLabel, isDestructive, footerStart, footerButton, scrollKey, children, ...screenProps } =
     props;
-  const colors = useColors();
-  const bottomInset = useBottomInset();
   const [barHeight, setBarHeight] = useState(0);
   const { viewportRef, scrollRef, contentRef, revealView, scrollToRevealedView } =
     useRevealedView<KeyboardAwareScrollViewRef>();
   const isMatrixDirty = useStore(matrix.store, (state) => state.isDirty);
   const hasActiveCell = useStore(matrix.store, (state) => state.activeCell !== null);
   const isKeypadOpen = hasActiveCell && !form.isSubmitting && !form.isLocked;
-  const barStyle = {
-    backgroundColor: colors.card,
-    borderColor: colors.divider,
-    paddingBottom: isKeypadOpen ? spacing.md : Math.max(bottomInset, spacing.md),
-  };
+
   useUnsavedChangesGuard((form.isDirty || (isMatrixDirty && !form.isLocked)) && !form.isSubmitting);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }),
@@ -77,18 +62,14 @@ export function MatrixFormScreen({ ref, ...props }: MatrixFormScreenProps) {
           </View>
         </KeyboardAwareScrollView>
       </View>
-      <KeyboardStickyView
-        offset={{ opened: Math.max(bottomInset - spacing.md, 0) }}
+      <StickyBar
+        above={<FormError form={form} />}
+        hasBottomInset={!isKeypadOpen}
         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
       >
-        <Column gap="sm" style={[styles.bar, barStyle]}>
-          <FormError form={form} />
-          <Row gap="md">
-            {footerStart}
-            {footerButton ?? <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
-          </Row>
-        </Column>
-      </KeyboardStickyView>
+        {footerStart}
+        {footerButton ?? <SubmitButton form={form} submitLabel={submitLabel} isDestructive={isDestructive} />}
+      </StickyBar>
       {isKeypadOpen && <QuantityKeypad matrix={matrix} />}
     </Screen>
   );
@@ -97,5 +78,4 @@ export function MatrixFormScreen({ ref, ...props }: MatrixFormScreenProps) {
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { padding: spacing.lg, paddingTop: spacing.md },
-  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -16,17 +16,34 @@ interface OrderActionScreenProps {
 }
 
 function ActionGate({ title, action, order: currentOrder, children }: OrderActionScreenProps & { order: OrderRead }) {
-  const { t } = useTranslation();
   const [order] = useState(currentOrder);
-  if (order.allowedActions.includes(action)) return children(order);
-  const message = order.pendingAmendmentId
-    ? t('errors.amendment_pending')
-    : t('orderEditor.unavailableMessage', { orderNo: order.orderNo, stage: t(`orderStages.${order.stage}`) });
+  return order.allowedActions.includes(action) ? (
+    children(order)
+  ) : (
+    <ActionUnavailableScreen title={title} action={action} order={order} />
+  );
+}
+
+/** Says why `order` does not allow `action`. */
+export function ActionUnavailableScreen({
+  title,
+  action,
+  order,
+}: {
+  title: string;
+  action: OrderAction;
+  order: OrderRead;
+}) {
+  const { t } = useTranslation();
+  const message =
+    action === 'amend' && order.pendingAmendmentId
+      ? t('errors.amendment_pending')
+      : t('orderEditor.unavailableMessage', { orderNo: order.orderNo, stage: t(`orderStages.${order.stage}`) });
   return (
     <Screen title={title}>
       <EmptyListView
         icon="lock-outline"
-        title={t('orderEditor.unavailable')}
+        title={t(action === 'record_shipment' ? 'shipments.unavailable' : 'orderEditor.unavailable')}
         message={message}
         action={{ label: t('orderEditor.backToOrder'), onPress: goBack }}
       />

@@ -9,10 +9,11 @@ import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
+import { useRiskDescriber } from '@/hooks/follow-up/useRiskDescriber';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { describeDueDays, getStepName } from '@/lib/milestones';
 import { formatMoney, formatPercent } from '@/lib/numbers';
-import { describeRisk, getRiskLabel, type Risk } from '@/lib/risks';
+import { getRiskLabel, type Risk } from '@/lib/risks';
 import { spacing, type Tone } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { OrderListItem } from '@/services/generated';
@@ -34,7 +35,7 @@ export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
   const status = describeStatus(order, isInProgress);
   return (
     <Card onPress={() => router.push(`/orders/${order.id}`)} style={styles.card}>
-      <OrderSummary order={order} />
+      <OrderCardHeading order={order} />
       {isInProgress && (
         <Row gap="md">
           <Column flex>
@@ -47,7 +48,7 @@ export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
       )}
       {nextAction ? (
         <Row>
-          <Text variant="secondary" numberOfLines={1} flex>
+          <Text variant="secondary" numberOfLines={2} flex>
             {nextAction}
           </Text>
           {status && <StatusTag {...status} />}
@@ -58,7 +59,7 @@ export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
   );
 }
 
-function OrderSummary({ order }: { order: OrderListItem }) {
+function OrderCardHeading({ order }: { order: OrderListItem }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
   const shipText = order.shippedDate
@@ -90,7 +91,8 @@ function OrderSummary({ order }: { order: OrderListItem }) {
 
 function RiskCauses({ risks }: { risks: Risk[] }) {
   const { t } = useTranslation();
-  const causes = risks.slice(0, MAX_CAUSE_COUNT).map(describeRisk);
+  const describeCause = useRiskDescriber();
+  const causes = risks.slice(0, MAX_CAUSE_COUNT).map(describeCause);
   if (risks.length > MAX_CAUSE_COUNT) causes.push(t('risks.more', { count: risks.length - MAX_CAUSE_COUNT }));
   return (
     <>

@@ -4,7 +4,7 @@ import { Chip } from '@/components/common/Chip';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { OptionSheet } from '@/components/common/OptionSheet';
-import { SHIP_RANGE_PRESETS, type ShipDateRange, type ShipRangePreset, getPresetRange } from '@/lib/order-filters';
+import { SHIP_RANGE_PRESETS, type ShipDateRange, type ShipRangePreset, getShipDateRange } from '@/lib/order-filters';
 import { formatDate } from '@/lib/dates';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
@@ -32,7 +32,7 @@ export function ShipDateChip({ range, onChange }: ShipDateProps) {
   const rangeSheet = useDisclosure();
   const dates = [range.shipDateFrom, range.shipDateTo].filter((date) => date !== undefined);
   const preset = SHIP_RANGE_PRESETS.find((candidate) => {
-    const presetRange = getPresetRange(candidate, today);
+    const presetRange = getShipDateRange(candidate, today);
     return presetRange.shipDateFrom === range.shipDateFrom && presetRange.shipDateTo === range.shipDateTo;
   });
   const isSelected = dates.length > 0;
@@ -40,7 +40,7 @@ export function ShipDateChip({ range, onChange }: ShipDateProps) {
 
   function selectOption(option: ShipRangePreset | 'custom' | null): void {
     if (option === 'custom') rangeSheet.open();
-    else onChange(option ? getPresetRange(option, today) : { shipDateFrom: undefined, shipDateTo: undefined });
+    else onChange(option ? getShipDateRange(option, today) : { shipDateFrom: undefined, shipDateTo: undefined });
   }
 
   return (

@@ -7,18 +7,19 @@ import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
-import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
-import { spacing } from '@/lib/tokens';
 import { formatNumber } from '@/lib/numbers';
+import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 import { formatPieces } from '@/lib/units';
 
 import { type DescribeCell, SizeMatrixCell } from './SizeMatrixCell';
 
 const LABEL_WIDTH = 88;
+const NARROW_LABEL_WIDTH = 76;
 const HEADER_HEIGHT = 24;
 const ROW_HEIGHT = 50;
-const MIN_CELL_WIDTH = 48;
 const MAX_CELL_WIDTH = 96;
 const SIZE_CHARACTER_WIDTH = 9;
 const MAX_FONT_SCALE = 1.3;
@@ -80,10 +81,11 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
   const { colours, sizes } = useMatrixAxes(matrix);
   const describeColour = useColourDisplay();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const labelWidth = useIsNarrowScreen() ? NARROW_LABEL_WIDTH : LABEL_WIDTH;
   const [gridWidth, setGridWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const sizeLabelWidth = Math.max(0, ...sizes.map((size) => size.length)) * SIZE_CHARACTER_WIDTH;
-  const minCellWidth = Math.min(Math.max(sizeLabelWidth, MIN_CELL_WIDTH), MAX_CELL_WIDTH);
+  const minCellWidth = Math.min(Math.max(sizeLabelWidth, MIN_TOUCH_SIZE), MAX_CELL_WIDTH);
   const cellWidth = calculateCellWidth(gridWidth, sizes.length, minCellWidth * scale);
   const rowSize = { height: ROW_HEIGHT * scale };
   const hasSizeTotals = colours.length > 1;
@@ -100,7 +102,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
 
   return (
     <Row gap="none" align="flex-start">
-      <View style={styles.labels}>
+      <View style={[styles.labels, { width: labelWidth }]}>
         <Row style={styles.header}>
           <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('sizeMatrix.colour')}
@@ -108,7 +110,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
         </Row>
         {colours.map((colour) => (
           <View key={colour} style={[styles.label, rowSize]}>
-            <ColourLabel isInTable maxFontSizeMultiplier={1.3} name={colour} />
+            <ColourLabel isInTable maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />
             <ColourTotal matrix={matrix} colour={colour} sizes={sizes} />
           </View>
         ))}
@@ -162,7 +164,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
 }
 
 const styles = StyleSheet.create({
-  labels: { width: LABEL_WIDTH, paddingRight: spacing.xs },
+  labels: { paddingRight: spacing.xs },
   header: { height: HEADER_HEIGHT },
   label: { justifyContent: 'center' },
 });

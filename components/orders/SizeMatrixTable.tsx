@@ -1,92 +1,125 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
-import { formatNumber } from '@/lib/numbers';
+import { formatNumber, sumIntegers } from '@/lib/numbers';
 import { indexQuantities, type MatrixAxes, type MatrixLine, sumQuantities } from '@/lib/size-matrix';
 import { spacing } from '@/lib/tokens';
 
-function TableCell({ isHeader, children }: { isHeader?: boolean; children: ReactNode }) {
-  const borderColor = useColors().divider;
-  return <View style={isHeader ? styles.headerCell : [styles.cell, { borderColor }]}>{children}</View>;
+/** The padding of the screen and of the card, on both sides. */
+const HORIZONTAL_INSETS = 4 * spacing.lg;
+const MIN_COLUMN_WIDTH = 42;
+const COLOUR_LABEL_WIDTH = 68;
+const CHARACTER_WIDTH = 7.4;
+const MAX_SIZE_ROW_COUNT = 10;
+const MAX_FONT_SCALE = 1.3;
+
+interface SizeMatrixTableProps extends MatrixAxes {
+  lines: readonly MatrixLine[];
 }
 
-function CellText(props: TextProps) {
-  return <Text variant="secondary" color="text" tabular numberOfLines={1} maxFontSizeMultiplier={1.3} {...props} />;
+/** A row or a column: its label and the colours or sizes that it sums. */
+interface Series {
+  key: string;
+  label: ReactNode;
+  filter: Partial<MatrixAxes>;
 }
 
-interface FigureColumnProps {
-  title: string;
-  quantities: number[];
-  /** Omitted when there is only one row. */
-  total: number | undefined;
-  isTotal?: boolean;
+/** True when the sizes are too many for columns but the colours are not, so that swapping them avoids scrolling. */
+function useIsTransposed({ colours, sizes, lines }: SizeMatrixTableProps): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = (width - HORIZONTAL_INSETS) / Math.min(fontScale, MAX_FONT_SCALE);
+  const totalText = formatNumber(sumIntegers(lines.map((line) => line.qty)));
+  const figureWidth = Math.max(totalText.length * CHARACTER_WIDTH + spacing.sm, MIN_COLUMN_WIDTH);
+  const sizeColumnsFit = COLOUR_LABEL_WIDTH + (sizes.length + 1) * figureWidth <= availableWidth;
+  const colourColumnsFit = MIN_COLUMN_WIDTH + colours.length * COLOUR_LABEL_WIDTH + figureWidth <= availableWidth;
+  return !sizeColumnsFit && colourColumnsFit && sizes.length <= MAX_SIZE_ROW_COUNT;
 }
 
-function FigureColumn({ title, quantities, total, isTotal }: FigureColumnProps) {
-  return (
-    <View style={isTotal ? styles.totalColumn : styles.sizeColumn}>
-      <TableCell isHeader>
-        <CellText variant="caption" color="secondary" style={styles.figure}>
-          {title}
-        </CellText>
-      </TableCell>
-      {quantities.map((qty, index) => (
-        <TableCell key={index}>
-          <CellText weight={isTotal ? 'semibold' : 'regular'} color={qty ? 'text' : 'secondary'} style={styles.figure}>
-            {qty ? formatNumber(qty) : '–'}
-          </CellText>
-        </TableCell>
+/** Quantities by colour and size, with totals. */
+export function SizeMatrixTable(props: SizeMatrixTableProps) {
+  const { colours, sizes, lines } = props;
+  const { t } = useTranslation();
+  const isTransposed = useIsTransposed(props);
+  const quantities = indexQuantities(lines);
+  const colourSeries = colours.map((colour) => ({
+    key: colour,
+    label: <ColourLabel isInTable maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />,
+    filter: { colours: [colour] },
+  }));
+  const sizeSeries = sizes.map((size) => ({
+    key: size,
+    label: isTransposed ? <CellText>{size}</CellText> : <ColumnTitle title={size} />,
+    filter: { sizes: [size] },
+  }));
+  const totalRow: Series = { key: '', label: <CellText weight="semibold">{t('common.total')}</CellText>, filter: {} };
+  const totalColumn: Series = { key: '', label: <ColumnTitle title={t('common.total')} />, filter: {} };
+  const bodyRows: Series[] = isTransposed ? sizeSeries : colourSeries;
+  const rows = bodyRows.length > 1 ? [...bodyRows, totalRow] : bodyRows;
+
+  function renderColumn(column: Series, style: ViewStyle) {
+    return (
+      <View key={column.key} style={style}>
+        <View style={styles.headerCell}>{column.label}</View>
+        {rows.map((row) => (
+          <FigureCell
+            key={row.key}
+            qty={sumQuantities({ colours, sizes, ...row.filter, ...column.filter }, quantities)}
+            isTotal={row === totalRow || column === totalColumn}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const labelColumn = (
+    <View style={styles.labelColumn}>
+      <View style={styles.headerCell} />
+      {rows.map((row) => (
+        <BodyCell key={row.key}>{row.label}</BodyCell>
       ))}
-      {total !== undefined && (
-        <TableCell>
-          <CellText weight="semibold" style={styles.figure}>
-            {formatNumber(total)}
-          </CellText>
-        </TableCell>
-      )}
     </View>
+  );
+
+  if (isTransposed) {
+    return (
+      <Row gap="none" align="flex-start" style={styles.table}>
+        {labelColumn}
+        {colourSeries.map((column) => renderColumn(column, styles.colourColumn))}
+        {colours.length > 1 && renderColumn(totalColumn, styles.spacedTotalColumn)}
+      </Row>
+    );
+  }
+  return (
+    <ScrollingTable start={labelColumn} end={renderColumn(totalColumn, styles.totalColumn)} sizeCount={sizes.length}>
+      {sizeSeries.map((column) => renderColumn(column, styles.sizeColumn))}
+    </ScrollingTable>
   );
 }
 
-/** Quantities by colour and size, with totals. Colours and row totals stay in place while sizes scroll sideways. */
-export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines: readonly MatrixLine[] }) {
+interface ScrollingTableProps {
+  start: ReactNode;
+  end: ReactNode;
+  sizeCount: number;
+  children: ReactNode;
+}
+
+/** The `start` and `end` columns stay in place while the size columns between them scroll sideways. */
+function ScrollingTable({ start, end, sizeCount, children }: ScrollingTableProps) {
   const { t } = useTranslation();
-  const quantities = indexQuantities(lines);
   const borderColor = useColors().border;
-  const hasTotalRow = colours.length > 1;
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const hasHiddenSizes = viewportWidth > 0 && contentWidth > viewportWidth + 1;
-
-  function sumColumn(columnSizes: readonly string[]): Pick<FigureColumnProps, 'quantities' | 'total'> {
-    return {
-      quantities: colours.map((colour) => sumQuantities({ colours: [colour], sizes: columnSizes }, quantities)),
-      total: hasTotalRow ? sumQuantities({ colours, sizes: columnSizes }, quantities) : undefined,
-    };
-  }
-
   return (
     <Column gap="xs" style={styles.table}>
       <Row gap="none" align="flex-start">
-        <View style={styles.labels}>
-          <TableCell isHeader>{null}</TableCell>
-          {colours.map((colour) => (
-            <TableCell key={colour}>
-              <ColourLabel isInTable maxFontSizeMultiplier={1.3} name={colour} />
-            </TableCell>
-          ))}
-          {hasTotalRow && (
-            <TableCell>
-              <CellText weight="semibold">{t('common.total')}</CellText>
-            </TableCell>
-          )}
-        </View>
+        {start}
         <ScrollView
           horizontal
           onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
@@ -95,17 +128,15 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
           style={hasHiddenSizes && [styles.scrollArea, { borderColor }]}
           contentContainerStyle={styles.sizes}
         >
-          {sizes.map((size) => (
-            <FigureColumn key={size} title={size} {...sumColumn([size])} />
-          ))}
+          {children}
         </ScrollView>
-        <FigureColumn isTotal title={t('common.total')} {...sumColumn(sizes)} />
+        {end}
       </Row>
       {hasHiddenSizes && (
         <Row gap="xs" justify="center">
           <Icon name="gesture-swipe-horizontal" size={18} color="brandText" />
           <Text variant="caption" color="brandText" weight="medium" style={styles.hint}>
-            {t('sizeMatrix.swipeHint', { sizeCount: sizes.length })}
+            {t('sizeMatrix.swipeHint', { sizeCount })}
           </Text>
         </Row>
       )}
@@ -113,15 +144,58 @@ export function SizeMatrixTable({ colours, sizes, lines }: MatrixAxes & { lines:
   );
 }
 
+function BodyCell({ children }: { children: ReactNode }) {
+  return <View style={[styles.bodyCell, { borderColor: useColors().divider }]}>{children}</View>;
+}
+
+function CellText(props: TextProps) {
+  return (
+    <Text
+      variant="secondary"
+      color="text"
+      tabular
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+    />
+  );
+}
+
+function ColumnTitle({ title }: { title: string }) {
+  return (
+    <CellText variant="caption" color="secondary">
+      {title}
+    </CellText>
+  );
+}
+
+function FigureCell({ qty, isTotal }: { qty: number; isTotal: boolean }) {
+  return (
+    <BodyCell>
+      <CellText weight={isTotal ? 'semibold' : 'regular'} color={qty ? 'text' : 'secondary'} style={styles.figure}>
+        {qty ? formatNumber(qty) : '–'}
+      </CellText>
+    </BodyCell>
+  );
+}
+
 const styles = StyleSheet.create({
   table: { marginVertical: -spacing.xs },
-  labels: { maxWidth: '32%' },
   scrollArea: { marginLeft: spacing.xs, borderLeftWidth: 1, borderRightWidth: 1 },
   hint: { flexShrink: 1 },
   sizes: { flexGrow: 1 },
-  sizeColumn: { flexGrow: 1, minWidth: 42 },
+  labelColumn: { maxWidth: '32%' },
+  sizeColumn: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
+  colourColumn: { flex: 1 },
   totalColumn: { minWidth: 52 },
-  headerCell: { height: 28, justifyContent: 'center' },
-  cell: { height: 38, justifyContent: 'center', borderTopWidth: 1 },
+  spacedTotalColumn: { minWidth: COLOUR_LABEL_WIDTH },
+  headerCell: {
+    height: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.sm,
+  },
+  bodyCell: { height: 38, justifyContent: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', paddingLeft: spacing.sm },
 });

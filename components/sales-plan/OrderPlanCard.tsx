@@ -8,6 +8,7 @@ import { useSalesPlan } from '@/hooks/sales-plan/useSalesPlan';
 import { useHasRole } from '@/hooks/useAccount';
 import { formatPeriod } from '@/lib/dates';
 import { formatPercent } from '@/lib/numbers';
+import { getPeriod, getYear } from '@/lib/periods';
 import { calculateAchievedPercent } from '@/lib/sales-plan';
 import type { OrderRead } from '@/services/generated';
 
@@ -21,8 +22,8 @@ export function OrderPlanCard({ order }: { order: OrderRead }) {
 
 function MonthPlanCard({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
-  const period = order.shipDate.slice(0, 7);
-  const month = useSalesPlan(Number(period.slice(0, 4)), {}).data?.months.find((item) => item.period === period);
+  const period = getPeriod(order.shipDate);
+  const month = useSalesPlan(getYear(period), {}).data?.months.find((item) => item.period === period);
   if (!month) return null;
   const orderPercent = calculateAchievedPercent(order.baseAmount ?? '0', month.targetAmount);
   return (

@@ -29,7 +29,7 @@ export function PlanBreakdownView({ groupBy }: { groupBy: PlanGrouping }) {
   const openTargets = ({ id }: { id: string }) =>
     router.push({ pathname: '/sales-plan/targets', params: buildParams(id) });
   return (
-    <QueryView query={query}>
+    <QueryView query={query} isList>
       {({ items }) => (
         <ScrollContent>
           {items.length === 0 && (

@@ -6,6 +6,7 @@ import { Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatPeriod } from '@/lib/dates';
 import { formatNumber } from '@/lib/numbers';
 import { MIN_TOUCH_SIZE } from '@/lib/tokens';
@@ -16,15 +17,16 @@ function formatFigures({ targetAmount, bookedAmount, shippedAmount }: PlanFigure
 }
 
 function TableRow({ label, cells, ...textProps }: { label: string; cells: string[] } & TextProps) {
+  const variant = useIsNarrowScreen() ? 'caption' : 'secondary';
   return (
     <Row gap="xs" style={styles.row}>
-      <Text variant="secondary" color="text" style={styles.label} {...textProps}>
+      <Text variant={variant} color="text" style={styles.label} {...textProps}>
         {label}
       </Text>
       {cells.map((cell, index) => (
         <Text
           key={index}
-          variant="secondary"
+          variant={variant}
           color="text"
           align="right"
           tabular

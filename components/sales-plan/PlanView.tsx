@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
 import { type PlanScope, usePlanParams, useSalesPlan } from '@/hooks/sales-plan/useSalesPlan';
 import { useHasRole } from '@/hooks/useAccount';
+import { listYearPeriods } from '@/lib/periods';
 
 import { PlanChartCard } from './PlanChartCard';
 import { PlanMonthCard } from './PlanMonthCard';
@@ -35,7 +36,7 @@ export function PlanView() {
   const isAdmin = useHasRole('admin');
   const query = useSalesPlan(year, scope);
   const scrollView = useRef<ScrollView>(null);
-  const selectedIndex = Number(period.slice(5)) - 1;
+  const selectedIndex = listYearPeriods(year).indexOf(period);
   return (
     <QueryView query={query}>
       {(plan) => {

@@ -17,7 +17,7 @@ interface NameSheetProps extends SheetControl {
   onChange: (names: string[]) => void;
 }
 
-export function ColourSheet({ isOpen, ...props }: NameSheetProps) {
+export function ColourListSheet({ isOpen, ...props }: NameSheetProps) {
   const { t } = useTranslation();
   const describeColour = useColourDisplay();
   const colours = useColourList().data ?? [];
@@ -34,7 +34,7 @@ export function ColourSheet({ isOpen, ...props }: NameSheetProps) {
   );
 }
 
-export function SizeSheet({ isOpen, ...props }: NameSheetProps) {
+export function SizeListSheet({ isOpen, ...props }: NameSheetProps) {
   const { t } = useTranslation();
   const sizes = useSizeList().data ?? [];
   if (!isOpen) return null;
@@ -63,7 +63,7 @@ export function ColourListField({ value, onChange, error }: FieldProps<string[]>
         text={value.map((name) => describeColour(name).label).join(t('formats.listSeparator')) || undefined}
         onPress={sheet.open}
       />
-      <ColourSheet {...sheet} value={value} onChange={onChange} />
+      <ColourListSheet {...sheet} value={value} onChange={onChange} />
     </>
   );
 }
@@ -79,7 +79,7 @@ export function SizeListField({ value, onChange, error }: FieldProps<string[]>) 
         text={value.join(t('formats.listSeparator')) || undefined}
         onPress={sheet.open}
       />
-      <SizeSheet {...sheet} value={value} onChange={onChange} />
+      <SizeListSheet {...sheet} value={value} onChange={onChange} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { SampleSummary } from '@/services/generated';
@@ -12,13 +13,14 @@ import { ColourSwatches } from './ColourSwatches';
 import { SampleStatusTag } from './SampleStatusTag';
 
 export function SampleCard({ sample }: { sample: SampleSummary }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card onPress={() => router.push(`/samples/${sample.id}`)} style={{ padding: spacing.md }}>
       <Row gap="md">
-        <StyleThumbnail photoId={sample.coverPhotoId} size={76} />
+        <StyleThumbnail photoId={sample.coverPhotoId} size={isNarrow ? 56 : 76} />
         <Column gap="xs" flex>
           <Row>
-            <Text variant="title" numberOfLines={1} flex>
+            <Text variant="title" numberOfLines={2} flex>
               {sample.name}
             </Text>
             <SampleStatusTag status={sample.status} />

@@ -13,6 +13,7 @@ import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
 import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { SearchResults } from '@/services/generated';
@@ -22,6 +23,7 @@ const COLLAPSED_SECTION_ROWS = 4;
 
 export function SearchResultList({ results }: { results: SearchResults }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const archivedTag = <StatusTag tone="neutral" label={t('globalSearch.archived')} />;
   return (
     <ScrollView
@@ -33,7 +35,7 @@ export function SearchResultList({ results }: { results: SearchResults }) {
         {results.orders.map((order) => (
           <ListRow
             key={order.id}
-            leading={<StyleThumbnail photoId={order.coverPhotoId} size={40} />}
+            leading={!isNarrow && <StyleThumbnail photoId={order.coverPhotoId} size={40} />}
             title={order.customerName}
             subtitle={joinDetails(
               order.orderNo,

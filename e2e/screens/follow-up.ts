@@ -1,10 +1,5 @@
-import type { ApiUser } from '../support/api';
+import { buildOrderRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
-
-function getOrderRoute(customerPoNo: string, tab: string) {
-  return async (user: ApiUser) =>
-    `/orders/${(await user.get(`/orders?search=${customerPoNo}`)).items[0].id}?tab=${tab}`;
-}
 
 captureScreen('orders', '/orders');
 captureScreen('orders-at-risk', '/orders?atRisk=true');
@@ -12,14 +7,14 @@ captureScreen('orders-without-prices', '/orders?stage=all', { user: 'warehouse' 
 captureScreen('orders-empty', '/orders', { user: 'new_company' });
 captureScreen('orders-ship-date', '/orders', { prepare: (app, t) => app.tapButton(t('orderList.shipDate')) });
 
-captureScreen('follow-up-tab', getOrderRoute('45001', 'follow-up'), { height: 1000 });
-captureScreen('follow-up-tab-rescheduled', getOrderRoute('HK-1302', 'follow-up'));
-captureScreen('follow-up-tab-draft', getOrderRoute('MS-0590', 'follow-up'));
-captureScreen('follow-up-risks', getOrderRoute('MA-2455', 'overview'));
-captureScreen('follow-up-reschedule', getOrderRoute('45001', 'follow-up'), {
+captureScreen('follow-up-tab', buildOrderRoute('45001', '?tab=follow-up'), { height: 1000 });
+captureScreen('follow-up-tab-rescheduled', buildOrderRoute('HK-1302', '?tab=follow-up'));
+captureScreen('follow-up-tab-draft', buildOrderRoute('MS-0590', '?tab=follow-up'));
+captureScreen('follow-up-risks', buildOrderRoute('MA-2455', '?tab=overview'));
+captureScreen('follow-up-reschedule', buildOrderRoute('45001', '?tab=follow-up'), {
   prepare: (app, t) => app.tapButton(t('followUp.reschedule')),
 });
-captureScreen('follow-up-add-step', getOrderRoute('45001', 'follow-up'), {
+captureScreen('follow-up-add-step', buildOrderRoute('45001', '?tab=follow-up'), {
   prepare: (app, t) => app.tapButton(t('followUp.addStep')),
 });
 
@@ -29,6 +24,7 @@ captureScreen('worklist-step', '/follow-up', {
   prepare: (app, t) => app.tapText(t('followUp.steps.inline_inspection')),
 });
 captureScreen('follow-up-template', '/follow-up/template');
+captureScreen('follow-up-template-no-permission', '/follow-up/template', { user: 'sales' });
 captureScreen('follow-up-template-step', '/follow-up/template', {
   prepare: (app, t) => app.tapText(t('followUp.steps.lab_dip_approved')),
 });

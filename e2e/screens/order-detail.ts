@@ -1,13 +1,6 @@
 import type { ApiUser } from '../support/api';
+import { buildOrderRoute, findOrderId } from '../support/routes';
 import { captureScreen } from '../support/screens';
-
-async function findOrderId(user: ApiUser, customerPoNo: string): Promise<string> {
-  return (await user.get(`/orders?search=${customerPoNo}`)).items[0].id;
-}
-
-function buildOrderRoute(customerPoNo: string, tab = 'overview') {
-  return async (user: ApiUser) => `/orders/${await findOrderId(user, customerPoNo)}?tab=${tab}`;
-}
 
 async function getNewShipmentRoute(user: ApiUser) {
   return `/shipments/new?orderId=${await findOrderId(user, 'MA-2402')}`;
@@ -34,9 +27,9 @@ captureScreen('order-cancel', buildOrderRoute('HK-1302'), {
 captureScreen('order-close', buildOrderRoute('HK-1251'), {
   prepare: (app, t) => app.tapButton(t('orderDetail.actions.close')),
 });
-captureScreen('order-shipping', buildOrderRoute('MA-2402', 'shipping'));
-captureScreen('order-shipping-empty', buildOrderRoute('45077', 'shipping'));
-captureScreen('order-activity', buildOrderRoute('45001', 'activity'));
+captureScreen('order-shipping', buildOrderRoute('MA-2402', '?tab=shipping'));
+captureScreen('order-shipping-empty', buildOrderRoute('45077', '?tab=shipping'));
+captureScreen('order-activity', buildOrderRoute('45001', '?tab=activity'));
 captureScreen('shipment-new', getNewShipmentRoute);
 captureScreen('shipment-new-above-tolerance', getNewShipmentRoute, {
   prepare: async (app) => {

@@ -9,3 +9,4 @@ captureScreen('sales-plan-merchandiser', async (user) => `/sales-plan/scope?owne
 });
 captureScreen('sales-plan-targets', '/sales-plan/targets');
 captureScreen('sales-plan-empty', '/sales-plan', { user: 'new_company' });
+captureScreen('sales-plan-no-permission', '/sales-plan', { user: 'warehouse' });

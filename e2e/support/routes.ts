@@ -8,3 +8,12 @@ export async function findFirstId(user: ApiUser, listUrl: string): Promise<strin
 export function buildRecordRoute(listUrl: string, template: string) {
   return async (user: ApiUser) => template.replace('{id}', await findFirstId(user, listUrl));
 }
+
+export function findOrderId(user: ApiUser, customerPoNo: string): Promise<string> {
+  return findFirstId(user, `/orders?search=${customerPoNo}`);
+}
+
+/** Returns the route of a demo order, followed by `suffix`, such as `/amend` or `?tab=shipping`. */
+export function buildOrderRoute(customerPoNo: string, suffix = '') {
+  return buildRecordRoute(`/orders?search=${customerPoNo}`, `/orders/{id}${suffix}`);
+}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useToday } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { getPeriod, getYear } from '@/lib/periods';
 import type { PlanGrouping } from '@/services/generated';
 import {
   getSalesPlanBreakdownOptions,
@@ -18,13 +19,13 @@ export interface PlanScope {
 
 /** The scope and the `YYYY-MM` period that the route names; the period defaults to the current month. */
 export function usePlanParams(): { scope: PlanScope; period: string; year: number } {
-  const currentPeriod = useToday().slice(0, 7);
+  const currentPeriod = getPeriod(useToday());
   const {
     customerId,
     ownerId,
     period = currentPeriod,
   } = useLocalSearchParams<{ customerId?: string; ownerId?: string; period?: string }>();
-  return { scope: { customerId, ownerId }, period, year: Number(period.slice(0, 4)) };
+  return { scope: { customerId, ownerId }, period, year: getYear(period) };
 }
 
 export function useSalesPlan(year: number, scope: PlanScope) {

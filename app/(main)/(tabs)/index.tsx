@@ -7,7 +7,8 @@ import { Notice } from '@/components/common/Notice';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { useRefreshControl } from '@/components/common/ScrollContent';
 import { Column } from '@/components/common/Stack';
-import { TodayFollowUpCard } from '@/components/follow-up/TodayFollowUpCard';
+import { AtRiskCard } from '@/components/home/AtRiskCard';
+import { DueStepsCard } from '@/components/home/DueStepsCard';
 import { GettingStartedCard } from '@/components/home/GettingStartedCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { MetricCard } from '@/components/home/MetricCard';
@@ -23,6 +24,7 @@ export default function HomeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { data: home, error, refetch } = useHome();
+  const hasFailed = !home && error !== null;
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       {isFocused && <StatusBar style="dark" />}
@@ -30,11 +32,12 @@ export default function HomeScreen() {
       <OfflineBanner />
       <ScrollView refreshControl={useRefreshControl()}>
         <HomeHeader unreadMessageCount={home?.unreadMessageCount ?? 0} />
-        <MetricCard home={home} />
+        <MetricCard home={home} isLoading={!home && !hasFailed} />
         <Column style={styles.content}>
-          {error && !home && <Notice tone="warning" icon="refresh" title={translateError(error)} onPress={refetch} />}
+          {hasFailed && <Notice tone="warning" icon="refresh" title={translateError(error)} onPress={refetch} />}
           {home?.hasCustomerOrSample === false ? <GettingStartedCard /> : <QuickActions />}
-          <TodayFollowUpCard />
+          {!hasFailed && <DueStepsCard />}
+          <AtRiskCard />
           <ModuleShortcuts />
         </Column>
       </ScrollView>

@@ -54,15 +54,13 @@ export default function OrderListScreen() {
             label={t('followUp.title')}
             onPress={() => router.push('/follow-up')}
           />
+          {canReadPlan && (
+            <IconButton icon="target" label={t('orderList.salesPlan')} onPress={() => router.push('/sales-plan')} />
+          )}
           <ActionMenu
             title={t('tabs.orders')}
             isLoading={shareOrders.isPending}
             actions={[
-              canReadPlan && {
-                icon: 'target',
-                label: t('orderList.salesPlan'),
-                onPress: () => router.push('/sales-plan'),
-              },
               canCreate && {
                 icon: 'file-import-outline',
                 label: t('spreadsheets.importAction'),

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryView';
-import { goBack, Screen } from '@/components/common/Screen';
-import { EmptyListView, RoleGate } from '@/components/common/StateViews';
+import { RoleGate } from '@/components/common/StateViews';
+import { ActionUnavailableScreen } from '@/components/orders/OrderActionScreen';
 import { ShipmentForm } from '@/components/shipments/ShipmentForm';
 import { useOrder } from '@/hooks/orders/useOrders';
 import type { OrderRead } from '@/services/generated';
@@ -19,24 +19,14 @@ export default function NewShipmentScreen() {
   return (
     <RoleGate roles={['sales']} title={title}>
       <QueryScreen title={title} query={{ ...query, data: loadedOrder }}>
-        {(order) => <NewShipment order={order} />}
+        {(order) =>
+          order.allowedActions.includes('record_shipment') ? (
+            <ShipmentForm order={order} />
+          ) : (
+            <ActionUnavailableScreen title={title} action="record_shipment" order={order} />
+          )
+        }
       </QueryScreen>
     </RoleGate>
-  );
-}
-
-function NewShipment({ order }: { order: OrderRead }) {
-  const { t } = useTranslation();
-  const { orderNo, stage, allowedActions } = order;
-  if (allowedActions.includes('record_shipment')) return <ShipmentForm order={order} />;
-  return (
-    <Screen title={t('orderDetail.actions.record_shipment')}>
-      <EmptyListView
-        icon="lock-outline"
-        title={t('shipments.unavailable')}
-        message={t('orderEditor.unavailableMessage', { orderNo, stage: t(`orderStages.${stage}`) })}
-        action={{ label: t('orderEditor.backToOrder'), onPress: goBack }}
-      />
-    </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Card } from '@/components/common/Card';
 import { Stepper } from '@/components/common/Stepper';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
+import { useCustomerTerms } from '@/hooks/orders/useCustomerTerms';
 import { useSaveOrder } from '@/hooks/orders/useSaveOrder';
 import { useChosenSample } from '@/hooks/samples/useSamples';
 import { useAccount } from '@/hooks/useAccount';
@@ -65,6 +66,7 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
   const { values } = form;
   const customer = useChosenParty(values.customerId);
   const sample = useChosenSample(values.sampleId);
+  const { prefillTerms, sourceOrderNo } = useCustomerTerms(form, !draft && !repeatOf);
   const styleTitle = sample && `${sample.styleNo} ${sample.name}`;
   const canReturnToStep = stepIndex > STYLE_STEP && !form.isLocked && !form.isSubmitting;
 
@@ -100,9 +102,10 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
   function completeQuantitiesStep(): void {
     matrix.selectCell(null);
     if (!validateOrderMatrix(matrix)) return;
-    if (form.validateFields(['unitPrice', 'exchangeRate'])) openStep(TERMS_STEP);
     // A long matrix pushes these fields and their errors out of view.
-    else screenRef.current?.scrollToEnd();
+    if (!form.validateFields(['unitPrice', 'exchangeRate'])) return screenRef.current?.scrollToEnd();
+    prefillTerms();
+    openStep(TERMS_STEP);
   }
 
   function saveForm(withSubmission: boolean): void {
@@ -184,7 +187,12 @@ export function OrderEditor({ title, initialValues, initialMatrix, draft, repeat
         </>
       )}
       {stepIndex === TERMS_STEP && (
-        <TermsStep form={form} matrix={matrix} description={joinDetails(customer?.name, styleTitle)} />
+        <TermsStep
+          form={form}
+          matrix={matrix}
+          description={joinDetails(customer?.name, styleTitle)}
+          sourceOrderNo={sourceOrderNo}
+        />
       )}
     </MatrixFormScreen>
   );

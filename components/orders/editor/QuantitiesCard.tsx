@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { ColourSheet, SizeSheet } from '@/components/samples/NameListFields';
+import { ColourListSheet, SizeListSheet } from '@/components/samples/NameListFields';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
 import { formatNumber } from '@/lib/numbers';
 import { MAX_ORDER_LINES } from '@/lib/order-form';
@@ -85,13 +85,13 @@ export function QuantitiesCard({
         <Button variant="text" icon="plus" label={t('sizeMatrix.addSize')} onPress={() => openSheet('sizes')} />
       </Row>
       {openSheetName === 'ratio' && <RatioFillSheet matrix={matrix} close={closeSheet} />}
-      <ColourSheet
+      <ColourListSheet
         isOpen={openSheetName === 'colours'}
         close={closeSheet}
         value={axes.colours}
         onChange={(colours) => void changeAxes({ colours })}
       />
-      <SizeSheet
+      <SizeListSheet
         isOpen={openSheetName === 'sizes'}
         close={closeSheet}
         value={axes.sizes}

@@ -21,7 +21,7 @@ const MAX_SIZES_WITH_PRESETS = 10;
 export function RatioFillSheet({ matrix, close }: { matrix: SizeMatrix; close: () => void }) {
   const { t } = useTranslation();
   const { colours, sizes } = useMatrixAxes(matrix);
-  const getColourDisplay = useColourDisplay();
+  const describeColour = useColourDisplay();
   const commonRatios = listCommonRatios(sizes.length).map((ratio) => ratio.map(String));
   const schema = z.object({
     total: integer({ positive: true, max: MAX_CELL_QTY }),
@@ -63,8 +63,8 @@ export function RatioFillSheet({ matrix, close }: { matrix: SizeMatrix; close: (
             {colours.map((colour) => (
               <Chip
                 key={colour}
-                label={getColourDisplay(colour).label}
-                leading={<ColourSwatch hex={getColourDisplay(colour).hex} />}
+                label={describeColour(colour).label}
+                leading={<ColourSwatch hex={describeColour(colour).hex} />}
                 trailingIcon={selectedColours.includes(colour) ? 'check' : undefined}
                 isSelected={selectedColours.includes(colour)}
                 onPress={() => toggleColour(colour)}
@@ -102,4 +102,5 @@ export function RatioFillSheet({ matrix, close }: { matrix: SizeMatrix; close: (
   );
 }
 
-const styles = StyleSheet.create({ weight: { width: 62 } });
+// Five to a row, the most common number of sizes.
+const styles = StyleSheet.create({ weight: { width: '17.5%' } });

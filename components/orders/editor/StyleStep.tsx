@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
-import { Chip, ChipGroup } from '@/components/common/Chip';
+import { Chip, ChipBar } from '@/components/common/Chip';
 import { Column, Row } from '@/components/common/Stack';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
@@ -109,7 +109,7 @@ export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
             minDate={orderDate}
             shortcuts={[]}
           />
-          <ChipGroup>
+          <ChipBar>
             {COMMON_LEAD_DAYS.map((dayCount) => (
               <Chip
                 key={dayCount}
@@ -118,7 +118,7 @@ export function StyleStep({ form, matrix, repeatOfOrderNo }: StyleStepProps) {
                 onPress={() => form.setValues({ shipDate: shiftDate(orderDate, dayCount) })}
               />
             ))}
-          </ChipGroup>
+          </ChipBar>
         </Column>
         <DateField
           {...form.getField('orderDate')}

@@ -13,7 +13,6 @@ import { DecimalField, TextField } from '@/components/form/TextField';
 import { useAccount } from '@/hooks/useAccount';
 import type { Form } from '@/hooks/useForm';
 import { type SizeMatrix, useMatrixLines } from '@/hooks/useSizeMatrix';
-import { formatDate } from '@/lib/dates';
 import { formatMoney, parseDecimalInput, roundAmount, sumIntegers } from '@/lib/numbers';
 import { type OrderFormValues, TRADE_TERMS } from '@/lib/order-form';
 import { applyPricing, calculateOrderTotal } from '@/lib/order-pricing';
@@ -26,6 +25,8 @@ interface TermsStepProps {
   matrix: SizeMatrix;
   /** The customer and the style. */
   description: string;
+  /** The order whose terms were prefilled. */
+  sourceOrderNo: string | undefined;
 }
 
 function OrderSummaryCard({ form: { values }, matrix, description }: TermsStepProps) {
@@ -43,7 +44,7 @@ function OrderSummaryCard({ form: { values }, matrix, description }: TermsStepPr
         <Text variant="secondary">
           {joinDetails(
             formatPieces(sumIntegers(lines.map((line) => line.qty))),
-            t('orderEditor.shipsOn', { date: formatDate(values.shipDate) }),
+            t('orderList.ships', { date: values.shipDate }),
           )}
         </Text>
       </Column>
@@ -58,7 +59,7 @@ function OrderSummaryCard({ form: { values }, matrix, description }: TermsStepPr
 }
 
 export function TermsStep(props: TermsStepProps) {
-  const { form } = props;
+  const { form, sourceOrderNo } = props;
   const { t } = useTranslation();
   const tradeTerms = TRADE_TERMS.map((value) => ({
     value,
@@ -72,6 +73,9 @@ export function TermsStep(props: TermsStepProps) {
   return (
     <>
       <OrderSummaryCard {...props} />
+      {sourceOrderNo ? (
+        <Notice tone="brand" icon="history" title={t('orderEditor.termsCopied', { orderNo: sourceOrderNo })} />
+      ) : null}
       <Card>
         <PickerField<string>
           {...form.getField('tradeTerms')}

@@ -1,7 +1,7 @@
 export const approvals = {
   title: 'Approvals',
   detailTitle: 'Approval',
-  searchPlaceholder: 'Document no., customer or supplier',
+  searchPlaceholder: 'Number, customer or supplier',
   views: {
     toDecide: 'To decide',
     requested: 'My requests',
@@ -33,7 +33,6 @@ export const approvals = {
   waitingForYou: 'Waiting for your approval',
   requestedBy: 'Requested by {{name}} · {{time}}',
   changedSince: 'The document has changed since this request. Its current lines are below.',
-  priceOf: 'Price of {{label}}',
   deposit: '{{percent}} deposit',
   materials: 'Materials',
   expectedDate: 'Expected',

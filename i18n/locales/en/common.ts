@@ -115,6 +115,10 @@ export const units = {
   set: 'sets',
   roll: 'rolls',
   cone: 'cones',
+  pcs_one: 'pc',
+  set_one: 'set',
+  roll_one: 'roll',
+  cone_one: 'cone',
 };
 
 export const validation = {

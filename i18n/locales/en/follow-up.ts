@@ -36,6 +36,7 @@ export const orderList = {
 
 export const followUp = {
   title: 'Follow-up',
+  todayFailed: 'Could not load today’s follow-up. Tap to try again.',
   todayTitle: 'Today’s follow-up',
   atRiskTitle: 'Orders at risk',
   allCount: 'All {{count}}',

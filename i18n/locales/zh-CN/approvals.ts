@@ -36,7 +36,6 @@ export const approvals: Translation<typeof en.approvals> = {
   waitingForYou: '等待您审批',
   requestedBy: '{{name}} 提交于 {{time}}',
   changedSince: '单据在此次申请后有过修改，以下为当前内容。',
-  priceOf: '{{label}} 单价',
   deposit: '定金 {{percent}}',
   materials: '采购明细',
   expectedDate: '预计到货',

@@ -34,6 +34,7 @@ export const orderList: Translation<typeof en.orderList> = {
 
 export const followUp: Translation<typeof en.followUp> = {
   title: '跟单清单',
+  todayFailed: '今日跟单加载失败，点击重试。',
   todayTitle: '今日跟单',
   atRiskTitle: '风险订单',
   allCount: '全部 {{count}}',

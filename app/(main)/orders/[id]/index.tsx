@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryView';
 import { ORDER_TABS, OrderDetail } from '@/components/order-detail/OrderDetail';
-import { useOrder } from '@/hooks/orders/useOrders';
+import { useOrder, useOrderTracking } from '@/hooks/orders/useOrders';
 
 export default function OrderScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
   const query = useOrder(params.id);
+  // Requested in parallel with the order, so that the risk banner does not arrive late and shift the cards.
+  useOrderTracking(params.id);
   return (
     <QueryScreen title={t('orderDetail.title')} query={query}>
       {(order) => (
