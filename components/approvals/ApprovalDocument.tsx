@@ -21,7 +21,11 @@ function OrderTermsSummary({ order }: { order: OrderRead }) {
       title={order.orderNo}
       accessory={<CardLink label={t('approvals.openOrder')} onPress={() => router.push(`/orders/${order.id}`)} />}
     >
-      <DetailRow label={t('orderEditor.style')} value={order.styleNo && `${order.styleNo} ${order.styleName}`} />
+      <DetailRow
+        label={t('orderEditor.style')}
+        value={order.styleNo && `${order.styleNo} ${order.styleName}`}
+        onPress={() => router.push(`/samples/${order.sampleId}`)}
+      />
       <DetailRow label={t('orderEditor.customerPoNo')} value={order.customerPoNo} />
       <DetailRow label={t('orderEditor.shipDate')} value={formatFullDate(order.shipDate)} />
       <DetailRow
@@ -63,6 +67,7 @@ function PurchaseOrderCards({ purchaseOrder }: { purchaseOrder: PurchaseOrderRea
                 {formatAmount(line.amount, currency)}
               </Text>
             }
+            onPress={() => router.push(`/stock/${line.materialId}`)}
           />
         ))}
       </ListCard>

@@ -43,7 +43,7 @@ export function HeadlineAmount({ value, currency, color }: { value: BigSource; c
   const amount = formatAmount(value, currency);
   return (
     <Text variant={amount.length > MAX_FULL_SIZE_LENGTH ? 'screenTitle' : 'amount'} color={color}>
-      <Text variant="title" weight="bold" color={color}>
+      <Text variant="title" weight="bold" color={color} style={{ letterSpacing: 0 }}>
         {currency}{' '}
       </Text>
       {amount}

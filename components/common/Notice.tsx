@@ -28,7 +28,8 @@ interface NoticeProps {
 /** A tinted message inside a screen. */
 export function Notice({ tone, title, message, icon = TONE_ICONS[tone], onPress }: NoticeProps) {
   const { color, tint } = tones[tone];
-  const style = [styles.notice, { backgroundColor: useColors()[tint] }];
+  // The neutral tint is made for cards and is too close to the colour of the page.
+  const style = [styles.notice, { backgroundColor: useColors()[tone === 'neutral' ? 'divider' : tint] }];
   const content = (
     <>
       <Icon name={icon} size={20} color={color} />

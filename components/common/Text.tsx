@@ -26,7 +26,7 @@ export function Text({ variant = 'body', color, weight, align, tabular, flex, st
         weight && fontWeights[weight],
         { color: colors[color ?? defaultColor], textAlign: align },
         tabular && { fontVariant: ['tabular-nums'] },
-        flex && { flex: 1 },
+        flex && { flex: 1, minWidth: 0 },
         style,
       ]}
       {...props}

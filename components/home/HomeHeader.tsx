@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 
@@ -21,11 +22,12 @@ export function HomeHeader({ unreadMessageCount }: { unreadMessageCount: number 
   const { t } = useTranslation();
   const colors = useColors();
   const { user, company } = useAccount();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Column style={[styles.header, { backgroundColor: colors.brand }]}>
       <Row>
         <Column gap="none" flex>
-          <Text variant="screenTitle" color="onBrand" role="heading" numberOfLines={2}>
+          <Text variant={isNarrow ? 'header' : 'screenTitle'} color="onBrand" role="heading" numberOfLines={2}>
             {t(`home.greetings.${getDayPeriod(new Date().getHours())}`, { name: user.name })}
           </Text>
           <Text variant="secondary" color="onBrand" numberOfLines={1}>

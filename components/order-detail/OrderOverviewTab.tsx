@@ -18,7 +18,6 @@ import { StageTimeline } from './StageTimeline';
 export function OrderOverviewTab({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const isConfirmed = order.confirmedDate !== null;
-  const hasProduction = order.stage === 'cancelled' ? order.productionDate !== null : isConfirmed;
   return (
     <ScrollContent>
       <OrderRiskBanner order={order} />
@@ -35,7 +34,7 @@ export function OrderOverviewTab({ order }: { order: OrderRead }) {
       <StageTimeline order={order} />
       <OrderValueCard order={order} />
       <OrderLinesCard order={order} />
-      {hasProduction && <OrderProductionCard order={order} />}
+      {isConfirmed && <OrderProductionCard order={order} />}
       {isConfirmed && <OrderCostCard order={order} />}
       <OrderTermsCard order={order} />
       <OrderPlanCard order={order} />

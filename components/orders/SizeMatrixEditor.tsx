@@ -7,7 +7,6 @@ import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
 import { formatNumber } from '@/lib/numbers';
 import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
@@ -16,8 +15,9 @@ import { formatPieces } from '@/lib/units';
 
 import { type DescribeCell, SizeMatrixCell } from './SizeMatrixCell';
 
-const LABEL_WIDTH = 88;
-const NARROW_LABEL_WIDTH = 76;
+const LABEL_WIDTH = 76;
+const WIDE_LABEL_WIDTH = 104;
+const MAX_SHORT_NAME_LENGTH = 7;
 const HEADER_HEIGHT = 24;
 const ROW_HEIGHT = 50;
 const MAX_CELL_WIDTH = 96;
@@ -38,7 +38,7 @@ function useMatrixTotal(matrix: SizeMatrix, axes: MatrixAxes): number {
 function ColourTotal({ matrix, colour, sizes }: { matrix: SizeMatrix; colour: string; sizes: readonly string[] }) {
   const total = useMatrixTotal(matrix, { colours: [colour], sizes });
   return (
-    <Text variant="caption" tabular numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" tabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {formatPieces(total)}
     </Text>
   );
@@ -81,7 +81,8 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
   const { colours, sizes } = useMatrixAxes(matrix);
   const describeColour = useColourDisplay();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  const labelWidth = useIsNarrowScreen() ? NARROW_LABEL_WIDTH : LABEL_WIDTH;
+  const hasLongName = colours.some((colour) => describeColour(colour).label.length > MAX_SHORT_NAME_LENGTH);
+  const labelWidth = (hasLongName ? WIDE_LABEL_WIDTH : LABEL_WIDTH) * scale;
   const [gridWidth, setGridWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const sizeLabelWidth = Math.max(0, ...sizes.map((size) => size.length)) * SIZE_CHARACTER_WIDTH;

@@ -6,15 +6,17 @@ import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
+import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
 import { useColors } from '@/hooks/useColors';
-import { formatNumber, sumIntegers } from '@/lib/numbers';
-import { indexQuantities, type MatrixAxes, type MatrixLine, sumQuantities } from '@/lib/size-matrix';
+import { formatNumber } from '@/lib/numbers';
+import { indexQuantities, type MatrixAxes, type MatrixLine, type Quantities, sumQuantities } from '@/lib/size-matrix';
 import { spacing } from '@/lib/tokens';
 
 /** The padding of the screen and of the card, on both sides. */
 const HORIZONTAL_INSETS = 4 * spacing.lg;
 const MIN_COLUMN_WIDTH = 42;
-const COLOUR_LABEL_WIDTH = 68;
+const MIN_TOTAL_COLUMN_WIDTH = 52;
+const SWATCH_WIDTH = 18;
 const CHARACTER_WIDTH = 7.4;
 const MAX_SIZE_ROW_COUNT = 10;
 const MAX_FONT_SCALE = 1.3;
@@ -30,23 +32,31 @@ interface Series {
   filter: Partial<MatrixAxes>;
 }
 
+function estimateColumnWidth(text: string): number {
+  return Math.max(text.length * CHARACTER_WIDTH + spacing.sm, MIN_COLUMN_WIDTH);
+}
+
 /** True when the sizes are too many for columns but the colours are not, so that swapping them avoids scrolling. */
-function useIsTransposed({ colours, sizes, lines }: SizeMatrixTableProps): boolean {
+function useIsTransposed({ colours, sizes }: MatrixAxes, quantities: Quantities): boolean {
   const { width, fontScale } = useWindowDimensions();
+  const describeColour = useColourDisplay();
   const availableWidth = (width - HORIZONTAL_INSETS) / Math.min(fontScale, MAX_FONT_SCALE);
-  const totalText = formatNumber(sumIntegers(lines.map((line) => line.qty)));
-  const figureWidth = Math.max(totalText.length * CHARACTER_WIDTH + spacing.sm, MIN_COLUMN_WIDTH);
-  const sizeColumnsFit = COLOUR_LABEL_WIDTH + (sizes.length + 1) * figureWidth <= availableWidth;
-  const colourColumnsFit = MIN_COLUMN_WIDTH + colours.length * COLOUR_LABEL_WIDTH + figureWidth <= availableWidth;
+  const estimateTotalWidth = (columnSizes: readonly string[]) =>
+    estimateColumnWidth(formatNumber(sumQuantities({ colours, sizes: columnSizes }, quantities)));
+  const colourWidth =
+    SWATCH_WIDTH + Math.max(...colours.map((name) => estimateColumnWidth(describeColour(name).label)));
+  const sizeColumnsWidth = sizes.reduce((sum, size) => sum + estimateTotalWidth([size]), 0);
+  const totalWidth = Math.max(estimateTotalWidth(sizes), MIN_TOTAL_COLUMN_WIDTH);
+  const sizeColumnsFit = colourWidth + sizeColumnsWidth + totalWidth <= availableWidth;
+  const colourColumnsFit = MIN_COLUMN_WIDTH + colours.length * colourWidth + totalWidth <= availableWidth;
   return !sizeColumnsFit && colourColumnsFit && sizes.length <= MAX_SIZE_ROW_COUNT;
 }
 
 /** Quantities by colour and size, with totals. */
-export function SizeMatrixTable(props: SizeMatrixTableProps) {
-  const { colours, sizes, lines } = props;
+export function SizeMatrixTable({ colours, sizes, lines }: SizeMatrixTableProps) {
   const { t } = useTranslation();
-  const isTransposed = useIsTransposed(props);
   const quantities = indexQuantities(lines);
+  const isTransposed = useIsTransposed({ colours, sizes }, quantities);
   const colourSeries = colours.map((colour) => ({
     key: colour,
     label: <ColourLabel isInTable maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />,
@@ -90,8 +100,8 @@ export function SizeMatrixTable(props: SizeMatrixTableProps) {
     return (
       <Row gap="none" align="flex-start" style={styles.table}>
         {labelColumn}
-        {colourSeries.map((column) => renderColumn(column, styles.colourColumn))}
-        {colours.length > 1 && renderColumn(totalColumn, styles.spacedTotalColumn)}
+        {colourSeries.map((column) => renderColumn(column, styles.transposedColumn))}
+        {colours.length > 1 && renderColumn(totalColumn, styles.transposedColumn)}
       </Row>
     );
   }
@@ -184,11 +194,10 @@ const styles = StyleSheet.create({
   scrollArea: { marginLeft: spacing.xs, borderLeftWidth: 1, borderRightWidth: 1 },
   hint: { flexShrink: 1 },
   sizes: { flexGrow: 1 },
-  labelColumn: { maxWidth: '32%' },
+  labelColumn: { maxWidth: '40%' },
   sizeColumn: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
-  colourColumn: { flex: 1 },
-  totalColumn: { minWidth: 52 },
-  spacedTotalColumn: { minWidth: COLOUR_LABEL_WIDTH },
+  transposedColumn: { flexGrow: 1, flexShrink: 1 },
+  totalColumn: { minWidth: MIN_TOTAL_COLUMN_WIDTH },
   headerCell: {
     height: 30,
     flexDirection: 'row',

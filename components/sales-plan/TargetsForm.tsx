@@ -8,6 +8,7 @@ import { Card } from '@/components/common/Card';
 import { goBack } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { FooterFigure } from '@/components/form/FooterFigure';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, IntegerField } from '@/components/form/TextField';
 import type { PlanScope } from '@/hooks/sales-plan/useSalesPlan';
@@ -53,12 +54,7 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
       form={form}
       title={t('salesPlan.targetsTitle', { year: plan.year })}
       footerStart={
-        <Column gap="none">
-          <Text variant="caption">{t('salesPlan.yearTotal')}</Text>
-          <Text variant="header" tabular>
-            {formatMoney(totalAmount, company.baseCurrency)}
-          </Text>
-        </Column>
+        <FooterFigure label={t('salesPlan.yearTotal')} value={formatMoney(totalAmount, company.baseCurrency)} />
       }
     >
       <Card title={plan.scopeName ?? company.name}>
@@ -71,26 +67,30 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
           </Text>
         </Row>
         {months.map(({ period }, index) => (
-          <Row key={period} align="flex-start">
-            <Text weight="medium" style={styles.month}>
-              {formatPeriod(period, 'shortMonth')}
-            </Text>
-            <DecimalField
-              {...form.getNestedField(`months.${index}.amount`)}
-              flex
-              isLabelHidden
-              label={t('salesPlan.amountOf', { month: formatPeriod(period, 'month') })}
-            />
-            <IntegerField
-              {...form.getNestedField(`months.${index}.qty`)}
-              flex
-              isLabelHidden
-              label={t('salesPlan.piecesOf', { month: formatPeriod(period, 'month') })}
-              placeholder={t('common.optional')}
-            />
-          </Row>
+          <Column key={period} gap="xs">
+            <Row align="flex-start">
+              <Text weight="medium" style={styles.month}>
+                {formatPeriod(period, 'shortMonth')}
+              </Text>
+              <DecimalField
+                {...form.getNestedField(`months.${index}.amount`)}
+                flex
+                isLabelHidden
+                label={t('salesPlan.amountOf', { month: formatPeriod(period, 'month') })}
+              />
+              <IntegerField
+                {...form.getNestedField(`months.${index}.qty`)}
+                flex
+                isLabelHidden
+                label={t('salesPlan.piecesOf', { month: formatPeriod(period, 'month') })}
+                placeholder={t('common.optional')}
+              />
+            </Row>
+            {index === 0 && (
+              <Button variant="text" icon="content-copy" label={t('salesPlan.copyDown')} onPress={copyJanuary} />
+            )}
+          </Column>
         ))}
-        <Button variant="text" icon="content-copy" label={t('salesPlan.copyDown')} onPress={copyJanuary} />
       </Card>
     </FormScreen>
   );

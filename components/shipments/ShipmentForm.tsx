@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { goBack } from '@/components/common/Screen';
-import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
+import { FooterFigure } from '@/components/form/FooterFigure';
 import { MatrixFormScreen } from '@/components/orders/MatrixFormScreen';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
@@ -92,12 +91,11 @@ export function ShipmentForm({ order: storedOrder }: { order: OrderRead }) {
       form={form}
       title={t('orderDetail.actions.record_shipment')}
       footerStart={
-        <Column gap="none" flex>
-          <Text variant="caption">{t(`shipments.kinds.${kind}`)}</Text>
-          <Text variant="header" color={isAboveLimit ? 'danger' : 'text'} tabular>
-            {formatPieces(totalQty)}
-          </Text>
-        </Column>
+        <FooterFigure
+          label={t(`shipments.kinds.${kind}`)}
+          value={formatPieces(totalQty)}
+          color={isAboveLimit ? 'danger' : 'text'}
+        />
       }
     >
       <ShipmentMatrixCard order={order} matrix={matrix} isEmpty={totalQty === 0} />

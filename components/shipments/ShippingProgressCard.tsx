@@ -18,7 +18,8 @@ const VIEWS = ['remaining', 'shipped'] as const;
 export function ShippingProgressCard({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
   const isShipped = order.shippedDate !== null;
-  const [view, setView] = useState<(typeof VIEWS)[number]>(isShipped ? 'shipped' : 'remaining');
+  const [chosenView, setChosenView] = useState<(typeof VIEWS)[number]>();
+  const view = chosenView ?? (isShipped ? 'shipped' : 'remaining');
   const percent = (order.shippedQty / order.totalQty) * 100;
   const lines =
     view === 'remaining'
@@ -50,7 +51,7 @@ export function ShippingProgressCard({ order }: { order: OrderRead }) {
           <SegmentedControl
             options={VIEWS.map((value) => ({ value, label: t(`shipments.${value}`) }))}
             value={view}
-            onChange={setView}
+            onChange={setChosenView}
           />
           <SizeMatrixTable colours={order.colours} sizes={order.sizes} lines={lines} />
         </>

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/common/ActionMenu';
-import { FloatingButton, IconButton } from '@/components/common/Button';
+import { Button, FloatingButton, IconButton } from '@/components/common/Button';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -32,6 +32,7 @@ export default function OrderListScreen() {
   const stage = resolveStageFilter(filters, search.term);
   const request = buildOrderListQuery(filters, search.term);
   const orders = useOrderList({ ...request, includeTotals: true });
+  const isFiltered = search.term !== '' || hasNarrowingFilter(filters);
   const totals = orders.firstPage?.totals;
   const shareOrders = useShareWorkbook(`${t('tabs.orders')} ${useToday()}`, (options) =>
     exportOrders({ ...options, query: request }),
@@ -94,7 +95,17 @@ export default function OrderListScreen() {
           </>
         }
         renderItem={(order) => <OrderCard order={order} showsRiskCauses={request.atRisk && order.risks.length > 0} />}
-        onClearFilters={(search.term !== '' || hasNarrowingFilter(filters)) && clearFilters}
+        footer={
+          stage === 'open' &&
+          !isFiltered && (
+            <Button
+              variant="text"
+              label={t('orderList.showAllStages')}
+              onPress={() => router.setParams({ stage: 'all' })}
+            />
+          )
+        }
+        onClearFilters={isFiltered && clearFilters}
         empty={{
           icon: 'clipboard-text-outline',
           title: t(stage === 'open' ? 'orderList.noOpenOrders' : 'orderList.empty'),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { UserPickerField } from '@/components/base-data/PickerFields';
@@ -39,7 +40,13 @@ export function OrderDetailsForm({ order }: { order: OrderRead }) {
         <PortFields form={form} />
         <TextField {...form.getField('notes')} label={t('common.notes')} multiline isOptional />
       </Card>
-      {order.allowedActions.includes('amend') && <Notice tone="neutral" title={t('errors.amendment_required')} />}
+      {order.allowedActions.includes('amend') && (
+        <Notice
+          tone="neutral"
+          title={t('errors.amendment_required')}
+          onPress={() => router.replace(`/orders/${order.id}/amend`)}
+        />
+      )}
     </FormScreen>
   );
 }

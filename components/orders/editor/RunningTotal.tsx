@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
+import { FooterFigure } from '@/components/form/FooterFigure';
 import { type SizeMatrix, useMatrixLines } from '@/hooks/useSizeMatrix';
 import { formatMoney, sumIntegers } from '@/lib/numbers';
 import { applyPricing, calculateOrderTotal, type Pricing } from '@/lib/order-pricing';
@@ -19,13 +18,9 @@ export function RunningTotal({
   const { t } = useTranslation();
   const lines = applyPricing(useMatrixLines(matrix), pricing);
   return (
-    <Column gap="none" style={{ flex: 1.5 }}>
-      <Text variant="caption" tabular>
-        {t('orderEditor.totalPieces', { pieces: formatPieces(sumIntegers(lines.map((line) => line.qty))) })}
-      </Text>
-      <Text variant="header" tabular numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(calculateOrderTotal(lines, currency), currency)}
-      </Text>
-    </Column>
+    <FooterFigure
+      label={t('orderEditor.totalPieces', { pieces: formatPieces(sumIntegers(lines.map((line) => line.qty))) })}
+      value={formatMoney(calculateOrderTotal(lines, currency), currency)}
+    />
   );
 }

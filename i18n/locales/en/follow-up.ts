@@ -29,6 +29,7 @@ export const orderList = {
     shipped: 'Next: close the order',
   },
   empty: 'No orders yet',
+  showAllStages: 'Show shipped and closed orders too',
   noOpenOrders: 'No open orders',
   emptyMessage: 'Enter a customer’s order by colour and size, then follow it here until it ships.',
   pickerEmpty: 'Orders appear here once they reach a stage that allows this.',

@@ -27,6 +27,7 @@ export const orderList: Translation<typeof en.orderList> = {
   onTrack: '进度正常',
   stageHints: { draft: '下一步：提交订单', pending_approval: '等待审批', shipped: '下一步：结案' },
   empty: '还没有订单',
+  showAllStages: '查看全部订单（含已出货、已结案）',
   noOpenOrders: '没有未出货的订单',
   emptyMessage: '按颜色尺码录入订单，在这里跟到出货。',
   pickerEmpty: '订单进入可办理此业务的阶段后会显示在这里。',
