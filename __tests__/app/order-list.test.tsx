@@ -37,6 +37,15 @@ describe('order list', () => {
     expect(currentRoute.pathname).toBe('/orders/order-1');
   });
 
+  it('widens an empty list of open orders to every stage', async () => {
+    api.respond('GET /orders', buildOrderList([]));
+    await renderScreen(OrderListScreen);
+
+    await pressButton('Show shipped and closed orders too');
+
+    await waitFor(() => expect(getLastOrderQuery()).not.toHaveProperty('stage'));
+  });
+
   it('offers a warehouse clerk neither a new order nor the sales plan', async () => {
     api.respond('GET /orders', buildOrderList([buildOrderListItem({ totalAmount: null })]));
     await renderScreen(OrderListScreen, { role: 'warehouse' });

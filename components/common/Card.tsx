@@ -69,7 +69,9 @@ function CardTitle({ title, accessory }: { title: string; accessory: ReactNode }
 export function CardLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
-      <Text variant="secondary">{label}</Text>
+      <Text variant="secondary" align="right" style={styles.linkLabel}>
+        {label}
+      </Text>
       <Icon name="chevron-right" size={18} color="secondary" />
     </Touchable>
   );
@@ -92,7 +94,9 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: spacing.lg, gap: spacing.md },
   listCard: { paddingVertical: spacing.xs, gap: 0 },
   listTitle: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  linkLabel: { flexShrink: 1 },
   link: {
+    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -15,14 +15,9 @@ export interface Metric {
 /** Labelled figures spread across a card; they wrap when they do not fit. */
 export function MetricRow({ metrics, labelColor }: { metrics: Metric[]; labelColor?: ColorName }) {
   return (
-    <Row align="flex-start" wrap>
+    <Row align="flex-start" justify="space-between" wrap>
       {metrics.map(({ label, value, color }, index) => (
-        <Column
-          key={label}
-          gap="none"
-          align={index > 0 && index === metrics.length - 1 ? 'flex-end' : 'flex-start'}
-          style={{ flexGrow: 1 }}
-        >
+        <Column key={label} gap="none" align={index > 0 && index === metrics.length - 1 ? 'flex-end' : 'flex-start'}>
           <Text variant="caption" color={labelColor}>
             {label}
           </Text>

@@ -32,6 +32,8 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'secondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>
@@ -46,5 +48,5 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.card },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radius.input },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
 });

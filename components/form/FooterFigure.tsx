@@ -12,7 +12,14 @@ export function FooterFigure({ label, value, color }: { label: string; value: st
       <Text variant="caption" tabular>
         {label}
       </Text>
-      <Text variant={value.length > MAX_FULL_SIZE_LENGTH ? 'body' : 'header'} weight="semibold" color={color} tabular>
+      <Text
+        variant={value.length > MAX_FULL_SIZE_LENGTH ? 'body' : 'header'}
+        weight="semibold"
+        color={color}
+        tabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
     </Column>

@@ -13,6 +13,9 @@ import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
 
+// Five labels share one line.
+const MAX_FONT_SCALE = 1.1;
+
 const MARKER_STYLES = {
   done: { fill: 'success', border: 'success', icon: 'check' },
   current: { fill: 'brand', border: 'text', icon: null },
@@ -67,11 +70,12 @@ export function StageTimeline({ order }: { order: OrderRead }) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {label}
               </Text>
               {dateText ? (
-                <Text variant="caption" align="center" style={styles.date}>
+                <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.date}>
                   {dateText}
                 </Text>
               ) : null}

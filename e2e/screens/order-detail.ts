@@ -1,14 +1,12 @@
 import type { ApiUser } from '../support/api';
-import { buildOrderRoute, findOrderId } from '../support/routes';
+import { buildOrderRoute, buildRecordRoute, findOrderId } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 async function getNewShipmentRoute(user: ApiUser) {
   return `/shipments/new?orderId=${await findOrderId(user, 'MA-2402')}`;
 }
 
-async function getShipmentRoute(user: ApiUser) {
-  return `/shipments/${(await user.get('/shipments')).items[0].id}`;
-}
+const getShipmentRoute = buildRecordRoute('/shipments', '/shipments/{id}');
 
 captureScreen('order-overview', buildOrderRoute('45001'));
 captureScreen('order-overview-full', buildOrderRoute('45001'), { height: 2100 });

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ApprovalRead } from '../../services/generated';
 import type { ApiUser } from '../support/api';
 import type { App } from '../support/app';
-import { buildOrderRoute, findOrderId } from '../support/routes';
+import { buildOrderRoute, buildRecordRoute, findOrderId } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 function buildApprovalRoute(entityType: ApprovalRead['entityType']) {
@@ -13,9 +13,7 @@ function buildApprovalRoute(entityType: ApprovalRead['entityType']) {
   };
 }
 
-async function getJacketRoute(user: ApiUser) {
-  return `/orders/new?sampleId=${(await user.get('/samples?search=K2710')).items[0].id}`;
-}
+const getJacketRoute = buildRecordRoute('/samples?search=K2710', '/orders/new?sampleId={id}');
 
 async function openQuantitiesStep(app: App, t: TFunction) {
   await app.tapButton(t('orderEditor.leadDays', { dayCount: 90 }));

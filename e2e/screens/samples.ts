@@ -1,13 +1,8 @@
-import type { ApiUser } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
-async function getSampleRoute(user: ApiUser) {
-  return `/samples/${(await user.get('/samples?search=P2701')).items[0].id}`;
-}
-
-async function getEditRoute(user: ApiUser) {
-  return `${await getSampleRoute(user)}/edit`;
-}
+const getSampleRoute = buildRecordRoute('/samples?search=P2701', '/samples/{id}');
+const getEditRoute = buildRecordRoute('/samples?search=P2701', '/samples/{id}/edit');
 
 captureScreen('samples', '/samples');
 captureScreen('samples-empty', '/samples', { user: 'new_company' });

@@ -80,7 +80,7 @@ export function QuantitiesCard({
           {t(axes.colours.length === 0 ? 'sizeMatrix.chooseColours' : 'sizeMatrix.chooseSizes')}
         </Text>
       )}
-      <Row gap="lg" wrap>
+      <Row gap="lg" wrap style={{ rowGap: 0 }}>
         <Button variant="text" icon="plus" label={t('sizeMatrix.addColour')} onPress={() => openSheet('colours')} />
         <Button variant="text" icon="plus" label={t('sizeMatrix.addSize')} onPress={() => openSheet('sizes')} />
       </Row>
