@@ -41,6 +41,13 @@ def reject_nul_character(text: str) -> str:
     return text
 
 
+def reject_encoded_word(address: str) -> str:
+    # The email package decodes RFC 2047 words in an address, which can turn them into line breaks in a header.
+    if "=?" in address:
+        raise ValueError("An email address must not contain '=?'")
+    return address
+
+
 def validate_currency(currency: str) -> str:
     if not is_currency(currency):
         raise PydanticCustomError("unknown_currency", "Value must be an ISO 4217 currency code")
@@ -58,7 +65,7 @@ Text = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200), 
 RequiredText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), _NoNul]
 LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4000), _NoNul]
 RequiredLongText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4000), _NoNul]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(reject_encoded_word), AfterValidator(str.lower)]
 Currency = Annotated[str, StringConstraints(strip_whitespace=True, to_upper=True), AfterValidator(validate_currency)]
 BusinessDate = Annotated[date, AfterValidator(validate_date_range)]
 Period = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]

@@ -115,6 +115,12 @@ def test_nul_character_names_its_field(company):
     assert response.json()["fields"]["name"]["code"] == "nul_character"
 
 
+def test_email_with_an_encoded_word_names_its_field(company):
+    response = company.admin.request("POST", "/parties", build_party(email="=?utf-8?q?a=0D=0Ab?=@example.com"))
+
+    assert (response.status_code, response.json()["fields"].keys()) == (422, {"email"})
+
+
 def test_json_body_above_2_mb_returns_413(company):
     response = company.admin.request("POST", "/parties", build_party(address="x" * 2 * 1024 * 1024))
 
