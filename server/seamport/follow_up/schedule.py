@@ -68,17 +68,19 @@ def create_milestones(session: Session, actor: Actor, order: SalesOrder) -> list
                 is_critical=step.is_critical,
                 baseline_date=baseline_date,
                 planned_date=baseline_date,
-                status=MilestoneStatus.SKIPPED if _starts_skipped(order, step.code) else MilestoneStatus.OPEN,
+                status=get_initial_status(order, step.code),
             )
         )
     session.add_all(milestones)
     return milestones
 
 
-def _starts_skipped(order: SalesOrder, code: MilestoneCode) -> bool:
+def get_initial_status(order: SalesOrder, code: MilestoneCode) -> MilestoneStatus:
     if code is MilestoneCode.DEPOSIT_RECEIVED:
-        return order.deposit_pct == 0 and order.payment_method is not PaymentMethod.LC
-    return code in SAMPLE_APPROVAL_CODES and order.skip_sample_approvals
+        is_skipped = order.deposit_pct == 0 and order.payment_method is not PaymentMethod.LC
+    else:
+        is_skipped = code in SAMPLE_APPROVAL_CODES and order.skip_sample_approvals
+    return MilestoneStatus.SKIPPED if is_skipped else MilestoneStatus.OPEN
 
 
 def get_shipping_milestone(milestones: Sequence[Milestone]) -> Milestone:

@@ -8,8 +8,8 @@ from sqlmodel import Session
 from seamport.activity.service import record_activity
 from seamport.core.actor import Actor
 from seamport.follow_up.models import STAGE_CODES, Milestone, MilestoneStatus
-from seamport.follow_up.schedule import get_shipping_milestone
-from seamport.sales_orders.models import ENDED_STAGES, OrderStage
+from seamport.follow_up.schedule import get_initial_status, get_shipping_milestone
+from seamport.sales_orders.models import ENDED_STAGES, OrderStage, SalesOrder
 
 
 def record_milestone_activity(
@@ -20,15 +20,17 @@ def record_milestone_activity(
     )
 
 
-def apply_condition(session: Session, actor: Actor, milestone: Milestone, satisfied_date: date | None) -> None:
-    """Complete `milestone` on `satisfied_date`, or reopen it if that is None. A status set by a user is kept."""
+def apply_condition(
+    session: Session, actor: Actor, order: SalesOrder, milestone: Milestone, satisfied_date: date | None
+) -> None:
+    """Complete `milestone` on `satisfied_date`, or reset it if that is None. A status set by a user is kept."""
     if milestone.has_manual_status or milestone.completed_date == satisfied_date:
         return
     previous_status = milestone.status
-    milestone.status = MilestoneStatus.COMPLETED if satisfied_date else MilestoneStatus.OPEN
+    milestone.status = MilestoneStatus.COMPLETED if satisfied_date else get_initial_status(order, milestone.code)
     milestone.completed_date = satisfied_date
     # The order's history already has an entry for each stage change.
-    if milestone.status is not previous_status and milestone.code not in STAGE_CODES:
+    if milestone.status not in (previous_status, MilestoneStatus.SKIPPED) and milestone.code not in STAGE_CODES:
         activity_code = "milestone_auto_completed" if satisfied_date else "milestone_auto_reopened"
         record_milestone_activity(session, actor, milestone, activity_code)
 

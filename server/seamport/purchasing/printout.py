@@ -4,10 +4,11 @@ from sqlmodel import Session, col, select
 
 from seamport.base_data.models import Material, Party
 from seamport.core.actor import Actor
-from seamport.core.records import get_record, get_records, select_records
+from seamport.core.records import get_record, get_records
 from seamport.core.templates import render_template
 from seamport.identity.models import Company, User
-from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLine, PurchaseOrderLink, PurchaseOrderStatus
+from seamport.purchasing.documents import list_lines
+from seamport.purchasing.models import PurchaseOrder, PurchaseOrderLink, PurchaseOrderStatus
 from seamport.sales_orders.models import SalesOrder
 
 STAMPS = {
@@ -18,11 +19,7 @@ STAMPS = {
 
 
 def render_purchase_order(session: Session, actor: Actor, purchase_order: PurchaseOrder) -> str:
-    lines = session.exec(
-        select_records(actor, PurchaseOrderLine)
-        .where(PurchaseOrderLine.purchase_order_id == purchase_order.id)
-        .order_by(col(PurchaseOrderLine.position))
-    ).all()
+    lines = list_lines(session, purchase_order)
     order_numbers = session.exec(
         select(SalesOrder.order_no)
         .join(PurchaseOrderLink, col(PurchaseOrderLink.order_id) == SalesOrder.id)

@@ -26,10 +26,14 @@ def calculate_max_shippable_qty(total_qty: int, tolerance_pct: Decimal) -> int:
     return floor(total_qty * (100 + tolerance_pct) / 100)
 
 
+def is_within_limit(name: str, limit: Sequence[str]) -> bool:
+    """Return whether the colour or size `name` is in a BOM line's `limit`, ignoring case. An empty one matches all."""
+    return not limit or name.casefold() in map(str.casefold, limit)
+
+
 def count_matching_pieces(lines: Iterable[OrderLineInput], colours: Sequence[str], sizes: Sequence[str]) -> int:
-    """Sum the pieces in `colours` and `sizes`. An empty sequence matches every value."""
     return sum(
-        line.qty for line in lines if (not colours or line.colour in colours) and (not sizes or line.size in sizes)
+        line.qty for line in lines if is_within_limit(line.colour, colours) and is_within_limit(line.size, sizes)
     )
 
 

@@ -12,6 +12,7 @@ from seamport.core.decimals import DecimalString
 from seamport.core.schemas import Schema
 from seamport.follow_up.models import MilestoneCode, MilestoneStatus
 from seamport.purchasing.readiness import Shortage
+from seamport.sales_orders.formulas import is_within_limit
 from seamport.tracking.outlook_inputs import OverduePurchase
 
 
@@ -84,7 +85,7 @@ def find_colour_risks(
     ordered_colours: Sequence[str], fabric_colours: Sequence[Sequence[str]]
 ) -> Iterator[MissingFabricRisk]:
     missing_colours = [
-        colour for colour in ordered_colours if not any(not limit or colour in limit for limit in fabric_colours)
+        colour for colour in ordered_colours if not any(is_within_limit(colour, limit) for limit in fabric_colours)
     ]
     if fabric_colours and missing_colours:
         yield MissingFabricRisk(colours=missing_colours)

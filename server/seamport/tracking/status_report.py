@@ -3,13 +3,14 @@
 from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
-from seamport.core.actor import Actor
+from seamport.core.actor import Actor, Language
 from seamport.core.records import get_record, select_records
 from seamport.core.size_summary import SizeSummary
 from seamport.core.templates import render_template
 from seamport.follow_up.models import MilestoneCode, MilestoneStatus
 from seamport.identity.models import Company, User
-from seamport.production.progress import calculate_progress_pct, get_process_outputs
+from seamport.notifications.step_names import STEP_NAMES
+from seamport.production.progress import calculate_progress_pct, get_process_outputs, get_process_qty
 from seamport.sales_orders.lines import list_lines
 from seamport.sales_orders.models import OPEN_STAGES, OrderStage, SalesOrder
 from seamport.samples.models import Sample
@@ -26,27 +27,14 @@ STAGE_NAMES = {
     OrderStage.CANCELLED: "Cancelled",
 }
 # Payment milestones are omitted, and so are custom milestones and processes, whose names are internal text.
-MILESTONE_NAMES = {
-    MilestoneCode.ORDER_CONFIRMED: "Order confirmed",
-    MilestoneCode.LAB_DIP_APPROVED: "Lab dip approved",
-    MilestoneCode.MATERIALS_ORDERED: "Materials ordered",
-    MilestoneCode.FABRIC_RECEIVED: "Fabric in-house",
-    MilestoneCode.PP_SAMPLE_APPROVED: "PP sample approved",
-    MilestoneCode.CUTTING_STARTED: "Cutting starts",
-    MilestoneCode.SEWING_STARTED: "Sewing starts",
-    MilestoneCode.INLINE_INSPECTION: "Inline inspection",
-    MilestoneCode.SPACE_BOOKED: "Space booked",
-    MilestoneCode.PACKING_COMPLETED: "Packing complete",
-    MilestoneCode.FINAL_INSPECTION: "Final inspection",
-    MilestoneCode.SHIPPED: "Shipped",
-}
+OMITTED_CODES = frozenset({MilestoneCode.DEPOSIT_RECEIVED, MilestoneCode.BALANCE_RECEIVED, MilestoneCode.CUSTOM})
 PROCESS_NAMES = {"cutting": "Cut", "sewing": "Sewn", "packing": "Packed"}
 
 
 def render_status_report(session: Session, actor: Actor, order: SalesOrder) -> str:
     tracking = build_order_tracking(session, actor, order)
     outputs = get_process_outputs(session, actor, [order.id])[order.id]
-    quantities = {name: outputs[process].qty if process in outputs else 0 for process, name in PROCESS_NAMES.items()}
+    quantities = {name: get_process_qty(outputs, process) for process, name in PROCESS_NAMES.items()}
     quantities["Shipped"] = tracking.shipped_qty
     shipments = session.exec(
         select_records(actor, Shipment)
@@ -67,9 +55,9 @@ def render_status_report(session: Session, actor: Actor, order: SalesOrder) -> s
         forecast_ship_date=tracking.forecast_ship_date if order.stage in OPEN_STAGES else None,
         progress=[(name, qty, calculate_progress_pct(qty, order.total_qty)) for name, qty in quantities.items()],
         milestones=[
-            (MILESTONE_NAMES[milestone.code], milestone.planned_date, milestone.completed_date)
+            (STEP_NAMES[milestone.code][Language.EN], milestone.planned_date, milestone.completed_date)
             for milestone in tracking.milestones
-            if milestone.code in MILESTONE_NAMES and milestone.status is not MilestoneStatus.SKIPPED
+            if milestone.code not in OMITTED_CODES and milestone.status is not MilestoneStatus.SKIPPED
         ],
         shipments=shipments,
         pieces=SizeSummary({(line.colour, line.size): line.qty for line in list_lines(session, order.id)}),

@@ -20,7 +20,7 @@ from seamport.workflows.milestone_conditions import evaluate_fabric_conditions, 
 # Later packing records or receipts of the same fabric do not move the date on which these were first satisfied.
 FIRST_DATE_CODES = FABRIC_CODES | {MilestoneCode.PACKING_COMPLETED}
 SELECT_FABRIC_MILESTONES = (
-    select(Milestone, col(SalesOrder.order_date))
+    select(Milestone, SalesOrder)
     .join(SalesOrder)
     .where(
         col(Milestone.order_id) == ANY_ORDER_ID,
@@ -47,6 +47,7 @@ def sync_milestones(session: Session, actor: Actor, order_ids: Iterable[UUID | N
     orders = session.exec(statement.execution_options(populate_existing=True)).all()
     milestones_by_order = _load_milestones(session, requested_ids)
     conditions = evaluate_order_conditions(session, actor, orders)
+    new_ids = [order.id for order in orders if not milestones_by_order[order.id]]
     for order in orders:
         milestones = milestones_by_order[order.id]
         if not milestones:
@@ -54,14 +55,14 @@ def sync_milestones(session: Session, actor: Actor, order_ids: Iterable[UUID | N
         shift_milestones(milestones, get_due_date(order))
         for milestone in milestones:
             if milestone.code in conditions[order.id]:
-                _apply_satisfied_date(session, actor, milestone, conditions[order.id][milestone.code])
+                _apply_satisfied_date(session, actor, order, milestone, conditions[order.id][milestone.code])
         skip_obsolete_milestones(milestones, order.stage)
 
     # An order that ends or shrinks releases stock to the other orders that need the same fabric.
     material_ids = session.exec(select(OrderBomLine.material_id).where(col(OrderBomLine.order_id).in_(requested_ids)))
     competing_ids = find_open_orders_needing_fabric(session, actor, set(material_ids))
     open_ids = [order.id for order in orders if order.stage in OPEN_STAGES]
-    _sync_fabric_milestones(session, actor, completable_ids=competing_ids, reopenable_ids=open_ids)
+    _sync_fabric_milestones(session, actor, completable_ids=competing_ids, reopenable_ids=open_ids, new_ids=new_ids)
 
 
 def sync_material_milestones(
@@ -93,8 +94,14 @@ def _load_milestones(session: Session, order_ids: Collection[UUID]) -> defaultdi
 
 
 def _sync_fabric_milestones(
-    session: Session, actor: Actor, *, completable_ids: Sequence[UUID], reopenable_ids: Sequence[UUID]
+    session: Session,
+    actor: Actor,
+    *,
+    completable_ids: Sequence[UUID],
+    reopenable_ids: Sequence[UUID],
+    new_ids: Sequence[UUID] = (),
 ) -> None:
+    """`new_ids` are the orders that this transaction confirmed."""
     if not completable_ids and not reopenable_ids:
         return
     parameters = {"order_ids": [*completable_ids, *reopenable_ids], "reopenable_ids": reopenable_ids}
@@ -102,13 +109,20 @@ def _sync_fabric_milestones(
     if not rows:
         return
     conditions = evaluate_fabric_conditions(session, actor, {milestone.order_id for milestone, _ in rows})
-    for milestone, order_date in rows:
-        satisfied_date = conditions[milestone.order_id][milestone.code]
+    for milestone, order in rows:
+        satisfied_date = conditions[order.id][milestone.code]
+        if satisfied_date and order.id in new_ids:
+            # The last receipt of the fabric predates the confirmation, so it does not show when this order had it.
+            satisfied_date = min(satisfied_date, milestone.baseline_date)
         # Fabric that was in stock before the order existed counts from the order date.
-        _apply_satisfied_date(session, actor, milestone, satisfied_date and max(satisfied_date, order_date))
+        _apply_satisfied_date(
+            session, actor, order, milestone, satisfied_date and max(satisfied_date, order.order_date)
+        )
 
 
-def _apply_satisfied_date(session: Session, actor: Actor, milestone: Milestone, satisfied_date: date | None) -> None:
+def _apply_satisfied_date(
+    session: Session, actor: Actor, order: SalesOrder, milestone: Milestone, satisfied_date: date | None
+) -> None:
     if satisfied_date and milestone.completed_date and milestone.code in FIRST_DATE_CODES:
         return
-    apply_condition(session, actor, milestone, satisfied_date and min(satisfied_date, actor.today))
+    apply_condition(session, actor, order, milestone, satisfied_date and min(satisfied_date, actor.today))

@@ -16,6 +16,7 @@ from tests.follow_up.factories import (
     run_action,
 )
 from tests.inventory.factories import issue_stock, receive_stock, reverse_movement
+from tests.ledger.factories import create_deposit, void_entry
 from tests.production.factories import build_output, record_output, void_output
 from tests.purchasing.factories import build_purchase_line, create_purchase_order, receive_purchase_order
 from tests.sales_orders.factories import (
@@ -276,3 +277,11 @@ def test_cancelling_skips_every_open_step(company):
     cancel_order(company, order)
 
     assert list_open_codes(company, order) == []
+
+
+def test_voiding_an_unexpected_deposit_skips_its_step_again(company):
+    order = create_scheduled_order(company, depositPct="0")
+
+    void_entry(company, create_deposit(company, order, 100))
+
+    assert get_status(company, order, "deposit_received") == "skipped"

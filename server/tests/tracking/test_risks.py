@@ -179,3 +179,22 @@ def test_order_that_runs_to_plan_is_never_at_risk(company):
             milestones = get_milestones(company, order)
 
     assert [code for code, step in milestones.items() if step["status"] != "completed"] == ["balance_received"]
+
+
+def test_backdated_order_whose_fabric_is_in_stock_at_confirmation_is_on_track(company):
+    fabric = create_fabric(company)
+    receive_stock(company, fabric, "5000", date=get_date(-70))
+    receive_stock(company, fabric, "1")
+
+    order = create_order_on_schedule(company, fabric, age_days=40)
+
+    assert get_risk_codes(company, order) == []
+
+
+def test_colour_limit_of_a_fabric_ignores_case(company):
+    sample = create_sample(company, bom=[build_bom_line(create_fabric(company), colours=["Navy"])])
+
+    order = create_scheduled_order(company, sampleId=sample["id"], lines=[build_line(colour="navy")])
+
+    tracking = get_tracking(company, order)
+    assert (tracking["risks"], tracking["materials"][0]["requiredQty"]) == ([], "1260")
