@@ -133,7 +133,7 @@ export const orderEditorErrors = {
   submission_required: 'Submit the order; its total decides whether it needs approval.',
   too_many_pieces: 'An order can have at most {{limit, decimal}} pcs.',
   total_below_shipped: 'The new total must cover the {{shippedQty, decimal}} pcs already shipped.',
-  user_inactive: '{{name}} is deactivated. Choose someone else.',
+  order_has_invoice: 'Void {{docNo}} before changing the customer or the currency.',
 };
 
 export const orderEditorActivity = {

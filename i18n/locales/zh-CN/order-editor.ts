@@ -135,7 +135,7 @@ export const orderEditorErrors: Translation<typeof en.orderEditorErrors> = {
   submission_required: '请提交订单，系统会按金额判断是否需要审批。',
   too_many_pieces: '一张订单最多 {{limit, decimal}} 件。',
   total_below_shipped: '变更后的总数不能少于已出货的 {{shippedQty, decimal}} 件。',
-  user_inactive: '{{name}} 已停用，请选择其他人。',
+  order_has_invoice: '请先作废 {{docNo}}，再修改客户或币种。',
 };
 
 export const orderEditorActivity: Translation<typeof en.orderEditorActivity> = {

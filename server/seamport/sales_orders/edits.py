@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from seamport.activity.service import record_activity
 from seamport.base_data.models import PartyType
@@ -12,16 +12,18 @@ from seamport.core.actor import Actor
 from seamport.core.errors import ConflictError
 from seamport.core.exchange_rates import resolve_exchange_rate
 from seamport.core.records import get_record, update_record, validate_version
+from seamport.identity.service import get_active_user
 from seamport.sales_orders.actions import BOM_EDITABLE_STAGES
 from seamport.sales_orders.bom import list_order_bom, replace_order_bom, update_piece_counts
 from seamport.sales_orders.lines import list_lines, replace_lines, summarize_lines
 from seamport.sales_orders.models import OrderStage, SalesOrder
 from seamport.sales_orders.schemas import OrderUpdate
-from seamport.sales_orders.service import validate_owner, validate_ship_date
+from seamport.sales_orders.service import validate_ship_date
 from seamport.sales_orders.stages import validate_not_ended, validate_not_pending
 from seamport.samples.bom import get_sample_bom, validate_bom
 from seamport.samples.models import Sample
 from seamport.samples.schemas import BomLineInput
+from seamport.trade_docs.models import TradeDoc
 
 DETAIL_FIELDS = frozenset({"owner_id", "customer_po_no", "port_of_loading", "port_of_discharge", "notes"})
 AMENDABLE_FIELDS = frozenset({"lines", "ship_date"})
@@ -34,6 +36,7 @@ def edit_order(session: Session, actor: Actor, order_id: UUID, request: OrderUpd
     _validate_editable_fields(order, request)
     validate_version(order.version, request.version)
     _validate_references(session, actor, order, request)
+    _validate_invoiced_terms(session, order, request)
 
     previous_values = _get_editable_values(session, order)
     update_record(order, request, exclude=DERIVED_FIELDS)
@@ -70,7 +73,18 @@ def _validate_references(session: Session, actor: Actor, order: SalesOrder, requ
     if request.sample_id:
         get_record(session, actor, Sample, request.sample_id)
     if request.owner_id and request.owner_id != order.owner_id:
-        validate_owner(session, actor, request.owner_id)
+        get_active_user(session, actor, request.owner_id, field="ownerId")
+
+
+def _validate_invoiced_terms(session: Session, order: SalesOrder, request: OrderUpdate) -> None:
+    """Raise 409 if the customer or currency changes, since the order's trade documents are issued in them."""
+    if request.customer_id in (None, order.customer_id) and request.currency in (None, order.currency):
+        return
+    statement = select(TradeDoc.doc_no).where(TradeDoc.order_id == order.id, col(TradeDoc.voided_at).is_(None))
+    if doc_no := session.exec(statement.order_by(col(TradeDoc.created_at)).limit(1)).first():
+        raise ConflictError(
+            "order_has_invoice", f"customerId and currency cannot change until {doc_no} is voided", {"docNo": doc_no}
+        )
 
 
 def _get_editable_values(session: Session, order: SalesOrder) -> dict[str, object]:

@@ -1,8 +1,9 @@
 """The stage changes that users request: submit, withdraw, approve or reject, and advance."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col, func, select
 
 from seamport.activity.service import record_activity
 from seamport.approvals.models import Approval, ApprovalStatus
@@ -14,10 +15,10 @@ from seamport.core.models import RecordType
 from seamport.core.records import get_record
 from seamport.core.transitions import validate_transition
 from seamport.sales_orders.amendments import discard_pending_amendment
-from seamport.sales_orders.lines import get_shipped_qty_by_cell
 from seamport.sales_orders.models import ENDED_STAGES, OrderStage, SalesOrder
 from seamport.sales_orders.schemas import OrderAdvance
 from seamport.sales_orders.stages import STAGE_TRANSITIONS, move_to_stage, validate_not_pending
+from seamport.shipments.models import Shipment
 
 
 def submit_draft(session: Session, actor: Actor, order_id: UUID) -> SalesOrder:
@@ -60,6 +61,7 @@ def advance_stage(session: Session, actor: Actor, order_id: UUID, request: Order
     order = get_record(session, actor, SalesOrder, order_id, lock=True)
     validate_not_pending(order)
     validate_transition(STAGE_TRANSITIONS, order.stage, request.to_stage)
+    last_shipment_date = _get_last_shipment_date(session, order)
     match request.to_stage:
         case OrderStage.PENDING_APPROVAL | OrderStage.CONFIRMED:
             if request.to_stage is not _get_submission_stage(actor, order):
@@ -68,17 +70,23 @@ def advance_stage(session: Session, actor: Actor, order_id: UUID, request: Order
                 )
             return submit_draft(session, actor, order.id)
         case OrderStage.SHIPPED | OrderStage.CLOSED:
-            if not get_shipped_qty_by_cell(session, order.id):
+            if not last_shipment_date:
                 raise RuleError("shipment_required", f"toStage {request.to_stage} requires at least one shipment")
         case OrderStage.CANCELLED:
-            if get_shipped_qty_by_cell(session, order.id):
+            if last_shipment_date:
                 raise RuleError("order_has_shipment", f"{order.order_no} has a shipment and cannot be cancelled")
             if not request.reason:
                 raise RuleError("reason_required", "reason is required when toStage is cancelled", field="reason")
-    move_to_stage(session, actor, order, request.to_stage, reason=request.reason)
+    stage_date = last_shipment_date if request.to_stage is OrderStage.SHIPPED else None
+    move_to_stage(session, actor, order, request.to_stage, stage_date=stage_date, reason=request.reason)
     if order.stage in ENDED_STAGES:
         discard_pending_amendment(session, actor, order)
     return order
+
+
+def _get_last_shipment_date(session: Session, order: SalesOrder) -> date | None:
+    statement = select(func.max(Shipment.date)).where(Shipment.order_id == order.id, col(Shipment.voided_at).is_(None))
+    return session.exec(statement).one()
 
 
 def _get_submission_stage(actor: Actor, order: SalesOrder) -> OrderStage:

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
 
 from sqlmodel import Session
 
@@ -15,7 +14,7 @@ from seamport.core.errors import RuleError
 from seamport.core.exchange_rates import resolve_exchange_rate
 from seamport.core.models import BomLineRow
 from seamport.core.records import find_replayed_record, get_record
-from seamport.identity.models import User
+from seamport.identity.service import get_active_user
 from seamport.sales_orders.bom import insert_order_bom, list_order_bom
 from seamport.sales_orders.lines import insert_lines, summarize_lines
 from seamport.sales_orders.models import SalesOrder
@@ -30,7 +29,7 @@ def create_order(session: Session, actor: Actor, request: OrderCreate) -> SalesO
     get_party(session, actor, request.customer_id, PartyType.CUSTOMER, field="customerId")
     sample = get_record(session, actor, Sample, request.sample_id) if request.sample_id else None
     if request.owner_id:
-        validate_owner(session, actor, request.owner_id)
+        get_active_user(session, actor, request.owner_id, field="ownerId")
     bom = _list_initial_bom(session, actor, request)
 
     order = SalesOrder(
@@ -66,10 +65,9 @@ def set_balance_ship_date(order: SalesOrder, balance_ship_date: date | None) -> 
     order.balance_ship_date = balance_ship_date
 
 
-def validate_owner(session: Session, actor: Actor, owner_id: UUID) -> None:
-    owner = get_record(session, actor, User, owner_id)
-    if not owner.active:
-        raise RuleError("user_inactive", "ownerId must name an active user", {"name": owner.name}, field="ownerId")
+def set_shipped_date(order: SalesOrder, shipped_date: date) -> None:
+    """Correct the date on which the locked, shipped `order` shipped."""
+    order.shipped_date = shipped_date
 
 
 def validate_ship_date(order_date: date, ship_date: date) -> None:

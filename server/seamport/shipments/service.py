@@ -14,7 +14,7 @@ from seamport.core.records import find_replayed_record, get_record, insert_recor
 from seamport.ledger.postings import post_shipment_receivable, void_shipment_receivable
 from seamport.sales_orders.actions import can_record_shipment
 from seamport.sales_orders.models import OrderStage, SalesOrder
-from seamport.sales_orders.service import set_balance_ship_date
+from seamport.sales_orders.service import set_balance_ship_date, set_shipped_date
 from seamport.sales_orders.stages import move_to_stage, validate_not_ended
 from seamport.shipments.lines import build_shipment_lines
 from seamport.shipments.models import Shipment, ShipmentLine
@@ -34,6 +34,8 @@ def create_shipment(session: Session, actor: Actor, request: ShipmentCreate) -> 
 
     if order.stage is OrderStage.SHIPPED:
         _mark_replaced(session, shipment)
+        if shipment.is_final:
+            set_shipped_date(order, shipment.date)
     elif shipment.is_final:
         move_to_stage(session, actor, order, OrderStage.SHIPPED, stage_date=shipment.date)
     elif shipment.balance_ship_date:

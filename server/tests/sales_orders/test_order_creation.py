@@ -143,7 +143,7 @@ def test_deactivated_owner_returns_422(company):
     owner = company.get_user("sales")
     company.update_user(owner, active=False)
 
-    assert get_error(request_order(company, ownerId=owner.id)) == (422, "user_inactive")
+    assert get_error(request_order(company, ownerId=owner.id)) == (422, "user_deactivated")
 
 
 @pytest.mark.parametrize("role", ["buyer", "production", "warehouse"])
