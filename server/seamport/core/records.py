@@ -6,9 +6,8 @@ from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, bindparam, cast, column, literal
-from sqlalchemy.orm import class_mapper
-from sqlmodel import Session, col, func, insert, select
+from sqlalchemy import JSON, Insert, String, bindparam, cast, column
+from sqlmodel import Session, SQLModel, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from seamport.core.actor import Actor
@@ -122,10 +121,15 @@ def insert_rows(session: Session, actor: Actor, model: type[CompanyRow], rows: S
     if issubclass(model, Record):
         owner["created_by_id"] = actor.user_id
     values = [{"id": uuid4(), **row, **owner} for row in rows]
-    table_columns = class_mapper(model).columns
+    session.exec(_build_json_insert(model, tuple(values[0])), params={"rows": to_json(values).decode()})
+
+
+@cache
+def _build_json_insert(model: type[CompanyRow], column_names: tuple[str, ...]) -> Insert:
+    table = SQLModel.metadata.tables[str(model.__tablename__)]
     source = (
-        func.json_to_recordset(cast(literal(to_json(values).decode()), JSON))
-        .table_valued(*(column(name, table_columns[name].type) for name in values[0]))
+        func.json_to_recordset(cast(bindparam("rows", type_=String()), JSON))
+        .table_valued(*(column(name, table.columns[name].type) for name in column_names))
         .render_derived(with_types=True)
     )
-    session.exec(insert(model).from_select(list(values[0]), source.select()))
+    return table.insert().from_select(column_names, source.select())

@@ -186,7 +186,7 @@ def _apply_amendment(session: Session, actor: Actor, order: SalesOrder, amendmen
         order.ship_date = amendment.new_ship_date
         order.balance_ship_date = None
     order.version += 1
-    replace_lines(session, order, lines)
+    replace_lines(session, actor, order, lines)
     update_piece_counts(session, order, lines)
     amendment.status = AmendmentStatus.APPLIED
     _record_changes(session, actor, order, amendment, "amendment_applied")

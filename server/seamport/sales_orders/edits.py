@@ -99,7 +99,7 @@ def _update_draft(
     if "exchange_rate" in request.model_fields_set or order.currency != previous_values["currency"]:
         order.exchange_rate = resolve_exchange_rate(session, actor, order.currency, request.exchange_rate)
     if request.lines:
-        replace_lines(session, order, request.lines)
+        replace_lines(session, actor, order, request.lines)
     lines = request.lines or list_lines(session, order.id)
     summarize_lines(actor, order, lines)
     if order.sample_id == previous_values["sample_id"]:

@@ -3,6 +3,7 @@ from sqlmodel import Session, col, select
 from seamport.approvals.inbox import get_approval_summaries
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
+from seamport.core.rows import ORDER_ID, fetch_rows
 from seamport.identity.models import User
 from seamport.sales_orders.actions import list_allowed_actions
 from seamport.sales_orders.bom import list_order_bom
@@ -15,17 +16,19 @@ from seamport.samples.bom import build_bom_line_reads
 from seamport.samples.models import Sample
 
 WITHHELD_VALUES = {"total_amount": None, "base_amount": None, "deposit_pct": None}
+SELECT_REFERENCES = (
+    select(Party, User, Sample)
+    .select_from(SalesOrder)
+    .join(Party, col(Party.id) == SalesOrder.customer_id)
+    .join(User, col(User.id) == SalesOrder.owner_id)
+    .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
+    .where(SalesOrder.id == ORDER_ID)
+)
+SELECT_AMENDMENTS = select(Amendment.id, Amendment.status).where(Amendment.order_id == ORDER_ID)
 
 
 def build_order_read(session: Session, actor: Actor, order: SalesOrder) -> OrderRead:
-    customer, owner, sample = session.exec(
-        select(Party, User, Sample)
-        .select_from(SalesOrder)
-        .join(Party, col(Party.id) == SalesOrder.customer_id)
-        .join(User, col(User.id) == SalesOrder.owner_id)
-        .outerjoin(Sample, col(Sample.id) == SalesOrder.sample_id)
-        .where(SalesOrder.id == order.id)
-    ).one()
+    customer, owner, sample = session.exec(SELECT_REFERENCES, params={"order_id": order.id}).one()
     shipped_qty_by_cell = get_shipped_qty_by_cell(session, order.id)
     lines = [
         OrderLineRead.from_row(
@@ -35,7 +38,7 @@ def build_order_read(session: Session, actor: Actor, order: SalesOrder) -> Order
         )
         for line in list_lines(session, order.id)
     ]
-    amendments = session.exec(select(Amendment.id, Amendment.status).where(Amendment.order_id == order.id)).all()
+    amendments = fetch_rows(session, SELECT_AMENDMENTS, order_id=order.id)
     pending_amendment_id = next((id for id, status in amendments if status == AmendmentStatus.PENDING), None)
     approval = get_approval_summaries(session, actor, [order.id]).get(order.id)
     allowed_actions = list_allowed_actions(

@@ -47,7 +47,7 @@ def create_order(session: Session, actor: Actor, request: OrderCreate) -> SalesO
     order.order_no = allocate_document_number(session, actor, "SO")
     session.add(order)
     session.flush()
-    insert_lines(session, order, request.lines)
+    insert_lines(session, actor, order, request.lines)
     insert_order_bom(session, order, bom, request.lines)
     record_activity(
         session,
