@@ -140,6 +140,19 @@ test('a letter of credit is recorded, presented and paid', async ({ app, company
   await app.expectText(/^Paid$/);
 });
 
+test('a letter of credit is amended', async ({ app, company }) => {
+  const order = await company.createConfirmedOrder();
+  const terms = { amount: '10000', currency: 'CNY', latestShipDate: getDate(90), expiry: getDate(111) };
+  const credit = await company.admin.post('/letters-of-credit', { lcNo: 'LC-778', orderId: order.id, ...terms });
+  await app.open(await company.addUser('finance'), `/letters-of-credit/${credit.id}`);
+
+  await app.tapButton('Edit');
+  await app.fill('Amount', '12000');
+  await app.tapButton('Save');
+
+  await app.expectText('CNY 12,000.00');
+});
+
 test('acceptance check 12: write-off is refused while one customs line is unbalanced', async ({ app, company }) => {
   const material = await company.createMaterial();
   const contract = await company.admin.post('/customs-contracts', {

@@ -21,3 +21,10 @@ export function calculateSharePct(part: BigSource, total: BigSource): Big {
 export function calculateProgressPct(part: BigSource, whole: BigSource): number {
   return Big(whole).eq(0) ? 100 : Big(part).div(whole).times(100).toNumber();
 }
+
+/** `+1,260` or `−30`, with a true minus sign; zero has no sign. */
+export function formatSignedNumber(value: BigSource): string {
+  const number = Big(value);
+  const sign = number.gt(0) ? '+' : number.lt(0) ? '−' : '';
+  return sign + formatNumber(number.abs());
+}

@@ -1,13 +1,4 @@
-import Big, { type BigSource } from 'big.js';
-
-import { formatNumber } from './numbers';
-
-/** `+1,260` or `−30`, with a true minus sign; zero has no sign. */
-export function formatSignedNumber(value: BigSource): string {
-  const number = Big(value);
-  const sign = number.gt(0) ? '+' : number.lt(0) ? '−' : '';
-  return sign + formatNumber(number.abs());
-}
+import Big from 'big.js';
 
 /** The part of an order's remaining requirement that the stock covers. */
 export function calculateIssuableQty({ remainingQty, onHand }: { remainingQty: string; onHand: string }): Big {

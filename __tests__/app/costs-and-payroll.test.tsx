@@ -178,7 +178,7 @@ describe('reports', () => {
     } satisfies SalesByMonthReport);
     await renderScreen(SalesByMonthScreen);
 
-    await pressText('March 2026');
+    await pressText('Mar 2026');
 
     expect(currentRoute).toMatchObject({ pathname: '/finance/reports/shipments', params: { period: '2026-03' } });
   });
@@ -198,7 +198,7 @@ describe('reports', () => {
 
     await pressButton('Earlier 12 months');
 
-    expect(await screen.findByText('April 2024 – March 2025')).toBeOnTheScreen();
+    expect(await screen.findByText('Apr 2024 – Mar 2025')).toBeOnTheScreen();
   });
 
   it('explains an empty stock report', async () => {

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card, ListCard, SectionLabel } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { PagedList } from '@/components/common/PagedList';
 import { BottomBar } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
@@ -83,13 +82,13 @@ export function ContractDetail({ contract, entryQuery }: ContractDetailProps) {
           </ListCard>
         ))}
       <SectionLabel label={t('customs.entries')} />
-      <PendingRecords operations={['createCustomsEntry']} referencedId={contract.id} />
     </>
   );
 
   return (
     <>
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createCustomsEntry'], referencedId: contract.id }}
         query={entryQuery}
         layout="rows"
         header={header}

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/common/ListRow';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import type { ColorName } from '@/lib/tokens';
+import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { type ColorName, spacing } from '@/lib/tokens';
 
 interface AmountRowProps {
   title: string;
   subtitle?: string | null;
+  /** Omitted on a narrow screen. */
   leading?: ReactNode;
   amount: string;
   amountColor?: ColorName;
@@ -17,32 +20,64 @@ interface AmountRowProps {
   onPress?: () => void;
 }
 
-/** A list row with a right-aligned amount. */
-export function AmountRow({ amount, amountColor, isVoided, detail, ...rowProps }: AmountRowProps) {
-  return (
-    <ListRow
-      {...rowProps}
-      hasChevron={false}
-      trailing={
-        <Column align="flex-end" style={{ flexShrink: 1, gap: 2 }}>
+/** A list row of two lines. Each line divides its width on its own, so a long detail does not narrow the title. */
+export function AmountRow({
+  title,
+  subtitle,
+  leading,
+  amount,
+  amountColor,
+  isVoided,
+  detail,
+  onPress,
+}: AmountRowProps) {
+  const isNarrow = useIsNarrowScreen();
+  const content = (
+    <>
+      {!isNarrow && leading}
+      <Column flex style={styles.lines}>
+        <Row align="flex-start">
+          <Text weight="semibold" numberOfLines={2} flex>
+            {title}
+          </Text>
           <Text
             weight="semibold"
             color={isVoided ? 'secondary' : amountColor}
-            align="right"
             tabular
-            style={isVoided && { textDecorationLine: 'line-through' }}
+            style={isVoided && styles.voided}
           >
             {amount}
           </Text>
-          {typeof detail === 'string' ? (
-            <Text variant="caption" align="right" tabular>
-              {detail}
-            </Text>
-          ) : (
-            detail
-          )}
-        </Column>
-      }
-    />
+        </Row>
+        <Row>
+          <Text variant="caption" numberOfLines={3} flex>
+            {subtitle}
+          </Text>
+          <View style={styles.detail}>
+            {typeof detail === 'string' ? (
+              <Text variant="caption" align="right" tabular>
+                {detail}
+              </Text>
+            ) : (
+              detail
+            )}
+          </View>
+        </Row>
+      </Column>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { gap: 2 },
+  detail: { maxWidth: '55%' },
+  voided: { textDecorationLine: 'line-through' },
+});

@@ -12,7 +12,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
 import { calculateSharePct, getLossColor } from '@/lib/figures';
 import { formatAmount, formatPercent } from '@/lib/numbers';
-import { formatPieces, joinDetails } from '@/lib/units';
+import { formatPieces } from '@/lib/units';
 import type { CostSheetRead } from '@/services/generated';
 
 const COST_PARTS = [
@@ -32,11 +32,14 @@ export function CostBreakdown({ sheet }: { sheet: CostSheetRead }) {
   });
   return (
     <>
-      <HeadlineFigure
-        label={joinDetails(t('costs.unitCost'), basis)}
-        value={sheet.unitCost}
-        accessory={sheet.isProvisional && <StatusTag tone="brand" label={t('costs.provisional')} />}
-      />
+      <Column gap="none">
+        <HeadlineFigure
+          label={t('costs.unitCost')}
+          value={sheet.unitCost}
+          accessory={sheet.isProvisional && <StatusTag tone="brand" label={t('costs.provisional')} />}
+        />
+        <Text variant="caption">{basis}</Text>
+      </Column>
       <View aria-hidden style={[styles.bar, { backgroundColor: colors.divider }]}>
         {COST_PARTS.map(({ field, color }) => (
           <View

@@ -9,6 +9,7 @@ import { MetricRow } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate, formatFullDate } from '@/lib/dates';
 import { calculateSharePct } from '@/lib/figures';
@@ -18,9 +19,8 @@ import type { AllocationRead, LedgerEntryRead } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
 import { isPaymentKind } from './entry-kinds';
-import { getEntryTitle } from './entry-title';
 import { EntryStatusTag } from './EntryStatusTag';
-import { ExchangeGainRow, getExchangeGainLabel } from './ExchangeGainRow';
+import { ExchangeGainRow } from './ExchangeGainRow';
 
 const RATE_PLACES = 6;
 
@@ -37,6 +37,7 @@ export function EntryDetail({ entry }: { entry: LedgerEntryRead }) {
         />
       )}
       <AmountCard entry={entry} />
+      <PendingRecords operations={['createLedgerEntry']} referencedId={entry.id} />
       {entry.writtenOffDate && (
         <Notice
           tone="warning"
@@ -81,7 +82,7 @@ function AmountCard({ entry }: { entry: LedgerEntryRead }) {
   return (
     <Card>
       <HeadlineFigure
-        label={joinDetails(t(`ledger.kinds.${entry.kind}`), getEntryTitle(entry))}
+        label={t(`ledger.kinds.${entry.kind}`)}
         value={entry.amount}
         currency={currency}
         accessory={<EntryStatusTag entry={entry} />}
@@ -172,7 +173,9 @@ function AllocationRow({ allocation, currency }: { allocation: AllocationRead; c
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const gain = Big(allocation.exchangeGain);
-  const gainText = !gain.eq(0) && `${getExchangeGainLabel(gain)} ${formatMoney(gain.abs(), baseCurrency)}`;
+  const gainText =
+    !gain.eq(0) &&
+    t(gain.lt(0) ? 'ledger.lossAmount' : 'ledger.gainAmount', { amount: formatMoney(gain.abs(), baseCurrency) });
   return (
     <AmountRow
       title={allocation.entryNo}

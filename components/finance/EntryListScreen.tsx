@@ -6,21 +6,20 @@ import { getPartySource } from '@/components/base-data/record-sources';
 import { FloatingButton } from '@/components/common/Button';
 import { Chip, ChipBar } from '@/components/common/Chip';
 import { FilterChip } from '@/components/common/FilterChip';
-import { PagedList } from '@/components/common/PagedList';
 import { RecordFilterChip } from '@/components/common/RecordFilterChip';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { type EmptyListViewProps, RoleGate } from '@/components/common/StateViews';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useParty } from '@/hooks/base-data/useBaseData';
-import { useLedgerEntryList, useOpenEntries } from '@/hooks/finance/useLedger';
-import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
+import { useLedgerEntryList, useOpenEntries, usePartyBalances } from '@/hooks/finance/useLedger';
 import { useSearch } from '@/hooks/useSearch';
 import type { AgeingBucketCode, EntryStatus, ListLedgerEntriesData } from '@/services/generated';
 
 import { AGEING_BUCKETS, type OwedKind, PARTY_TYPES, SETTLING_KINDS } from './entry-kinds';
 import { EntryRow } from './EntryRow';
+import { OpenTotalCard } from './OpenTotalCard';
 import { PartyBalanceList } from './PartyBalanceList';
 import { UnallocatedPayments } from './UnallocatedPayments';
 
@@ -137,22 +136,20 @@ function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
   const entries = useLedgerEntryList({ ...query, kind });
   const partyId = query?.partyId;
   const payments = useOpenEntries({ kind: SETTLING_KINDS[kind], partyId }, partyId !== undefined).data ?? [];
-  const pendingFilter: PendingFilter = { operations: ['createLedgerEntry'], where: { kind } };
-  const hasPendingRecords = usePendingRecords(pendingFilter).length > 0;
+  const totals = usePartyBalances({ kind, search: '' }).data;
+  const hasTotal = !listProps.onClearFilters && Boolean(entries.data?.length);
   return (
     <>
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createLedgerEntry'], where: { kind } }}
         {...listProps}
         query={entries}
         layout="rows"
         hasFloatingButton
         header={
-          (hasPendingRecords || payments.length > 0) && (
-            <>
-              <PendingRecords {...pendingFilter} />
-              {payments.length > 0 && <UnallocatedPayments payments={payments} />}
-            </>
-          )
+          hasTotal
+            ? totals && <OpenTotalCard kind={kind} totals={totals} />
+            : payments.length > 0 && <UnallocatedPayments payments={payments} />
         }
         renderItem={(entry) => <EntryRow entry={entry} />}
       />

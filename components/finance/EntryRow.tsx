@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/common/Avatar';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
@@ -16,6 +17,7 @@ export function EntryRow({ entry }: { entry: LedgerEntryRow }) {
   const isOpen = entry.status === 'open' || entry.status === 'overdue';
   return (
     <AmountRow
+      leading={<Avatar name={getEntryTitle(entry)} size={36} />}
       title={getEntryTitle(entry)}
       subtitle={joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo ?? entry.note)}
       amount={formatMoney(isOpen ? entry.openAmount : entry.amount, entry.currency)}

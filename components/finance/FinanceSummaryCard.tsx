@@ -7,13 +7,13 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
-import { formatWholeAmount } from '@/lib/figures';
+import { formatSignedNumber, formatWholeAmount } from '@/lib/figures';
 import type { FinanceSummary } from '@/services/generated';
 
 export function FinanceSummaryCard({ summary }: { summary: FinanceSummary }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
-  const netCashSign = Big(summary.monthNetCashAmount).gt(0) ? '+' : '';
+
   return (
     <Card style={{ backgroundColor: useColors().inverse }}>
       <Column gap="none">
@@ -33,7 +33,7 @@ export function FinanceSummaryCard({ summary }: { summary: FinanceSummary }) {
           { label: t('finance.weOwe'), value: formatWholeAmount(summary.payableAmount), color: 'onInverse' },
           {
             label: t('finance.netCash'),
-            value: netCashSign + formatWholeAmount(summary.monthNetCashAmount),
+            value: formatSignedNumber(Big(summary.monthNetCashAmount).round()),
             color: 'onInverse',
           },
         ]}

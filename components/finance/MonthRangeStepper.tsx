@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/Button';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { formatPeriod } from '@/lib/dates';
 import { shiftPeriod } from '@/lib/periods';
 import { spacing } from '@/lib/tokens';
+
+import { formatShortPeriod } from './short-period';
 
 const MONTH_COUNT = 12;
 
@@ -18,7 +19,7 @@ export function MonthRangeStepper({
   onChange: (endPeriod: string) => void;
 }) {
   const { t } = useTranslation();
-  const first = formatPeriod(shiftPeriod(endPeriod, 1 - MONTH_COUNT));
+  const first = formatShortPeriod(shiftPeriod(endPeriod, 1 - MONTH_COUNT));
   return (
     <Row gap="none" style={{ marginVertical: -spacing.sm, marginHorizontal: -spacing.md }}>
       <IconButton
@@ -27,7 +28,7 @@ export function MonthRangeStepper({
         onPress={() => onChange(shiftPeriod(endPeriod, -MONTH_COUNT))}
       />
       <Text weight="medium" align="center" flex>
-        {t('reports.range', { first, last: formatPeriod(endPeriod) })}
+        {t('reports.range', { first, last: formatShortPeriod(endPeriod) })}
       </Text>
       <IconButton
         icon="menu-right"

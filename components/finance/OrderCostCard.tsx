@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card, CardLink } from '@/components/common/Card';
 import { QueryView } from '@/components/common/QueryView';
 import { Text } from '@/components/common/Text';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useCostSheet } from '@/hooks/finance/useCosts';
 import { useHasRole } from '@/hooks/useAccount';
 import type { OrderRead } from '@/services/generated';
@@ -22,6 +23,7 @@ export function OrderCostCard({ order }: { order: OrderRead }) {
     <>
       <DocumentLedgerCard kind="cash_in" documentId={order.id} canPay={order.stage !== 'cancelled'} />
       <CostCard orderId={order.id} />
+      <PendingRecords operations={['createCostItem']} referencedId={order.id} />
     </>
   );
 }

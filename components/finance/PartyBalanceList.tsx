@@ -2,19 +2,17 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
-import { Card } from '@/components/common/Card';
-import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { PagedList } from '@/components/common/PagedList';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
 import { usePartyBalances } from '@/hooks/finance/useLedger';
 import { toSinglePage } from '@/hooks/list-queries';
-import { useAccount } from '@/hooks/useAccount';
 import type { Search } from '@/hooks/useSearch';
 import { formatAmount, formatMoney } from '@/lib/numbers';
 import type { PartyBalance } from '@/services/generated';
 
 import { AmountRow } from './AmountRow';
 import type { OwedKind } from './entry-kinds';
+import { OpenTotalCard } from './OpenTotalCard';
 import { OverdueCaption } from './OverdueCaption';
 
 interface PartyBalanceListProps {
@@ -25,27 +23,15 @@ interface PartyBalanceListProps {
 }
 
 export function PartyBalanceList({ kind, search, empty, onSelect }: PartyBalanceListProps) {
-  const { t } = useTranslation();
-  const { baseCurrency } = useAccount().company;
   const query = usePartyBalances({ kind, search: search.term });
-  const totals = query.data?.items.length ? query.data : undefined;
+
   return (
     <PagedList
       query={toSinglePage(query, ({ items }) => items.map((row) => ({ ...row, id: `${row.partyId}:${row.currency}` })))}
       layout="rows"
       empty={empty}
       onClearFilters={search.term !== '' && (() => search.setText(''))}
-      header={
-        totals && (
-          <Card>
-            <HeadlineFigure
-              label={t(`ledger.${kind}.total`)}
-              value={totals.openBaseAmount}
-              accessory={<OverdueCaption amount={totals.overdueBaseAmount} currency={baseCurrency} />}
-            />
-          </Card>
-        )
-      }
+      header={query.data?.items.length ? <OpenTotalCard kind={kind} totals={query.data} /> : null}
       renderItem={(row) => <PartyBalanceRow row={row} onPress={() => onSelect(row.partyId ?? undefined)} />}
     />
   );

@@ -18,6 +18,8 @@ export function TableRow({ cells: [label, figure, amount], variant, onPress }: T
     variant: variant === 'heading' ? 'caption' : 'secondary',
     color: variant === 'heading' ? 'secondary' : 'text',
     weight: variant === 'total' ? 'semibold' : undefined,
+    // Three columns of figures do not fit a narrow screen at a larger scale.
+    maxFontSizeMultiplier: 1.15,
   } as const;
   const content = (
     <>

@@ -14,6 +14,7 @@ export function OrderRow({ order, trailing }: { order: OrderReference; trailing?
       title={order.customerName}
       subtitle={joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}
       trailing={trailing}
+      hasChevron={!trailing}
       onPress={() => router.push(`/orders/${order.id}`)}
     />
   );

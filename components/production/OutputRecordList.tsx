@@ -5,13 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { PagedList } from '@/components/common/PagedList';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { type OutputFilter, useProductionRecords } from '@/hooks/production/useProduction';
-import { type PendingFilter, usePendingRecords } from '@/hooks/useQueuedRecords';
 import { formatDate } from '@/lib/dates';
 import { formatNumber } from '@/lib/numbers';
 import { formatProcess } from '@/lib/processes';
@@ -28,18 +26,15 @@ interface OutputRecordListProps {
 export function OutputRecordList({ filter, onClearFilters }: OutputRecordListProps) {
   const { t } = useTranslation();
   const query = useProductionRecords(filter);
-  const pendingFilter: PendingFilter = {
-    operations: ['createProductionRecord'],
-    referencedId: filter.orderId ?? undefined,
-  };
-  const hasPendingRecords = usePendingRecords(pendingFilter).length > 0;
+
   const [selectedRecord, setSelectedRecord] = useState<ProductionRecordRead>();
   return (
     <>
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createProductionRecord'], referencedId: filter.orderId ?? undefined }}
         query={query}
         layout="rows"
-        header={hasPendingRecords && <PendingRecords {...pendingFilter} />}
+
         renderItem={(record) => <OutputRecordRow record={record} onPress={() => setSelectedRecord(record)} />}
         empty={{ icon: 'factory', title: t('production.noOutput'), message: t('production.noOutputMessage') }}
         onClearFilters={onClearFilters}

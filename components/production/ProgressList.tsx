@@ -90,6 +90,7 @@ function ProgressCard({ item, groupBy, onShowRecords }: ProgressCardProps) {
           title={item.name}
           subtitle={item.workshopName ?? t('production.ofOrderedQty', { qty: item.orderQty })}
           trailing={headline}
+          hasChevron={false}
           onPress={onShowRecords}
         />
       )}

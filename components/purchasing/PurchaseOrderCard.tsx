@@ -21,8 +21,8 @@ export function PurchaseOrderCard({ purchaseOrder }: { purchaseOrder: PurchaseOr
   return (
     <Card onPress={() => router.push(`/purchase-orders/${id}`)} style={{ gap: spacing.sm }}>
       <Column gap="none">
-        <Row>
-          <Text variant="title" numberOfLines={1} flex>
+        <Row align="flex-start">
+          <Text variant="title" numberOfLines={2} flex>
             {supplierName}
           </Text>
           <PurchaseOrderStatusTag purchaseOrder={purchaseOrder} />

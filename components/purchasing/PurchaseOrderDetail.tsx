@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ApprovalNotice } from '@/components/approvals/ApprovalNotice';
 import { Card, Divider, ListCard } from '@/components/common/Card';
+import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { Icon } from '@/components/common/Icon';
 import { DetailRow, ListRow } from '@/components/common/ListRow';
-import { HeadlineAmount, MetricRow } from '@/components/common/Metrics';
+import { MetricRow } from '@/components/common/Metrics';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { ScrollContent } from '@/components/common/ScrollContent';
@@ -127,25 +128,20 @@ function SummaryCard({ purchaseOrder }: DetailProps) {
   const { supplierId, supplierName, orderedDate, expectedDate, overdueDays } = purchaseOrder;
   return (
     <Card>
-      <Column gap="xs">
-        <Row>
-          <Touchable
-            role="link"
-            hitSlop={spacing.md}
-            onPress={() => router.push(`/parties/${supplierId}`)}
-            style={{ flex: 1 }}
-          >
-            <Row gap="none">
-              <Text variant="header" style={{ flexShrink: 1 }}>
-                {supplierName}
-              </Text>
-              <Icon name="chevron-right" size={20} color="secondary" />
-            </Row>
-          </Touchable>
-          <PurchaseOrderStatusTag purchaseOrder={purchaseOrder} />
+      <Touchable role="link" hitSlop={spacing.md} onPress={() => router.push(`/parties/${supplierId}`)}>
+        <Row gap="none">
+          <Text variant="header" style={{ flexShrink: 1 }}>
+            {supplierName}
+          </Text>
+          <Icon name="chevron-right" size={20} color="secondary" />
         </Row>
-        <HeadlineAmount value={purchaseOrder.totalAmount} currency={purchaseOrder.currency} />
-      </Column>
+      </Touchable>
+      <HeadlineFigure
+        label={t('common.total')}
+        value={purchaseOrder.totalAmount}
+        currency={purchaseOrder.currency}
+        accessory={<PurchaseOrderStatusTag purchaseOrder={purchaseOrder} />}
+      />
       <Divider />
       <MetricRow
         metrics={[

@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { PagedList } from '@/components/common/PagedList';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { usePurchaseOrderList } from '@/hooks/purchasing/usePurchasing';
 import { useHasRole } from '@/hooks/useAccount';
-import { usePendingRecords } from '@/hooks/useQueuedRecords';
 
 import { PurchaseOrderCard } from './PurchaseOrderCard';
 import { buildFilterQuery, type PurchaseOrderFilter } from './PurchaseOrderFilters';
@@ -25,7 +23,7 @@ export function PurchaseOrderList({ search, filter, onClearFilters }: PurchaseOr
     label: t('purchasing.add'),
     onPress: () => router.push('/purchase-orders/new'),
   };
-  const hasQueuedRecords = usePendingRecords({ operations: ['createPurchaseOrder'] }).length > 0;
+
   const isFiltered = search !== '' || Object.values(filter).some(Boolean);
   const isDeliveryList = filter.status === 'awaitingGoods' && search === '' && !filter.supplier && !filter.isOverdue;
   const empty: EmptyListViewProps = isDeliveryList
@@ -42,10 +40,11 @@ export function PurchaseOrderList({ search, filter, onClearFilters }: PurchaseOr
       };
   return (
     <>
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createPurchaseOrder'] }}
         query={query}
         renderItem={(purchaseOrder) => <PurchaseOrderCard purchaseOrder={purchaseOrder} />}
-        header={hasQueuedRecords && <PendingRecords operations={['createPurchaseOrder']} />}
+
         hasFloatingButton={Boolean(addAction)}
         onClearFilters={isFiltered && !isDeliveryList && onClearFilters}
         empty={empty}

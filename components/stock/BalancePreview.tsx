@@ -6,7 +6,7 @@ import { MetricRow } from '@/components/common/Metrics';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
-import { formatSignedNumber } from '@/lib/stock-quantities';
+import { formatSignedNumber } from '@/lib/figures';
 import { radius, spacing } from '@/lib/tokens';
 import { formatQuantity } from '@/lib/units';
 import type { MaterialRead } from '@/services/generated';

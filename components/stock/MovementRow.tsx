@@ -7,8 +7,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { formatDate } from '@/lib/dates';
+import { formatSignedNumber } from '@/lib/figures';
 import { formatNumber } from '@/lib/numbers';
-import { formatSignedNumber } from '@/lib/stock-quantities';
 import { joinDetails } from '@/lib/units';
 import type { MovementType, StockMovementRead } from '@/services/generated';
 

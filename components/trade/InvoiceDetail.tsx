@@ -8,6 +8,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SizeMatrixTable } from '@/components/orders/SizeMatrixTable';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import { formatFullDate } from '@/lib/dates';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { InvoiceRead } from '@/services/generated';
@@ -29,6 +30,7 @@ export function InvoiceDetail({ invoice }: { invoice: InvoiceRead }) {
   return (
     <ScrollContent>
       <TradeDocNotice document={invoice} />
+      <PendingRecords operations={['createTradeDoc']} referencedId={invoice.id} />
       <Card>
         <Column gap="xs">
           <HeadlineFigure label={invoice.customerName} value={invoice.totalAmount} currency={invoice.currency} />

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { LetterOfCreditRow } from '@/components/letters-of-credit/LetterOfCreditCard';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useLetterOfCreditList } from '@/hooks/letters-of-credit/useLettersOfCredit';
-import { useOrderTradeDocs } from '@/hooks/trade/useTradeDocs';
+import { useInvoiceDraftPrefetch, useOrderTradeDocs } from '@/hooks/trade/useTradeDocs';
 import { useHasRole } from '@/hooks/useAccount';
 import { listUnpackedInvoices } from '@/lib/packing';
 import type { OrderRead } from '@/services/generated';
@@ -32,6 +32,7 @@ function OrderDocuments({ order }: { order: OrderRead }) {
   const isWritable = order.stage !== 'closed' && order.stage !== 'cancelled';
   const canInvoice = isWritable && order.stage !== 'draft' && order.stage !== 'pending_approval';
   const canRecordCredit = useHasRole('finance') && isWritable && order.paymentMethod === 'lc';
+  useInvoiceDraftPrefetch(order.id, canInvoice);
   return (
     <QueryView query={creditQuery} isInline>
       {(credits) => (

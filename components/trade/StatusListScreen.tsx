@@ -4,14 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { FloatingButton } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
-import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useHasRole } from '@/hooks/useAccount';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
 interface StatusListScreenProps<Item, Status> {
@@ -37,7 +35,7 @@ export function StatusListScreen<Item extends { id: string }, Status extends str
   const search = useSearch();
   const [status, setStatus] = useState<Status>();
   const query = useRecords({ search: search.term, status });
-  const hasPendingRecords = usePendingRecords({ operations: [createOperation] }).length > 0;
+
   const addAction = useHasRole('finance') && { label: addLabel, onPress: () => router.push(addRoute) };
 
   function clearFilters(): void {
@@ -57,10 +55,11 @@ export function StatusListScreen<Item extends { id: string }, Status extends str
         </>
       }
     >
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: [createOperation] }}
         query={query}
         renderItem={renderItem}
-        header={hasPendingRecords && <PendingRecords operations={[createOperation]} />}
+
         hasFloatingButton
         onClearFilters={(search.term !== '' || status !== undefined) && clearFilters}
         empty={{ ...empty, action: addAction }}

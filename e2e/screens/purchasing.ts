@@ -1,4 +1,5 @@
 import type { App } from '../support/app';
+import type { ApiUser } from '../support/api';
 import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
@@ -10,6 +11,13 @@ function getPurchaseOrderRoute(filter: string, suffix = '') {
 
 function getMaterialsRoute(customerPoNo: string) {
   return buildRecordRoute(`/orders?search=${customerPoNo}`, '/orders/{id}?tab=materials');
+}
+
+async function createDraftEditRoute({ post }: ApiUser) {
+  const supplier = await post('/parties', { type: 'supplier', name: KNIT_MILL, currency: 'CNY' });
+  const material = await post('/materials', { code: 'F-1001', name: '全棉珠地 藏青', kind: 'fabric', unit: 'm' });
+  const lines = [{ materialId: material.id, qty: '1260', price: '18.5' }];
+  return `/purchase-orders/${(await post('/purchase-orders', { supplierId: supplier.id, lines })).id}/edit`;
 }
 
 function selectKnitMill(app: App) {
@@ -33,7 +41,7 @@ captureScreen('purchase-order-reverse', getPurchaseOrderRoute('status=partly_rec
   user: 'warehouse',
   prepare: (app, t) => app.tapButton(t('receipts.reverse')),
 });
-captureScreen('purchase-order-edit', getPurchaseOrderRoute('status=draft', '/edit'), { user: 'buyer' });
+captureScreen('purchase-order-edit', createDraftEditRoute, { user: 'new_company' });
 captureScreen('purchase-order-new', '/purchase-orders/new', {
   user: 'buyer',
   height: 1100,

@@ -39,3 +39,8 @@ export function useInvoiceDraft(orderId: string, shipmentId?: string) {
   const options = getInvoiceDraftOptions({ path: { id: orderId }, query: { shipmentId } });
   return withholdCachedData(useQuery({ ...options, refetchOnMount: 'always' }));
 }
+
+/** Loads the draft of a new invoice in advance, so that its form can open offline. */
+export function useInvoiceDraftPrefetch(orderId: string, enabled: boolean): void {
+  useQuery({ ...getInvoiceDraftOptions({ path: { id: orderId }, query: {} }), enabled, notifyOnChangeProps: [] });
+}

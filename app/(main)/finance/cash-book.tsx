@@ -8,14 +8,13 @@ import { Chip, ChipBar } from '@/components/common/Chip';
 import { FilterChip } from '@/components/common/FilterChip';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { MetricRow } from '@/components/common/Metrics';
-import { PagedList } from '@/components/common/PagedList';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
 import { CashBookRow } from '@/components/finance/CashBookRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { CASH_CATEGORIES } from '@/components/finance/entry-kinds';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useCashBalances, useCashBook } from '@/hooks/finance/useLedger';
 import { useAccount } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
@@ -72,15 +71,11 @@ function CashBook() {
         </>
       }
     >
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createLedgerEntry'], where: { kind: ['cash_in', 'cash_out'] } }}
         query={query}
         layout="rows"
-        header={
-          <>
-            <PendingRecords operations={['createLedgerEntry']} where={{ kind: ['cash_in', 'cash_out'] }} />
-            {balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
-          </>
-        }
+        header={balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
         renderItem={(payment) => <CashBookRow payment={payment} />}
         onClearFilters={(search.term !== '' || category !== null) && clearFilters}
         empty={{

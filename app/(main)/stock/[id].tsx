@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/common/Card';
-import { PagedList } from '@/components/common/PagedList';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { Column } from '@/components/common/Stack';
 import { MovementRow } from '@/components/stock/MovementRow';
 import { MovementSheet } from '@/components/stock/MovementSheet';
 import { StockActionBar } from '@/components/stock/StockActionBar';
 import { StockOverview } from '@/components/stock/StockOverview';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useStockItem, useStockMovements } from '@/hooks/stock/useStock';
 import type { StockMovementRead } from '@/services/generated';
 
@@ -26,27 +24,26 @@ export default function StockItemScreen() {
       <QueryView query={itemQuery}>
         {(item) => (
           <>
-            <Column gap="none" flex>
-              <PagedList
-                query={movementsQuery}
-                layout="rows"
-                header={
-                  <>
-                    <StockOverview item={item} />
-                    <SectionLabel label={t('stock.movements')} />
-                    <PendingRecords operations={['receiveStock', 'returnStock']} referencedId={id} />
-                  </>
-                }
-                renderItem={(movement) => (
-                  <MovementRow movement={movement} onPress={() => setSelectedMovement(movement)} />
-                )}
-                empty={{
-                  icon: 'swap-vertical',
-                  title: t('stock.noMovementsTitle'),
-                  message: t('stock.noMovementsMessage'),
-                }}
-              />
-            </Column>
+            <ListWithPending
+              pendingFilter={{ operations: ['receiveStock', 'returnStock'], referencedId: id }}
+              query={movementsQuery}
+              layout="rows"
+              header={
+                <>
+                  <StockOverview item={item} />
+                  <SectionLabel label={t('stock.movements')} />
+                </>
+              }
+              renderItem={(movement) => (
+                <MovementRow movement={movement} onPress={() => setSelectedMovement(movement)} />
+              )}
+              empty={{
+                icon: 'swap-vertical',
+                title: t('stock.noMovementsTitle'),
+                message: t('stock.noMovementsMessage'),
+              }}
+            />
+
             <StockActionBar materialId={id} />
           </>
         )}

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
-import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { RoleGate } from '@/components/common/StateViews';
-import { PendingRecords } from '@/components/sync/PendingRecords';
+import { ListWithPending } from '@/components/sync/ListWithPending';
 import { TradeDocRow } from '@/components/trade/TradeDocRow';
 import { useTradeDocList } from '@/hooks/trade/useTradeDocs';
-import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 
 const FILTER_NAMES = ['invoices', 'packingLists', 'mismatch'] as const;
@@ -36,7 +34,7 @@ function TradeDocList() {
   const search = useSearch();
   const [filterName, setFilterName] = useState<(typeof FILTER_NAMES)[number]>();
   const query = useTradeDocList({ search: search.term, ...(filterName && FILTER_QUERIES[filterName]) });
-  const hasPendingRecords = usePendingRecords({ operations: ['createTradeDoc'] }).length > 0;
+
   const addAction = { label: t('tradeDocs.newInvoice'), onPress: () => router.push('/trade-docs/new-invoice') };
 
   function clearFilters(): void {
@@ -60,10 +58,11 @@ function TradeDocList() {
         </>
       }
     >
-      <PagedList
+      <ListWithPending
+        pendingFilter={{ operations: ['createTradeDoc'] }}
         query={query}
         layout="rows"
-        header={hasPendingRecords && <PendingRecords operations={['createTradeDoc']} />}
+
         renderItem={(document) => <TradeDocRow document={document} showsOrder />}
         hasFloatingButton
         onClearFilters={(search.term !== '' || filterName !== undefined) && clearFilters}

@@ -19,7 +19,7 @@ export const finance = {
 
 export const ledger = {
   entry: 'Entry',
-  searchPlaceholder: 'Name, order or entry number',
+  searchPlaceholder: 'Name, order or entry no.',
   kinds: {
     receivable: 'Receivable',
     payable: 'Payable',
@@ -104,6 +104,8 @@ export const ledger = {
   bankChargeHint: 'Kept by the bank. It settles the receivable too.',
   exchangeGain: 'Exchange gain',
   exchangeLoss: 'Exchange loss',
+  gainAmount: 'Gain {{amount}}',
+  lossAmount: 'Loss {{amount}}',
   baseAmount: 'In {{currency}}',
   shipment: 'Shipment',
   enteredBy: 'Entered by',
@@ -265,6 +267,7 @@ export const reports = {
   pieces: 'Pieces',
   shipped: 'Shipped',
   range: '{{first}} – {{last}}',
+  shortPeriod: '{{month}} {{year}}',
   earlier: 'Earlier 12 months',
   later: 'Later 12 months',
   allOrders: 'All orders',

@@ -39,7 +39,7 @@ export const credits = {
   },
   present: 'Mark as presented',
   pay: 'Mark as paid',
-  payHint: 'This posts nothing. Record the money itself in the cash book.',
+  payHint: 'This posts nothing. Enter the amount that arrived with “Record money in”.',
   undoPresented: 'Undo “Presented”',
   undoPaid: 'Undo “Paid”',
 };

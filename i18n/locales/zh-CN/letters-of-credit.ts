@@ -42,7 +42,7 @@ export const credits: Translation<typeof en.credits> = {
   },
   present: '标记已交单',
   pay: '标记已收汇',
-  payHint: '此操作不记账，款项请在出纳日记账中登记。',
+  payHint: '此操作不记账，到账金额请点“登记收款”录入。',
   undoPresented: '撤销“已交单”',
   undoPaid: '撤销“已收汇”',
 };

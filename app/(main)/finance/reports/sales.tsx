@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { EmptyListView } from '@/components/common/StateViews';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
+import { formatShortPeriod } from '@/components/finance/short-period';
 import { TableRow } from '@/components/finance/TableRow';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { useSalesByMonthReport } from '@/hooks/finance/useReports';
@@ -86,7 +87,7 @@ function SalesReport({ report: { rows, totalAmount, totalQty } }: { report: Sale
         {[...rows].reverse().map((month) => (
           <TableRow
             key={month.period}
-            cells={[formatPeriod(month.period), formatNumber(month.qty), formatAmount(month.amount, baseCurrency)]}
+            cells={[formatShortPeriod(month.period), formatNumber(month.qty), formatAmount(month.amount, baseCurrency)]}
             onPress={month.shipmentCount > 0 ? () => openMonth(month) : undefined}
           />
         ))}
