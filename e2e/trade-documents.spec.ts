@@ -61,9 +61,9 @@ test('an order is invoiced, packed by size and previewed', async ({ app, company
     'Pieces per carton': '24',
     'Net weight': '7.2',
     'Gross weight': '8.4',
-    'Length, cm': '60',
-    'Width, cm': '40',
-    'Height, cm': '30',
+    Length: '60',
+    Width: '40',
+    Height: '30',
   };
   for (const [label, value] of Object.entries(carton)) await app.fill(label, value);
   await app.tapButton('Pack 42 cartons');

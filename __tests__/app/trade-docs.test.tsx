@@ -219,7 +219,7 @@ describe('packing list editor', () => {
     api.respond('GET /trade-docs/invoice-2', secondInvoice);
     await renderScreen(NewPackingListScreen, { params: { orderId: 'order-1' } });
 
-    await pressText('Invoice INV-0002');
+    await pressText('INV-0002');
 
     expect(await screen.findByText('1,000 pcs to pack')).toBeOnTheScreen();
   });

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { CountdownTag } from '@/components/trade/CountdownTag';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { CONTRACT_WARNING_DAYS, listContractLines } from '@/lib/customs';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
@@ -14,6 +15,7 @@ import type { CustomsContractRead } from '@/services/generated';
 
 export function ContractCard({ contract, onPress }: { contract: CustomsContractRead; onPress?: () => void }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const lines = listContractLines(contract);
   const balancedCount = lines.filter((line) => line.isBalanced).length;
   const balanceText = t('customs.balancedLines', { balancedCount, lineCount: lines.length });
@@ -22,10 +24,10 @@ export function ContractCard({ contract, onPress }: { contract: CustomsContractR
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile name="stamper" size={44} />
+        {!isNarrow && <IconTile name="stamper" size={44} />}
         <Column gap="none" flex>
           <Row>
-            <Text variant="title" numberOfLines={1} flex>
+            <Text variant="title" numberOfLines={2} flex>
               {contract.contractNo}
             </Text>
             <StatusTag tone={writtenOffDate ? 'success' : 'info'} label={t(`customs.status.${contract.status}`)} />

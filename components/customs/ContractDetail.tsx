@@ -98,7 +98,7 @@ export function ContractDetail({ contract, entryQuery }: ContractDetailProps) {
       {contract.allowedActions.includes('write_off') && (
         <BottomBar>
           <Button
-            flex
+            flex={!canRecord}
             variant={canRecord ? 'outline' : 'primary'}
             label={t('customs.writeOff')}
             isLoading={writeOff.isPending}

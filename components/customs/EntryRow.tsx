@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { type IconName, IconTile } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
-import { Text } from '@/components/common/Text';
 import { describeEntry } from '@/lib/customs';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
@@ -23,23 +22,14 @@ export function EntryRow({ entry, onPress }: { entry: CustomsEntryRead; onPress?
   const isVoided = entry.voidedAt !== null;
   const note = isVoided ? t('customs.voidedBecause', { reason: entry.voidReason }) : entry.declarationNo;
   return (
-    <ListRow
+    <AmountRow
       leading={<IconTile name={KIND_ICONS[entry.kind]} tone={isVoided ? 'neutral' : 'brand'} />}
       title={name}
       subtitle={[joinDetails(t(`customs.kinds.${entry.kind}`), formatDate(entry.date)), note]
         .filter(Boolean)
         .join('\n')}
-      color={isVoided ? 'secondary' : undefined}
-      trailing={
-        <Text
-          weight="semibold"
-          color={isVoided ? 'secondary' : 'text'}
-          tabular
-          style={isVoided && { textDecorationLine: 'line-through' }}
-        >
-          {qty}
-        </Text>
-      }
+      amount={qty}
+      isVoided={isVoided}
       onPress={isVoided ? undefined : onPress}
     />
   );

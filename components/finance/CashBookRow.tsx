@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { IconTile } from '@/components/common/Icon';
 import { formatDate } from '@/lib/dates';
 import { formatAmount } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { CashBookRow as Payment } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import { getEntryTitle } from './entry-title';
 
 export function CashBookRow({ payment }: { payment: Payment }) {

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { useAccount } from '@/hooks/useAccount';
 import { getLossColor } from '@/lib/figures';
 import { formatAmount, formatPercent } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { CostSheetRead } from '@/services/generated';
-
-import { AmountRow } from './AmountRow';
 
 /** An order with its unit cost or its profit. */
 export function CostSheetRow({ sheet, figure }: { sheet: CostSheetRead; figure: 'unitCost' | 'profit' }) {

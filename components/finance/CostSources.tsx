@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/common/ActionMenu';
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, ListCard } from '@/components/common/Card';
 import { RowsCard } from '@/components/common/RowsCard';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
@@ -15,7 +16,6 @@ import { formatPieces, formatQuantity, joinDetails } from '@/lib/units';
 import { showSnackbar } from '@/services/feedback';
 import { type CostItemRead, type CostSourcesRead, voidCostItem } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import { ExchangeGainRow } from './ExchangeGainRow';
 
 /** The rows behind each total of a cost sheet, one card per total. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { CardLink } from '@/components/common/Card';
 import { QueryView } from '@/components/common/QueryView';
 import { RowsCard } from '@/components/common/RowsCard';
@@ -12,7 +13,6 @@ import { formatMoney } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { LedgerEntryRow } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import { type PaymentKind, SETTLED_KINDS } from './entry-kinds';
 import { EntryStatusTag } from './EntryStatusTag';
 import { getDocumentFields } from './finance-document';

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, ListCard } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { DetailRow } from '@/components/common/ListRow';
@@ -17,7 +18,6 @@ import { formatAmount, formatMoney, formatNumber } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { AllocationRead, LedgerEntryRead } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import { isPaymentKind } from './entry-kinds';
 import { EntryStatusTag } from './EntryStatusTag';
 import { ExchangeGainRow } from './ExchangeGainRow';

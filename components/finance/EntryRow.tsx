@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Avatar } from '@/components/common/Avatar';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { LedgerEntryRow } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import { getEntryTitle } from './entry-title';
 import { EntryStatusTag } from './EntryStatusTag';
 

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Avatar } from '@/components/common/Avatar';
 import { PagedList } from '@/components/common/PagedList';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
@@ -10,7 +11,6 @@ import type { Search } from '@/hooks/useSearch';
 import { formatAmount, formatMoney } from '@/lib/numbers';
 import type { PartyBalance } from '@/services/generated';
 
-import { AmountRow } from './AmountRow';
 import type { OwedKind } from './entry-kinds';
 import { OpenTotalCard } from './OpenTotalCard';
 import { OverdueCaption } from './OverdueCaption';

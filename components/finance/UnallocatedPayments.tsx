@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { ListCard } from '@/components/common/Card';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import type { LedgerEntryRow } from '@/services/generated';
-
-import { AmountRow } from './AmountRow';
 
 export function UnallocatedPayments({ payments }: { payments: LedgerEntryRow[] }) {
   const { t } = useTranslation();

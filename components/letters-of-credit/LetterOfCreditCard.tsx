@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, Divider } from '@/components/common/Card';
 import { IconTile } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { CountdownTag } from '@/components/trade/CountdownTag';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatDate } from '@/lib/dates';
 import { CREDIT_WARNING_DAYS, getNextDeadline } from '@/lib/letters-of-credit';
 import { formatMoney } from '@/lib/numbers';
@@ -32,13 +33,14 @@ function CreditAlertTag({ credit }: { credit: LetterOfCreditRead }) {
 }
 
 export function LetterOfCreditCard({ credit }: { credit: LetterOfCreditRead }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card onPress={() => router.push(`/letters-of-credit/${credit.id}`)}>
       <Row gap="md" align="flex-start">
-        <IconTile name="bank-outline" size={44} />
+        {!isNarrow && <IconTile name="bank-outline" size={44} />}
         <Column gap="none" flex>
           <Row>
-            <Text variant="title" numberOfLines={1} flex>
+            <Text variant="title" numberOfLines={2} flex>
               {credit.customerName}
             </Text>
             <CreditStatusTag status={credit.status} />
@@ -66,12 +68,13 @@ export function LetterOfCreditCard({ credit }: { credit: LetterOfCreditRead }) {
 export function LetterOfCreditRow({ credit }: { credit: LetterOfCreditRead }) {
   const needsAttention = credit.status === 'received' || credit.warnings.length > 0;
   return (
-    <ListRow
+    <AmountRow
       leading={<IconTile name="bank-outline" tone="success" />}
       title={credit.lcNo}
-      subtitle={`${formatMoney(credit.amount, credit.currency)}\n${formatNextDate(credit)}`}
-      trailing={needsAttention ? <CreditAlertTag credit={credit} /> : <CreditStatusTag status={credit.status} />}
-      hasChevron={false}
+      subtitle={formatNextDate(credit)}
+      amount={formatMoney(credit.amount, credit.currency)}
+      detail={needsAttention ? <CreditAlertTag credit={credit} /> : <CreditStatusTag status={credit.status} />}
+
       onPress={() => router.push(`/letters-of-credit/${credit.id}`)}
     />
   );

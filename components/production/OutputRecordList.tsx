@@ -1,19 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
-import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
-import { Text } from '@/components/common/Text';
 import { ListWithPending } from '@/components/sync/ListWithPending';
 import { type OutputFilter, useProductionRecords } from '@/hooks/production/useProduction';
 import { formatDate } from '@/lib/dates';
-import { formatNumber } from '@/lib/numbers';
 import { formatProcess } from '@/lib/processes';
-import { joinDetails } from '@/lib/units';
+import { formatPieces, joinDetails } from '@/lib/units';
 import type { ProductionRecordRead } from '@/services/generated';
 
 import { OutputRecordSheet } from './OutputRecordSheet';
@@ -48,28 +44,16 @@ function OutputRecordRow({ record, onPress }: { record: ProductionRecordRead; on
   const { t } = useTranslation();
   const isVoided = record.voidedAt !== null;
   return (
-    <ListRow
+    <AmountRow
       leading={
         record.workerName ? <Avatar name={record.workerName} size={36} /> : <IconTile name="factory" size={36} />
       }
       title={record.workerName ?? record.workshopName}
       subtitle={joinDetails(record.orderNo, formatProcess(record.process))}
-      color={isVoided ? 'secondary' : 'text'}
-      trailing={
-        <Row>
-          {isVoided && <StatusTag tone="neutral" label={t('production.voided')} />}
-          <Column gap="none" align="flex-end">
-            <Text variant="title" color={isVoided ? 'secondary' : 'text'} tabular style={isVoided && styles.voided}>
-              {formatNumber(record.qty)}
-            </Text>
-            <Text variant="caption">{formatDate(record.date)}</Text>
-          </Column>
-        </Row>
-      }
-      hasChevron={false}
+      amount={formatPieces(record.qty)}
+      isVoided={isVoided}
+      detail={isVoided ? <StatusTag tone="neutral" label={t('production.voided')} /> : formatDate(record.date)}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({ voided: { textDecorationLine: 'line-through' } });

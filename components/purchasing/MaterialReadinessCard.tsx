@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatDate } from '@/lib/dates';
 import { calculateProgressPct } from '@/lib/figures';
 import { formatNumber, sumDecimals } from '@/lib/numbers';
@@ -49,6 +50,7 @@ export function MaterialReadinessCard({
   purchaseOrders,
 }: Pick<OrderMaterialsRead, 'materials' | 'purchaseOrders'>) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   // Only an open order draws on stock and purchase orders.
   const isAllocated = materials.some((material) => material.status !== null);
   const legend = (
@@ -62,7 +64,7 @@ export function MaterialReadinessCard({
   return (
     <ListCard
       title={t(isAllocated ? 'orderMaterials.readiness' : 'orderMaterials.requirements')}
-      accessory={isAllocated && legend}
+      accessory={isAllocated && !isNarrow && legend}
     >
       {materials.map((material) => (
         <MaterialRow

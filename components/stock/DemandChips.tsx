@@ -1,11 +1,9 @@
 import Big from 'big.js';
 
-import { Chip, ChipGroup } from '@/components/common/Chip';
+import { Chip, ChipBar } from '@/components/common/Chip';
 import { useStockItem } from '@/hooks/stock/useStock';
 import { formatQuantity, joinDetails } from '@/lib/units';
 import type { StockDemandRead } from '@/services/generated';
-
-const MAX_CHIP_COUNT = 4;
 
 interface DemandChipsProps {
   materialId: string;
@@ -14,21 +12,21 @@ interface DemandChipsProps {
   onSelect: (demand: StockDemandRead) => void;
 }
 
-/** One-tap choices under an order picker: the first open orders that need a material or hold some of it. */
+/** One-tap choices under an order picker: the open orders that need a material or hold some of it. */
 export function DemandChips({ materialId, field, onSelect }: DemandChipsProps) {
   const item = useStockItem(materialId).data;
-  const demands = item?.demands.filter((demand) => Big(demand[field]).gt(0)).slice(0, MAX_CHIP_COUNT) ?? [];
+  const demands = item?.demands.filter((demand) => Big(demand[field]).gt(0)) ?? [];
   if (!item || demands.length === 0) return null;
   return (
-    <ChipGroup>
+    <ChipBar>
       {demands.map((demand) => (
         <Chip
           key={demand.order.id}
-          icon="arrow-up-left"
+
           label={joinDetails(demand.order.orderNo, formatQuantity(demand[field], item.unit))}
           onPress={() => onSelect(demand)}
         />
       ))}
-    </ChipGroup>
+    </ChipBar>
   );
 }

@@ -27,7 +27,9 @@ export function FigureGrid({ figures, warning }: FigureGridProps) {
           <Column
             key={label}
             gap="none"
-            style={isSingleRow ? index === figures.length - 1 && styles.lastFigure : styles.halfWidthFigure}
+            style={
+              isSingleRow ? [styles.figure, index === figures.length - 1 && styles.lastFigure] : styles.halfWidthFigure
+            }
           >
             <Text variant="caption">{label}</Text>
             <Text variant="secondary" weight="semibold" color="text" tabular>
@@ -47,6 +49,8 @@ export function FigureGrid({ figures, warning }: FigureGridProps) {
 
 const styles = StyleSheet.create({
   grid: { borderRadius: radius.input, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  // Equal widths align the columns of consecutive grids.
+  figure: { minWidth: '20%' },
   halfWidthFigure: { width: '48%' },
   lastFigure: { alignItems: 'flex-end' },
 });

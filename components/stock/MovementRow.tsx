@@ -2,10 +2,8 @@ import Big from 'big.js';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { type IconName, IconTile } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
-import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { formatDate } from '@/lib/dates';
 import { formatSignedNumber } from '@/lib/figures';
 import { formatNumber } from '@/lib/numbers';
@@ -31,7 +29,7 @@ export function MovementRow({ movement, onPress }: { movement: StockMovementRead
   const tone = isInbound ? 'success' : 'warning';
   const qtyColor = isInbound ? 'success' : 'text';
   return (
-    <ListRow
+    <AmountRow
       leading={
         <IconTile
           name={movement.reversalOfId ? 'undo-variant' : ICONS[movement.type]}
@@ -45,17 +43,9 @@ export function MovementRow({ movement, onPress }: { movement: StockMovementRead
         movement.isReversed && t('stock.reversed'),
         movement.reason || movement.userName,
       )}
-      trailing={
-        <Column gap="none" align="flex-end">
-          <Text variant="title" color={isCancelled ? 'secondary' : qtyColor} tabular>
-            {formatSignedNumber(movement.qty)}
-          </Text>
-          <Text variant="caption" tabular>
-            {t('stock.balanceQty', { qty: formatNumber(movement.onHandAfter) })}
-          </Text>
-        </Column>
-      }
-      hasChevron={false}
+      amount={formatSignedNumber(movement.qty)}
+      amountColor={isCancelled ? 'secondary' : qtyColor}
+      detail={t('stock.balanceQty', { qty: formatNumber(movement.onHandAfter) })}
       onPress={onPress}
     />
   );

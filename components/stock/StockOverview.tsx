@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, CardLink, Divider, ListCard } from '@/components/common/Card';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { DetailRow } from '@/components/common/ListRow';
 import { MetricRow } from '@/components/common/Metrics';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
@@ -83,37 +84,26 @@ export function StockOverview({ item }: { item: StockDetailRead }) {
 function DemandCard({ demands, unit }: { demands: StockDemandRead[]; unit: string }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isOutstanding = (demand: StockDemandRead) => Big(demand.remainingQty).gt(0);
+  const sortedDemands = [...demands.filter(isOutstanding), ...demands.filter((demand) => !isOutstanding(demand))];
   const isCollapsed = !isExpanded && demands.length > COLLAPSED_DEMAND_COUNT;
   const expandLink = (
     <CardLink label={t('stock.allOrders', { count: demands.length })} onPress={() => setIsExpanded(true)} />
   );
   return (
     <ListCard title={t('stock.demandByOrder')} accessory={isCollapsed && expandLink}>
-      {(isCollapsed ? demands.slice(0, COLLAPSED_DEMAND_COUNT) : demands).map(
-        ({ order, requiredQty, remainingQty }) => (
-          <ListRow
-            key={order.id}
-            title={joinDetails(order.orderNo, order.customerName)}
-            subtitle={joinDetails(
-              t('stock.needsQty', { qty: formatQuantity(requiredQty, unit) }),
-              t('stock.shipsOn', { date: formatDate(order.shipDate) }),
-            )}
-            trailing={
-              Big(remainingQty).gt(0) ? (
-                <Column gap="none" align="flex-end">
-                  <Text weight="semibold" tabular>
-                    {formatNumber(remainingQty)}
-                  </Text>
-                  <Text variant="caption">{t('stock.toIssue')}</Text>
-                </Column>
-              ) : (
-                <StatusTag tone="success" label={t('stock.fullyIssued')} />
-              )
-            }
-            onPress={() => router.push(`/orders/${order.id}`)}
-          />
-        ),
-      )}
+      {(isCollapsed ? sortedDemands.slice(0, COLLAPSED_DEMAND_COUNT) : sortedDemands).map((demand) => (
+        <AmountRow
+          key={demand.order.id}
+          title={demand.order.customerName}
+          subtitle={joinDetails(demand.order.orderNo, t('stock.shipsOn', { date: formatDate(demand.order.shipDate) }))}
+          amount={formatQuantity(isOutstanding(demand) ? demand.remainingQty : demand.issuedQty, unit)}
+          detail={
+            isOutstanding(demand) ? t('stock.toIssue') : <StatusTag tone="success" label={t('stock.fullyIssued')} />
+          }
+          onPress={() => router.push(`/orders/${demand.order.id}`)}
+        />
+      ))}
     </ListCard>
   );
 }

@@ -45,9 +45,9 @@ export function CartonMeasureFields({ getField }: { getField: (name: keyof Carto
         <DecimalField {...getField('grossKg')} flex label={t('packing.gross')} suffix="kg" />
       </FieldRow>
       <FieldRow>
-        <DecimalField {...getField('lengthCm')} flex label={t('packing.length')} />
-        <DecimalField {...getField('widthCm')} flex label={t('packing.width')} />
-        <DecimalField {...getField('heightCm')} flex label={t('packing.height')} />
+        <DecimalField {...getField('lengthCm')} flex label={t('packing.length')} suffix="cm" />
+        <DecimalField {...getField('widthCm')} flex label={t('packing.width')} suffix="cm" />
+        <DecimalField {...getField('heightCm')} flex label={t('packing.height')} suffix="cm" />
       </FieldRow>
     </>
   );

@@ -50,7 +50,7 @@ function CartonRangeCard({ range, onPress }: { range: NumberedRange; onPress?: (
 
   const piecesPerCarton = countPieces(range.contents);
   const colours = [...new Set(range.contents.map((item) => item.colour))];
-  const dimensions = [range.lengthCm, range.widthCm, range.heightCm].map((length) => formatNumber(length)).join(' × ');
+  const dimensions = [range.lengthCm, range.widthCm, range.heightCm].map((length) => formatNumber(length)).join('×');
 
   function describeSizes(colour: string): string {
     return range.contents
@@ -80,7 +80,7 @@ function CartonRangeCard({ range, onPress }: { range: NumberedRange; onPress?: (
         {joinDetails(
           t('packing.perCarton', { qty: piecesPerCarton }),
           `${formatWeight(range.netKg)} / ${formatWeight(range.grossKg)} kg`,
-          `${dimensions} cm`,
+          `${dimensions}\u00a0cm`,
         )}
       </Text>
     </Card>

@@ -122,20 +122,12 @@ export function InvoiceForm({ title, draft, hint, onSubmit }: InvoiceFormProps) 
           hint={t('tradeDocs.printedInEnglish')}
           multiline
         />
-        <FieldRow>
-          <TextField
-            {...form.getField('portOfLoading')}
-            flex
-            label={t('tradeDocs.portOfLoading')}
-            autoCapitalize="words"
-          />
-          <TextField
-            {...form.getField('portOfDischarge')}
-            flex
-            label={t('tradeDocs.portOfDischarge')}
-            autoCapitalize="words"
-          />
-        </FieldRow>
+        <TextField {...form.getField('portOfLoading')} label={t('tradeDocs.portOfLoading')} autoCapitalize="words" />
+        <TextField
+          {...form.getField('portOfDischarge')}
+          label={t('tradeDocs.portOfDischarge')}
+          autoCapitalize="words"
+        />
         <FieldRow>
           <TextField {...form.getField('tradeTerms')} flex label={t('tradeDocs.tradeTerms')} />
           <TextField
@@ -181,7 +173,7 @@ function InvoiceTotal({ matrix, groups, typedPrices, currency }: InvoiceTotalPro
   return (
     <Column gap="none" flex>
       <Text variant="caption">{formatPieces(countPieces(lines))}</Text>
-      <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" tabular>
         {formatMoney(calculateInvoiceTotal(lines, currency), currency)}
       </Text>
     </Column>

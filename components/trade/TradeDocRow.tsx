@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { type IconName, IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusTag } from '@/components/common/StatusTag';
@@ -26,29 +27,27 @@ interface TradeDocRowProps {
 
 export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps) {
   const { t } = useTranslation();
-  const { type } = document;
-  const total =
-    type === 'invoice'
-      ? formatMoney(document.totalAmount, document.currency)
-      : joinDetails(t('packing.cartonCount', { count: document.cartons }), formatPieces(document.totalQty));
-  const date = formatDate(document.date);
+  const { id, type, docNo, voidedAt } = document;
+  const isInvoice = type === 'invoice';
+  const context = showsOrder ? [document.customerName, document.orderNo] : [t(`tradeDocs.${type}`)];
+  const problemTag = voidedAt ? (
+    <StatusTag tone="neutral" label={t('tradeDocs.voided')} />
+  ) : (
+    document.hasMismatch && <StatusTag tone="danger" label={t('tradeDocs.mismatch')} />
+  );
   return (
-    <ListRow
-      leading={<IconTile name={TRADE_DOC_ICONS[type]} tone={document.voidedAt ? 'neutral' : TONES[type]} />}
-      title={
-        showsOrder ? joinDetails(document.docNo, document.customerName) : `${t(`tradeDocs.${type}`)} ${document.docNo}`
+    <AmountRow
+      leading={<IconTile name={TRADE_DOC_ICONS[type]} tone={voidedAt ? 'neutral' : TONES[type]} />}
+      title={docNo}
+      subtitle={joinDetails(...context, formatDate(document.date))}
+      amount={
+        isInvoice
+          ? formatMoney(document.totalAmount, document.currency)
+          : t('packing.cartonCount', { count: document.cartons })
       }
-      subtitle={showsOrder ? `${joinDetails(document.orderNo, date)}\n${total}` : joinDetails(total, date)}
-      color={document.voidedAt ? 'secondary' : undefined}
-      trailing={
-        document.voidedAt ? (
-          <StatusTag tone="neutral" label={t('tradeDocs.voided')} />
-        ) : (
-          document.hasMismatch && <StatusTag tone="danger" label={t('tradeDocs.mismatch')} />
-        )
-      }
-      hasChevron={!document.voidedAt && !document.hasMismatch}
-      onPress={onPress ?? (() => router.push(`/trade-docs/${document.id}`))}
+      isVoided={voidedAt !== null}
+      detail={problemTag || formatPieces(document.totalQty)}
+      onPress={onPress ?? (() => router.push(`/trade-docs/${id}`))}
     />
   );
 }

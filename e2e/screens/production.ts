@@ -1,23 +1,14 @@
-import { type ApiUser, getDate } from '../support/api';
-import { buildRecordRoute } from '../support/routes';
+import type { ApiUser } from '../support/api';
+import { buildRecordRoute, createConfirmedOrder } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const ORDERS = '/orders?search=45001';
 
-async function createEmptyOrderFormRoute({ post }: ApiUser) {
-  const customer = await post('/parties', {
-    type: 'customer',
-    name: 'Nordvik Apparel',
-    country: '',
-    currency: 'CNY',
-    paymentTermsDays: 30,
-  });
-  const lines = [{ colour: 'Navy', size: 'M', qty: 1000, unitPrice: '10' }];
-  const order = await post('/orders', { customerId: customer.id, currency: 'CNY', shipDate: getDate(60), lines });
-  await post(`/orders/${order.id}/submit`);
-  const workshop = await post('/workshops', { name: '后整车间' });
-  await post('/workers', { name: '徐晓红', workshopId: workshop.id, pieceRate: '0.9' });
-  return `/production/new?orderId=${order.id}`;
+async function createEmptyOrderFormRoute(user: ApiUser) {
+  const orderId = await createConfirmedOrder(user);
+  const workshop = await user.post('/workshops', { name: '后整车间' });
+  await user.post('/workers', { name: '徐晓红', workshopId: workshop.id, pieceRate: '0.9' });
+  return `/production/new?orderId=${orderId}`;
 }
 
 captureScreen('production-orders', '/production', { user: 'production', height: 1100 });

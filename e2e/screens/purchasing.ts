@@ -1,6 +1,6 @@
 import type { App } from '../support/app';
 import type { ApiUser } from '../support/api';
-import { buildRecordRoute } from '../support/routes';
+import { buildRecordRoute, createParty } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const KNIT_MILL = '柯桥针织面料厂';
@@ -13,11 +13,17 @@ function getMaterialsRoute(customerPoNo: string) {
   return buildRecordRoute(`/orders?search=${customerPoNo}`, '/orders/{id}?tab=materials');
 }
 
-async function createDraftEditRoute({ post }: ApiUser) {
-  const supplier = await post('/parties', { type: 'supplier', name: KNIT_MILL, currency: 'CNY' });
-  const material = await post('/materials', { code: 'F-1001', name: '全棉珠地 藏青', kind: 'fabric', unit: 'm' });
+async function createDraftEditRoute(user: ApiUser) {
+  const supplier = await createParty(user, 'supplier', KNIT_MILL);
+  const material = await user.post('/materials', {
+    code: 'F-1001',
+    name: '全棉珠地 藏青',
+    kind: 'fabric',
+    unit: 'm',
+    safetyStock: '0',
+  });
   const lines = [{ materialId: material.id, qty: '1260', price: '18.5' }];
-  return `/purchase-orders/${(await post('/purchase-orders', { supplierId: supplier.id, lines })).id}/edit`;
+  return `/purchase-orders/${(await user.post('/purchase-orders', { supplierId: supplier.id, lines })).id}/edit`;
 }
 
 function selectKnitMill(app: App) {

@@ -1,5 +1,5 @@
 import { type ApiUser, getDate } from '../support/api';
-import { buildRecordRoute } from '../support/routes';
+import { buildRecordRoute, createConfirmedOrder } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const INVOICES = '/trade-docs?type=invoice&hasMismatch=false';
@@ -8,15 +8,8 @@ const MISMATCHES = '/trade-docs?type=packing_list&hasMismatch=true';
 const OPEN_CONTRACTS = '/customs-contracts?status=open';
 const ORDERS = '/orders?search=45001';
 
-async function createOrderId({ post }: ApiUser): Promise<string> {
-  const customer = await post('/parties', { type: 'customer', name: 'Nordvik Apparel', currency: 'CNY' });
-  const lines = [{ colour: 'Navy', size: 'M', qty: 1000, unitPrice: '10' }];
-  const order = await post('/orders', { customerId: customer.id, currency: 'CNY', shipDate: getDate(60), lines });
-  return (await post(`/orders/${order.id}/submit`)).id;
-}
-
 async function createInvoiceChoiceRoute(user: ApiUser) {
-  const orderId = await createOrderId(user);
+  const orderId = await createConfirmedOrder(user);
   for (const qty of [600, 400]) {
     const lines = [{ colour: 'Navy', size: 'M', qty, unitPrice: '10' }];
     await user.post('/trade-docs', { type: 'invoice', orderId, lines });
@@ -25,7 +18,7 @@ async function createInvoiceChoiceRoute(user: ApiUser) {
 }
 
 async function createPaidCreditRoute(user: ApiUser) {
-  const money = { orderId: await createOrderId(user), amount: '10000', currency: 'CNY' };
+  const money = { orderId: await createConfirmedOrder(user), amount: '10000', currency: 'CNY' };
   const dates = { latestShipDate: getDate(60), expiry: getDate(81) };
   const { id } = await user.post('/letters-of-credit', { lcNo: 'LC-778', ...money, ...dates });
   await user.post(`/letters-of-credit/${id}/present`, {});

@@ -14,7 +14,7 @@ export const credits = {
   },
   lcNo: 'L/C no.',
   amount: 'Amount',
-  tolerance: 'Amount tolerance',
+  tolerance: 'Tolerance',
   issuingBank: 'Issuing bank',
   receivedDate: 'Received on',
   latestShipDate: 'Latest shipment',

@@ -32,6 +32,7 @@ export const spreadsheets = {
   moreIssues: '{{count}} more are not shown.',
   cell: 'Row {{row}}, column {{column}}',
   unreadable: 'This file could not be imported',
+  status: 'Status',
   newRows: 'New',
   existingRows: 'Already exist',
   existing: 'Exists',

@@ -17,7 +17,6 @@ export const stock = {
   demand: 'Orders need',
   demandByOrder: 'Demand by order',
   allOrders: 'All {{count}}',
-  needsQty: 'Needs {{qty}}',
   shipsOn: 'Ships {{date}}',
   toIssue: 'to issue',
   fullyIssued: 'Issued',
@@ -56,7 +55,7 @@ export const stock = {
   issue: {
     title: 'Issue stock',
     orderHint: 'The cost goes to this order.',
-    fillRemaining: 'Order still needs {{qty}}',
+    fillRemaining: 'Still needs {{qty}}',
   },
   receive: {
     title: 'Receive stock',

@@ -32,6 +32,7 @@ export const spreadsheets: Translation<typeof en.spreadsheets> = {
   moreIssues: '另有 {{count}} 处未显示。',
   cell: '第 {{row}} 行 {{column}} 列',
   unreadable: '无法导入此文件',
+  status: '状态',
   newRows: '新增',
   existingRows: '已存在',
   existing: '已存在',

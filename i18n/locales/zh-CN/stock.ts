@@ -18,7 +18,6 @@ export const stock: Translation<typeof en.stock> = {
   demand: '订单待领',
   demandByOrder: '订单需求',
   allOrders: '全部 {{count}}',
-  needsQty: '需求 {{qty}}',
   shipsOn: '交期 {{date}}',
   toIssue: '待领',
   fullyIssued: '已领齐',

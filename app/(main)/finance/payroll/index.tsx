@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { FloatingButton } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { RoleGate } from '@/components/common/StateViews';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { NewPayrollRunSheet } from '@/components/finance/NewPayrollRunSheet';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
 import { usePayrollRunList } from '@/hooks/finance/usePayroll';

@@ -2,12 +2,12 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, ListCard } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { AgeingChart } from '@/components/finance/AgeingChart';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { OverdueCaption } from '@/components/finance/OverdueCaption';
 import { TableRow } from '@/components/finance/TableRow';

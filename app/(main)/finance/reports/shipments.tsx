@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { IconTile } from '@/components/common/Icon';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { useMonthShipments, useSalesByMonthReport } from '@/hooks/finance/useReports';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate, formatPeriod } from '@/lib/dates';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { BarChart } from '@/components/common/BarChart';
 import { Card } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { MetricRow } from '@/components/common/Metrics';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { useStockValueReport } from '@/hooks/finance/useReports';

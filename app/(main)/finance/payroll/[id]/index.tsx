@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Avatar } from '@/components/common/Avatar';
 import { Card, Divider } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
@@ -8,7 +9,6 @@ import { DetailRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { DeletePayrollRunButton, PayrollBottomBar } from '@/components/finance/PayrollActions';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';

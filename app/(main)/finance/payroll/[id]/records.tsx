@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card } from '@/components/common/Card';
 import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { AmountRow } from '@/components/finance/AmountRow';
 import { usePayrollRecords, usePayrollRun } from '@/hooks/finance/usePayroll';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate, formatPeriod } from '@/lib/dates';

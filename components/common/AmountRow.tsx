@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type ColorName, spacing } from '@/lib/tokens';
+
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface AmountRowProps {
   title: string;
