@@ -151,7 +151,7 @@ describe('suggestions', () => {
     it('applies one supplier to both on request', async () => {
       await startPurchase();
 
-      fireEvent(await screen.findByLabelText('The same supplier for all 2 materials'), 'valueChange', true);
+      fireEvent(await screen.findByLabelText('Same supplier for these 2 materials'), 'valueChange', true);
       await pressText('Shengze Weaving');
 
       expect(api.getRequests(CREATE_ROUTE)[0]?.body).toMatchObject({

@@ -7,6 +7,7 @@ import { Card, ListCard, SectionLabel } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { BottomBar } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
+import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useApiAction } from '@/hooks/useApiAction';
@@ -87,14 +88,16 @@ export function ContractDetail({ contract, entryQuery }: ContractDetailProps) {
 
   return (
     <>
-      <ListWithPending
-        pendingFilter={{ operations: ['createCustomsEntry'], referencedId: contract.id }}
-        query={entryQuery}
-        layout="rows"
-        header={header}
-        renderItem={(entry) => <EntryRow entry={entry} onPress={canVoid ? () => setEntryToVoid(entry) : undefined} />}
-        empty={{ icon: 'text-box-outline', title: t('customs.noEntries'), message: t('customs.noEntriesMessage') }}
-      />
+      <Column flex>
+        <ListWithPending
+          pendingFilter={{ operations: ['createCustomsEntry'], referencedId: contract.id }}
+          query={entryQuery}
+          layout="rows"
+          header={header}
+          renderItem={(entry) => <EntryRow entry={entry} onPress={canVoid ? () => setEntryToVoid(entry) : undefined} />}
+          empty={{ icon: 'text-box-outline', title: t('customs.noEntries'), message: t('customs.noEntriesMessage') }}
+        />
+      </Column>
       {contract.allowedActions.includes('write_off') && (
         <BottomBar>
           <Button

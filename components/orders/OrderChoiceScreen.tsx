@@ -16,12 +16,13 @@ export function OrderChoiceScreen({ title, prompt }: { title: string; prompt: st
   const { t } = useTranslation();
   const search = useSearch();
   const { useRecords, describeRecord, emptyMessage } = getOrderSource({ stages: ACTIVE_STAGES });
+  const query = useRecords(search.term);
   return (
     <Screen title={title} header={<SearchField search={search} />}>
       <PagedList
-        query={useRecords(search.term)}
+        query={query}
         layout="rows"
-        header={<SectionLabel label={prompt} />}
+        header={query.data?.length ? <SectionLabel label={prompt} /> : null}
         renderItem={(order) => {
           const { label, description, leading } = describeRecord(order);
           return (
@@ -34,7 +35,12 @@ export function OrderChoiceScreen({ title, prompt }: { title: string; prompt: st
           );
         }}
         onClearFilters={search.term !== '' && (() => search.setText(''))}
-        empty={{ icon: 'clipboard-text-outline', title: t('common.nothingToChoose'), message: emptyMessage }}
+        empty={{
+          icon: 'clipboard-text-outline',
+          title: t('common.nothingToChoose'),
+          message: emptyMessage,
+          action: { label: t('costs.openOrders'), onPress: () => router.dismissTo('/orders') },
+        }}
       />
     </Screen>
   );

@@ -93,7 +93,7 @@ export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
 
 function Notices({ purchaseOrder }: DetailProps) {
   const { t } = useTranslation();
-  const { status, approval, overdueDays, expectedDate, endReason, lines } = purchaseOrder;
+  const { id, allowedActions, status, approval, overdueDays, expectedDate, endReason, lines } = purchaseOrder;
   const unpricedCount = status === 'draft' ? lines.filter((line) => Big(line.price).eq(0)).length : 0;
   return (
     <>
@@ -110,6 +110,7 @@ function Notices({ purchaseOrder }: DetailProps) {
           tone="warning"
           title={t('purchasing.unpriced', { count: unpricedCount })}
           message={t('purchasing.unpricedMessage')}
+          onPress={allowedActions.includes('edit') ? () => router.push(`/purchase-orders/${id}/edit`) : undefined}
         />
       )}
       {endReason !== '' && (

@@ -51,15 +51,16 @@ export function StockList({ search, filter, onShowLowStock, onClearFilters }: St
   }
   return (
     <>
-      <PagedList
-        query={query}
-        layout="rows"
-        header={!isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={onShowLowStock} />}
-        renderItem={(item) => <StockRow item={item} />}
-        empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
-        onClearFilters={isFiltered && onClearFilters}
-      />
-
+      <Column flex>
+        <PagedList
+          query={query}
+          layout="rows"
+          header={!isFiltered && summary && <StockListHeader summary={summary} onShowLowStock={onShowLowStock} />}
+          renderItem={(item) => <StockRow item={item} />}
+          empty={{ icon: 'warehouse', title: t('stock.emptyTitle') }}
+          onClearFilters={isFiltered && onClearFilters}
+        />
+      </Column>
       <StockActionBar />
     </>
   );

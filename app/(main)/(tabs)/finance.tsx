@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { type Shortcut, ShortcutGrid } from '@/components/common/ShortcutGrid';
 import { RoleGate } from '@/components/common/StateViews';
+import { Text } from '@/components/common/Text';
 import { AgeingChart } from '@/components/finance/AgeingChart';
 import { FinanceSummaryCard } from '@/components/finance/FinanceSummaryCard';
 import { NewEntryMenu } from '@/components/finance/NewEntryMenu';
@@ -66,7 +68,11 @@ function FinanceOverview() {
             <CardLink label={t('finance.daysOverdue')} onPress={() => router.push('/finance/reports/ageing')} />
           }
         >
-          <AgeingChart buckets={query.data.buckets} />
+          {Big(query.data.receivableAmount).gt(0) ? (
+            <AgeingChart buckets={query.data.buckets} />
+          ) : (
+            <Text variant="secondary">{t('ledger.receivable.emptyTitle')}</Text>
+          )}
         </Card>
       )}
       <ListCard>

@@ -10,6 +10,7 @@ import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { MetricRow } from '@/components/common/Metrics';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { Column } from '@/components/common/Stack';
 import { RoleGate } from '@/components/common/StateViews';
 import { CashBookRow } from '@/components/finance/CashBookRow';
 import { ColumnLabels } from '@/components/finance/ColumnLabels';
@@ -71,40 +72,40 @@ function CashBook() {
         </>
       }
     >
-      <ListWithPending
-        pendingFilter={{ operations: ['createLedgerEntry'], where: { kind: ['cash_in', 'cash_out'] } }}
-        query={query}
-        layout="rows"
-        header={balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
-        renderItem={(payment) => <CashBookRow payment={payment} />}
-        onClearFilters={(search.term !== '' || category !== null) && clearFilters}
-        empty={{
-          icon: 'book-open-outline',
-          title: t('cashBook.emptyTitle', { currency }),
-          message: t('cashBook.emptyMessage'),
-          action: {
-            label: t('cashBook.addOpeningBalance'),
-            onPress: () => openPaymentForm('kind=cash_in&category=opening_balance'),
-          },
-        }}
-      />
-      {query.data && (
-        <BottomBar>
-          <Button
-            flex
-            variant="outline"
-            icon="cash-minus"
-            label={t('ledger.kinds.cash_out')}
-            onPress={() => openPaymentForm('kind=cash_out')}
-          />
-          <Button
-            flex
-            icon="cash-plus"
-            label={t('ledger.kinds.cash_in')}
-            onPress={() => openPaymentForm('kind=cash_in')}
-          />
-        </BottomBar>
-      )}
+      <Column flex>
+        <ListWithPending
+          pendingFilter={{ operations: ['createLedgerEntry'], where: { kind: ['cash_in', 'cash_out'] } }}
+          query={query}
+          layout="rows"
+          header={balance && query.data?.length !== 0 && <CashBookHeader balance={balance} />}
+          renderItem={(payment) => <CashBookRow payment={payment} />}
+          onClearFilters={(search.term !== '' || category !== null) && clearFilters}
+          empty={{
+            icon: 'book-open-outline',
+            title: t('cashBook.emptyTitle', { currency }),
+            message: t('cashBook.emptyMessage'),
+            action: {
+              label: t('cashBook.addOpeningBalance'),
+              onPress: () => openPaymentForm('kind=cash_in&category=opening_balance'),
+            },
+          }}
+        />
+      </Column>
+      <BottomBar>
+        <Button
+          flex
+          variant="outline"
+          icon="cash-minus"
+          label={t('ledger.kinds.cash_out')}
+          onPress={() => openPaymentForm('kind=cash_out')}
+        />
+        <Button
+          flex
+          icon="cash-plus"
+          label={t('ledger.kinds.cash_in')}
+          onPress={() => openPaymentForm('kind=cash_in')}
+        />
+      </BottomBar>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/components/common/Card';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { Column } from '@/components/common/Stack';
 import { MovementRow } from '@/components/stock/MovementRow';
 import { MovementSheet } from '@/components/stock/MovementSheet';
 import { StockActionBar } from '@/components/stock/StockActionBar';
@@ -24,26 +25,27 @@ export default function StockItemScreen() {
       <QueryView query={itemQuery}>
         {(item) => (
           <>
-            <ListWithPending
-              pendingFilter={{ operations: ['receiveStock', 'returnStock'], referencedId: id }}
-              query={movementsQuery}
-              layout="rows"
-              header={
-                <>
-                  <StockOverview item={item} />
-                  <SectionLabel label={t('stock.movements')} />
-                </>
-              }
-              renderItem={(movement) => (
-                <MovementRow movement={movement} onPress={() => setSelectedMovement(movement)} />
-              )}
-              empty={{
-                icon: 'swap-vertical',
-                title: t('stock.noMovementsTitle'),
-                message: t('stock.noMovementsMessage'),
-              }}
-            />
-
+            <Column flex>
+              <ListWithPending
+                pendingFilter={{ operations: ['receiveStock', 'returnStock'], referencedId: id }}
+                query={movementsQuery}
+                layout="rows"
+                header={
+                  <>
+                    <StockOverview item={item} />
+                    <SectionLabel label={t('stock.movements')} />
+                  </>
+                }
+                renderItem={(movement) => (
+                  <MovementRow movement={movement} onPress={() => setSelectedMovement(movement)} />
+                )}
+                empty={{
+                  icon: 'swap-vertical',
+                  title: t('stock.noMovementsTitle'),
+                  message: t('stock.noMovementsMessage'),
+                }}
+              />
+            </Column>
             <StockActionBar materialId={id} />
           </>
         )}

@@ -35,7 +35,7 @@ export const suggestions = {
   createPo: 'Create PO',
 
   chooseSupplier: 'Who supplies {{name}}?',
-  sameSupplier: 'The same supplier for all {{count}} materials',
+  sameSupplier: 'Same supplier for these {{count}} materials',
   created_one: 'Draft {{poNo}} created',
   created_other: '{{count}} drafts created',
 };

@@ -37,6 +37,10 @@ export default function AgeingReportScreen() {
           icon: 'chart-bar',
           title: t('ledger.receivable.emptyTitle'),
           message: t('ledger.receivable.emptyMessage'),
+          action: {
+            label: t('ledger.receivable.add'),
+            onPress: () => router.push('/finance/entries/new?kind=receivable'),
+          },
         }}
         renderItem={(row) => (
           <AmountRow

@@ -8,7 +8,7 @@ import { HeadlineFigure } from '@/components/common/HeadlineFigure';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { EmptyListView } from '@/components/common/StateViews';
+import { EmptyListView, RoleGate } from '@/components/common/StateViews';
 import { MonthRangeStepper } from '@/components/finance/MonthRangeStepper';
 import { formatShortPeriod } from '@/components/finance/short-period';
 import { TableRow } from '@/components/finance/TableRow';
@@ -21,6 +21,15 @@ import { getPeriod } from '@/lib/periods';
 import { exportSalesByMonth, type SalesByMonthReport, type SalesMonth } from '@/services/generated';
 
 export default function SalesByMonthScreen() {
+  const { t } = useTranslation();
+  return (
+    <RoleGate roles={['finance']} title={t('reports.sales')}>
+      <SalesByMonth />
+    </RoleGate>
+  );
+}
+
+function SalesByMonth() {
   const { t } = useTranslation();
   const [endPeriod, setEndPeriod] = useState(getPeriod(useToday()));
   const query = useSalesByMonthReport(endPeriod);
