@@ -11,7 +11,7 @@ from seamport.core.pagination import Page, match_search, paginate
 from seamport.core.records import get_record, get_records, select_records
 from seamport.core.rows import fetch_rows
 from seamport.ledger.models import LedgerEntry
-from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
+from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.payroll.schemas import (
     PayrollAction,
     PayrollLine,
@@ -21,6 +21,7 @@ from seamport.payroll.schemas import (
     PayrollRunRead,
     PayrollRunRow,
 )
+from seamport.payroll.wages import build_wage_column
 from seamport.production.models import ProductionRecord
 from seamport.sales_orders.models import SalesOrder
 
@@ -46,7 +47,7 @@ def build_run_read(session: Session, actor: Actor, run: PayrollRun) -> PayrollRu
     payment = session.exec(select_records(actor, LedgerEntry).filter_by(payroll_run_id=run.id, voided_at=None)).first()
     return PayrollRunRead.from_row(
         run,
-        lines=_list_lines(session, run),
+        lines=_list_lines(session, actor, run),
         payment_id=payment.id if payment else None,
         allowed_actions=ALLOWED_ACTIONS[run.status],
     )
@@ -56,12 +57,11 @@ def list_run_records(session: Session, actor: Actor, run_id: UUID, query: Payrol
     run = get_record(session, actor, PayrollRun, run_id)
     statement = (
         select_records(actor, ProductionRecord)
-        .join(PayrollItem, col(PayrollItem.production_record_id) == ProductionRecord.id)
         .join(SalesOrder, col(SalesOrder.id) == ProductionRecord.order_id)
-        .where(PayrollItem.run_id == run.id, match_search(query.search, col(SalesOrder.order_no)))
+        .where(ProductionRecord.payroll_run_id == run.id, match_search(query.search, col(SalesOrder.order_no)))
     )
     if query.worker_id:
-        statement = statement.where(PayrollItem.worker_id == query.worker_id)
+        statement = statement.where(ProductionRecord.worker_id == query.worker_id)
     records, next_cursor = paginate(session, statement, query, (col(ProductionRecord.date), col(ProductionRecord.id)))
     orders = get_records(session, actor, SalesOrder, (record.order_id for record in records))
     items = [
@@ -75,20 +75,20 @@ def list_run_records(session: Session, actor: Actor, run_id: UUID, query: Payrol
     return Page(items=items, next_cursor=next_cursor)
 
 
-def _list_lines(session: Session, run: PayrollRun) -> list[PayrollLine]:
+def _list_lines(session: Session, actor: Actor, run: PayrollRun) -> list[PayrollLine]:
     statement: Select[Any] = (
         select(
             col(Worker.id).label("worker_id"),
             col(Worker.name).label("worker_name"),
             col(Workshop.name).label("workshop_name"),
             func.count().label("record_count"),
-            func.sum(PayrollItem.pieces).label("pieces"),
-            func.sum(PayrollItem.amount).label("amount"),
+            func.sum(ProductionRecord.qty).label("pieces"),
+            func.sum(build_wage_column(actor.base_currency)).label("amount"),
         )
-        .select_from(PayrollItem)
-        .join(Worker, col(Worker.id) == PayrollItem.worker_id)
+        .select_from(ProductionRecord)
+        .join(Worker, col(Worker.id) == ProductionRecord.worker_id)
         .join(Workshop, col(Workshop.id) == Worker.workshop_id)
-        .where(col(PayrollItem.run_id) == run.id)
+        .where(col(ProductionRecord.payroll_run_id) == run.id)
         .group_by(col(Worker.id), col(Workshop.name))
         .order_by(col(Workshop.name), col(Worker.name), col(Worker.id))
     )

@@ -1,11 +1,10 @@
 """Creating, approving and paying payroll runs."""
 
 import datetime as dt
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, literal, select
-from sqlmodel import Session, col, delete, func, insert
+from sqlalchemy import select
+from sqlmodel import Session, col, func, update
 
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
@@ -16,7 +15,7 @@ from seamport.core.records import acquire_advisory_lock, find_replayed_record, g
 from seamport.core.rows import fetch_rows
 from seamport.core.transitions import validate_transition
 from seamport.ledger.postings import post_payroll_payment
-from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
+from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.payroll.schemas import PayrollRunCreate
 from seamport.payroll.wages import build_wage_column
 from seamport.production.models import ProductionRecord
@@ -46,7 +45,7 @@ def recompute_run(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
 def delete_run(session: Session, actor: Actor, run_id: UUID) -> None:
     """Delete a draft, which releases its records to the next run."""
     run = _lock_draft(session, actor, run_id)
-    _release_records(session, run)
+    session.exec(update(ProductionRecord).filter_by(payroll_run_id=run.id).values(payroll_run_id=None))
     session.delete(run)
 
 
@@ -79,43 +78,33 @@ def _lock_draft(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
     return run
 
 
-def _release_records(session: Session, run: PayrollRun) -> None:
-    session.exec(delete(PayrollItem).where(col(PayrollItem.run_id) == run.id))
+def _release_voided_records(session: Session, run: PayrollRun) -> None:
+    is_held = col(ProductionRecord.payroll_run_id) == run.id
+    # The lock makes a concurrent void wait, and then see whether this run was approved.
+    fetch_rows(session, select(col(ProductionRecord.id)).where(is_held).with_for_update(read=True))
+    is_voided = col(ProductionRecord.voided_at).is_not(None)
+    session.exec(update(ProductionRecord).where(is_held, is_voided).values(payroll_run_id=None))
 
 
 def _collect_records(session: Session, actor: Actor, run: PayrollRun) -> None:
     """Make `run` hold every output record up to the end of its period that no other run holds."""
     acquire_advisory_lock(session, f"payroll:{actor.company_id}")
-    _release_records(session, run)
+    _release_voided_records(session, run)
     _, last_day = get_period_range(run.period)
-    is_held = select(PayrollItem).where(col(PayrollItem.production_record_id) == ProductionRecord.id).exists()
-    item_columns: dict[str, SQLColumnExpression[Any]] = {
-        "id": func.gen_random_uuid(),
-        "company_id": col(ProductionRecord.company_id),
-        "run_id": literal(run.id),
-        "production_record_id": col(ProductionRecord.id),
-        "worker_id": col(ProductionRecord.worker_id),
-        "pieces": col(ProductionRecord.qty),
-        "amount": build_wage_column(actor.base_currency),
-    }
-    # The share lock makes a concurrent void wait, and then see whether this run was approved.
-    records = (
-        select(*item_columns.values())
-        .where(col(ProductionRecord.company_id) == actor.company_id, col(ProductionRecord.date) <= last_day, ~is_held)
-        .where(col(ProductionRecord.worker_id).is_not(None), col(ProductionRecord.voided_at).is_(None))
-        .with_for_update(read=True)
+    session.exec(
+        update(ProductionRecord)
+        .filter_by(company_id=actor.company_id, payroll_run_id=None, voided_at=None)
+        .where(col(ProductionRecord.worker_id).is_not(None), col(ProductionRecord.date) <= last_day)
+        .values(payroll_run_id=run.id)
     )
-    session.exec(insert(PayrollItem).from_select(list(item_columns), records))
     _update_totals(session, actor, run)
 
 
 def _update_totals(session: Session, actor: Actor, run: PayrollRun) -> None:
     totals = select(
-        func.count(col(PayrollItem.worker_id).distinct()),
-        func.coalesce(func.sum(PayrollItem.pieces), 0),
-        func.coalesce(func.sum(PayrollItem.amount), ZERO),
-    )
-    [(run.worker_count, run.total_pieces, amount)] = fetch_rows(
-        session, totals.where(col(PayrollItem.run_id) == run.id)
-    )
+        func.count(col(ProductionRecord.worker_id).distinct()),
+        func.coalesce(func.sum(ProductionRecord.qty), 0),
+        func.coalesce(func.sum(build_wage_column(actor.base_currency)), ZERO),
+    ).where(col(ProductionRecord.payroll_run_id) == run.id)
+    [(run.worker_count, run.total_pieces, amount)] = fetch_rows(session, totals)
     run.total_amount = round_amount(amount, actor.base_currency)

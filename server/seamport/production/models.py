@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from seamport.core.models import VoidableRecord
@@ -20,6 +20,20 @@ class ProductionRecord(VoidableRecord, table=True):
         # Progress and labour cost are summed from this index alone.
         Index(None, "order_id", "process", postgresql_include=["company_id", "qty", "piece_rate", "date", "voided_at"]),
         Index(None, "company_id", "date", "created_at", "id"),
+        Index(
+            "ix_production_records_held",
+            "payroll_run_id",
+            "date",
+            "id",
+            postgresql_where=text("payroll_run_id IS NOT NULL"),
+        ),
+        # What the next payroll run collects.
+        Index(
+            "ix_production_records_unheld",
+            "company_id",
+            "date",
+            postgresql_where=text("payroll_run_id IS NULL AND worker_id IS NOT NULL AND voided_at IS NULL"),
+        ),
     )
 
     order_id: UUID = Field(foreign_key="sales_orders.id")
@@ -30,3 +44,5 @@ class ProductionRecord(VoidableRecord, table=True):
     date: dt.date
     # The worker's rate at entry; zero for an outside factory and for output without a worker.
     piece_rate: Decimal
+    # The run that holds the record. Once that run is no longer a draft, the record cannot be voided.
+    payroll_run_id: UUID | None = Field(default=None, foreign_key="payroll_runs.id")

@@ -13,7 +13,7 @@ from seamport.core.dates import resolve_posting_date
 from seamport.core.decimals import ZERO
 from seamport.core.errors import ConflictError, RuleError
 from seamport.core.records import find_replayed_record, get_record, insert_record, mark_voided
-from seamport.payroll.models import PayrollItem, PayrollRun, PayrollStatus
+from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.production.models import ProductionRecord
 from seamport.production.progress import get_process_outputs, get_process_qty
 from seamport.production.schemas import ProductionRecordCreate
@@ -72,9 +72,9 @@ def _validate_within_tolerance(
 
 def find_records_in_approved_payroll(session: Session, record_ids: Collection[UUID]) -> set[UUID]:
     statement = (
-        select(PayrollItem.production_record_id)
+        select(ProductionRecord.id)
         .join(PayrollRun)
-        .where(col(PayrollItem.production_record_id).in_(record_ids), PayrollRun.status != PayrollStatus.DRAFT)
+        .where(col(ProductionRecord.id).in_(record_ids), PayrollRun.status != PayrollStatus.DRAFT)
     )
     return set(session.exec(statement))
 
