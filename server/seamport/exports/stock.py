@@ -14,7 +14,7 @@ from seamport.exports.tables import (
     validate_row_count,
 )
 from seamport.inventory.schemas import StockItemRead, StockQuery
-from seamport.inventory.stock_reads import list_stock
+from seamport.inventory.stock_reads import count_stock_items, list_stock
 from seamport.reports.schemas import StockValueRow
 from seamport.reports.stock_value import build_stock_value_report
 
@@ -23,15 +23,17 @@ KIND_NAMES = {MaterialKind.FABRIC: ("Fabric", "面料"), MaterialKind.TRIM: ("Tr
 
 
 def build_stock_table(session: Session, actor: Actor, query: StockQuery) -> ExportTable:
+    validate_row_count(count_stock_items(session, actor, query), MAX_MATERIALS)
     columns = [
         *_build_columns(actor.base_currency),
         SheetColumn("On order", "在途", CellFormat.NUMBER),
         SheetColumn("Safety stock", "安全库存", CellFormat.NUMBER),
     ]
-    rows: list[list[SheetValue]] = []
-    for items in iterate_pages(partial(list_stock, session, actor), query):
-        rows += [[*_build_cells(item, actor.language), item.on_order, item.safety_stock] for item in items]
-        validate_row_count(len(rows), MAX_MATERIALS)
+    rows = (
+        [*_build_cells(item, actor.language), item.on_order, item.safety_stock]
+        for items in iterate_pages(partial(list_stock, session, actor), query)
+        for item in items
+    )
     return ExportTable(columns, rows)
 
 

@@ -60,14 +60,15 @@ SELECT_STOCK_ITEMS: Select[Any] = (
 
 
 def list_stock(session: Session, actor: Actor, query: StockQuery) -> Page[StockItemRead]:
-    statement = SELECT_STOCK_ITEMS.where(
-        IS_LOW_STOCK if query.low_stock else IS_LISTED,
-        match_search(query.search, col(Material.code), col(Material.name)),
-    )
-    if query.kind:
-        statement = statement.where(col(Material.kind) == query.kind)
+    statement = _select_stock_items(query)
     rows, next_cursor = paginate_rows(session, actor, statement, query, (col(Material.code), col(Material.id)))
     return Page(items=[StockItemRead.from_row(row) for row in rows], next_cursor=next_cursor)
+
+
+def count_stock_items(session: Session, actor: Actor, query: StockQuery) -> int:
+    statement = select(func.count()).select_from(_select_stock_items(query).subquery())
+    [(item_count,)] = fetch_rows(session, statement, company_id=actor.company_id)
+    return int(item_count)
 
 
 def get_stock_summary(session: Session, actor: Actor) -> StockSummary:
@@ -113,6 +114,14 @@ def get_order_stock(session: Session, actor: Actor, order_id: UUID) -> OrderStoc
 
     reference = get_order_references(session, actor, [order.id])[order.id]
     return OrderStockRead(order=reference, lines=[build_line(material_id) for material_id in material_ids])
+
+
+def _select_stock_items(query: StockQuery) -> Select[Any]:
+    statement = SELECT_STOCK_ITEMS.where(
+        IS_LOW_STOCK if query.low_stock else IS_LISTED,
+        match_search(query.search, col(Material.code), col(Material.name)),
+    )
+    return statement.where(col(Material.kind) == query.kind) if query.kind else statement
 
 
 def _build_usage(required_qty: Decimal, issued_qty: Decimal) -> dict[str, Decimal]:
