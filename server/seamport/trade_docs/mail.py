@@ -31,15 +31,15 @@ ENCODED_WORD_PREFIX = "=?"
 TITLES = {TradeDocType.INVOICE: "Commercial invoice", TradeDocType.PACKING_LIST: "Packing list"}
 
 
-def reject_header_syntax(value: object) -> object:
-    """Reject what could add a header. It runs before address parsing, which would strip a line break."""
-    if isinstance(value, str) and any(text in value for text in ("\r", "\n", ENCODED_WORD_PREFIX)):
-        raise PydanticCustomError("value_error", "recipient must not contain a line break or an encoded word")
+def reject_line_break(value: object) -> object:
+    """A line break could add a header. This runs before address parsing, which would strip a line break."""
+    if isinstance(value, str) and ("\r" in value or "\n" in value):
+        raise PydanticCustomError("value_error", "recipient must not contain a line break")
     return value
 
 
 class TradeDocEmailRequest(Schema):
-    recipient: Annotated[Email, BeforeValidator(reject_header_syntax)]
+    recipient: Annotated[Email, BeforeValidator(reject_line_break)]
     file: UploadFile
     message: LongText = ""
 
