@@ -1,26 +1,28 @@
 from tests.base_data.factories import create_material, create_supplier
-from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order
+from tests.ledger.factories import create_entry
+from tests.purchasing.factories import build_purchase_line, create_order_needing, create_placed_purchase_order
 from tests.sales_orders.factories import create_confirmed_order
-from tests.samples.factories import build_bom_line, create_sample
-from tests.support.api import generate_id, get_date
+from tests.support.api import get_date
 
 LEAD_TIME_DAYS = 82
 
 
+def build_schedule(age_days):
+    """Return the dates of an order with the template's full lead time, dated `age_days` ago."""
+    return {"orderDate": get_date(-age_days), "shipDate": get_date(LEAD_TIME_DAYS - age_days)}
+
+
 def create_scheduled_order(company, *, age_days=0, **overrides):
-    """Confirm an order with the template's full lead time, dated `age_days` ago."""
-    dates = {"orderDate": get_date(-age_days), "shipDate": get_date(LEAD_TIME_DAYS - age_days)}
-    return create_confirmed_order(company, **{**dates, **overrides})
+    return create_confirmed_order(company, **{**build_schedule(age_days), **overrides})
 
 
 def create_fabric(company, **overrides):
     return create_material(company, **{"supplierId": create_supplier(company)["id"], **overrides})
 
 
-def create_order_needing(company, material, **overrides):
+def create_scheduled_order_needing(company, material, *, age_days=0, **overrides):
     """Confirm an order of 1,000 pieces that needs 1,200 of `material`, or 1,260 with wastage."""
-    sample = create_sample(company, bom=[build_bom_line(material)])
-    return create_scheduled_order(company, sampleId=sample["id"], **overrides)
+    return create_order_needing(company, material, **{**build_schedule(age_days), **overrides})
 
 
 def get_tracking(company, order):
@@ -84,11 +86,4 @@ def place_purchase(company, order, material, qty="1260", **overrides):
 
 
 def receive_payment(company, order, amount, **overrides):
-    payment = {"kind": "cash_in", "currency": "CNY", "partyId": order["customerId"], "orderId": order["id"]}
-    return company.admin.post("/ledger-entries", {**payment, "amount": amount, **overrides})
-
-
-def register_credit(company, order, **overrides):
-    credit = {"lcNo": generate_id(), "orderId": order["id"], "amount": "10000", "currency": "CNY"}
-    dates = {"latestShipDate": order["shipDate"], "expiry": get_date(200)}
-    return company.admin.post("/letters-of-credit", {**credit, **dates, **overrides})
+    return create_entry(company, "cash_in", amount, partyId=order["customerId"], orderId=order["id"], **overrides)

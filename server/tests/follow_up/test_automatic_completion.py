@@ -5,18 +5,18 @@ import pytest
 from tests.base_data.factories import create_material
 from tests.follow_up.factories import (
     create_fabric,
-    create_order_needing,
     create_scheduled_order,
+    create_scheduled_order_needing,
     get_milestone,
     get_milestones,
     get_status,
     place_purchase,
     receive_payment,
-    register_credit,
     run_action,
 )
 from tests.inventory.factories import issue_stock, receive_stock, reverse_movement
 from tests.ledger.factories import create_deposit, void_entry
+from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.production.factories import build_output, record_output, void_output
 from tests.purchasing.factories import build_purchase_line, create_purchase_order, receive_purchase_order
 from tests.sales_orders.factories import (
@@ -52,13 +52,13 @@ def test_receipt_completes_the_deposit_step_on_its_date(company):
 def test_letter_of_credit_completes_the_deposit_step(company):
     order = create_scheduled_order(company, paymentMethod="lc")
 
-    register_credit(company, order)
+    create_letter_of_credit(company, order)
 
     assert get_status(company, order, "deposit_received") == "completed"
 
 
 def test_placed_purchase_order_completes_materials_ordered_only(company, fabric):
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     place_purchase(company, order, fabric)
 
@@ -67,7 +67,7 @@ def test_placed_purchase_order_completes_materials_ordered_only(company, fabric)
 
 
 def test_draft_purchase_order_leaves_materials_ordered_open(company, fabric):
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     create_purchase_order(company, orderIds=[order["id"]], lines=[build_purchase_line(fabric, "1260")])
 
@@ -75,7 +75,7 @@ def test_draft_purchase_order_leaves_materials_ordered_open(company, fabric):
 
 
 def test_receiving_3760_against_3600_plus_wastage_completes_fabric_received(company, fabric):
-    order = create_order_needing(company, fabric, lines=[build_line(qty=3000)])
+    order = create_scheduled_order_needing(company, fabric, lines=[build_line(qty=3000)])
 
     receive_purchase_order(company, place_purchase(company, order, fabric, "3780"), "3760")
 
@@ -83,7 +83,7 @@ def test_receiving_3760_against_3600_plus_wastage_completes_fabric_received(comp
 
 
 def test_receiving_less_than_the_requirement_leaves_fabric_received_open(company, fabric):
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     receive_purchase_order(company, place_purchase(company, order, fabric), "1199")
 
@@ -91,7 +91,7 @@ def test_receiving_less_than_the_requirement_leaves_fabric_received_open(company
 
 
 def test_backdated_receipt_completes_fabric_received_on_its_date(company, fabric):
-    order = create_order_needing(company, fabric, age_days=40)
+    order = create_scheduled_order_needing(company, fabric, age_days=40)
 
     receive_stock(company, fabric, "1200", date=get_date(-6))
 
@@ -101,13 +101,13 @@ def test_backdated_receipt_completes_fabric_received_on_its_date(company, fabric
 def test_stock_on_hand_completes_both_fabric_steps_at_confirmation(company, fabric):
     receive_stock(company, fabric, "1200")
 
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     assert not {"materials_ordered", "fabric_received"} & set(list_open_codes(company, order))
 
 
 def test_fabric_received_stays_completed_when_the_fabric_is_issued(company, fabric):
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
     receive_stock(company, fabric, "1200")
 
     issue_stock(company, fabric, "1200", order)
@@ -117,8 +117,8 @@ def test_fabric_received_stays_completed_when_the_fabric_is_issued(company, fabr
 
 def test_issue_completes_fabric_received_for_an_order_that_had_no_priority(company, fabric):
     receive_stock(company, fabric, "1200")
-    create_order_needing(company, fabric)
-    second_order = create_order_needing(company, fabric)
+    create_scheduled_order_needing(company, fabric)
+    second_order = create_scheduled_order_needing(company, fabric)
 
     issue_stock(company, fabric, "1200", second_order)
 
@@ -136,16 +136,19 @@ def test_issue_to_a_draft_order_succeeds_without_milestones(company, fabric):
 
 def test_purchase_for_another_order_does_not_reopen_fabric_received(company, fabric):
     receive_stock(company, fabric, "1200")
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
-    place_purchase(company, create_order_needing(company, fabric), fabric)
+    place_purchase(company, create_scheduled_order_needing(company, fabric), fabric)
 
     assert get_status(company, order, "fabric_received") == "completed"
 
 
 def test_cancelling_an_order_passes_its_stock_to_the_next_order(company, fabric):
     receive_stock(company, fabric, "1200")
-    first_order, second_order = create_order_needing(company, fabric), create_order_needing(company, fabric)
+    first_order, second_order = (
+        create_scheduled_order_needing(company, fabric),
+        create_scheduled_order_needing(company, fabric),
+    )
     assert get_status(company, second_order, "fabric_received") == "open"
 
     cancel_order(company, first_order)
@@ -155,7 +158,7 @@ def test_cancelling_an_order_passes_its_stock_to_the_next_order(company, fabric)
 
 def test_material_steps_are_manual_without_fabric_in_the_bom(company):
     trim = create_material(company, kind="trim")
-    order = create_order_needing(company, trim)
+    order = create_scheduled_order_needing(company, trim)
 
     receive_stock(company, trim, "2000")
 
@@ -164,7 +167,7 @@ def test_material_steps_are_manual_without_fabric_in_the_bom(company):
 
 def test_amendment_reopens_fabric_received_when_stock_no_longer_covers_it(company, fabric):
     receive_stock(company, fabric, "1200")
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     amend_order(company, order, lines=[build_line(qty=1100)])
 
@@ -173,7 +176,7 @@ def test_amendment_reopens_fabric_received_when_stock_no_longer_covers_it(compan
 
 def test_bom_edit_reopens_fabric_received_when_stock_no_longer_covers_it(company, fabric):
     receive_stock(company, fabric, "1200")
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     update_order(company, order, bom=[build_bom_line(fabric, usagePerPiece="1.3")])
 
@@ -181,7 +184,7 @@ def test_bom_edit_reopens_fabric_received_when_stock_no_longer_covers_it(company
 
 
 def test_reversing_the_receipt_reopens_fabric_received(company, fabric):
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     reverse_movement(company, receive_stock(company, fabric, "1200"))
 

@@ -79,8 +79,3 @@ def create_supplied_material(company, **overrides):
     """Return a material with a default supplier and a purchase price of CNY 10."""
     supplier_id = overrides.pop("supplierId", None) or create_supplier(company)["id"]
     return create_material(company, **{"supplierId": supplier_id, "purchasePrice": "10", **overrides})
-
-
-def get_milestone(company, order, code):
-    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
-    return next(milestone for milestone in milestones if milestone["code"] == code)

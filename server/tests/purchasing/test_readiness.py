@@ -1,13 +1,13 @@
 import pytest
 
 from tests.base_data.factories import create_material, create_supplier
+from tests.follow_up.factories import get_milestone
 from tests.inventory.factories import create_stocked_material, issue_stock
 from tests.purchasing.factories import (
     build_purchase_line,
     create_order_needing,
     create_placed_purchase_order,
     create_purchase_order,
-    get_milestone,
     receive_purchase_order,
     reverse_latest_receipt,
 )

@@ -1,12 +1,12 @@
 from decimal import Decimal
 
 from tests.base_data.factories import create_material, create_supplier
+from tests.follow_up.factories import get_milestone
 from tests.inventory.factories import receive_stock
 from tests.purchasing.factories import (
     create_order_needing,
     create_purchase_order,
     create_supplied_material,
-    get_milestone,
     get_suggested_qty,
     purchase_all_suggestions,
 )

@@ -1,9 +1,9 @@
-from tests.follow_up.factories import create_fabric, create_order_needing
+from tests.follow_up.factories import create_fabric, create_scheduled_order_needing
 from tests.support.route_case import ALL_ROLES, RouteCase, RouteRequest, build_list_request, build_record_request
 
 
 def create_order_with_bom(company):
-    return create_order_needing(company, create_fabric(company))
+    return create_scheduled_order_needing(company, create_fabric(company))
 
 
 def build_order_list(company):

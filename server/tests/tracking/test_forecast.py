@@ -5,8 +5,8 @@ from tests.follow_up.factories import (
     build_custom_milestone,
     complete_due_milestones,
     create_fabric,
-    create_order_needing,
     create_scheduled_order,
+    create_scheduled_order_needing,
     get_tracking,
     place_purchase,
     reschedule_milestone,
@@ -105,7 +105,7 @@ def test_custom_step_slips_the_forecast_only_if_critical(company, is_critical, e
 
 def test_later_expected_date_of_a_fabric_purchase_delays_the_forecast_and_is_named(company):
     fabric = create_fabric(company)
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     purchase_order = place_purchase(company, order, fabric, expectedDate=get_date(FABRIC_DAY + 5))
 
@@ -115,7 +115,7 @@ def test_later_expected_date_of_a_fabric_purchase_delays_the_forecast_and_is_nam
 
 def test_expected_date_of_a_trim_purchase_does_not_delay_the_forecast(company):
     trim = create_material(company, kind="trim")
-    order = create_order_needing(company, trim)
+    order = create_scheduled_order_needing(company, trim)
 
     place_purchase(company, order, trim, expectedDate=get_date(FABRIC_DAY + 5))
 
@@ -124,7 +124,7 @@ def test_expected_date_of_a_trim_purchase_does_not_delay_the_forecast(company):
 
 def test_expected_date_stops_counting_once_the_fabric_is_in_house(company):
     fabric = create_fabric(company)
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
     place_purchase(company, order, fabric, expectedDate=get_date(FABRIC_DAY + 5))
 
     receive_stock(company, fabric, "1200")

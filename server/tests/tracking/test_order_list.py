@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import event
 
 from tests.base_data.factories import create_customer
-from tests.follow_up.factories import create_fabric, create_order_needing, create_scheduled_order
+from tests.follow_up.factories import create_fabric, create_scheduled_order, create_scheduled_order_needing
 from tests.production.factories import record_output
 from tests.sales_orders.factories import build_line, cancel_order, create_confirmed_order, create_order
 from tests.samples.factories import create_sample
@@ -99,7 +99,7 @@ def test_totals_cover_every_page(company):
 
 def test_query_count_does_not_grow_with_the_page(app, company):
     for _ in range(4):
-        create_order_needing(company, create_fabric(company))
+        create_scheduled_order_needing(company, create_fabric(company))
 
     def count_queries(limit):
         statements = []

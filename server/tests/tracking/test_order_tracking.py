@@ -3,8 +3,8 @@ import pytest
 from tests.base_data.factories import create_material
 from tests.follow_up.factories import (
     create_fabric,
-    create_order_needing,
     create_scheduled_order,
+    create_scheduled_order_needing,
     get_tracking,
     place_purchase,
     receive_payment,
@@ -17,7 +17,7 @@ from tests.shipments.factories import create_shipment, void_shipment
 
 def test_materials_show_the_shortage_and_the_linked_purchase_orders(company):
     fabric = create_fabric(company)
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
     purchase_order = place_purchase(company, order, fabric, "1000")
 
     tracking = get_tracking(company, order)

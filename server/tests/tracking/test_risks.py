@@ -9,19 +9,19 @@ from tests.follow_up.factories import (
     build_template,
     complete_due_milestones,
     create_fabric,
-    create_order_needing,
     create_scheduled_order,
+    create_scheduled_order_needing,
     get_milestones,
     get_risk_codes,
     get_tracking,
     place_purchase,
     put_template,
     receive_payment,
-    register_credit,
     reschedule_milestone,
     run_action,
 )
 from tests.inventory.factories import issue_stock, receive_stock
+from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.production.factories import record_output
 from tests.purchasing.factories import build_purchase_line, create_purchase_order, receive_purchase_order
 from tests.sales_orders.factories import build_line, cancel_order
@@ -35,7 +35,7 @@ SEWING_DAY = 48
 
 
 def create_order_on_schedule(company, material, age_days):
-    order = create_order_needing(company, material, age_days=age_days)
+    order = create_scheduled_order_needing(company, material, age_days=age_days)
     complete_due_milestones(company, order)
     return order
 
@@ -52,7 +52,7 @@ def test_late_forecast_names_the_step(company):
 def test_forecast_after_the_latest_ship_date_of_the_credit_is_a_risk(company, latest_ship_day, expected_codes):
     order = create_scheduled_order(company, paymentMethod="lc")
 
-    register_credit(company, order, latestShipDate=get_date(latest_ship_day))
+    create_letter_of_credit(company, order, latestShipDate=get_date(latest_ship_day))
 
     assert get_risk_codes(company, order) == expected_codes
 
@@ -104,7 +104,7 @@ def test_shortage_is_reported_when_the_template_has_no_materials_step(company):
 @pytest.mark.parametrize(("expected_day", "expected_codes"), [(-1, ["purchase_order_overdue"]), (0, [])])
 def test_linked_purchase_order_is_a_risk_after_its_expected_date(company, expected_day, expected_codes):
     fabric = create_fabric(company)
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     place_purchase(company, order, fabric, expectedDate=get_date(expected_day))
 
@@ -113,7 +113,7 @@ def test_linked_purchase_order_is_a_risk_after_its_expected_date(company, expect
 
 def test_draft_purchase_order_is_never_overdue(company):
     fabric = create_fabric(company)
-    order = create_order_needing(company, fabric)
+    order = create_scheduled_order_needing(company, fabric)
 
     lines = [build_purchase_line(fabric)]
     create_purchase_order(company, orderIds=[order["id"]], lines=lines, expectedDate=get_date(-1))
