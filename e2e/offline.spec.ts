@@ -1,25 +1,7 @@
 import type { App } from './support/app';
 import { SERVER_URL } from './support/environment';
+import { waitForOfflineCopies } from './support/offline';
 import { expect, test } from './support/test';
-
-const OFFLINE_QUERY_NAMES = [
-  '"users"',
-  '"parties"',
-  '"samples"',
-  '"sales_orders"',
-  '"workshops"',
-  '"workers"',
-  'listSizes',
-  'listColours',
-];
-
-/** The copies are stored once the live socket is open, so the app is then ready to go offline or receive a push. */
-async function waitForOfflineCopies({ page }: App) {
-  await page.waitForFunction(
-    (names) => names.every((name) => Object.keys(localStorage).some((key) => key.includes(name))),
-    OFFLINE_QUERY_NAMES,
-  );
-}
 
 async function saveTask(app: App, title: string, assigneeName?: string) {
   await app.tapButton('New task');
@@ -66,6 +48,20 @@ test('a task whose response is lost is stored once', async ({ app, company }) =>
 
   await expect.poll(() => postCount).toBe(2);
   await expect(app.getText(/waiting to sync/)).toHaveCount(0);
+  expect((await company.admin.get('/tasks')).items).toHaveLength(1);
+});
+
+test('a task is stored once when the app is killed before the response', async ({ app, company }) => {
+  await app.open(company.admin, '/tasks');
+  await app.expectText('Nothing to do');
+  await app.page.route(`${SERVER_URL}/tasks`, (route) => route.fetch(), { times: 1 });
+  await saveTask(app, 'Book space');
+  await expect.poll(async () => (await company.admin.get('/tasks')).items).toHaveLength(1);
+
+  const resend = app.page.waitForResponse((response) => response.request().method() === 'POST');
+  await app.page.reload();
+
+  expect((await resend).ok()).toBe(true);
   expect((await company.admin.get('/tasks')).items).toHaveLength(1);
 });
 
