@@ -16,4 +16,6 @@ module.exports = {
   projects: [buildProject('ios'), buildProject('android')],
   // The first test of a file also pays for transforming React Native when the cache is cold.
   testTimeout: 120_000,
+  // A worker retains memory from every test file. Above about 1.5 GB it cannot exit within the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
 };
