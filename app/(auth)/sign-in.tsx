@@ -20,6 +20,7 @@ import { useStartSession } from '@/hooks/account/useStartSession';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 import { useForm } from '@/hooks/useForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 import { email } from '@/lib/validation';
 import { login } from '@/services/generated';
@@ -34,6 +35,8 @@ export default function SignInScreen() {
   const { t, i18n } = useTranslation();
   const colors = useColors();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowScreen();
+  const ButtonGroup = isNarrow ? Column : Row;
   const startSession = useStartSession();
   const serverUrl = useSessionStore((state) => state.serverUrl);
   const hasExpired = useSessionStore((state) => state.hasExpired);
@@ -77,15 +80,20 @@ export default function SignInScreen() {
         <Row>
           <SubmitButton form={form} submitLabel={t('auth.signIn')} />
         </Row>
-        <Row>
+        <ButtonGroup gap="sm">
           <Button
-            flex
+            flex={!isNarrow}
             variant="outline"
             label={t('auth.createCompany')}
             onPress={() => router.push('/create-company')}
           />
-          <Button flex variant="outline" label={t('auth.joinByCode')} onPress={() => router.push('/join')} />
-        </Row>
+          <Button
+            flex={!isNarrow}
+            variant="outline"
+            label={t('auth.joinByCode')}
+            onPress={() => router.push('/join')}
+          />
+        </ButtonGroup>
       </Column>
       <Row gap="lg" justify="space-between" style={styles.footer}>
         <FooterLink

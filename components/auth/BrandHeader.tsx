@@ -17,7 +17,7 @@ export function BrandHeader() {
     <View style={{ backgroundColor: colors.brand, paddingTop: useSafeAreaInsets().top }}>
       <Column gap="xs" style={styles.content}>
         <Image source={logo} alt="" style={styles.logo} />
-        <Row align="baseline" role="heading">
+        <Row align="baseline" wrap role="heading">
           <Text variant="amount" color="onBrand" style={styles.name}>
             {t('common.appName', { lng: 'en' })}
           </Text>

@@ -1,17 +1,48 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
-import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import type { EmptyListViewProps } from '@/components/common/StateViews';
 import { CountBadge } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { useConversationList } from '@/hooks/inbox/useConversations';
 import type { Search } from '@/hooks/useSearch';
 import { formatTimestamp } from '@/lib/dates';
+import { spacing } from '@/lib/tokens';
+import type { ConversationRead } from '@/services/generated';
+
+function ConversationRow({
+  conversation: { colleague, lastMessage, unreadCount },
+}: {
+  conversation: ConversationRead;
+}) {
+  const { t } = useTranslation();
+  const { senderId, text, at } = lastMessage;
+  return (
+    <Touchable onPress={() => router.push(`/messages/${colleague.id}`)} style={styles.row}>
+      <Avatar name={colleague.name} size={44} />
+      <Column gap="none" flex>
+        <Row>
+          <Text weight="semibold" numberOfLines={1} flex>
+            {colleague.name}
+          </Text>
+          <Text variant="caption">{formatTimestamp(at)}</Text>
+        </Row>
+        <Row>
+          <Text variant="secondary" numberOfLines={2} flex>
+            {senderId === colleague.id ? text : t('inbox.ownMessage', { text })}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
 
 export function ConversationList({
   search,
@@ -22,7 +53,6 @@ export function ConversationList({
   empty: EmptyListViewProps;
   header: ReactNode;
 }) {
-  const { t } = useTranslation();
   return (
     <PagedList
       query={useConversationList(search.term)}
@@ -31,23 +61,11 @@ export function ConversationList({
       header={header}
       empty={empty}
       onClearFilters={search.term !== '' && (() => search.setText(''))}
-      renderItem={({ colleague, lastMessage, unreadCount }) => (
-        <ListRow
-          leading={<Avatar name={colleague.name} size={44} />}
-          title={colleague.name}
-          subtitle={
-            lastMessage.senderId === colleague.id ? lastMessage.text : t('inbox.ownMessage', { text: lastMessage.text })
-          }
-          trailing={
-            <Column gap="xs" align="flex-end">
-              <Text variant="caption">{formatTimestamp(lastMessage.at)}</Text>
-              <CountBadge count={unreadCount} />
-            </Column>
-          }
-          hasChevron={false}
-          onPress={() => router.push(`/messages/${colleague.id}`)}
-        />
-      )}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+});

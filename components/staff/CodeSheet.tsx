@@ -43,7 +43,7 @@ export function CodeSheet({ title, code, explanation, shareText, close, secondar
       }
     >
       <View style={[styles.code, { backgroundColor: useColors().brandTint }]}>
-        <Text variant="amount" align="center" selectable numberOfLines={1} adjustsFontSizeToFit style={styles.codeText}>
+        <Text variant="amount" align="center" selectable maxFontSizeMultiplier={1.1} style={styles.codeText}>
           {code.slice(0, GROUP_LENGTH)}-{code.slice(GROUP_LENGTH)}
         </Text>
       </View>

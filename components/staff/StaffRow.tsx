@@ -9,7 +9,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatTimestamp } from '@/lib/dates';
-import { joinDetails } from '@/lib/units';
 import { confirmAction } from '@/services/feedback';
 import { issueSignInCode, type SignInCodeRead, updateUser, type UserRead, type UserUpdate } from '@/services/generated';
 
@@ -45,7 +44,7 @@ export function StaffRow({ user }: { user: UserRead }) {
       <ListRow
         leading={<Avatar name={user.name} />}
         title={user.name}
-        subtitle={joinDetails(t(`roles.${user.role}`), user.email)}
+        subtitle={`${t(`roles.${user.role}`)}\n${user.email}`}
         trailing={
           user.active ? (
             isSelf && <StatusTag tone="brand" label={t('staff.you')} />

@@ -42,6 +42,7 @@ export function QueuedRecordRow({ record, blockingRecord }: QueuedRecordRowProps
         title={title}
         subtitle={joinDetails(kind, waitText ?? details)}
         trailing={<Text variant="caption">{formatTimestamp(record.queuedAt)}</Text>}
+        hasChevron={false}
         onPress={openRecord}
       />
       {record.rejection && (

@@ -63,7 +63,7 @@ export function TaskRow({ task }: { task: TaskListItem }) {
           {task.title}
         </Text>
         <Row>
-          <Text variant="secondary" numberOfLines={1} flex>
+          <Text variant="secondary" numberOfLines={2} flex>
             {joinDetails(describePeople(), task.orderNo)}
           </Text>
           {task.queuedRecord ? (

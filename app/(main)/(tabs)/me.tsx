@@ -2,52 +2,28 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PreferencesCard } from '@/components/account/PreferencesCard';
-import { ProfileSheet } from '@/components/account/ProfileSheet';
-import { Avatar } from '@/components/common/Avatar';
-import { Button, IconButton } from '@/components/common/Button';
-import { Card, ListCard } from '@/components/common/Card';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { Button } from '@/components/common/Button';
+import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { Column, Row } from '@/components/common/Stack';
 import { CountBadge } from '@/components/common/StatusTag';
-import { Text } from '@/components/common/Text';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { useAccount, useHasRole } from '@/hooks/useAccount';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useHasRole } from '@/hooks/useAccount';
 import { useHome } from '@/hooks/useHome';
 import { useSyncCounts } from '@/hooks/useQueuedRecords';
-import { joinDetails } from '@/lib/units';
 
 export default function MeScreen() {
   const { t } = useTranslation();
-  const { user, company } = useAccount();
   const isAdmin = useHasRole('admin');
   const home = useHome().data;
   const { pendingCount, rejectedCount } = useSyncCounts();
-  const profileSheet = useDisclosure();
   const signOut = useSignOut();
   return (
     <Screen isTab title={t('tabs.me')}>
       <ScrollContent>
-        <Card>
-          <Row gap="md">
-            <Avatar name={user.name} size={56} />
-            <Column gap="none" flex>
-              <Text variant="header">{user.name}</Text>
-              <Text variant="secondary">{joinDetails(company.name, t(`roles.${user.role}`))}</Text>
-              <Text variant="secondary" numberOfLines={1}>
-                {user.email}
-              </Text>
-            </Column>
-            <IconButton
-              icon="pencil-outline"
-              color="secondary"
-              label={t('account.editProfile')}
-              onPress={profileSheet.open}
-            />
-          </Row>
-        </Card>
+        <ProfileCard />
         <ListCard>
           <ListRow
             icon="checkbox-marked-circle-outline"
@@ -96,7 +72,6 @@ export default function MeScreen() {
         )}
         <Button variant="outline" icon="logout" label={t('account.signOut')} onPress={signOut} />
       </ScrollContent>
-      {profileSheet.isOpen && <ProfileSheet close={profileSheet.close} />}
     </Screen>
   );
 }

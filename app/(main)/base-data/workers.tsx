@@ -7,6 +7,7 @@ import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { useWorkerList } from '@/hooks/base-data/useBaseData';
 import { useAccount } from '@/hooks/useAccount';
 import { formatPrice } from '@/lib/numbers';
+import { joinDetails } from '@/lib/units';
 
 export default function WorkerListScreen() {
   const { t } = useTranslation();
@@ -20,8 +21,10 @@ export default function WorkerListScreen() {
       getRowProps={({ name, workshopName, pieceRate }) => ({
         leading: <Avatar name={name} />,
         title: name,
-        subtitle: workshopName,
-        value: pieceRate === null ? undefined : t('baseData.perPiece', { price: formatPrice(pieceRate, baseCurrency) }),
+        subtitle: joinDetails(
+          workshopName,
+          pieceRate !== null && t('baseData.perPiece', { price: formatPrice(pieceRate, baseCurrency) }),
+        ),
       })}
     />
   );

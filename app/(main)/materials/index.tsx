@@ -7,11 +7,13 @@ import { ListRow } from '@/components/common/ListRow';
 import { ImportButton } from '@/components/spreadsheets/ImportButton';
 import { useMaterialList } from '@/hooks/base-data/useBaseData';
 import { useHasRole } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { joinDetails } from '@/lib/units';
 
 export default function MaterialListScreen() {
   const { t } = useTranslation();
   const isAdmin = useHasRole('admin');
+  const isNarrow = useIsNarrowScreen();
   return (
     <BaseDataListScreen
       kind="material"
@@ -22,7 +24,7 @@ export default function MaterialListScreen() {
         <ListRow
           leading={kind === 'fabric' ? <IconTile name="layers-outline" /> : <IconTile name="tag-outline" tone="info" />}
           title={name}
-          subtitle={joinDetails(code, t(`baseData.materialKinds.${kind}`), supplierName)}
+          subtitle={joinDetails(code, !isNarrow && t(`baseData.materialKinds.${kind}`), supplierName)}
           onPress={() => router.push(isAdmin ? `/materials/${id}` : `/stock/${id}`)}
         />
       )}

@@ -43,7 +43,7 @@ export const account = {
   language: 'Language',
   theme: 'Theme',
   themes: {
-    system: 'Follow system',
+    system: 'System',
     light: 'Light',
     dark: 'Dark',
   },
