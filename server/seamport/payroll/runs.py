@@ -4,7 +4,7 @@ import datetime as dt
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlmodel import Session, col, func, update
+from sqlmodel import Session, col, func
 
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
@@ -19,6 +19,7 @@ from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.payroll.schemas import PayrollRunCreate
 from seamport.payroll.wages import build_wage_column
 from seamport.production.models import ProductionRecord
+from seamport.production.payroll_holds import hold_records, release_records
 
 TRANSITIONS = {
     PayrollStatus.DRAFT: {PayrollStatus.APPROVED},
@@ -45,7 +46,7 @@ def recompute_run(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
 def delete_run(session: Session, actor: Actor, run_id: UUID) -> None:
     """Delete a draft, which releases its records to the next run."""
     run = _lock_draft(session, actor, run_id)
-    session.exec(update(ProductionRecord).filter_by(payroll_run_id=run.id).values(payroll_run_id=None))
+    release_records(session, run.id)
     session.delete(run)
 
 
@@ -78,25 +79,11 @@ def _lock_draft(session: Session, actor: Actor, run_id: UUID) -> PayrollRun:
     return run
 
 
-def _release_voided_records(session: Session, run: PayrollRun) -> None:
-    is_held = col(ProductionRecord.payroll_run_id) == run.id
-    # The lock makes a concurrent void wait, and then see whether this run was approved.
-    fetch_rows(session, select(col(ProductionRecord.id)).where(is_held).with_for_update(read=True))
-    is_voided = col(ProductionRecord.voided_at).is_not(None)
-    session.exec(update(ProductionRecord).where(is_held, is_voided).values(payroll_run_id=None))
-
-
 def _collect_records(session: Session, actor: Actor, run: PayrollRun) -> None:
     """Make `run` hold every output record up to the end of its period that no other run holds."""
     acquire_advisory_lock(session, f"payroll:{actor.company_id}")
-    _release_voided_records(session, run)
     _, last_day = get_period_range(run.period)
-    session.exec(
-        update(ProductionRecord)
-        .filter_by(company_id=actor.company_id, payroll_run_id=None, voided_at=None)
-        .where(col(ProductionRecord.worker_id).is_not(None), col(ProductionRecord.date) <= last_day)
-        .values(payroll_run_id=run.id)
-    )
+    hold_records(session, actor, run.id, last_day)
     _update_totals(session, actor, run)
 
 
