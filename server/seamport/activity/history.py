@@ -8,8 +8,9 @@ from sqlmodel import Session, col
 from seamport.activity.models import ActivityEntry
 from seamport.activity.schemas import ActivityEntryRead, ActivityQuery, ActivityScope, CommentCreate
 from seamport.core.actor import Actor
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import find_replayed_record, get_record, get_records, insert_record, select_records
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.sales_orders.models import SalesOrder
 

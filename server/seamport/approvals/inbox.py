@@ -12,8 +12,9 @@ from seamport.approvals.service import can_withdraw_approval, list_approver_cand
 from seamport.core.actor import Actor, Role
 from seamport.core.errors import NotFoundError
 from seamport.core.models import RecordType
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_records, select_records
+from seamport.core.search import match_search
 from seamport.identity.models import User
 
 

@@ -9,7 +9,7 @@ from seamport.base_data.parties import get_party
 from seamport.base_data.schemas import MaterialCreate, MaterialQuery, MaterialRead, MaterialUpdate
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     find_replayed_record,
     get_record,
@@ -18,6 +18,7 @@ from seamport.core.records import (
     select_records,
     update_record,
 )
+from seamport.core.search import match_search
 from seamport.core.uniqueness import validate_unique_text
 from seamport.inventory.models import StockBalance
 

@@ -6,8 +6,9 @@ from seamport.base_data.models import Party, PartyType
 from seamport.base_data.schemas import PartyCreate, PartyQuery, PartyRead, PartyUpdate
 from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import find_replayed_record, get_record, insert_record, select_records, update_record
+from seamport.core.search import match_search
 
 
 def get_party(session: Session, actor: Actor, party_id: UUID, party_type: PartyType, *, field: str) -> Party:

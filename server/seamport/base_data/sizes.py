@@ -5,8 +5,9 @@ from sqlmodel import Session, col, func, select
 from seamport.base_data.models import Size
 from seamport.base_data.schemas import BaseDataQuery, SizeCreate, SizeRead, SizeUpdate
 from seamport.core.actor import Actor
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import find_replayed_record, get_record, insert_record, select_records, update_record
+from seamport.core.search import match_search
 from seamport.core.uniqueness import validate_unique_text
 
 DEFAULT_SIZES = ("XS", "S", "M", "L", "XL", "XXL", "3XL", "One size")

@@ -17,7 +17,7 @@ from seamport.base_data.schemas import (
     WorkshopUpdate,
 )
 from seamport.core.actor import Actor, Role
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     find_replayed_record,
     get_record,
@@ -26,6 +26,7 @@ from seamport.core.records import (
     select_records,
     update_record,
 )
+from seamport.core.search import match_search
 
 
 def list_workshops(session: Session, actor: Actor, query: BaseDataQuery) -> Page[WorkshopRead]:

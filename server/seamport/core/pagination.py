@@ -1,4 +1,4 @@
-"""Keyset pagination and text search for list routes."""
+"""Keyset pagination for list routes."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, or_, true, tuple_
+from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel import Session, SQLModel
 from sqlmodel.sql.expression import SelectOfScalar
@@ -34,13 +34,6 @@ class ListQuery(Schema):
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
-
-
-def match_search(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Return a condition that one of `columns` contains `search` literally, ignoring case."""
-    if not search:
-        return true()
-    return or_(*(column.icontains(search, autoescape=True) for column in columns))
 
 
 def paginate(

@@ -1,8 +1,8 @@
-"""Text search that reaches into other tables without reading a company's whole history."""
+"""Text search for list routes."""
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, false
+from sqlalchemy import ColumnElement, SQLColumnExpression, false, or_, true
 from sqlmodel import Session, select
 
 from seamport.core.actor import Actor
@@ -10,6 +10,13 @@ from seamport.core.models import CompanyRow
 from seamport.core.rows import match_ids
 
 MAX_INLINED_IDS = 200
+
+
+def match_search(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Return a condition that one of `columns` contains `search` literally, ignoring case."""
+    if not search:
+        return true()
+    return or_(*(column.icontains(search, autoescape=True) for column in columns))
 
 
 def match_reference(

@@ -9,7 +9,7 @@ from seamport.base_data.parties import get_party
 from seamport.core.actor import Actor
 from seamport.core.decimals import round_amount
 from seamport.core.exchange_rates import resolve_exchange_rate
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     find_replayed_record,
     get_record,
@@ -18,6 +18,7 @@ from seamport.core.records import (
     mark_voided,
     select_records,
 )
+from seamport.core.search import match_search
 from seamport.costing.models import CostItem
 from seamport.costing.schemas import CostItemAction, CostItemCreate, CostItemQuery, CostItemRead
 from seamport.ledger.manual_entries import round_positive_amount

@@ -5,8 +5,9 @@ from sqlmodel import Session, col
 
 from seamport.base_data.models import Material
 from seamport.core.actor import Actor, Role
-from seamport.core.pagination import ListQuery, Page, match_search, paginate
+from seamport.core.pagination import ListQuery, Page, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_search
 from seamport.customs.balances import LineBalance, get_line_balances
 from seamport.customs.models import CustomsContract, CustomsContractStatus, CustomsEntry
 from seamport.customs.schemas import (

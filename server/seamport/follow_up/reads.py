@@ -8,10 +8,11 @@ from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
-from seamport.core.pagination import match_search, paginate
+from seamport.core.pagination import paginate
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
 from seamport.core.schemas import NamedReference
+from seamport.core.search import match_search
 from seamport.follow_up.actions import is_authorized, list_possible_actions
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.schemas import (

@@ -6,13 +6,14 @@ from sqlmodel import Session, col, select
 from seamport.core.actor import Actor
 from seamport.core.clock import get_now
 from seamport.core.errors import RuleError
-from seamport.core.pagination import ListQuery, Page, match_search, paginate
+from seamport.core.pagination import ListQuery, Page, paginate
 from seamport.core.records import (
     find_replayed_record,
     get_record,
     insert_record,
     select_records,
 )
+from seamport.core.search import match_search
 from seamport.core.settings import Settings
 from seamport.identity.credentials import generate_code
 from seamport.identity.models import Invite, User

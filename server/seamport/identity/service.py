@@ -7,13 +7,14 @@ from sqlmodel import Session, col, select
 from seamport.core.actor import Actor, Role
 from seamport.core.clock import get_now
 from seamport.core.errors import RuleError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     acquire_advisory_lock,
     get_record,
     select_records,
     validate_version,
 )
+from seamport.core.search import match_search
 from seamport.core.settings import Settings
 from seamport.identity.credentials import hash_secret
 from seamport.identity.models import Invite, User

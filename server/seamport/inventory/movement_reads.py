@@ -10,10 +10,10 @@ from sqlmodel import Session, col
 from seamport.base_data.models import Material
 from seamport.base_data.schemas import MaterialReference
 from seamport.core.actor import Actor, Role
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import select_records
 from seamport.core.rows import ANY_ID, fetch_rows
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.identity.models import User
 from seamport.inventory.models import StockMovement
 from seamport.inventory.schemas import MovementAction, StockMovementQuery, StockMovementRead

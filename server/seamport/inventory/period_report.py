@@ -12,9 +12,10 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Material
 from seamport.core.actor import Actor
 from seamport.core.dates import validate_date_order
-from seamport.core.pagination import match_search, paginate
+from seamport.core.pagination import paginate
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
+from seamport.core.search import match_search
 from seamport.inventory.models import StockBalance, StockMovement
 from seamport.inventory.schemas import PeriodFigures, StockReport, StockReportLine, StockReportQuery
 

@@ -10,9 +10,10 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Material
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
-from seamport.core.pagination import Page, match_search, paginate_rows
+from seamport.core.pagination import Page, paginate_rows
 from seamport.core.records import get_record, get_records
 from seamport.core.rows import COMPANY_ID, SQL_ZERO, fetch_rows
+from seamport.core.search import match_search
 from seamport.inventory.balances import load_stock_items
 from seamport.inventory.models import StockBalance, StockMovement
 from seamport.inventory.requirements import SELECT_ON_ORDER, list_open_requirements, list_order_requirements

@@ -8,8 +8,8 @@ from sqlmodel import Session, col
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
-from seamport.core.pagination import match_search
 from seamport.core.rows import fetch_rows, sum_where
+from seamport.core.search import match_search
 from seamport.ledger.models import CashCategory, EntryKind, LedgerEntry
 from seamport.ledger.schemas import PartyBalance, PartyBalanceList, PartyBalanceQuery
 

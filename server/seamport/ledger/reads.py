@@ -11,9 +11,9 @@ from sqlmodel import Session, col, or_, select
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_record, get_records, select_records
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.identity.models import User
 from seamport.ledger.actions import get_allowed_actions
 from seamport.ledger.ageing import build_bucket_column

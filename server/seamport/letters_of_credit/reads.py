@@ -12,8 +12,9 @@ from sqlmodel import Session, and_, col, func, select
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO, round_amount
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_records, select_records
+from seamport.core.search import match_search
 from seamport.letters_of_credit.models import LetterOfCredit
 from seamport.letters_of_credit.models import LetterOfCreditStatus as Status
 from seamport.letters_of_credit.schemas import LetterOfCreditAction as Action

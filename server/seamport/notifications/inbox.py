@@ -11,8 +11,9 @@ from sqlmodel.sql.expression import SelectOfScalar
 from seamport.core.actor import Actor
 from seamport.core.changes import publish_change
 from seamport.core.errors import NotFoundError
-from seamport.core.pagination import match_search, paginate
+from seamport.core.pagination import paginate
 from seamport.core.records import count_rows, select_records
+from seamport.core.search import match_search
 from seamport.notifications.models import Notification, NotificationKind
 from seamport.notifications.schemas import NotificationPage, NotificationQuery, NotificationRead
 from seamport.notifications.texts import render_notification

@@ -9,9 +9,10 @@ from seamport.core.actor import Actor
 from seamport.core.changes import publish_change
 from seamport.core.errors import NotFoundError, RuleError
 from seamport.core.models import RecordType
-from seamport.core.pagination import ListQuery, Page, match_search, paginate
+from seamport.core.pagination import ListQuery, Page, paginate
 from seamport.core.records import find_replayed_record, get_record, get_records, insert_record, select_records
 from seamport.core.schemas import NamedReference
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.identity.service import get_active_user
 from seamport.notifications.inbox import mark_notifications_read

@@ -7,9 +7,10 @@ from sqlmodel import Session, col
 from seamport.base_data.models import Worker, Workshop
 from seamport.core.actor import Actor
 from seamport.core.decimals import round_amount
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_record, get_records, select_records
 from seamport.core.rows import fetch_rows
+from seamport.core.search import match_search
 from seamport.ledger.models import LedgerEntry
 from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.payroll.schemas import (

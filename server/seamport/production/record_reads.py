@@ -6,9 +6,9 @@ from sqlmodel import Session, col, select
 from seamport.base_data.models import Worker, Workshop
 from seamport.core.actor import Actor, Role
 from seamport.core.dates import validate_date_order
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_records
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.identity.models import User
 from seamport.production.models import ProductionRecord
 from seamport.production.schemas import (

@@ -13,10 +13,10 @@ from seamport.approvals.service import is_approval_required
 from seamport.base_data.models import Material, Party
 from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO, round_amount
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_records, select_records
 from seamport.core.rows import match_members
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.identity.models import Company, User
 from seamport.inventory.requirements import IS_PLACED
 from seamport.purchasing.formulas import calculate_receivable_qty

@@ -9,8 +9,8 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Material, Party
 from seamport.core.actor import Actor
 from seamport.core.decimals import QUANTITY_PLACES
-from seamport.core.pagination import match_search
 from seamport.core.rows import COMPANY_ID, SQL_ZERO, fetch_rows
+from seamport.core.search import match_search
 from seamport.inventory.models import StockBalance
 from seamport.inventory.requirements import IS_OPEN_ORDER, SELECT_ON_ORDER, SELECT_REQUIREMENTS, build_remaining_column
 from seamport.purchasing.formulas import calculate_suggested_qty

@@ -5,8 +5,9 @@ from sqlmodel import Session, col
 
 from seamport.approvals.inbox import get_approval_summaries
 from seamport.core.actor import Actor
-from seamport.core.pagination import ListQuery, Page, match_search, paginate
+from seamport.core.pagination import ListQuery, Page, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.sales_orders.amendment_schemas import AmendmentRead
 from seamport.sales_orders.amendments import parse_lines

@@ -3,8 +3,7 @@ from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
-from seamport.core.pagination import match_search
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.sales_orders.models import SalesOrder
 from seamport.samples.models import Sample
 

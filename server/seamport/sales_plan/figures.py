@@ -11,10 +11,11 @@ from sqlmodel import Session, col, func
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.periods import get_period_range
 from seamport.core.records import get_records, select_records
 from seamport.core.rows import fetch_rows
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.sales_orders.models import BOOKED_STAGES, SalesOrder
 from seamport.sales_orders.references import get_order_references

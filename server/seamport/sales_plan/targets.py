@@ -7,7 +7,7 @@ from seamport.base_data.models import PartyType
 from seamport.base_data.parties import get_party
 from seamport.core.actor import Actor
 from seamport.core.errors import ConflictError, RuleError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     acquire_advisory_lock,
     find_replayed_record,
@@ -16,6 +16,7 @@ from seamport.core.records import (
     select_records,
     update_record,
 )
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.sales_plan.models import SalesTarget
 from seamport.sales_plan.schemas import (

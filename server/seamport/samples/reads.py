@@ -2,8 +2,9 @@ from sqlmodel import Session, col
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor, Role
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_search
 from seamport.samples.bom import build_bom_line_reads, get_sample_bom
 from seamport.samples.models import STATUS_TRANSITIONS, Sample, SampleStatus
 from seamport.samples.photos import list_photo_ids

@@ -4,8 +4,9 @@ from uuid import UUID
 from sqlmodel import Session, col, select
 
 from seamport.core.actor import Actor, Role
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_record, get_records, select_records
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.ledger.models import LedgerEntry
 from seamport.sales_orders.formulas import sort_axis_values

@@ -8,12 +8,13 @@ from sqlmodel import Session, col
 
 from seamport.core.actor import Actor, Role
 from seamport.core.errors import NotFoundError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     get_record,
     get_records,
     select_records,
 )
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.sales_orders.models import SalesOrder
 from seamport.tasks.models import Task

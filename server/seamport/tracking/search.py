@@ -4,8 +4,8 @@ from sqlmodel import Session, col, select
 
 from seamport.base_data.models import Material, Party
 from seamport.core.actor import Actor
-from seamport.core.pagination import match_search
 from seamport.core.records import select_records
+from seamport.core.search import match_search
 from seamport.purchasing.models import PurchaseOrder
 from seamport.purchasing.reads import match_number_or_supplier
 from seamport.sales_orders.models import SalesOrder

@@ -6,9 +6,9 @@ from sqlmodel import Session, col
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_record, get_records, select_records
-from seamport.core.search import match_reference
+from seamport.core.search import match_reference, match_search
 from seamport.sales_orders.models import ENDED_STAGES, SalesOrder
 from seamport.sales_orders.search import match_order_search
 from seamport.trade_docs.models import TradeDoc, TradeDocType

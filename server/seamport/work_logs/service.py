@@ -8,7 +8,7 @@ from sqlmodel import Session, col, func
 
 from seamport.core.actor import Actor
 from seamport.core.errors import ConflictError, ForbiddenError, RuleError
-from seamport.core.pagination import Page, match_search, paginate
+from seamport.core.pagination import Page, paginate
 from seamport.core.records import (
     acquire_advisory_lock,
     count_rows,
@@ -20,6 +20,7 @@ from seamport.core.records import (
     update_record,
 )
 from seamport.core.schemas import NamedReference
+from seamport.core.search import match_search
 from seamport.identity.models import User
 from seamport.tasks.models import Task
 from seamport.work_logs.models import WorkLog
