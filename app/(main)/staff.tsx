@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
+import { Column } from '@/components/common/Stack';
 import { RoleGate } from '@/components/common/StateViews';
 import { InviteSheet } from '@/components/staff/InviteSheet';
 import { RoleSheet } from '@/components/staff/RoleSheet';
@@ -40,29 +41,31 @@ function StaffList() {
   });
   return (
     <Screen title={t('staff.title')} header={<SearchField search={search} />}>
-      <PagedList
-        query={users}
-        layout="rows"
-        renderItem={(user) => <StaffRow key={user.id} user={user} />}
-        onClearFilters={search.term !== '' && (() => search.setText(''))}
-        empty={{ icon: 'account-group-outline', title: t('staff.emptyTitle') }}
-        header={
-          invites.length > 0 &&
-          search.term === '' && (
-            <ListCard title={t('staff.openInvites')}>
-              {invites.map((item) => (
-                <ListRow
-                  key={item.id}
-                  leading={<IconTile name="ticket-outline" />}
-                  title={t(`roles.${item.role}`)}
-                  subtitle={t('staff.expires', { date: formatDate(item.expiresAt) })}
-                  onPress={() => setShownInvite(item)}
-                />
-              ))}
-            </ListCard>
-          )
-        }
-      />
+      <Column gap="none" flex>
+        <PagedList
+          query={users}
+          layout="rows"
+          renderItem={(user) => <StaffRow key={user.id} user={user} />}
+          onClearFilters={search.term !== '' && (() => search.setText(''))}
+          empty={{ icon: 'account-group-outline', title: t('staff.emptyTitle') }}
+          header={
+            invites.length > 0 &&
+            search.term === '' && (
+              <ListCard title={t('staff.openInvites')}>
+                {invites.map((item) => (
+                  <ListRow
+                    key={item.id}
+                    leading={<IconTile name="ticket-outline" />}
+                    title={t(`roles.${item.role}`)}
+                    subtitle={t('staff.expires', { date: formatDate(item.expiresAt) })}
+                    onPress={() => setShownInvite(item)}
+                  />
+                ))}
+              </ListCard>
+            )
+          }
+        />
+      </Column>
       <BottomBar>
         <Button
           flex
