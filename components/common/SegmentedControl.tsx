@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
               >
                 {option.label}
               </Text>

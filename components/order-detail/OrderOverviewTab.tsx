@@ -8,6 +8,7 @@ import { OrderCostCard } from '@/components/finance/OrderCostCard';
 import { OrderRiskBanner } from '@/components/follow-up/OrderRiskBanner';
 import { OrderProductionCard } from '@/components/production/OrderProductionCard';
 import { OrderPlanCard } from '@/components/sales-plan/OrderPlanCard';
+import { PendingRecords } from '@/components/sync/PendingRecords';
 import type { OrderRead } from '@/services/generated';
 
 import { OrderLinesCard } from './OrderLinesCard';
@@ -20,6 +21,7 @@ export function OrderOverviewTab({ order }: { order: OrderRead }) {
   const isConfirmed = order.confirmedDate !== null;
   return (
     <ScrollContent>
+      <PendingRecords operations={['createShipment']} referencedId={order.id} />
       <OrderRiskBanner order={order} />
       {order.stage !== 'cancelled' && <ApprovalNotice approval={order.approval} />}
       {order.pendingAmendmentId !== null && (

@@ -10,6 +10,7 @@ import { EmptyListView } from '@/components/common/StateViews';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { OrderDocumentsCard } from '@/components/trade/OrderDocumentsCard';
 import { useOrderTracking } from '@/hooks/orders/useOrders';
+import { usePendingRecords } from '@/hooks/useQueuedRecords';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
@@ -39,6 +40,8 @@ export function OrderShippingTab({ order }: { order: OrderRead }) {
 
 function NoShipmentsCard({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
+  const isQueued = usePendingRecords({ operations: ['createShipment'], referencedId: order.id }).length > 0;
+  if (isQueued) return null;
   const message = t(order.confirmedDate ? 'shipments.emptyMessage' : 'errors.shipment_before_confirmation');
   return (
     <Card style={{ padding: 0 }}>

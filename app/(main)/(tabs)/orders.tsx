@@ -13,6 +13,7 @@ import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useOrderList } from '@/hooks/orders/useOrders';
 import { useShareWorkbook } from '@/hooks/spreadsheets/useShareWorkbook';
 import { useHasRole, useToday } from '@/hooks/useAccount';
+import { useQueuedRecords } from '@/hooks/useQueuedRecords';
 import { useSearch } from '@/hooks/useSearch';
 import {
   buildOrderListQuery,
@@ -33,6 +34,8 @@ export default function OrderListScreen() {
   const request = buildOrderListQuery(filters, search.term);
   const orders = useOrderList({ ...request, includeTotals: true });
   const isFiltered = search.term !== '' || hasNarrowingFilter(filters);
+  const hasQueuedOrders = useQueuedRecords('createOrder').length > 0;
+  const emptyTitle = t(stage === 'open' ? 'orderList.noOpenOrders' : 'orderList.empty');
   const totals = orders.firstPage?.totals;
   const shareOrders = useShareWorkbook(`${t('tabs.orders')} ${useToday()}`, (options) =>
     exportOrders({ ...options, query: request }),
@@ -108,7 +111,7 @@ export default function OrderListScreen() {
         onClearFilters={isFiltered && clearFilters}
         empty={{
           icon: 'clipboard-text-outline',
-          title: t(stage === 'open' ? 'orderList.noOpenOrders' : 'orderList.empty'),
+          title: hasQueuedOrders ? t('sync.noneSynced') : emptyTitle,
           message: t('orderList.emptyMessage'),
           action: canCreate && createAction,
         }}

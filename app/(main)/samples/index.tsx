@@ -59,7 +59,7 @@ export default function SampleListScreen() {
         onClearFilters={isFiltered && clearFilters}
         empty={{
           icon: 'hanger',
-          title: t('samples.emptyTitle'),
+          title: t(hasQueuedSamples ? 'sync.noneSynced' : 'samples.emptyTitle'),
           message: t('samples.emptyMessage'),
           action: addAction,
         }}
