@@ -113,7 +113,17 @@ export function BarChart({ columns, selectedIndex, onSelect }: BarChartProps) {
                     />
                   ))}
                   {marker ? (
-                    <Rect x={x - 2} y={getY(marker) - 1} width={barWidth + 4} height={2.5} rx={1} fill={colors.text} />
+                    // The outline keeps the light marker of the dark theme visible on a yellow bar.
+                    <Rect
+                      x={x - 2}
+                      y={getY(marker) - 2}
+                      width={barWidth + 4}
+                      height={4}
+                      rx={2}
+                      fill={colors.text}
+                      stroke={colors.card}
+                      strokeWidth={1.5}
+                    />
                   ) : null}
                 </G>
               );

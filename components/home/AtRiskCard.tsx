@@ -6,6 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { useRiskDescriber } from '@/hooks/follow-up/useRiskDescriber';
 import { useOrderList } from '@/hooks/orders/useOrders';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { joinDetails } from '@/lib/units';
 
 const ROW_COUNT = 3;
@@ -14,6 +15,7 @@ const ROW_COUNT = 3;
 export function AtRiskCard() {
   const { t } = useTranslation();
   const describeCause = useRiskDescriber();
+  const isNarrow = useIsNarrowScreen();
   const page = useOrderList({ atRisk: true, limit: ROW_COUNT, includeTotals: true }).firstPage;
   if (!page?.totals?.orderCount) return null;
   return (
@@ -29,7 +31,7 @@ export function AtRiskCard() {
       {page.items.map((order) => (
         <ListRow
           key={order.id}
-          leading={<StyleThumbnail photoId={order.coverPhotoId} size={40} />}
+          leading={!isNarrow && <StyleThumbnail photoId={order.coverPhotoId} size={40} />}
           title={joinDetails(order.orderNo, order.customerName)}
           subtitle={joinDetails(
             ...order.risks.slice(0, 1).map(describeCause),
