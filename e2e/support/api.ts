@@ -1,5 +1,6 @@
 /** Arranges data through the real API, as the users of one company. */
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import axios from 'axios';
 
@@ -9,6 +10,14 @@ import { SERVER_URL, TIME_ZONE } from './environment';
 
 export const PASSWORD = 'correct horse battery';
 const DAY_MS = 86_400_000;
+
+const httpClient = axios.create({
+  baseURL: SERVER_URL,
+  proxy: false,
+  validateStatus: null,
+  // The server closes an idle connection after 5 seconds, which fails a request that reuses it at that moment.
+  httpAgent: new Agent({ keepAlive: false }),
+});
 
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
@@ -21,7 +30,7 @@ export function getDate(dayOffset = 0) {
 
 async function sendRequest(method: string, url: string, data?: object, token?: string) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const response = await axios({ method, baseURL: SERVER_URL, url, data, headers, proxy: false, validateStatus: null });
+  const response = await httpClient.request({ method, url, data, headers });
   if (response.status >= 400)
     throw new Error(`${method} ${url} returned ${response.status}: ${JSON.stringify(response.data)}`);
   return response.data;

@@ -57,7 +57,7 @@ export const orderEditor = {
   clearCellPricesTitle: 'Clear the separate prices?',
   clearCellPricesMessage: 'These cells will use the price of their size.',
   totalPieces: 'Total {{pieces}}',
-  termsCopied: 'Terms are copied from this customer’s order {{orderNo}}.',
+  termsCopied: 'Terms copied from {{orderNo}}',
   needsApproval: 'Above {{threshold}}, so submitting sends it for approval.',
   tradeTerms: 'Trade terms',
   tradeTermNames: {

@@ -59,7 +59,7 @@ export const orderEditor: Translation<typeof en.orderEditor> = {
   clearCellPricesTitle: '清除单独定价？',
   clearCellPricesMessage: '这些格将改用所属尺码的单价。',
   totalPieces: '合计 {{pieces}}',
-  termsCopied: '已带入该客户订单 {{orderNo}} 的条款。',
+  termsCopied: '已带入 {{orderNo}} 的条款',
   needsApproval: '超过 {{threshold}}，提交后需审批。',
   tradeTerms: '贸易条款',
   tradeTermNames: {
