@@ -4,7 +4,7 @@ import AlertCentreScreen from '@/app/(main)/alerts';
 import MessageCentreScreen from '@/app/(main)/messages';
 import ConversationScreen from '@/app/(main)/messages/[colleagueId]';
 import { buildPage } from '@/dev/fakes/api';
-import { useSystemNotifications } from '@/hooks/inbox/useNotifications';
+import { useSystemNotifications } from '@/hooks/inbox/useSystemNotifications';
 import type { NotificationRead } from '@/services/generated';
 
 import { buildUser } from '../fixtures/account';
