@@ -19,17 +19,19 @@ const TONES: Record<TradeDocType, Tone> = { invoice: 'brand', packing_list: 'inf
 
 interface TradeDocRowProps {
   document: TradeDocSummary;
-  /** Also names the customer and the order. */
-  showsOrder?: boolean;
+  /** Names the customer and the order in place of the type and the pieces. */
+  isOrderShown?: boolean;
   /** Defaults to opening the document. */
   onPress?: () => void;
 }
 
-export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps) {
+export function TradeDocRow({ document, isOrderShown, onPress }: TradeDocRowProps) {
   const { t } = useTranslation();
   const { id, type, docNo, voidedAt } = document;
   const isInvoice = type === 'invoice';
-  const context = showsOrder ? [document.customerName, document.orderNo] : [t(`tradeDocs.${type}`)];
+  const subtitle = isOrderShown
+    ? joinDetails(document.customerName, document.orderNo)
+    : joinDetails(t(`tradeDocs.${type}`), formatPieces(document.totalQty));
   const problemTag = voidedAt ? (
     <StatusTag tone="neutral" label={t('tradeDocs.voided')} />
   ) : (
@@ -39,14 +41,14 @@ export function TradeDocRow({ document, showsOrder, onPress }: TradeDocRowProps)
     <AmountRow
       leading={<IconTile name={TRADE_DOC_ICONS[type]} tone={voidedAt ? 'neutral' : TONES[type]} />}
       title={docNo}
-      subtitle={joinDetails(...context, formatDate(document.date))}
+      subtitle={subtitle}
       amount={
         isInvoice
           ? formatMoney(document.totalAmount, document.currency)
           : t('packing.cartonCount', { count: document.cartons })
       }
       isVoided={voidedAt !== null}
-      detail={problemTag || formatPieces(document.totalQty)}
+      detail={problemTag || formatDate(document.date)}
       onPress={onPress ?? (() => router.push(`/trade-docs/${id}`))}
     />
   );

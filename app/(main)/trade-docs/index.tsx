@@ -63,7 +63,7 @@ function TradeDocList() {
         query={query}
         layout="rows"
 
-        renderItem={(document) => <TradeDocRow document={document} showsOrder />}
+        renderItem={(document) => <TradeDocRow document={document} isOrderShown />}
         hasFloatingButton
         onClearFilters={(search.term !== '' || filterName !== undefined) && clearFilters}
         empty={{
