@@ -13,16 +13,15 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate, formatFullDate } from '@/lib/dates';
+import { formatExchangeRate } from '@/lib/exchange-rates';
 import { calculateSharePct } from '@/lib/figures';
-import { formatAmount, formatMoney, formatNumber } from '@/lib/numbers';
+import { formatAmount, formatMoney } from '@/lib/numbers';
 import { joinDetails } from '@/lib/units';
 import type { AllocationRead, LedgerEntryRead } from '@/services/generated';
 
 import { isPaymentKind } from './entry-kinds';
 import { EntryStatusTag } from './EntryStatusTag';
 import { ExchangeGainRow } from './ExchangeGainRow';
-
-const RATE_PLACES = 6;
 
 export function EntryDetail({ entry }: { entry: LedgerEntryRead }) {
   const { t } = useTranslation();
@@ -155,7 +154,7 @@ function DetailsCard({ entry }: { entry: LedgerEntryRead }) {
       )}
       {entry.currency !== baseCurrency && (
         <>
-          <DetailRow label={t('common.exchangeRate')} value={formatNumber(entry.exchangeRate, RATE_PLACES, 2)} />
+          <DetailRow label={t('common.exchangeRate')} value={formatExchangeRate(entry.exchangeRate)} />
           <DetailRow
             label={t('ledger.baseAmount', { currency: baseCurrency })}
             value={formatMoney(entry.baseAmount, baseCurrency)}

@@ -4,17 +4,16 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { type AllocationLine, sumTypedAmounts } from '@/lib/allocations';
+import { exchangeRateSchema } from '@/lib/exchange-rates';
 import { formatNumber, getCurrencyPlaces } from '@/lib/numbers';
 import { decimal, longText, optional, requiredChoice } from '@/lib/validation';
 import type { AllocationInput } from '@/services/generated';
-
-const RATE_PLACES = 6;
 
 /** The fields of every form that posts money. Check the result with `validateMoney`. */
 export const moneyFields = {
   amount: decimal({ positive: true }),
   currency: requiredChoice,
-  exchangeRate: optional(decimal({ positive: true, places: RATE_PLACES })),
+  exchangeRate: optional(exchangeRateSchema),
   date: requiredChoice,
   note: longText,
 };

@@ -19,6 +19,7 @@ import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { useAccount } from '@/hooks/useAccount';
 import { formatDate } from '@/lib/dates';
+import { formatExchangeRate } from '@/lib/exchange-rates';
 import { calculateProgressPct } from '@/lib/figures';
 import { formatAmount, formatMoney, formatNumber, formatPercent, formatPrice } from '@/lib/numbers';
 import { spacing } from '@/lib/tokens';
@@ -78,7 +79,7 @@ export function PurchaseOrderDetail({ purchaseOrder }: DetailProps) {
         />
         {currency !== baseCurrency && (
           <>
-            <DetailRow label={t('common.exchangeRate')} value={formatNumber(purchaseOrder.exchangeRate, 6)} />
+            <DetailRow label={t('common.exchangeRate')} value={formatExchangeRate(purchaseOrder.exchangeRate)} />
             <DetailRow
               label={t('purchasing.baseAmount', { currency: baseCurrency })}
               value={formatMoney(purchaseOrder.baseAmount, baseCurrency)}

@@ -2,6 +2,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { exchangeRateSchema } from '@/lib/exchange-rates';
 import { formatDecimalInput } from '@/lib/numbers';
 import { decimal, longText, optional, requiredChoice } from '@/lib/validation';
 import type { LinkedOrderRead, PurchaseOrderRead } from '@/services/generated';
@@ -48,7 +49,7 @@ export function buildPurchaseOrderSchema(baseCurrency: string) {
   const fields = z.object({
     supplierId: requiredChoice,
     currency: requiredChoice,
-    exchangeRate: decimal({ positive: true, places: 6 }),
+    exchangeRate: exchangeRateSchema,
     expectedDate: optional(z.string()),
     notes: longText,
     lines: z.array(line).min(1, t('purchasing.noLines')),

@@ -14,6 +14,7 @@ import { useImportPreview } from '@/hooks/spreadsheets/useImportPreview';
 import { useToday } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { useLastExchangeRate } from '@/hooks/useLastExchangeRate';
+import { exchangeRateSchema } from '@/lib/exchange-rates';
 import { decimal, optional, requiredChoice } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
 import type { OrderImportPreview } from '@/services/generated';
@@ -42,7 +43,7 @@ function buildSchema(needsPrice: boolean) {
   return z.object({
     customerId: requiredChoice,
     currency: requiredChoice,
-    exchangeRate: optional(decimal({ positive: true, places: 6 })),
+    exchangeRate: optional(exchangeRateSchema),
     shipDate: requiredChoice,
     unitPrice: needsPrice ? decimal() : optional(decimal()),
   });

@@ -10,8 +10,7 @@ import {
   listLedgerEntriesOptions,
   listPartyBalancesOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE } from '@/services/offline-records';
 
 export function useLedgerEntryList(query: ListLedgerEntriesData['query']) {
   return usePagedQuery(listLedgerEntriesInfiniteOptions({ query }));

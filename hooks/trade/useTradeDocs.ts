@@ -9,8 +9,7 @@ import {
   getTradeDocOptions,
   listTradeDocsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE } from '@/services/offline-records';
 
 export function useTradeDocList(query: ListTradeDocsData['query']) {
   return usePagedQuery(listTradeDocsInfiniteOptions({ query }));
