@@ -15,10 +15,9 @@ export function buildTaskRequest(title: string) {
 }
 
 /** Mounts `useCreateRecord(request)` as a form would. */
-export function openForm<Options extends { body: { id?: string } }, Created>(
-  request: (options: Options) => Promise<{ data: Created | undefined }>,
-) {
-  const { result, unmount } = renderHook(() => useCreateRecord(request), {
+export function openForm(request: (options: never) => Promise<{ data: unknown }>) {
+  const untypedRequest = request as (options: { body: object }) => Promise<{ data: unknown }>;
+  const { result, unmount } = renderHook(() => useCreateRecord(untypedRequest), {
     wrapper: ({ children }) => <DeviceServicesContext value={device}>{children}</DeviceServicesContext>,
   });
   return { create: result.current, close: unmount };
