@@ -30,12 +30,12 @@ def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
     return psycopg.connect(replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5)
 
 
-def create_database_if_missing(database_url: str) -> None:
+def create_database_if_missing(database_url: str, template_name: str = "template0") -> None:
     database_name = make_url(database_url).database or ""
     with connect_to_maintenance_database(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
-            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-            connection.execute(statement.format(sql.Identifier(database_name)))
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE {}")
+            connection.execute(statement.format(sql.Identifier(database_name), sql.Identifier(template_name)))
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -48,11 +48,11 @@ def migrate_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(purpose: str, *, migrate: bool = True) -> Iterator[str]:
+def create_temporary_database(purpose: str, *, migrate: bool = True, template_name: str = "template0") -> Iterator[str]:
     """Yield the URL of a new database on the dev server, and drop it afterwards."""
     database_name = f"seamport_{purpose}_{uuid4().hex[:12]}"
     database_url = replace_database_name(get_dev_database_url(), database_name)
-    create_database_if_missing(database_url)
+    create_database_if_missing(database_url, template_name)
     try:
         if migrate:
             migrate_database(database_url)
