@@ -57,8 +57,10 @@ def _issue_order_materials(demo: Demo, plan: OrderPlan) -> None:
         OrderIssueLine(material_id=line.material.id, qty=round_up_to_unit(line.remaining_qty))
         for line in get_order_stock(demo.session, demo.warehouse, order_id).lines
     ]
-    service.issue_order_materials(demo.session, demo.warehouse, OrderIssueRequest(order_id=order_id, lines=lines))
-    sync_issue_milestones(demo.session, demo.warehouse, order_id)
+    issues = service.issue_order_materials(
+        demo.session, demo.warehouse, OrderIssueRequest(order_id=order_id, lines=lines)
+    )
+    sync_issue_milestones(demo.session, demo.warehouse, issues)
 
 
 def _return_leftover_fabric(demo: Demo) -> None:

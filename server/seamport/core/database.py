@@ -20,12 +20,15 @@ from seamport.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 # Prepare a statement on its second execution. A rollback discards prepared statements, so the default of 5 is slow.
 PREPARE_THRESHOLD = 1
+# One order's life runs more distinct statements than the default of 100, which would evict each before its next use.
+MAX_PREPARED_STATEMENTS = 400
 # JIT compilation takes longer than any query here. The default random_page_cost of 4 models a spinning disk, and
 # makes the planner scan all closed orders' rows to find those of the open ones.
 SET_PLANNER_OPTIONS = "SET jit = off; SET random_page_cost = 1.1"
 
 
 def _configure_connection(connection: Connection, _: ConnectionPoolEntry) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
     connection.execute(SET_PLANNER_OPTIONS)
     connection.commit()
 

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+import sqlmodel
 from sqlalchemy import select
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func
@@ -10,10 +11,10 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import paginate
 from seamport.core.records import select_records
-from seamport.core.rows import fetch_rows
+from seamport.core.rows import ANY_ID, COMPANY_ID, ORDER_ID, fetch_rows, match_members
 from seamport.core.schemas import NamedReference
 from seamport.core.search import match_search
-from seamport.follow_up.actions import is_authorized, list_possible_actions
+from seamport.follow_up.actions import FOLLOW_UP_STAGES, is_authorized, list_possible_actions
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.schemas import (
     MilestoneRead,
@@ -37,18 +38,22 @@ SELECT_CONTEXT = (
     .join_from(Milestone, SalesOrder)
     .join(SHIPPING_MILESTONE, col(SHIPPING_MILESTONE.order_id) == Milestone.order_id)
     .join(User, col(User.id) == OWNER_ID)
-    .where(col(SHIPPING_MILESTONE.code) == MilestoneCode.SHIPPED)
+    .where(col(Milestone.id) == ANY_ID, match_members(col(SHIPPING_MILESTONE.code), [MilestoneCode.SHIPPED]))
+)
+SELECT_ORDER_MILESTONES = (
+    sqlmodel.select(Milestone)
+    .where(Milestone.company_id == COMPANY_ID, Milestone.order_id == ORDER_ID)
+    .order_by(col(Milestone.position))
 )
 
 
 def list_order_milestones(session: Session, actor: Actor, order_id: UUID) -> Sequence[Milestone]:
-    statement = select_records(actor, Milestone).where(Milestone.order_id == order_id).order_by(col(Milestone.position))
-    return session.exec(statement).all()
+    return session.exec(SELECT_ORDER_MILESTONES, params={"company_id": actor.company_id, "order_id": order_id}).all()
 
 
 def build_milestone_reads(session: Session, actor: Actor, milestones: Sequence[Milestone]) -> list[MilestoneRead]:
-    statement = SELECT_CONTEXT.where(col(Milestone.id).in_([milestone.id for milestone in milestones]))
-    context_by_id = {milestone_id: context for milestone_id, *context in fetch_rows(session, statement)}
+    rows = fetch_rows(session, SELECT_CONTEXT, ids=[milestone.id for milestone in milestones])
+    context_by_id = {milestone_id: context for milestone_id, *context in rows}
     today = actor.today
     reads = []
     for milestone in milestones:
@@ -79,7 +84,10 @@ def get_worklist(session: Session, actor: Actor, query: WorklistQuery) -> Workli
         .join(SalesOrder)
         .join(Party)
         .where(
-            col(Milestone.status) == MilestoneStatus.OPEN,
+            match_members(col(Milestone.status), [MilestoneStatus.OPEN]),
+            # Ended orders have no open milestones. Saying so keeps the join from reading them.
+            col(SalesOrder.company_id) == actor.company_id,
+            match_members(col(SalesOrder.stage), FOLLOW_UP_STAGES),
             planned_date < today + timedelta(WEEK_DAYS),
             match_search(query.search, col(SalesOrder.order_no), col(SalesOrder.customer_po_no), col(Party.name)),
         )

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 from decimal import Decimal
-from typing import Protocol
 
 from sqlmodel import Session
 
@@ -25,14 +24,7 @@ def lock_milestones(session: Session, actor: Actor) -> None:
     acquire_advisory_lock(session, f"milestones:{actor.company_id}")
 
 
-class ShipDates(Protocol):
-    """A `SalesOrder`, or a row with these columns of one."""
-
-    ship_date: date
-    balance_ship_date: date | None
-
-
-def get_due_date(order: ShipDates) -> date:
+def get_due_date(order: SalesOrder) -> date:
     """Return the date by which the unshipped pieces of `order` must ship."""
     return order.balance_ship_date or order.ship_date
 

@@ -70,14 +70,14 @@ def receive_stock(session: SessionDep, actor: WarehouseActor, body: StockReceive
 @router.post("/stock/issue", status_code=201)
 def issue_stock(session: SessionDep, actor: WarehouseActor, body: StockIssueRequest) -> StockMovementRead:
     movement = service.issue_stock(session, actor, body)
-    sync_issue_milestones(session, actor, movement.order_id)
+    sync_issue_milestones(session, actor, [movement])
     return build_movement_read(session, actor, movement)
 
 
 @router.post("/stock/issue-order", status_code=201)
 def issue_order_materials(session: SessionDep, actor: WarehouseActor, body: OrderIssueRequest) -> StockMovementList:
     movements = service.issue_order_materials(session, actor, body)
-    sync_issue_milestones(session, actor, movements[0].order_id)
+    sync_issue_milestones(session, actor, movements)
     return StockMovementList(items=build_movement_reads(session, actor, movements))
 
 

@@ -12,6 +12,7 @@ from sqlmodel import Session, col, func
 from seamport.core.actor import Actor
 from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows
 from seamport.production.models import FINAL_PROCESS, ProductionRecord
+from seamport.sales_orders.models import SalesOrder
 
 PROGRESS_STEP = Decimal("0.1")
 SELECT_OUTPUTS = (
@@ -29,7 +30,16 @@ SELECT_OUTPUTS = (
     )
     .group_by(col(ProductionRecord.order_id), col(ProductionRecord.process))
 )
-SELECT_FINAL_OUTPUTS = SELECT_OUTPUTS.where(col(ProductionRecord.process) == FINAL_PROCESS)
+# The output of the final process for the enclosing `SalesOrder`.
+FINISHED_QTY = (
+    select(func.coalesce(func.sum(ProductionRecord.qty), 0))
+    .where(
+        col(ProductionRecord.order_id) == SalesOrder.id,
+        col(ProductionRecord.process) == FINAL_PROCESS,
+        col(ProductionRecord.voided_at).is_(None),
+    )
+    .label("finished_qty")
+)
 
 
 @dataclass(frozen=True)
@@ -49,11 +59,6 @@ def get_process_outputs(
     ):
         outputs[row_order_id][row_process] = ProcessOutput(qty, first_date, last_date)
     return outputs
-
-
-def get_finished_quantities(session: Session, actor: Actor, order_ids: Collection[UUID]) -> dict[UUID, int]:
-    rows = fetch_order_rows(session, actor, SELECT_FINAL_OUTPUTS, order_ids)
-    return dict.fromkeys(order_ids, 0) | {order_id: qty for order_id, _, qty, *_ in rows}
 
 
 def get_process_qty(outputs: Mapping[str, ProcessOutput], process: str) -> int:

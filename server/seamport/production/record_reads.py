@@ -44,7 +44,7 @@ def build_record_reads(
     workshops = get_records(session, actor, Workshop, (record.workshop_id for record in records))
     workers = get_records(session, actor, Worker, (record.worker_id for record in records))
     users = get_records(session, actor, User, (record.created_by_id for record in records))
-    payroll_record_ids = find_records_in_approved_payroll(session, [record.id for record in records])
+    payroll_record_ids = find_records_in_approved_payroll(session, actor, records)
 
     def build_read(record: ProductionRecord) -> ProductionRecordRead:
         is_voidable = record.voided_at is None and record.id not in payroll_record_ids

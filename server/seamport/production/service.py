@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from seamport.activity.service import record_activity
 from seamport.base_data.models import Worker, Workshop
@@ -12,7 +12,7 @@ from seamport.core.actor import Actor
 from seamport.core.dates import resolve_posting_date
 from seamport.core.decimals import ZERO
 from seamport.core.errors import ConflictError, RuleError
-from seamport.core.records import find_replayed_record, get_record, insert_record, mark_voided
+from seamport.core.records import find_replayed_record, get_record, get_records, insert_record, mark_voided
 from seamport.payroll.models import PayrollRun, PayrollStatus
 from seamport.production.models import ProductionRecord
 from seamport.production.progress import get_process_outputs, get_process_qty
@@ -70,18 +70,17 @@ def _validate_within_tolerance(
         )
 
 
-def find_records_in_approved_payroll(session: Session, record_ids: Collection[UUID]) -> set[UUID]:
-    statement = (
-        select(ProductionRecord.id)
-        .join(PayrollRun)
-        .where(col(ProductionRecord.id).in_(record_ids), PayrollRun.status != PayrollStatus.DRAFT)
-    )
-    return set(session.exec(statement))
+def find_records_in_approved_payroll(
+    session: Session, actor: Actor, records: Collection[ProductionRecord]
+) -> set[UUID]:
+    runs = get_records(session, actor, PayrollRun, (record.payroll_run_id for record in records))
+    approved_run_ids = {run.id for run in runs.values() if run.status is not PayrollStatus.DRAFT}
+    return {record.id for record in records if record.payroll_run_id in approved_run_ids}
 
 
 def void_production_record(session: Session, actor: Actor, record_id: UUID, reason: str) -> ProductionRecord:
     record = get_record(session, actor, ProductionRecord, record_id, lock=True)
-    if find_records_in_approved_payroll(session, [record.id]):
+    if find_records_in_approved_payroll(session, actor, [record]):
         raise ConflictError("output_in_approved_payroll", f"An approved payroll run holds output record {record.id}")
     mark_voided(actor, record, reason)
     params = {"process": record.process, "qty": record.qty, "reason": reason}

@@ -15,7 +15,7 @@ from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.pagination import Page, paginate
 from seamport.core.records import get_records, select_records
-from seamport.core.rows import match_members
+from seamport.core.rows import ANY_ID, COMPANY_ID, ORDER_ID, match_members
 from seamport.core.search import match_reference, match_search
 from seamport.identity.models import Company, User
 from seamport.inventory.requirements import IS_PLACED
@@ -52,6 +52,25 @@ RECEIVER_ACTIONS = {
     PurchaseOrderStatus.RECEIVED: [PurchaseOrderAction.REVERSE_RECEIPT],
 }
 SORT_COLUMNS = (col(PurchaseOrder.created_at), col(PurchaseOrder.po_no))
+SELECT_LINKED_PURCHASE_ORDERS = (
+    select(PurchaseOrder)
+    .join(PurchaseOrderLink)
+    .where(PurchaseOrder.company_id == COMPANY_ID, PurchaseOrderLink.order_id == ORDER_ID)
+    .order_by(*SORT_COLUMNS)
+)
+SELECT_LINES = (
+    select(PurchaseOrderLine, col(Material.code), col(Material.name), col(Material.unit))
+    .join(Material)
+    .where(PurchaseOrderLine.purchase_order_id == ANY_ID)
+    .order_by(col(PurchaseOrderLine.position))
+)
+SELECT_LINKED_ORDERS = (
+    select(col(PurchaseOrderLink.purchase_order_id), SalesOrder, col(Party.name))
+    .join_from(PurchaseOrderLink, SalesOrder)
+    .join(Party)
+    .where(PurchaseOrderLink.purchase_order_id == ANY_ID)
+    .order_by(col(SalesOrder.ship_date), col(SalesOrder.order_no))
+)
 
 
 def list_purchase_orders(session: Session, actor: Actor, query: PurchaseOrderQuery) -> Page[PurchaseOrderSummary]:
@@ -91,8 +110,9 @@ def match_number_or_supplier(session: Session, actor: Actor, search: str) -> Col
 
 
 def list_linked_purchase_orders(session: Session, actor: Actor, order_id: UUID) -> list[PurchaseOrderSummary]:
-    statement = select_records(actor, PurchaseOrder).join(PurchaseOrderLink)
-    purchase_orders = session.exec(statement.where(PurchaseOrderLink.order_id == order_id).order_by(*SORT_COLUMNS))
+    purchase_orders = session.exec(
+        SELECT_LINKED_PURCHASE_ORDERS, params={"company_id": actor.company_id, "order_id": order_id}
+    )
     return build_purchase_order_summaries(session, actor, purchase_orders.all())
 
 
@@ -156,14 +176,8 @@ def _load_lines(
 ) -> dict[UUID, list[PurchaseOrderLineRead]]:
     over_receipt_pct = session.get_one(Company, actor.company_id).over_receipt_pct
     currencies = {purchase_order.id: purchase_order.currency for purchase_order in purchase_orders}
-    statement = (
-        select(PurchaseOrderLine, col(Material.code), col(Material.name), col(Material.unit))
-        .join(Material)
-        .where(col(PurchaseOrderLine.purchase_order_id).in_(currencies))
-        .order_by(col(PurchaseOrderLine.position))
-    )
     lines = defaultdict(list)
-    for line, code, name, unit in session.exec(statement):
+    for line, code, name, unit in session.exec(SELECT_LINES, params={"ids": list(currencies)}):
         lines[line.purchase_order_id].append(
             PurchaseOrderLineRead.from_row(
                 line,
@@ -181,15 +195,9 @@ def _load_lines(
 def _load_linked_orders(
     session: Session, purchase_orders: Sequence[PurchaseOrder]
 ) -> defaultdict[UUID, list[LinkedOrderRead]]:
-    statement = (
-        select(col(PurchaseOrderLink.purchase_order_id), SalesOrder, col(Party.name))
-        .join_from(PurchaseOrderLink, SalesOrder)
-        .join(Party)
-        .where(col(PurchaseOrderLink.purchase_order_id).in_([purchase_order.id for purchase_order in purchase_orders]))
-        .order_by(col(SalesOrder.ship_date), col(SalesOrder.order_no))
-    )
+    parameters = {"ids": [purchase_order.id for purchase_order in purchase_orders]}
     orders = defaultdict(list)
-    for purchase_order_id, order, customer_name in session.exec(statement):
+    for purchase_order_id, order, customer_name in session.exec(SELECT_LINKED_ORDERS, params=parameters):
         orders[purchase_order_id].append(LinkedOrderRead.from_row(order, customer_name=customer_name))
     return orders
 

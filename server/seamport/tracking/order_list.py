@@ -11,13 +11,12 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import paginate_rows
 from seamport.core.rows import fetch_rows, match_ids, match_members
-from seamport.follow_up.schedule import get_due_date
-from seamport.production.progress import calculate_progress_pct, get_finished_quantities
+from seamport.production.progress import FINISHED_QTY, calculate_progress_pct
 from seamport.purchasing.readiness import list_shortages
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
 from seamport.sales_orders.search import match_order_search
 from seamport.samples.models import Sample
-from seamport.tracking.outlook import Outlook, calculate_outlooks
+from seamport.tracking.outlook import Outlook, OutlookOrder, calculate_outlooks
 from seamport.tracking.schemas import NextStep, OrderList, OrderListItem, OrderListQuery, OrderTotals
 
 SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
@@ -25,14 +24,14 @@ SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
 SELECT_OUTLOOK_ORDERS: Select[Any] = select(
     col(SalesOrder.id),
     col(SalesOrder.stage),
-    col(SalesOrder.ship_date),
-    col(SalesOrder.balance_ship_date),
+    func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date).label("due_date"),
     col(SalesOrder.shipped_date),
     col(SalesOrder.colours),
 )
 SELECT_LIST_ITEMS = (
     SELECT_OUTLOOK_ORDERS.add_columns(
         col(SalesOrder.order_no),
+        col(SalesOrder.ship_date),
         col(SalesOrder.version),
         col(SalesOrder.customer_id),
         col(SalesOrder.sample_id),
@@ -41,6 +40,7 @@ SELECT_LIST_ITEMS = (
         col(SalesOrder.currency),
         col(SalesOrder.total_qty),
         col(SalesOrder.total_amount),
+        FINISHED_QTY,
         col(Party.name).label("customer_name"),
         col(Sample.style_no),
         col(Sample.name).label("style_name"),
@@ -68,7 +68,7 @@ def list_orders(session: Session, actor: Actor, query: OrderListQuery) -> OrderL
     totals = None
     if query.include_totals and not query.cursor:
         totals = OrderTotals.from_row(fetch_rows(session, SELECT_TOTALS.where(*conditions))[0])
-    return OrderList(items=_build_items(session, actor, orders, outlooks), next_cursor=next_cursor, totals=totals)
+    return OrderList(items=_build_items(actor, orders, outlooks), next_cursor=next_cursor, totals=totals)
 
 
 def _build_conditions(session: Session, actor: Actor, query: OrderListQuery) -> Iterator[ColumnElement[bool]]:
@@ -88,15 +88,14 @@ def _build_conditions(session: Session, actor: Actor, query: OrderListQuery) -> 
         yield col(SalesOrder.ship_date) <= query.ship_date_to
 
 
-def _calculate_list_outlooks(session: Session, actor: Actor, orders: Sequence[Row[Any]]) -> dict[UUID, Outlook]:
+def _calculate_list_outlooks(session: Session, actor: Actor, rows: Sequence[Row[Any]]) -> dict[UUID, Outlook]:
+    """`rows` start with the columns of SELECT_OUTLOOK_ORDERS."""
+    orders = [OutlookOrder._make(row[: len(OutlookOrder._fields)]) for row in rows]
     shortages = list_shortages(session, actor, [order.id for order in orders if order.stage in OPEN_STAGES])
     return calculate_outlooks(session, actor, orders, shortages)
 
 
-def _build_items(
-    session: Session, actor: Actor, orders: Sequence[Row[Any]], outlooks: Mapping[UUID, Outlook]
-) -> list[OrderListItem]:
-    finished_quantities = get_finished_quantities(session, actor, [order.id for order in orders])
+def _build_items(actor: Actor, orders: Sequence[Row[Any]], outlooks: Mapping[UUID, Outlook]) -> list[OrderListItem]:
     today, can_read_prices = actor.today, actor.can_read_prices
     items = []
     for order in orders:
@@ -107,8 +106,7 @@ def _build_items(
             OrderListItem.from_row(
                 order,
                 total_amount=order.total_amount if can_read_prices else None,
-                due_date=get_due_date(order),
-                progress_pct=calculate_progress_pct(finished_quantities[order.id], order.total_qty),
+                progress_pct=calculate_progress_pct(order.finished_qty, order.total_qty),
                 forecast_ship_date=outlook.forecast_ship_date,
                 next_step=next_step,
                 risks=outlook.risks,

@@ -2,17 +2,17 @@
 
 from decimal import ROUND_DOWN, Decimal
 
-from sqlmodel import Session, col
+from sqlmodel import Session, col, select
 
 from seamport.core.actor import Actor, Role
 from seamport.core.decimals import ZERO
-from seamport.core.records import select_records
+from seamport.core.rows import ORDER_ID
 from seamport.costing.cost_sheets import get_cost_sheet
 from seamport.follow_up.actions import FOLLOW_UP_STAGES
 from seamport.follow_up.reads import build_milestone_reads, list_order_milestones
 from seamport.follow_up.schedule import get_due_date
 from seamport.ledger.order_payments import OrderPayments, get_order_payments
-from seamport.production.progress import calculate_progress_pct, get_finished_quantities
+from seamport.production.progress import calculate_progress_pct, get_finished_qty, get_process_outputs
 from seamport.purchasing.order_materials import build_material_reads, list_material_reads
 from seamport.purchasing.readiness import calculate_readiness, extract_shortages
 from seamport.purchasing.reads import list_linked_purchase_orders
@@ -21,8 +21,12 @@ from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
 from seamport.shipments.models import Shipment
 from seamport.shipments.reads import build_shipment_summary
 from seamport.shipments.schemas import ShipmentSummary
-from seamport.tracking.outlook import calculate_outlooks
+from seamport.tracking.outlook import OutlookOrder, calculate_outlooks
 from seamport.tracking.schemas import OrderTracking, PaymentProgress
+
+SELECT_SHIPMENTS = (
+    select(Shipment).where(Shipment.order_id == ORDER_ID).order_by(col(Shipment.date), col(Shipment.shipment_no))
+)
 
 
 def build_order_tracking(session: Session, actor: Actor, order: SalesOrder) -> OrderTracking:
@@ -31,11 +35,13 @@ def build_order_tracking(session: Session, actor: Actor, order: SalesOrder) -> O
         materials, shortages = build_material_reads(session, actor, readiness), extract_shortages(readiness)
     else:
         materials, shortages = list_material_reads(session, actor, order), []
-    outlook = calculate_outlooks(session, actor, [order], shortages)[order.id]
-    finished_qty = get_finished_quantities(session, actor, [order.id])[order.id]
+    due_date = get_due_date(order)
+    outlook_order = OutlookOrder(order.id, order.stage, due_date, order.shipped_date, order.colours)
+    outlook = calculate_outlooks(session, actor, [outlook_order], shortages)[order.id]
+    finished_qty = get_finished_qty(get_process_outputs(session, actor, [order.id])[order.id])
     shipments = _list_shipments(session, actor, order)
     return OrderTracking(
-        due_date=get_due_date(order),
+        due_date=due_date,
         forecast_ship_date=outlook.forecast_ship_date,
         delay_days=outlook.delay_days,
         risks=outlook.risks,
@@ -59,8 +65,7 @@ def _is_ready(material: OrderMaterialRead, order: SalesOrder) -> bool:
 
 
 def _list_shipments(session: Session, actor: Actor, order: SalesOrder) -> list[ShipmentSummary]:
-    statement = select_records(actor, Shipment).where(Shipment.order_id == order.id)
-    shipments = session.exec(statement.order_by(col(Shipment.date), col(Shipment.shipment_no)))
+    shipments = session.exec(SELECT_SHIPMENTS, params={"order_id": order.id})
     return [build_shipment_summary(actor, shipment, order) for shipment in shipments]
 
 

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
-from typing import NamedTuple, Protocol
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlmodel import Session
@@ -11,26 +11,24 @@ from sqlmodel import Session
 from seamport.base_data.models import MaterialKind
 from seamport.core.actor import Actor
 from seamport.follow_up.models import MilestoneCode
-from seamport.follow_up.schedule import ShipDates, get_due_date
 from seamport.follow_up.template import DEFAULT_STEPS
 from seamport.purchasing.readiness import Shortage
 from seamport.sales_orders.models import ENDED_STAGES, OPEN_STAGES, OrderStage
 from seamport.tracking.outlook_inputs import NextMilestone, OutlookInputs, load_outlook_inputs
 from seamport.tracking.risks import (
     LateForecastRisk,
+    OverduePurchaseRisk,
     Risk,
     find_colour_risks,
     find_credit_risks,
-    find_purchase_risks,
     find_shortage_risks,
 )
 
 
-class OutlookOrder(ShipDates, Protocol):
-    """A `SalesOrder`, or a row with these columns of one."""
-
+class OutlookOrder(NamedTuple):
     id: UUID
     stage: OrderStage
+    due_date: date
     shipped_date: date | None
     colours: list[str]
 
@@ -58,14 +56,14 @@ def calculate_outlooks(
             outlooks[order.id] = _calculate_open_outlook(order, inputs[order.id], shortages_by_order[order.id], today)
         else:
             next_milestone = None if order.stage in ENDED_STAGES else inputs[order.id].next_milestone
-            outlooks[order.id] = Outlook(order.shipped_date or get_due_date(order), next_milestone, 0, [])
+            outlooks[order.id] = Outlook(order.shipped_date or order.due_date, next_milestone, 0, [])
     return outlooks
 
 
 def _calculate_open_outlook(
     order: OutlookOrder, inputs: OutlookInputs, shortages: Sequence[Shortage], today: date
 ) -> Outlook:
-    due_date = get_due_date(order)
+    due_date = order.due_date
     delay_days = inputs.slip.days if inputs.slip else 0
     forecast_date = due_date + timedelta(delay_days)
 
@@ -76,8 +74,8 @@ def _calculate_open_outlook(
         risks += find_shortage_risks(shortages, MaterialKind.FABRIC)
     if today > (inputs.sewing_started_date or _get_default_date(MilestoneCode.SEWING_STARTED, due_date)):
         risks += find_shortage_risks(shortages, MaterialKind.TRIM)
-    risks += find_purchase_risks(inputs.overdue_purchases, today)
-    risks += find_colour_risks(order.colours, inputs.fabric_colours)
+    risks += map(OverduePurchaseRisk.model_validate, inputs.overdue_purchases or [])
+    risks += find_colour_risks(order.colours, inputs.fabric_colours or [])
     return Outlook(forecast_date, inputs.next_milestone, delay_days, risks)
 
 

@@ -1,11 +1,11 @@
 """Loads what the forecasts and risks of any number of orders depend on, with one row per order."""
 
-from collections import defaultdict
 from datetime import date
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import case, select, true
+from sqlalchemy import Row, case, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Session, col, func
 
 from seamport.core.rows import ANY_ORDER_ID, fetch_rows
@@ -40,12 +40,6 @@ class Slip(NamedTuple):
     po_no: str | None
 
 
-class OverduePurchase(NamedTuple):
-    id: UUID
-    po_no: str
-    expected_date: date
-
-
 class OutlookInputs(NamedTuple):
     next_milestone: NextMilestone | None
     slip: Slip | None
@@ -55,30 +49,46 @@ class OutlookInputs(NamedTuple):
     # The last date on which a letter of credit lets the order ship.
     latest_ship_date: date | None
     # The colour limits of each fabric line of the BOM, where [] applies to every colour.
-    fabric_colours: list[list[str]]
-    overdue_purchases: list[OverduePurchase]
+    fabric_colours: list[list[str]] | None
+    # The fields of each `OverduePurchaseRisk`.
+    overdue_purchases: list[dict[str, object]] | None
 
 
+OVERDUE_PURCHASE = func.json_build_object(
+    "days",
+    TODAY - col(PurchaseOrder.expected_date),
+    "purchase_order_id",
+    PurchaseOrder.id,
+    "po_no",
+    PurchaseOrder.po_no,
+)
+OVERDUE_PURCHASES = (
+    select(
+        func.json_agg(aggregate_order_by(OVERDUE_PURCHASE, col(PurchaseOrder.expected_date), col(PurchaseOrder.po_no)))
+    )
+    .join_from(PurchaseOrderLink, PurchaseOrder)
+    .where(col(PurchaseOrderLink.order_id) == SalesOrder.id, IS_PLACED, col(PurchaseOrder.expected_date) < TODAY)
+    .label("overdue_purchases")
+)
 SELECT_INPUTS = (
     select(
         col(SalesOrder.id),
-        NEXT_MILESTONE.c.code.label("next_code"),
-        NEXT_MILESTONE.c.name.label("next_name"),
-        NEXT_MILESTONE.c.planned_date.label("next_date"),
+        *NEXT_MILESTONE.c,
         LARGEST_SLIP.c.days,
         LARGEST_SLIP.c.code,
         LARGEST_SLIP.c.name,
         LARGEST_SLIP.c.status,
-        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.id)).label("purchase_order_id"),
-        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.po_no)).label("po_no"),
-        select_planned_date(MilestoneCode.MATERIALS_ORDERED).label("materials_ordered_date"),
-        select_planned_date(MilestoneCode.SEWING_STARTED).label("sewing_started_date"),
+        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.id)),
+        case((LARGEST_SLIP.c.is_caused_by_purchase, FABRIC_PURCHASE.c.po_no)),
+        select_planned_date(MilestoneCode.MATERIALS_ORDERED),
+        select_planned_date(MilestoneCode.SEWING_STARTED),
         select(func.max(LetterOfCredit.latest_ship_date))
         .where(col(LetterOfCredit.order_id) == SalesOrder.id)
         .label("latest_ship_date"),
         select(func.json_agg(OrderBomLine.colours))
         .where(col(OrderBomLine.order_id) == SalesOrder.id, IS_FABRIC_LINE)
         .label("fabric_colours"),
+        OVERDUE_PURCHASES,
     )
     .select_from(SalesOrder)
     .outerjoin(NEXT_MILESTONE, true())
@@ -87,34 +97,14 @@ SELECT_INPUTS = (
     .where(col(SalesOrder.id) == ANY_ORDER_ID)
 )
 
-SELECT_OVERDUE_PURCHASES = (
-    select(
-        col(PurchaseOrderLink.order_id),
-        col(PurchaseOrder.id),
-        col(PurchaseOrder.po_no),
-        col(PurchaseOrder.expected_date),
-    )
-    .join_from(PurchaseOrderLink, PurchaseOrder)
-    .where(col(PurchaseOrderLink.order_id) == ANY_ORDER_ID, IS_PLACED, col(PurchaseOrder.expected_date) < TODAY)
-    .order_by(col(PurchaseOrder.expected_date), col(PurchaseOrder.po_no))
-)
-
 
 def load_outlook_inputs(session: Session, order_ids: list[UUID], today: date) -> dict[UUID, OutlookInputs]:
     if not order_ids:
         return {}
-    overdue_purchases = defaultdict(list)
-    for order_id, *columns in fetch_rows(session, SELECT_OVERDUE_PURCHASES, order_ids=order_ids, today=today):
-        overdue_purchases[order_id].append(OverduePurchase(*columns))
-    return {
-        row.id: OutlookInputs(
-            NextMilestone(row.next_code, row.next_name, row.next_date) if row.next_code else None,
-            Slip(row.days, row.code, row.name, row.status, row.purchase_order_id, row.po_no) if row.days else None,
-            row.materials_ordered_date,
-            row.sewing_started_date,
-            row.latest_ship_date,
-            row.fabric_colours or [],
-            overdue_purchases[row.id],
-        )
-        for row in fetch_rows(session, SELECT_INPUTS, order_ids=order_ids, today=today)
-    }
+    return {row[0]: _build_inputs(row) for row in fetch_rows(session, SELECT_INPUTS, order_ids=order_ids, today=today)}
+
+
+def _build_inputs(row: Row[Any]) -> OutlookInputs:
+    # By position, because reading a row's columns by name takes most of the time for hundreds of orders.
+    next_milestone, slip = NextMilestone._make(row[1:4]), Slip._make(row[4:10])
+    return OutlookInputs(next_milestone if next_milestone.code else None, slip if slip.days else None, *row[10:])

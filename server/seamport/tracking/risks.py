@@ -13,7 +13,6 @@ from seamport.core.schemas import Schema
 from seamport.follow_up.models import MilestoneCode, MilestoneStatus
 from seamport.purchasing.readiness import Shortage
 from seamport.sales_orders.formulas import is_within_limit
-from seamport.tracking.outlook_inputs import OverduePurchase
 
 
 class LateForecastRisk(Schema):
@@ -73,12 +72,6 @@ def find_shortage_risks(shortages: Sequence[Shortage], kind: MaterialKind) -> It
                 shortage_qty=shortage.shortage_qty,
                 unit=shortage.unit,
             )
-
-
-def find_purchase_risks(purchases: Sequence[OverduePurchase], today: date) -> Iterator[OverduePurchaseRisk]:
-    for purchase in purchases:
-        days = (today - purchase.expected_date).days
-        yield OverduePurchaseRisk(days=days, purchase_order_id=purchase.id, po_no=purchase.po_no)
 
 
 def find_colour_risks(

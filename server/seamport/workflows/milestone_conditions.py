@@ -71,8 +71,10 @@ def evaluate_fabric_conditions(
     for material in calculate_readiness(session, actor, order_ids):
         if material.kind is MaterialKind.FABRIC:
             fabrics_by_order[material.order_id].append(material)
-    fabric_ids = {fabric.material_id for fabrics in fabrics_by_order.values() for fabric in fabrics}
-    receipt_dates = _get_last_receipt_dates(session, fabric_ids)
+    in_house_fabrics = (
+        fabric for fabrics in fabrics_by_order.values() for fabric in fabrics if fabric.without_wastage.is_in_house
+    )
+    receipt_dates = _get_last_receipt_dates(session, {fabric.material_id for fabric in in_house_fabrics})
     today = actor.today
     conditions: dict[UUID, SatisfiedDates] = {}
     for order_id, fabrics in fabrics_by_order.items():
@@ -118,5 +120,7 @@ def _get_first_credit_dates(session: Session, order_ids: Collection[UUID]) -> di
 
 
 def _get_last_receipt_dates(session: Session, material_ids: Collection[UUID]) -> dict[UUID, date]:
+    if not material_ids:
+        return {}
     rows = fetch_rows(session, SELECT_LAST_RECEIPT_DATES, material_ids=list(material_ids))
     return {material_id: receipt_date for material_id, receipt_date in rows if receipt_date}

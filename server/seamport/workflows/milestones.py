@@ -7,12 +7,14 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from seamport.base_data.models import Material, MaterialKind
 from seamport.core.actor import Actor
-from seamport.core.records import select_records
+from seamport.core.records import get_records, select_records
 from seamport.core.rows import ANY_ORDER_ID, build_any_id, match_members
 from seamport.follow_up.models import FABRIC_CODES, Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.schedule import create_milestones, get_due_date, lock_milestones, shift_milestones
 from seamport.follow_up.status import apply_condition, skip_obsolete_milestones
+from seamport.inventory.models import StockMovement
 from seamport.inventory.requirements import find_open_orders_needing_fabric
 from seamport.sales_orders.models import OPEN_STAGES, OrderBomLine, SalesOrder
 from seamport.workflows.milestone_conditions import evaluate_fabric_conditions, evaluate_order_conditions
@@ -78,11 +80,13 @@ def sync_material_milestones(
     _sync_fabric_milestones(session, actor, completable_ids=order_ids, reopenable_ids=order_ids if allow_reopen else [])
 
 
-def sync_issue_milestones(session: Session, actor: Actor, order_id: UUID | None) -> None:
-    """Update the fabric milestones after an issue to `order_id`. An issue adds no supply for any other order."""
-    if order_id:
+def sync_issue_milestones(session: Session, actor: Actor, issues: Sequence[StockMovement]) -> None:
+    """Update the fabric milestones of the order that `issues` went to. They add no supply for any other order."""
+    materials = get_records(session, actor, Material, (issue.material_id for issue in issues if issue.order_id))
+    if any(material.kind is MaterialKind.FABRIC for material in materials.values()):
         lock_milestones(session, actor)
-        _sync_fabric_milestones(session, actor, completable_ids=[order_id], reopenable_ids=[])
+        order_ids = [issue.order_id for issue in issues if issue.order_id]
+        _sync_fabric_milestones(session, actor, completable_ids=order_ids, reopenable_ids=[])
 
 
 def _load_milestones(session: Session, order_ids: Collection[UUID]) -> defaultdict[UUID, list[Milestone]]:
