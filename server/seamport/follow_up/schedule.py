@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from decimal import Decimal
 
-from sqlmodel import Session
+from sqlmodel import Session, func
 
 from seamport.base_data.models import Party
 from seamport.core.actor import Actor
@@ -13,6 +13,9 @@ from seamport.core.records import acquire_advisory_lock, get_record
 from seamport.follow_up.models import SAMPLE_APPROVAL_CODES, Milestone, MilestoneCode, MilestoneStatus
 from seamport.follow_up.template import get_template
 from seamport.sales_orders.models import PaymentMethod, SalesOrder
+
+# `get_due_date` as a column.
+DUE_DATE = func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date)
 
 
 def lock_milestones(session: Session, actor: Actor) -> None:

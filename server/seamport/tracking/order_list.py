@@ -11,6 +11,7 @@ from seamport.base_data.models import Party
 from seamport.core.actor import Actor
 from seamport.core.pagination import paginate_rows
 from seamport.core.rows import fetch_rows, match_ids, match_members
+from seamport.follow_up.schedule import DUE_DATE
 from seamport.production.progress import FINISHED_QTY, calculate_progress_pct
 from seamport.purchasing.readiness import list_shortages
 from seamport.sales_orders.models import OPEN_STAGES, SalesOrder
@@ -24,7 +25,7 @@ SORT_COLUMNS = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
 SELECT_OUTLOOK_ORDERS: Select[Any] = select(
     col(SalesOrder.id),
     col(SalesOrder.stage),
-    func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date).label("due_date"),
+    DUE_DATE.label("due_date"),
     col(SalesOrder.shipped_date),
     col(SalesOrder.colours),
 )

@@ -15,6 +15,7 @@ from seamport.core.models import RecordType
 from seamport.core.schemas import encode_params
 from seamport.customs.models import CustomsContract, CustomsContractStatus
 from seamport.follow_up.models import Milestone, MilestoneCode, MilestoneStatus
+from seamport.follow_up.schedule import DUE_DATE, get_due_date
 from seamport.identity.models import Company, User
 from seamport.letters_of_credit.models import LetterOfCredit, LetterOfCreditStatus
 from seamport.notifications.models import Notification, NotificationKind
@@ -57,19 +58,18 @@ class Scan:
 
 
 def find_ship_deadlines(scan: Scan) -> Iterator[Deadline]:
-    due_date = func.coalesce(SalesOrder.balance_ship_date, SalesOrder.ship_date)
     statement = (
         select(SalesOrder, Party.name)
         .join(Party, col(Party.id) == SalesOrder.customer_id)
         .where(SalesOrder.company_id == scan.company_id, col(SalesOrder.stage).in_(OPEN_STAGES))
-        .where(due_date <= scan.today + SHIP_DATE_NOTICE)
+        .where(scan.today + SHIP_DATE_NOTICE >= DUE_DATE)
     )
     for order, customer_name in scan.session.exec(statement):
         yield Deadline(
             kind=NotificationKind.SHIP_DATE,
             code="balance_ship_date" if order.balance_ship_date else "ship_date",
             source_id=order.id,
-            due_date=order.balance_ship_date or order.ship_date,
+            due_date=get_due_date(order),
             ref_type=RecordType.ORDER,
             ref_id=order.id,
             recipient_ids={order.owner_id} | scan.get_user_ids(Role.ADMIN),
