@@ -6,6 +6,7 @@ import { zhCN } from '../../i18n/locales/zh-CN';
 import type { Role } from '../../services/generated';
 import { ApiCompany, type ApiUser, logInToDemoCompany } from './api';
 import type { App } from './app';
+import { PageActivity } from './page-activity';
 import {
   failApiRequests,
   getVariantNames,
@@ -33,22 +34,8 @@ async function getUser(user: ScreenOptions['user'] = 'admin') {
   return user === 'new_company' ? (await ApiCompany.register()).admin : logInToDemoCompany(user);
 }
 
-async function waitUntilRendered({ page }: App) {
+async function waitForHeading({ page }: App) {
   await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible();
-  await page.waitForFunction(() => document.fonts.status === 'loaded');
-}
-
-async function waitUntilLoaded(app: App) {
-  const { page } = app;
-  await waitUntilRendered(app);
-  await page.waitForLoadState('networkidle');
-  await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
-  // Images below the viewport load lazily.
-  await page.waitForFunction(() =>
-    [...document.images].every(
-      (image) => image.complete || image.getBoundingClientRect().top >= innerHeight || image.offsetParent === null,
-    ),
-  );
 }
 
 export function captureScreen(
@@ -63,23 +50,18 @@ export function captureScreen(
     const resources = { en: { translation: en }, zh: { translation: zhCN } };
     const t = await createInstance().init({ lng: language, resources });
 
-    if (SCREEN_STATE === 'loading') {
-      await stallApiRequests(page);
-      await app.open(user, url);
-      await waitUntilRendered(app);
-    } else if (SCREEN_STATE === 'error') {
-      await failApiRequests(page);
-      await app.open(user, url);
-      await waitUntilLoaded(app);
-    } else {
-      await app.open(user, url);
-      await waitUntilLoaded(app);
-      if (options.prepare) {
-        await options.prepare(app, t);
-        await waitUntilLoaded(app);
-      }
+    const activity = new PageActivity(page);
+    if (SCREEN_STATE === 'loading') await stallApiRequests(page);
+    if (SCREEN_STATE === 'error') await failApiRequests(page);
+    await app.open(user, url);
+    await waitForHeading(app);
+    if (SCREEN_STATE !== 'loading') await activity.waitUntilIdle();
+    if (options.prepare && SCREEN_STATE !== 'loading' && SCREEN_STATE !== 'error') {
+      await options.prepare(app, t);
+      await activity.waitUntilIdle();
     }
     if (SCREEN_STATE === 'offline') await page.context().setOffline(true);
+    await activity.waitForRender();
     if (TEXT_SCALE) await scaleText(page, TEXT_SCALE);
 
     const fileName = [name, ...getVariantNames(), language, colorScheme, 'png'].join('.');
