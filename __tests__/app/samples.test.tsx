@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import SampleListScreen from '@/app/(main)/samples';
 import SampleScreen from '@/app/(main)/samples/[id]';
@@ -85,6 +86,18 @@ describe('sample detail', () => {
 
     await screen.findByText('Cover changed');
     expect(api.getRequests('POST /sample-photos/photo-2/cover')).toHaveLength(1);
+  });
+
+  it('moves to the next photo on a swipe', async () => {
+    await renderSample({ photos: ['photo-1', 'photo-2'] });
+    await pressButton('Enlarge photo');
+    const { width } = Dimensions.get('window');
+
+    fireEvent.scroll(screen.getByLabelText('Photos'), {
+      nativeEvent: { contentOffset: { x: width } },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
   });
 
   it('removes a photo after confirmation', async () => {

@@ -1,18 +1,15 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { Column, Row } from '@/components/common/Stack';
 import { useApiAction } from '@/hooks/useApiAction';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { spacing } from '@/lib/tokens';
 import { confirmAction } from '@/services/feedback';
 import { removeSamplePhoto, type SampleRead, setSampleCoverPhoto } from '@/services/generated';
 
 import { FullScreenModal } from './FullScreenModal';
-
-const MAX_ZOOM_SCALE = 4;
+import { PhotoPager } from './PhotoPager';
 
 interface PhotoViewerProps {
   sample: SampleRead;
@@ -23,7 +20,6 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ sample, photoId, onSelect, close }: PhotoViewerProps) {
   const { t } = useTranslation();
-  const source = usePhotoSource(photoId, 'full');
   const path = { id: photoId };
   const setCover = useApiAction(() => setSampleCoverPhoto({ path }), {
     successMessage: t('samplePhotos.coverChanged'),
@@ -48,9 +44,7 @@ export function PhotoViewer({ sample, photoId, onSelect, close }: PhotoViewerPro
 
   return (
     <FullScreenModal title={title} close={close}>
-      <ScrollView key={photoId} maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
-        <Image source={source} alt={title} contentFit="contain" style={styles.fill} />
-      </ScrollView>
+      <PhotoPager photoIds={photos} index={index} onIndexChange={(pageIndex) => onSelect(photos[pageIndex])} />
       <Column style={styles.controls}>
         {photos.length > 1 && (
           <Row justify="space-between">
@@ -87,4 +81,4 @@ export function PhotoViewer({ sample, photoId, onSelect, close }: PhotoViewerPro
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, controls: { padding: spacing.lg } });
+const styles = StyleSheet.create({ controls: { padding: spacing.lg } });
