@@ -6,7 +6,7 @@ import { type ColorName, spacing } from '@/lib/tokens';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface AmountRowProps {
   title: string;
@@ -33,8 +33,8 @@ export function AmountRow({
   onPress,
 }: AmountRowProps) {
   const isNarrow = useIsNarrowScreen();
-  const content = (
-    <>
+  return (
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       {!isNarrow && leading}
       <Column flex style={styles.lines}>
         <Row align="flex-start">
@@ -65,14 +65,7 @@ export function AmountRow({
           </View>
         </Row>
       </Column>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

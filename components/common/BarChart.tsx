@@ -4,6 +4,7 @@ import Svg, { G, Line, Rect } from 'react-native-svg';
 
 import { useColors } from '@/hooks/useColors';
 import { calculateAxisTicks } from '@/lib/chart-scale';
+import { countCharacterWidths } from '@/lib/text-width';
 import { type ColorName, radius, spacing } from '@/lib/tokens';
 import { formatCompactNumber } from '@/lib/units';
 
@@ -35,12 +36,6 @@ interface BarChartProps {
   onSelect?: (index: number) => void;
 }
 
-/** A Chinese character is about twice as wide as a Latin one. */
-function estimateLabelWidth(label: string): number {
-  const chineseCharacterCount = label.match(/[\u4e00-\u9fff]/g)?.length ?? 0;
-  return (label.length + chineseCharacterCount) * LATIN_CHARACTER_WIDTH;
-}
-
 export function BarChart({ columns, selectedIndex, onSelect }: BarChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -51,7 +46,10 @@ export function BarChart({ columns, selectedIndex, onSelect }: BarChartProps) {
   const getY = (value: number) => PLOT_MARGIN + ((max - value) / (max - min)) * PLOT_HEIGHT;
   const columnWidth = width / Math.max(columns.length, 1);
   const barWidth = Math.min(columnWidth * 0.62, MAX_BAR_WIDTH);
-  const maxLabelWidth = Math.max(1, ...columns.map((column) => estimateLabelWidth(column.label)));
+  const maxLabelWidth = Math.max(
+    1,
+    ...columns.map((column) => countCharacterWidths(column.label) * LATIN_CHARACTER_WIDTH),
+  );
   const labelInterval = Math.ceil((maxLabelWidth + LABEL_GAP) / Math.max(columnWidth, 1));
 
   return (

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable, Touchable } from './Touchable';
 
 interface CardProps {
   title?: string;
@@ -20,18 +20,11 @@ interface CardProps {
 
 export function Card({ title, accessory, onPress, style, children }: CardProps) {
   const cardStyle = [styles.card, { backgroundColor: useColors().card }, style];
-  const content = (
-    <>
+  return (
+    <OptionalTouchable onPress={onPress} style={cardStyle}>
       {title !== undefined && <CardTitle title={title} accessory={accessory} />}
       {children}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={cardStyle}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={cardStyle}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

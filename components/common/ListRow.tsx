@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type ColorName, spacing } from '@/lib/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable, Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -26,8 +26,8 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, value, trailing, color, onPress, hasChevron = onPress !== undefined } = props;
-  const content = (
-    <>
+  return (
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       {icon && <Icon name={icon} color={color ?? 'secondary'} />}
       {leading}
       <Column gap="none" flex>
@@ -49,14 +49,7 @@ export function ListRow(props: ListRowProps) {
         {trailing}
         {hasChevron && <Icon name="chevron-right" size={20} color="secondary" />}
       </Row>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

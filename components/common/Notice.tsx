@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { MIN_TOUCH_SIZE, radius, spacing, type Tone, tones } from '@/lib/tokens';
@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, radius, spacing, type Tone, tones } from '@/lib/tokens'
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -30,8 +30,13 @@ export function Notice({ tone, title, message, icon = TONE_ICONS[tone], onPress 
   const { color, tint } = tones[tone];
   // The neutral tint is made for cards and is too close to the colour of the page.
   const style = [styles.notice, { backgroundColor: useColors()[tone === 'neutral' ? 'divider' : tint] }];
-  const content = (
-    <>
+  return (
+    <OptionalTouchable
+      role={tone === 'danger' && !onPress ? 'alert' : undefined}
+      accessible
+      onPress={onPress}
+      style={style}
+    >
       <Icon name={icon} size={20} color={color} />
       <Column gap="xs" flex>
         <Text weight={message ? 'semibold' : 'medium'} color={color}>
@@ -44,16 +49,7 @@ export function Notice({ tone, title, message, icon = TONE_ICONS[tone], onPress 
         ) : null}
       </Column>
       {onPress && <Icon name="chevron-right" size={20} color={color} />}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View role={tone === 'danger' ? 'alert' : undefined} accessible style={style}>
-      {content}
-    </View>
+    </OptionalTouchable>
   );
 }
 

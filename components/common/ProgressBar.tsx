@@ -6,6 +6,8 @@ import type { ColorName } from '@/lib/tokens';
 interface ProgressBarProps {
   label: string;
   percent: number;
+  /** What a screen reader says in place of the percentage. */
+  valueText?: string;
   color?: ColorName;
   /** A second segment after the first, such as "on order" after "in-house". */
   extraPercent?: number;
@@ -19,6 +21,7 @@ function clampPercent(percent: number, max: number): number {
 export function ProgressBar({
   label,
   percent,
+  valueText,
   color = 'progress',
   extraPercent = 0,
   extraColor = 'progress',
@@ -33,6 +36,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(value)}
+      aria-valuetext={valueText}
       style={[styles.track, { backgroundColor: colors.divider }]}
     >
       <View style={{ width: `${value}%`, backgroundColor: colors[color] }} />

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/lib/tokens';
 
+import { ScrollableRow } from './ScrollableRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,8 +16,14 @@ export interface SegmentsProps<Value extends string> {
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentsProps<Value>) {
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
+  const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.divider }]}>
+    <ScrollableRow
+      role="tablist"
+      activeIndex={selectedIndex}
+      style={[styles.track, { backgroundColor: colors.divider }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,13 +36,11 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.card }]}>
               <Text
-                variant="secondary"
+                variant={isNarrow ? 'caption' : 'secondary'}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'secondary'}
                 align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>
@@ -42,12 +48,12 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
           </Touchable>
         );
       })}
-    </View>
+    </ScrollableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.card },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  track: { borderRadius: radius.card },
+  segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
 });

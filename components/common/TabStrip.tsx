@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
+import { ScrollableRow } from './ScrollableRow';
 import type { SegmentsProps } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,26 +12,12 @@ import { Touchable } from './Touchable';
 /** Underlined tabs for the sections of a detail screen. Place it last in the `header` of a `Screen`. */
 export function TabStrip<Value extends string>({ options, value, onChange }: SegmentsProps<Value>) {
   const colors = useColors();
-  const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
   const isNarrow = useIsNarrowScreen();
   const selectedIndex = options.findIndex((option) => option.value === value);
-  // Scrolling in proportion to the index keeps the selected tab in view without measuring each tab.
-  const scrollOffset = (Math.max(contentWidth - viewportWidth, 0) * selectedIndex) / Math.max(options.length - 1, 1);
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
-
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
+    <ScrollableRow
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={setContentWidth}
+      activeIndex={selectedIndex}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
@@ -53,13 +39,13 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Seg
           {index === selectedIndex && <View style={[styles.underline, { backgroundColor: colors.brand }]} />}
         </Touchable>
       ))}
-    </ScrollView>
+    </ScrollableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
-  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  strip: { marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
+  content: { paddingHorizontal: spacing.sm },
   tab: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
   underline: { position: 'absolute', bottom: 0, left: 4, right: 4, height: 3, borderRadius: 2 },
 });

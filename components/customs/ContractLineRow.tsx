@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
+import { OptionalTouchable } from '@/components/common/Touchable';
 import type { ContractLine } from '@/lib/customs';
 import { spacing } from '@/lib/tokens';
 
 export function ContractLineRow({ line, onPress }: { line: ContractLine; onPress?: () => void }) {
   const { t } = useTranslation();
-  const content = (
-    <>
+  return (
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       <Row>
         <Text weight="semibold" numberOfLines={2} flex>
           {line.name}
@@ -25,14 +25,7 @@ export function ContractLineRow({ line, onPress }: { line: ContractLine; onPress
       </Row>
       <ProgressBar label={line.name} percent={line.percent} color={line.isBalanced ? 'success' : 'progress'} />
       <Text variant="caption">{line.summary}</Text>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
+import { OptionalTouchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
 interface TableRowProps {
@@ -21,8 +21,8 @@ export function TableRow({ cells: [label, figure, amount], variant, onPress }: T
     // Three columns of figures do not fit a narrow screen at a larger scale.
     maxFontSizeMultiplier: 1.15,
   } as const;
-  const content = (
-    <>
+  return (
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       <Text {...textProps} style={styles.label}>
         {label}
       </Text>
@@ -33,14 +33,7 @@ export function TableRow({ cells: [label, figure, amount], variant, onPress }: T
         {amount}
       </Text>
       <View style={styles.chevron}>{onPress && <Icon name="chevron-right" size={16} color="secondary" />}</View>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { useOrderTracking } from '@/hooks/orders/useOrders';
 import { useAccount } from '@/hooks/useAccount';
 import { formatMoney, formatPercent } from '@/lib/numbers';
+import { spacing } from '@/lib/tokens';
 import { formatPieces } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
 
@@ -56,52 +57,74 @@ function OrderProgress({ order }: { order: OrderRead }) {
     return <Notice tone="warning" icon="refresh" title={t('orderDetail.progressFailed')} onPress={refetch} />;
   const materialCount = tracking?.materials.length ?? 0;
   const readyCount = tracking?.readyMaterialCount ?? 0;
-  return (
-    <Column gap="sm" aria-busy={!tracking}>
-      <ProgressRow
-        label={t('orderDetail.progress.materials')}
-        percent={materialCount && (readyCount / materialCount) * 100}
-        value={materialCount ? t('orderDetail.materialsIn', { readyCount, materialCount }) : PLACEHOLDER}
-      />
-      <ProgressRow
-        label={t('orderDetail.progress.production')}
-        percent={Number(tracking?.progressPct ?? 0)}
-        value={tracking ? formatPercent(tracking.progressPct) : PLACEHOLDER}
-      />
-      <ProgressRow
-        label={t('orderDetail.progress.shipped')}
-        percent={(order.shippedQty / order.totalQty) * 100}
-        value={formatPieces(order.shippedQty)}
-      />
-      {order.totalAmount !== null && (
-        <ProgressRow
-          label={t('orderDetail.progress.paid')}
-          percent={Number(tracking?.payment?.paidPct ?? 0)}
-          value={tracking?.payment ? formatPercent(tracking.payment.paidPct) : PLACEHOLDER}
-        />
-      )}
-    </Column>
-  );
+  const rows = [
+    {
+      label: t('orderDetail.progress.materials'),
+      percent: materialCount && (readyCount / materialCount) * 100,
+      value: materialCount ? t('orderDetail.materialsIn', { readyCount, materialCount }) : PLACEHOLDER,
+    },
+    {
+      label: t('orderDetail.progress.production'),
+      percent: Number(tracking?.progressPct ?? 0),
+      value: tracking ? formatPercent(tracking.progressPct) : PLACEHOLDER,
+    },
+    {
+      label: t('orderDetail.progress.shipped'),
+      percent: (order.shippedQty / order.totalQty) * 100,
+      value: formatPieces(order.shippedQty),
+    },
+  ];
+  if (order.totalAmount !== null) {
+    rows.push({
+      label: t('orderDetail.progress.paid'),
+      percent: Number(tracking?.payment?.paidPct ?? 0),
+      value: tracking?.payment ? formatPercent(tracking.payment.paidPct) : PLACEHOLDER,
+    });
+  }
+  return <ProgressTable rows={rows} isLoading={!tracking} />;
 }
 
-function ProgressRow({ label, percent, value }: { label: string; percent: number; value: string }) {
+interface ProgressTableProps {
+  rows: { label: string; percent: number; value: string }[];
+  isLoading: boolean;
+}
+
+/** Laid out by column, so that the bars align at any text size. A screen reader reads each row from its bar. */
+function ProgressTable({ rows, isLoading }: ProgressTableProps) {
   return (
-    <Row>
-      <Text variant="secondary" style={styles.label}>
-        {label}
-      </Text>
-      <Column flex>
-        <ProgressBar label={label} percent={percent} color={percent >= 100 ? 'success' : 'progress'} />
+    <Row gap="md" align="stretch" aria-busy={isLoading} style={styles.table}>
+      <Column gap="none">
+        {rows.map(({ label }) => (
+          <Text key={label} variant="secondary" style={styles.cell}>
+            {label}
+          </Text>
+        ))}
       </Column>
-      <Text variant="secondary" color="text" weight="semibold" align="right" tabular style={styles.value}>
-        {value}
-      </Text>
+      <Column gap="none" justify="space-around" flex>
+        {rows.map(({ label, percent, value }) => (
+          <ProgressBar
+            key={label}
+            label={label}
+            valueText={value}
+            percent={percent}
+            color={percent >= 100 ? 'success' : 'progress'}
+          />
+        ))}
+      </Column>
+      <Column gap="none" align="flex-end" style={styles.values}>
+        {rows.map(({ label, value }) => (
+          <Text key={label} variant="secondary" color="text" weight="semibold" tabular style={styles.cell}>
+            {value}
+          </Text>
+        ))}
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  label: { minWidth: 74 },
-  value: { minWidth: 78 },
+  table: { marginVertical: -spacing.xs },
+  cell: { paddingVertical: spacing.xs },
+  values: { minWidth: 64 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
+import { ScrollableRow } from '@/components/common/ScrollableRow';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
@@ -13,7 +14,7 @@ import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
 
-// Five labels share one line.
+// The largest scale at which five labels fit a 320-point screen without scrolling.
 const MAX_FONT_SCALE = 1.1;
 
 const MARKER_STYLES = {
@@ -45,7 +46,7 @@ export function StageTimeline({ order }: { order: OrderRead }) {
   const steps = buildStageTimeline(order);
   return (
     <Card style={styles.card}>
-      <Row gap="none" align="flex-start">
+      <ScrollableRow activeIndex={steps.findLastIndex((step) => step.state !== 'upcoming')}>
         {steps.map((step, index) => {
           const { stage, state, date } = step;
           const label = t(`orderDetail.timeline.${stage}`);
@@ -68,9 +69,8 @@ export function StageTimeline({ order }: { order: OrderRead }) {
                 color={state === 'upcoming' ? 'secondary' : 'text'}
                 weight={state === 'current' ? 'semibold' : 'regular'}
                 align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.label}
               >
                 {label}
               </Text>
@@ -82,16 +82,17 @@ export function StageTimeline({ order }: { order: OrderRead }) {
             </View>
           );
         })}
-      </Row>
+      </ScrollableRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: 14 },
-  step: { flexGrow: 1, flexShrink: 1, minWidth: '16%' },
+  step: { flexGrow: 1, minWidth: 44 },
+  label: { paddingHorizontal: 2 },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },
   marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
-  date: { fontSize: 11 },
+  date: { paddingHorizontal: 2, fontSize: 11 },
 });

@@ -7,6 +7,7 @@ import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { useRowHeights } from '@/hooks/orders/useRowHeights';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
 import { formatNumber } from '@/lib/numbers';
 import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
@@ -15,9 +16,8 @@ import { formatPieces } from '@/lib/units';
 
 import { type DescribeCell, SizeMatrixCell } from './SizeMatrixCell';
 
-const LABEL_WIDTH = 76;
-const WIDE_LABEL_WIDTH = 104;
-const MAX_SHORT_NAME_LENGTH = 7;
+/** Fits a total of five digits, so that typing does not resize the grid. */
+const MIN_LABEL_WIDTH = 76;
 const HEADER_HEIGHT = 24;
 const ROW_HEIGHT = 50;
 const MAX_CELL_WIDTH = 96;
@@ -38,7 +38,7 @@ function useMatrixTotal(matrix: SizeMatrix, axes: MatrixAxes): number {
 function ColourTotal({ matrix, colour, sizes }: { matrix: SizeMatrix; colour: string; sizes: readonly string[] }) {
   const total = useMatrixTotal(matrix, { colours: [colour], sizes });
   return (
-    <Text variant="caption" tabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" tabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {formatPieces(total)}
     </Text>
   );
@@ -81,14 +81,13 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
   const { colours, sizes } = useMatrixAxes(matrix);
   const describeColour = useColourDisplay();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  const hasLongName = colours.some((colour) => describeColour(colour).label.length > MAX_SHORT_NAME_LENGTH);
-  const labelWidth = (hasLongName ? WIDE_LABEL_WIDTH : LABEL_WIDTH) * scale;
   const [gridWidth, setGridWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const sizeLabelWidth = Math.max(0, ...sizes.map((size) => size.length)) * SIZE_CHARACTER_WIDTH;
   const minCellWidth = Math.min(Math.max(sizeLabelWidth, MIN_TOUCH_SIZE), MAX_CELL_WIDTH);
   const cellWidth = calculateCellWidth(gridWidth, sizes.length, minCellWidth * scale);
-  const rowSize = { height: ROW_HEIGHT * scale };
+  const minRowHeight = Math.round(ROW_HEIGHT * scale);
+  const { getRowHeight, recordLabelHeight } = useRowHeights(minRowHeight);
   const hasSizeTotals = colours.length > 1;
 
   useEffect(
@@ -103,15 +102,19 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
 
   return (
     <Row gap="none" align="flex-start">
-      <View style={[styles.labels, { width: labelWidth }]}>
+      <View style={[styles.labels, { minWidth: MIN_LABEL_WIDTH * scale }]}>
         <Row style={styles.header}>
           <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('sizeMatrix.colour')}
           </Text>
         </Row>
         {colours.map((colour) => (
-          <View key={colour} style={[styles.label, rowSize]}>
-            <ColourLabel isInTable maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />
+          <View
+            key={colour}
+            onLayout={(event) => recordLabelHeight(colour, event)}
+            style={[styles.label, { minHeight: minRowHeight }]}
+          >
+            <ColourLabel variant="secondary" color="text" maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />
             <ColourTotal matrix={matrix} colour={colour} sizes={sizes} />
           </View>
         ))}
@@ -136,7 +139,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
             ))}
           </Row>
           {colours.map((colour) => (
-            <Row key={colour} gap="none" align="stretch" style={rowSize}>
+            <Row key={colour} gap="none" align="stretch" style={{ height: getRowHeight(colour) }}>
               {sizes.map((size) => (
                 <SizeMatrixCell
                   key={size}
@@ -165,7 +168,7 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
 }
 
 const styles = StyleSheet.create({
-  labels: { paddingRight: spacing.xs },
+  labels: { maxWidth: '42%', paddingRight: spacing.xs },
   header: { height: HEADER_HEIGHT },
-  label: { justifyContent: 'center' },
+  label: { justifyContent: 'center', paddingVertical: 2 },
 });

@@ -1,21 +1,24 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { ColourLabel } from '@/components/base-data/ColourLabel';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text, type TextProps } from '@/components/common/Text';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
+import { useRowHeights } from '@/hooks/orders/useRowHeights';
 import { useColors } from '@/hooks/useColors';
 import { formatNumber } from '@/lib/numbers';
 import { indexQuantities, type MatrixAxes, type MatrixLine, type Quantities, sumQuantities } from '@/lib/size-matrix';
+import { countCharacterWidths } from '@/lib/text-width';
 import { spacing } from '@/lib/tokens';
 
 /** The padding of the screen and of the card, on both sides. */
 const HORIZONTAL_INSETS = 4 * spacing.lg;
 const MIN_COLUMN_WIDTH = 42;
 const MIN_TOTAL_COLUMN_WIDTH = 52;
+const MIN_ROW_HEIGHT = 38;
 const SWATCH_WIDTH = 18;
 const CHARACTER_WIDTH = 7.4;
 const MAX_SIZE_ROW_COUNT = 10;
@@ -33,7 +36,7 @@ interface Series {
 }
 
 function estimateColumnWidth(text: string): number {
-  return Math.max(text.length * CHARACTER_WIDTH + spacing.sm, MIN_COLUMN_WIDTH);
+  return Math.max(countCharacterWidths(text) * CHARACTER_WIDTH + spacing.sm, MIN_COLUMN_WIDTH);
 }
 
 /** True when the sizes are too many for columns but the colours are not, so that swapping them avoids scrolling. */
@@ -57,9 +60,10 @@ export function SizeMatrixTable({ colours, sizes, lines }: SizeMatrixTableProps)
   const { t } = useTranslation();
   const quantities = indexQuantities(lines);
   const isTransposed = useIsTransposed({ colours, sizes }, quantities);
+  const { getRowHeight, recordLabelHeight } = useRowHeights(MIN_ROW_HEIGHT);
   const colourSeries = colours.map((colour) => ({
     key: colour,
-    label: <ColourLabel isInTable maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />,
+    label: <ColourLabel variant="secondary" color="text" maxFontSizeMultiplier={MAX_FONT_SCALE} name={colour} />,
     filter: { colours: [colour] },
   }));
   const sizeSeries = sizes.map((size) => ({
@@ -80,6 +84,7 @@ export function SizeMatrixTable({ colours, sizes, lines }: SizeMatrixTableProps)
           <FigureCell
             key={row.key}
             qty={sumQuantities({ colours, sizes, ...row.filter, ...column.filter }, quantities)}
+            height={getRowHeight(row.key)}
             isTotal={row === totalRow || column === totalColumn}
           />
         ))}
@@ -91,7 +96,9 @@ export function SizeMatrixTable({ colours, sizes, lines }: SizeMatrixTableProps)
     <View style={styles.labelColumn}>
       <View style={styles.headerCell} />
       {rows.map((row) => (
-        <BodyCell key={row.key}>{row.label}</BodyCell>
+        <BodyCell key={row.key} onLayout={(event) => recordLabelHeight(row.key, event)} style={styles.labelCell}>
+          {row.label}
+        </BodyCell>
       ))}
     </View>
   );
@@ -154,8 +161,8 @@ function ScrollingTable({ start, end, sizeCount, children }: ScrollingTableProps
   );
 }
 
-function BodyCell({ children }: { children: ReactNode }) {
-  return <View style={[styles.bodyCell, { borderColor: useColors().divider }]}>{children}</View>;
+function BodyCell({ style, ...props }: ViewProps) {
+  return <View style={[styles.bodyCell, { borderColor: useColors().divider }, style]} {...props} />;
 }
 
 function CellText(props: TextProps) {
@@ -179,9 +186,9 @@ function ColumnTitle({ title }: { title: string }) {
   );
 }
 
-function FigureCell({ qty, isTotal }: { qty: number; isTotal: boolean }) {
+function FigureCell({ qty, height, isTotal }: { qty: number; height: number; isTotal: boolean }) {
   return (
-    <BodyCell>
+    <BodyCell style={{ height }}>
       <CellText weight={isTotal ? 'semibold' : 'regular'} color={qty ? 'text' : 'secondary'} style={styles.figure}>
         {qty ? formatNumber(qty) : '–'}
       </CellText>
@@ -196,7 +203,7 @@ const styles = StyleSheet.create({
   sizes: { flexGrow: 1 },
   labelColumn: { maxWidth: '40%' },
   sizeColumn: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
-  transposedColumn: { flexGrow: 1, flexShrink: 1 },
+  transposedColumn: { flexGrow: 1 },
   totalColumn: { minWidth: MIN_TOTAL_COLUMN_WIDTH },
   headerCell: {
     height: 30,
@@ -205,6 +212,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingLeft: spacing.sm,
   },
-  bodyCell: { height: 38, justifyContent: 'center', borderTopWidth: 1 },
+  labelCell: { minHeight: MIN_ROW_HEIGHT, paddingVertical: spacing.xs },
+  bodyCell: { justifyContent: 'center', borderTopWidth: 1 },
   figure: { textAlign: 'right', paddingLeft: spacing.sm },
 });
