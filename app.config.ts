@@ -15,8 +15,14 @@ const UNUSED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   // NetInfo needs it only for Wi-Fi details.
   'android.permission.ACCESS_WIFI_STATE',
+  // expo-secure-store needs them only for `requireAuthentication`.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // expo-application, which expo-notifications depends on, needs it only to read the install referrer.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   // expo-notifications: scheduled notifications, remote pushes, and icon badges on each launcher.
   'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
@@ -45,12 +51,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   locales: { en: './assets/locales/en.json', zh: './assets/locales/zh.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: english.ios.NSLocalNetworkUsageDescription,
     },
   },
