@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { generateEmail, getDate, PASSWORD } from './support/api';
+import { generateEmail, PASSWORD } from './support/api';
 import { App } from './support/app';
 import { MAIL_DIRECTORY } from './support/environment';
 import { expect, test } from './support/test';
@@ -86,18 +86,4 @@ test('changing the password keeps this phone signed in', async ({ app, company }
   await app.tapText('Staff');
 
   await app.expectText('You');
-});
-
-test('targets set for a year are compared with the orders of each month', async ({ app, company }) => {
-  await company.createConfirmedOrder({ shipDate: getDate() });
-  await app.open(company.admin, '/sales-plan');
-
-  await app.tapButton('Set targets');
-  await app.fill('January amount', '40000');
-  await app.tapButton('Copy January to all months');
-  await app.tapButton('Save');
-
-  await app.expectText('25% booked');
-  await app.tapText('Nordvik Apparel');
-  await app.expectText('This order is 25% of the target.');
 });

@@ -1,5 +1,5 @@
 import type { ApiCompany } from './support/api';
-import { goOffline, reconnectAndSync } from './support/offline';
+import { goOffline, reconnectAndSync, waitForOfflineCopies } from './support/offline';
 import { expect, test } from './support/test';
 
 async function placePurchaseOrder(company: ApiCompany) {
@@ -101,4 +101,47 @@ test('a line is added to a queued purchase order', async ({ app, company }) => {
       ],
     },
   ]);
+});
+
+test('a draft order refers to a customer created offline', async ({ app, company }) => {
+  await company.createSample();
+  await app.open(company.admin, '/orders/new');
+  await waitForOfflineCopies(app);
+  await app.page.context().setOffline(true);
+
+  await app.tapButton('Customer');
+  await app.tapButton('New customer');
+  await app.fill('Name', 'Maison Arlet');
+  await app.tapButton('Save');
+  await app.choose('Style', 'P2701');
+  for (const name of ['90 days', 'Next', 'Navy M', '6', '00']) await app.tapButton(name);
+  await app.tapButton('Hide keypad');
+  await app.fill('Unit price', '8.50');
+  await app.fill('Exchange rate', '7.10');
+  await app.tapButton('Next');
+  await app.tapButton('Save draft');
+  await app.expectText('2 pending');
+  await app.page.context().setOffline(false);
+
+  await app.expectText(/SO-0001/);
+  expect((await company.admin.get('/orders')).items).toMatchObject([
+    { customerName: 'Maison Arlet', stage: 'draft', totalQty: 600 },
+  ]);
+});
+
+test('a sample and its photo sync after being entered offline', async ({ app, company }) => {
+  await app.open(company.admin, '/samples');
+  await waitForOfflineCopies(app);
+  await app.page.context().setOffline(true);
+
+  for (const name of ['New sample', 'Add photo', 'Take photo', 'Take photo']) await app.tapButton(name);
+  await app.fill('Style no.', 'P2701');
+  await app.fill('Style name', 'Piqué polo');
+  for (const name of ['Colours', 'Navy', 'Done', 'Size range', 'M', 'Done', 'Save']) await app.tapButton(name);
+  await app.expectText('2 pending');
+  await app.page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await company.admin.get('/samples')).items)
+    .toMatchObject([{ styleNo: 'P2701', coverPhotoId: expect.any(String) }]);
 });

@@ -10,6 +10,7 @@ import { startLiveUpdates } from './live-updates';
 import { startQueryPersistence } from './query-persistence';
 import { endSession, restoreSession } from './session';
 import { startSyncQueue } from './sync/replay';
+import { startThemeSync } from './theme';
 
 /** Restores stored state and starts the services outside React. Resolves to a function that stops them. */
 export async function startApp(device: DeviceServices, defaultServerUrl: string): Promise<() => void> {
@@ -18,6 +19,7 @@ export async function startApp(device: DeviceServices, defaultServerUrl: string)
   try {
     await usePreferencesStore.persist.rehydrate();
     const { language, serverUrl } = usePreferencesStore.getState();
+    stopFunctions.push(startThemeSync(device.appearance));
     await i18n.changeLanguage(language);
     setServerUrl(serverUrl ?? defaultServerUrl);
     // If the stored session is unreadable, the app opens on the sign-in screen.

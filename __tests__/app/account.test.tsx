@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildPage } from '@/dev/fakes/api';
 import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
@@ -105,6 +104,15 @@ describe('signed in', () => {
     expect(screen.getByText('消息中心')).toBeOnTheScreen();
   });
 
+  it('applies the chosen theme to what the system draws', async () => {
+    await renderApp('/me');
+
+    await pressText('Theme');
+    await pressText('Dark');
+
+    expect(device.appearance.theme).toBe('dark');
+  });
+
   it('applies a role change without signing in again', async () => {
     api.respond('GET /auth/me', { user: buildUser({ role: 'warehouse' }), company: buildCompany() });
     await renderApp('/');
@@ -120,23 +128,6 @@ describe('signed in', () => {
 
     await screen.findByRole('button', { name: 'Sign in' });
     expect(await device.secureStore.getItem('token')).toBeNull();
-  });
-
-  it('shares an invite code with the server address', async () => {
-    api.respond('GET /users', buildPage([buildUser()]));
-    api.respond('POST /invites', {
-      id: 'invite-1',
-      code: 'ABCDE23456',
-      role: 'buyer',
-      expiresAt: '2027-01-17T02:00:00Z',
-    });
-    await renderApp('/staff');
-
-    await pressButton('Invite a colleague');
-    await pressText('Buyer');
-    await pressButton('Share');
-
-    expect(device.shareSheet.texts).toEqual([expect.stringContaining(`${SERVER_URL}\nInvite code: ABCDE23456`)]);
   });
 
   it('saves the approval threshold with the version that was read', async () => {

@@ -152,6 +152,19 @@ describe('conversation', () => {
     expect(api.getRequests('POST /messages')[1]?.body).toMatchObject({ text: 'Thank you' });
   });
 
+  it('keeps text that is typed while the previous message is being sent', async () => {
+    let resolveResponse = (_message: object) => {};
+    api.respond('POST /messages', () => new Promise((resolve) => (resolveResponse = resolve)), 201);
+    await renderConversation();
+    await fillField('Message', 'Thank you');
+    await pressButton('Send');
+
+    await fillField('Message', 'Thank you See you at 3');
+    await act(async () => resolveResponse(buildMessage()));
+
+    expect(await screen.findByDisplayValue('See you at 3')).toBeOnTheScreen();
+  });
+
   it('has no composer for a deactivated colleague', async () => {
     await renderConversation({ ...COLLEAGUE, active: false });
 

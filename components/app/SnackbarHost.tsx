@@ -1,4 +1,5 @@
 import { useSegments } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { Text } from '@/components/common/Text';
@@ -14,7 +15,13 @@ const TAB_SCREEN_BOTTOM_OFFSET = 138;
 export function SnackbarHost() {
   const snackbar = useFeedbackStore((state) => state.snackbar);
   const isTabScreen = useSegments().some((segment) => segment === '(tabs)');
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   if (!snackbar) return null;
+  // The keyboard covers the tab bar and the bottom inset, and a form's bottom bar rises above it.
+  const wrapperStyle =
+    keyboardHeight > 0
+      ? { bottom: keyboardHeight + BOTTOM_OFFSET, paddingBottom: 0 }
+      : { bottom: isTabScreen ? TAB_SCREEN_BOTTOM_OFFSET : BOTTOM_OFFSET };
   return (
     <Portal>
       <Snackbar
@@ -25,7 +32,7 @@ export function SnackbarHost() {
         onDismiss={() =>
           useFeedbackStore.setState((state) => (state.snackbar === snackbar ? { snackbar: null } : state))
         }
-        wrapperStyle={{ bottom: isTabScreen ? TAB_SCREEN_BOTTOM_OFFSET : BOTTOM_OFFSET }}
+        wrapperStyle={wrapperStyle}
         style={{ borderRadius: radius.card, marginHorizontal: spacing.lg }}
       >
         <Text color="onInverse">{snackbar.message}</Text>

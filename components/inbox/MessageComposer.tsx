@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -22,13 +22,17 @@ export function MessageComposer({ recipientId }: { recipientId: string }) {
   const colors = useColors();
   const create = useCreateRecord(sendMessage);
   const [hasSent, setHasSent] = useState(false);
+  const typedText = useRef('');
   const form = useForm({
     schema,
     initialValues: { text: '' },
-    onSubmit: async ({ text }) => {
+    onSubmit: async ({ text }, { text: submittedText }) => {
       await create({ body: { recipientId, text } });
       setHasSent(true);
       form.reset({ text: '' });
+      // The input stays editable during the request, so it may already hold the start of the next message.
+      typedText.current = typedText.current.replace(submittedText, '').trimStart();
+      form.setValues({ text: typedText.current });
     },
   });
   const { value, onChange, error } = form.getField('text');
@@ -43,7 +47,10 @@ export function MessageComposer({ recipientId }: { recipientId: string }) {
           aria-label={t('inbox.message')}
           placeholder={t('inbox.messagePlaceholder')}
           value={value}
-          onChange={onChange}
+          onChange={(text) => {
+            typedText.current = text;
+            onChange(text);
+          }}
           autoFocus={hasSent}
           readOnly={form.isLocked}
           style={styles.input}

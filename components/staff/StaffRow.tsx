@@ -10,7 +10,14 @@ import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatTimestamp } from '@/lib/dates';
 import { confirmAction } from '@/services/feedback';
-import { issueSignInCode, type SignInCodeRead, updateUser, type UserRead, type UserUpdate } from '@/services/generated';
+import {
+  issueSignInCode,
+  type Role,
+  type SignInCodeRead,
+  updateUser,
+  type UserRead,
+  type UserUpdate,
+} from '@/services/generated';
 
 import { CodeSheet } from './CodeSheet';
 import { RoleSheet } from './RoleSheet';
@@ -37,6 +44,18 @@ export function StaffRow({ user }: { user: UserRead }) {
       isDestructive: true,
     });
     if (isConfirmed) update.run({ active: false });
+  }
+
+  /** An administrator who gives up the role cannot take it back, so that change asks first. */
+  async function changeRole(role: Role): Promise<void> {
+    if (role === user.role) return;
+    const confirmation = {
+      title: t('staff.changeOwnRoleTitle'),
+      message: t('staff.changeOwnRoleMessage'),
+      confirmLabel: t('staff.changeRole'),
+      isDestructive: true,
+    };
+    if (!isSelf || (await confirmAction(confirmation))) update.run({ role });
   }
 
   return (
@@ -79,12 +98,7 @@ export function StaffRow({ user }: { user: UserRead }) {
               },
         ]}
       />
-      <RoleSheet
-        {...roleSheet}
-        title={t('staff.changeRole')}
-        value={user.role}
-        onSelect={(role) => update.run({ role })}
-      />
+      <RoleSheet {...roleSheet} title={t('staff.changeRole')} value={user.role} onSelect={changeRole} />
       {signInCode && (
         <CodeSheet
           title={t('auth.signInCode')}

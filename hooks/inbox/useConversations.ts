@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAccount } from '@/hooks/useAccount';
 import { mapItems, prependQueuedItems } from '@/hooks/list-queries';
+import { useAccount } from '@/hooks/useAccount';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
 import {

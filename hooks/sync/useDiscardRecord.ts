@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { confirmAction, showSnackbar } from '@/services/feedback';
 import { discardRecord, getQueuedRecords } from '@/services/sync/queue';
 import type { QueuedRecord } from '@/stores/sync-queue';
-
-import { useDeviceServices } from '@/hooks/useDeviceServices';
 
 /** Returns a function that asks for confirmation, discards a queued record and resolves to whether it did. */
 export function useDiscardRecord(): (record: QueuedRecord) => Promise<boolean> {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { type FieldProps, type FormStatus, useForm } from '@/hooks/useForm';
 import {
   addLine,
   buildBody,
@@ -16,8 +17,6 @@ import { formatDecimalInput } from '@/lib/numbers';
 import { decimal, integer, longText, requiredLongText } from '@/lib/validation';
 import { translateErrorDetail } from '@/services/api-errors';
 import type { QueuedRecord, RecordBody } from '@/stores/sync-queue';
-
-import { type FieldProps, type FormStatus, useForm } from '@/hooks/useForm';
 
 export interface QueuedRecordFormState extends FormStatus {
   group: FieldGroup;

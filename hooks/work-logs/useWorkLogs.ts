@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/hooks/useAccount';
 import { prependQueuedItems } from '@/hooks/list-queries';
+import { useAccount } from '@/hooks/useAccount';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedRecords } from '@/hooks/useQueuedRecords';
 import { matchesSearch } from '@/lib/text-search';

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { attachmentStore } from './attachment-store';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
@@ -12,6 +13,7 @@ import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 
 export const deviceServices = {
+  appearance,
   attachmentStore,
   camera,
   connectivity,

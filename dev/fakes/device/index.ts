@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services/device';
 
+import { FakeAppearance } from './appearance';
 import { FakeAttachmentStore } from './attachment-store';
 import { FakeCamera } from './camera';
 import { FakeConnectivity } from './connectivity';
@@ -14,6 +15,7 @@ import { FakeSecureStore } from './secure-store';
 import { FakeShareSheet } from './share-sheet';
 
 export class FakeDeviceServices implements DeviceServices {
+  readonly appearance = new FakeAppearance();
   readonly attachmentStore = new FakeAttachmentStore();
   readonly camera = new FakeCamera();
   readonly connectivity = new FakeConnectivity();

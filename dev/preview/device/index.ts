@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/services/device';
 
+import { appearance } from './appearance';
 import { attachmentStore } from './attachment-store';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
@@ -14,6 +15,7 @@ import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 
 export const previewDeviceServices: DeviceServices = {
+  appearance,
   attachmentStore,
   camera,
   connectivity,

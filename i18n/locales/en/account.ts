@@ -84,6 +84,8 @@ export const staff = {
   revokeTitle: 'Revoke this invite code?',
   revoked: 'Invite code revoked',
   changeRole: 'Change role',
+  changeOwnRoleTitle: 'Stop being an administrator?',
+  changeOwnRoleMessage: 'Only another administrator can give the role back to you.',
   issueSignInCode: 'Issue a sign-in code',
   issueSignInCodeHint: 'For a forgotten password',
   signInCodeExplanation:

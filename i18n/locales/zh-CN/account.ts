@@ -86,6 +86,8 @@ export const staff: Translation<typeof en.staff> = {
   revokeTitle: '作废此邀请码？',
   revoked: '邀请码已作废',
   changeRole: '更改角色',
+  changeOwnRoleTitle: '不再担任管理员？',
+  changeOwnRoleMessage: '更改后，只有其他管理员才能恢复您的管理员角色。',
   issueSignInCode: '生成登录验证码',
   issueSignInCodeHint: '用于忘记密码时',
   signInCodeExplanation: '请{{name}}在“忘记密码”中输入此验证码并设置新密码。仅可使用一次，{{time}} 前有效。',

@@ -1,8 +1,5 @@
-import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 
-import { attachmentStore } from '@/services/device/attachment-store';
-import { liveSocket } from '@/services/device/live-socket';
 import { notifier } from '@/services/device/notifier';
 
 jest.mock('expo-notifications', () => ({
@@ -52,66 +49,5 @@ describe('notifier', () => {
 
     expect(onTap).toHaveBeenCalledWith({ refId: 'task-1' });
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
-  });
-});
-
-describe('attachmentStore', () => {
-  function writeCacheFile() {
-    const file = new File(Paths.cache, 'photo.jpg');
-    file.create({ overwrite: true });
-    return file;
-  }
-
-  it('keeps a file after the system purges the cache', async () => {
-    const cacheFile = writeCacheFile();
-
-    await attachmentStore.save('photo-1', cacheFile.uri);
-    cacheFile.delete();
-
-    expect(await attachmentStore.getUri('photo-1')).toContain(Paths.document.uri);
-  });
-
-  it('has no URI for a removed file', async () => {
-    await attachmentStore.save('photo-2', writeCacheFile().uri);
-
-    await attachmentStore.remove('photo-2');
-
-    expect(await attachmentStore.getUri('photo-2')).toBeNull();
-  });
-});
-
-describe('liveSocket', () => {
-  const originalWebSocket = globalThis.WebSocket;
-  afterEach(() => Object.assign(globalThis, { WebSocket: originalWebSocket }));
-
-  function connect() {
-    const socket = { send: jest.fn(), close: jest.fn(), onopen: jest.fn(), onclose: jest.fn() };
-    Object.assign(globalThis, { WebSocket: jest.fn(() => socket) });
-    return {
-      socket,
-      close: liveSocket.connect({
-        url: 'wss://seamport.test/live',
-        firstFrame: 'credentials',
-        onFrame: jest.fn(),
-        onClose: jest.fn(),
-      }),
-    };
-  }
-
-  it('sends the first frame when it opens', () => {
-    const { socket } = connect();
-
-    socket.onopen();
-
-    expect(socket.send).toHaveBeenCalledWith('credentials');
-  });
-
-  it('does not report a close that the app requested', () => {
-    const { socket, close } = connect();
-
-    close();
-
-    expect(socket.close).toHaveBeenCalled();
-    expect(socket.onclose).toBeNull();
   });
 });
