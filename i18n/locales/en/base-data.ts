@@ -20,7 +20,6 @@ export const baseData = {
     emptyMessage: 'Add the mills and trim makers that you buy from.',
   },
   material: {
-    name: 'Material',
     title: 'Materials',
     add: 'New material',
     edit: 'Edit material',
@@ -28,7 +27,6 @@ export const baseData = {
     emptyMessage: 'Add the fabrics and trims that go into your styles.',
   },
   size: {
-    name: 'Size',
     title: 'Sizes',
     add: 'New size',
     edit: 'Edit size',
@@ -36,7 +34,6 @@ export const baseData = {
     emptyMessage: 'Sizes are offered when you set a sample’s size range.',
   },
   colour: {
-    name: 'Colour',
     title: 'Colours',
     add: 'New colour',
     edit: 'Edit colour',
@@ -52,7 +49,6 @@ export const baseData = {
     emptyMessage: 'Add your own workshops and outside factories.',
   },
   worker: {
-    name: 'Worker',
     title: 'Workers',
     add: 'New worker',
     edit: 'Edit worker',

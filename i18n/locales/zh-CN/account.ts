@@ -104,7 +104,7 @@ export const staff: Translation<typeof en.staff> = {
     buyer: '采购建议和采购单',
     production: '按订单、车间和工人记录产量',
     warehouse: '入库、领料和盘点',
-    finance: '收付款、工资、成本、信用证和海关手册',
+    finance: '收付款、工资、成本、信用证和海关合同',
   },
 };
 

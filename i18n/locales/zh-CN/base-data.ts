@@ -23,7 +23,6 @@ export const baseData: Translation<typeof en.baseData> = {
     emptyMessage: '添加面料厂和辅料供应商。',
   },
   material: {
-    name: '物料',
     title: '物料',
     add: '新建物料',
     edit: '编辑物料',
@@ -31,7 +30,6 @@ export const baseData: Translation<typeof en.baseData> = {
     emptyMessage: '添加款式所用的面料和辅料。',
   },
   size: {
-    name: '尺码',
     title: '尺码',
     add: '新建尺码',
     edit: '编辑尺码',
@@ -39,7 +37,6 @@ export const baseData: Translation<typeof en.baseData> = {
     emptyMessage: '设置样衣尺码时可从这里选择。',
   },
   colour: {
-    name: '颜色',
     title: '颜色',
     add: '新建颜色',
     edit: '编辑颜色',
@@ -55,7 +52,6 @@ export const baseData: Translation<typeof en.baseData> = {
     emptyMessage: '添加自有车间和外发加工厂。',
   },
   worker: {
-    name: '工人',
     title: '工人',
     add: '新建工人',
     edit: '编辑工人',
@@ -90,7 +86,7 @@ export const baseData: Translation<typeof en.baseData> = {
   onHand: '库存 {{qty}}',
   position: '排序',
   positionHint: '数字小的尺码排在前面。',
-  colourName: '单证名称',
+  colourName: '单证上的名称',
   chineseName: '中文名称',
   swatch: '色块',
   swatchNumber: '色块 {{number}}',

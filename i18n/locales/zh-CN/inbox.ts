@@ -8,7 +8,7 @@ export const inbox: Translation<typeof en.inbox> = {
   segments: { inbox: '收件箱', colleagues: '同事' },
   kind: '类型',
   kinds: {
-    low_stock: '库存不足',
+    low_stock: '库存偏低',
     ship_date: '交期',
     milestone_overdue: '节点逾期',
     lc_expiry: '信用证',
@@ -22,7 +22,7 @@ export const inbox: Translation<typeof en.inbox> = {
   markAllRead: '全部标为已读',
   markedAllRead: '已全部标为已读',
   noAlerts: '暂无预警',
-  noAlertsMessage: '库存不足、交期临近、节点逾期和单证到期都会在这里提醒。',
+  noAlertsMessage: '库存偏低、交期临近、节点逾期和单证到期都会在这里提醒。',
   noMessages: '还没有消息',
   noMessagesMessage: '同事消息、审批通知和任务通知会显示在这里。',
   noConversations: '还没有对话',
