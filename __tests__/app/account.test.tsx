@@ -4,7 +4,17 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
 import { buildCompany, buildHome, buildSession, buildUser } from '../fixtures/account';
-import { api, device, fillField, pressButton, pressText, renderApp, SERVER_URL, startTestApp } from '../support/render';
+import {
+  api,
+  device,
+  fillField,
+  pressButton,
+  pressText,
+  renderApp,
+  SERVER_URL,
+  setOnline,
+  startTestApp,
+} from '../support/render';
 
 async function signIn() {
   await fillField('E-mail', 'fang@example.com');
@@ -77,6 +87,25 @@ describe('signed out', () => {
     expect(useSessionStore.getState().serverUrl).toBe(SERVER_URL);
   });
 
+  it('offers the server address while the server cannot be reached', async () => {
+    await renderApp('/sign-in', { role: null });
+    await setOnline(false);
+
+    await pressText('The server cannot be reached');
+
+    expect(await screen.findByRole('button', { name: 'Connect' })).toBeOnTheScreen();
+  });
+
+  it('requests a sign-in code for the e-mail address typed on the sign-in screen', async () => {
+    await renderApp('/sign-in', { role: null });
+    await fillField('E-mail', 'fang+erp@example.com');
+
+    await pressButton('Forgot password?');
+    await pressButton('E-mail me a code');
+
+    expect(api.requests.at(-1)?.body).toEqual({ email: 'fang+erp@example.com' });
+  });
+
   it('discards a keychain token that an earlier installation left', async () => {
     await device.secureStore.setItem('token', 'old-token');
 
@@ -118,6 +147,17 @@ describe('signed in', () => {
     await renderApp('/');
 
     expect(await screen.findByRole('button', { name: 'Issue stock' })).toBeOnTheScreen();
+  });
+
+  it('confirms a saved name', async () => {
+    api.respond('PATCH /auth/me', { user: buildUser({ name: 'Fang Wang' }), company: buildCompany() });
+    await renderApp('/me');
+
+    await pressButton('Edit profile');
+    await fillField('Your name', 'Fang Wang');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
   });
 
   it('removes the token on sign-out', async () => {

@@ -26,6 +26,7 @@ export default function JoinScreen() {
           {...form.getField('code')}
           label={t('auth.inviteCode')}
           hint={t('auth.inviteCodeHint')}
+          keyboardType="ascii-capable"
           autoCapitalize="characters"
           autoCorrect={false}
         />

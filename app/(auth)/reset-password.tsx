@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -17,9 +18,10 @@ const schema = z.object({ email, code: requiredText, password: newPassword });
 export default function ResetPasswordScreen() {
   const { t } = useTranslation();
   const startSession = useStartSession();
+  const params = useLocalSearchParams<{ email?: string }>();
   const form = useForm({
     schema,
-    initialValues: { email: '', code: '', password: '' },
+    initialValues: { email: params.email ?? '', code: '', password: '' },
     onSubmit: async (body) => startSession(await resetPassword({ body })),
   });
   const sendCode = useApiAction(() => requestSignInCode({ body: { email: form.values.email.trim() } }), {
@@ -42,6 +44,7 @@ export default function ResetPasswordScreen() {
         <TextField
           {...form.getField('code')}
           label={t('auth.signInCode')}
+          keyboardType="ascii-capable"
           autoCapitalize="characters"
           autoComplete="one-time-code"
           autoCorrect={false}

@@ -7,13 +7,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { BrandHeader } from '@/components/auth/BrandHeader';
+import { FooterLink } from '@/components/auth/FooterLink';
 import { ServerAddressSheet } from '@/components/auth/ServerAddressSheet';
 import { Button } from '@/components/common/Button';
-import { Icon, type IconName } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { Column, Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
 import { FormError, SubmitButton } from '@/components/form/FormControls';
 import { EmailField, PasswordField } from '@/components/form/TextField';
 import { useStartSession } from '@/hooks/account/useStartSession';
@@ -21,10 +19,11 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 import { useForm } from '@/hooks/useForm';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
+import { spacing } from '@/lib/tokens';
 import { email } from '@/lib/validation';
 import { login } from '@/services/generated';
 import { changeLanguage } from '@/services/language';
+import { useConnectivityStore } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
 
 const schema = z.object({ email, password: z.string().min(1) });
@@ -40,6 +39,7 @@ export default function SignInScreen() {
   const startSession = useStartSession();
   const serverUrl = useSessionStore((state) => state.serverUrl);
   const hasExpired = useSessionStore((state) => state.hasExpired);
+  const isOnline = useConnectivityStore((state) => state.isOnline);
   const [isEditingServer, setIsEditingServer] = useState(serverUrl === '');
   const form = useForm({
     schema,
@@ -58,6 +58,15 @@ export default function SignInScreen() {
       <BrandHeader />
       <Column gap="lg" style={styles.form}>
         {hasExpired && <Notice tone="warning" title={t('errors.invalid_token')} />}
+        {!isOnline && (
+          <Notice
+            tone="warning"
+            icon="cloud-off-outline"
+            title={t('auth.offlineTitle')}
+            message={t('auth.offlineMessage')}
+            onPress={() => setIsEditingServer(true)}
+          />
+        )}
         <EmailField {...form.getField('email')} label={t('account.email')} autoComplete="username" />
         <Column gap="none">
           <PasswordField
@@ -72,7 +81,7 @@ export default function SignInScreen() {
               compact
               variant="text"
               label={t('auth.forgotPassword')}
-              onPress={() => router.push('/reset-password')}
+              onPress={() => router.push({ pathname: '/reset-password', params: { email: form.values.email } })}
             />
           </Row>
         </Column>
@@ -114,31 +123,9 @@ export default function SignInScreen() {
   );
 }
 
-function FooterLink({
-  icon,
-  label,
-  text,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  text: string;
-  onPress: () => void;
-}) {
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
-      <Icon name={icon} size={16} color="secondary" />
-      <Text variant="secondary" numberOfLines={1}>
-        {text}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
   form: { flexGrow: 1, paddingHorizontal: spacing.xl },
   forgot: { marginBottom: -spacing.md },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
-  link: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -75,7 +75,7 @@ function StaffList() {
           onPress={roleSheet.open}
         />
       </BottomBar>
-      <RoleSheet {...roleSheet} title={t('staff.invite')} onSelect={invite.run} />
+      <RoleSheet {...roleSheet} title={t('staff.chooseInviteRole')} onSelect={invite.run} />
       {shownInvite && <InviteSheet invite={shownInvite} close={() => setShownInvite(null)} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { useAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { requiredText } from '@/lib/validation';
+import { showSnackbar } from '@/services/feedback';
 import { updateProfile } from '@/services/generated';
 import { updateAccount } from '@/services/session';
 
@@ -18,6 +19,7 @@ export function ProfileSheet({ close }: { close: () => void }) {
     initialValues: { name: useAccount().user.name },
     onSubmit: async (body) => {
       await updateAccount((await updateProfile({ body })).data);
+      showSnackbar(t('common.saved'));
       close();
     },
   });

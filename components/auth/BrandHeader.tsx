@@ -18,10 +18,10 @@ export function BrandHeader() {
       <Column gap="xs" style={styles.content}>
         <Image source={logo} alt="" style={styles.logo} />
         <Row align="baseline" wrap role="heading">
-          <Text variant="amount" color="onBrand" style={styles.name}>
+          <Text variant="amount" color="onBrand" allowFontScaling={false} style={styles.name}>
             {t('common.appName', { lng: 'en' })}
           </Text>
-          <Text variant="screenTitle" weight="regular" color="onBrand">
+          <Text variant="screenTitle" weight="regular" color="onBrand" allowFontScaling={false}>
             {t('common.appName', { lng: 'zh' })}
           </Text>
         </Row>

@@ -18,6 +18,8 @@ export const auth = {
   serverAddress: 'Server address',
   setServerAddress: 'Set server address',
   serverAddressHint: 'Your administrator knows the address of your company’s server.',
+  offlineTitle: 'The server cannot be reached',
+  offlineMessage: 'Check your connection, or tap to change the server address.',
   connect: 'Connect',
   serverUnreachable: 'No Seamport server answered at this address.',
 };
@@ -73,6 +75,7 @@ export const company = {
 export const staff = {
   title: 'Staff',
   invite: 'Invite a colleague',
+  chooseInviteRole: 'Choose your colleague’s role',
   you: 'You',
   openInvites: 'Unused invite codes',
   expires: 'Expires {{date}}',

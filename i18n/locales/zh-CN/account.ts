@@ -21,6 +21,8 @@ export const auth: Translation<typeof en.auth> = {
   serverAddress: '服务器地址',
   setServerAddress: '设置服务器地址',
   serverAddressHint: '请向管理员询问公司服务器的地址。',
+  offlineTitle: '无法连接服务器',
+  offlineMessage: '请检查网络，或点此修改服务器地址。',
   connect: '连接',
   serverUnreachable: '该地址没有衣港服务器响应。',
 };
@@ -76,11 +78,12 @@ export const company: Translation<typeof en.company> = {
 export const staff: Translation<typeof en.staff> = {
   title: '员工',
   invite: '邀请同事',
+  chooseInviteRole: '选择同事的角色',
   you: '我',
   openInvites: '未使用的邀请码',
-  expires: '{{date}} 到期',
+  expires: '{{date}}到期',
   inviteTitle: '邀请码',
-  inviteExplanation: '请同事在登录页选择“邀请码加入”。邀请码仅可使用一次，{{date}} 前有效。',
+  inviteExplanation: '请同事在登录页选择“邀请码加入”。邀请码仅可使用一次，{{date}}前有效。',
   inviteShareText: '邀请您加入衣港上的{{company}}。\n服务器地址：{{server}}\n邀请码：{{code}}',
   revoke: '作废',
   revokeTitle: '作废此邀请码？',
