@@ -6,13 +6,11 @@ import { MAIL_DIRECTORY, PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, TIME_ZONE } fro
 
 const STARTUP_TIMEOUT_MS = 15 * 60_000;
 
-const screenshotProjects = ['en', 'zh'].flatMap((language) =>
-  (['light', 'dark'] as const).map((colorScheme) => ({
-    name: `screens-${language}-${colorScheme}`,
-    testMatch: 'screens/*.ts',
-    use: { language, colorScheme, deviceScaleFactor: 2 },
-  })),
-);
+const screenshotProjects = ['en', 'zh'].map((language) => ({
+  name: `screens-${language}`,
+  testMatch: 'screens/*.ts',
+  use: { language, deviceScaleFactor: 2 },
+}));
 
 export default defineConfig<{ language: string }>({
   testDir: 'e2e',

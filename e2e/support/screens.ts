@@ -1,4 +1,4 @@
-/** Captures screens of the demo company into screenshots/, once per language and theme. */
+/** Captures screens of the demo company into screenshots/, with one page load per language for both themes. */
 import { createInstance, type TFunction } from 'i18next';
 
 import { en } from '../../i18n/locales/en';
@@ -16,6 +16,8 @@ import {
   TEXT_SCALE,
 } from './screen-variants';
 import { expect, test } from './test';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 interface ScreenOptions {
   /** A demo role (default admin), the administrator of a new company, or nobody. */
@@ -43,7 +45,7 @@ export function captureScreen(
   route: string | ((user: ApiUser) => Promise<string>),
   options: ScreenOptions = {},
 ) {
-  test(name, async ({ app, page, language, colorScheme, viewport }) => {
+  test(name, async ({ app, page, language, viewport }) => {
     const user = await getUser(options.user);
     if (options.height && viewport) await page.setViewportSize({ ...viewport, height: options.height });
     const url = typeof route === 'string' ? route : await route(user!);
@@ -64,7 +66,11 @@ export function captureScreen(
     await activity.waitForRender();
     if (TEXT_SCALE) await scaleText(page, TEXT_SCALE);
 
-    const fileName = [name, ...getVariantNames(), language, colorScheme, 'png'].join('.');
-    await page.screenshot({ path: `screenshots/${fileName}`, animations: 'disabled' });
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await activity.waitForRender();
+      const fileName = [name, ...getVariantNames(), language, colorScheme, 'png'].join('.');
+      await page.screenshot({ path: `screenshots/${fileName}`, animations: 'disabled' });
+    }
   });
 }
