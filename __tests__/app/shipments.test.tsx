@@ -77,6 +77,16 @@ describe('shipment form', () => {
     expect(api.getRequests('POST /shipments')).toEqual([]);
   });
 
+  it('re-renders only the edited cell on a keystroke', async () => {
+    await renderForm();
+    await typeQuantity('Navy M', '2');
+    const otherCellProps = screen.getByLabelText('Navy S').props;
+
+    await pressButton('0');
+
+    expect(screen.getByLabelText('Navy S').props).toBe(otherCellProps);
+  });
+
   it('requires a quantity', async () => {
     await renderForm();
 

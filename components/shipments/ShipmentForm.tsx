@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
@@ -31,7 +32,8 @@ export function ShipmentForm({ order: storedOrder }: { order: OrderRead }) {
   const { t } = useTranslation();
   const today = useToday();
   const create = useCreateRecord(createShipment);
-  const order = addPendingShipments(storedOrder, usePendingBodies('createShipment', storedOrder.id));
+  const pendingShipments = usePendingBodies('createShipment', storedOrder.id);
+  const order = useMemo(() => addPendingShipments(storedOrder, pendingShipments), [storedOrder, pendingShipments]);
   const { colours, sizes } = order;
   const matrix = useSizeMatrix({ colours, sizes, lines: listRemainingLines(order.lines), editableCells: order.lines });
   const lines = useMatrixLines(matrix);

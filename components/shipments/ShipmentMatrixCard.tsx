@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -26,16 +26,21 @@ function buildCellDescriber(lines: OrderRead['lines'], tolerancePct: string): De
   };
 }
 
-/** The quantities to ship. A cell that differs from what remains shows that figure beneath it. */
-export function ShipmentMatrixCard({
-  order,
-  matrix,
-  isEmpty,
-}: {
+interface ShipmentMatrixCardProps {
   order: OrderRead;
   matrix: SizeMatrix;
   isEmpty: boolean;
-}) {
+}
+
+/**
+ * The quantities to ship. A cell that differs from what remains shows that figure beneath it.
+ * Memoised, because the form re-renders with its total on every keystroke.
+ */
+export const ShipmentMatrixCard = memo(function ShipmentMatrixCard({
+  order,
+  matrix,
+  isEmpty,
+}: ShipmentMatrixCardProps) {
   const { t } = useTranslation();
   const describeCell = useMemo(
     () => buildCellDescriber(order.lines, order.tolerancePct),
@@ -46,12 +51,10 @@ export function ShipmentMatrixCard({
       <Row gap="md">
         <StyleThumbnail photoId={order.coverPhotoId} size={44} />
         <Column gap="none" flex>
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={2}>
             {order.customerName}
           </Text>
-          <Text variant="secondary" numberOfLines={1}>
-            {joinDetails(order.orderNo, order.styleNo)}
-          </Text>
+          <Text variant="secondary">{joinDetails(order.orderNo, order.styleNo)}</Text>
         </Column>
         <Button
           variant="text"
@@ -64,4 +67,4 @@ export function ShipmentMatrixCard({
       <Text variant="caption">{t('shipments.matrixHint')}</Text>
     </Card>
   );
-}
+});
