@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useColors } from '@/hooks/useColors';
 import { radius, spacing } from '@/lib/tokens';
 
 import { IconButton } from './Button';
+import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -67,13 +68,7 @@ function OpenSheet({ close, title, header, footer, isList, children }: Omit<Shee
               <IconButton icon="close" color="secondary" label={t('common.close')} onPress={close} />
             </Row>
             {header ? <Column style={styles.header}>{header}</Column> : null}
-            {isList ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
+            {isList ? <View style={styles.fill}>{children}</View> : <SheetScrollView>{children}</SheetScrollView>}
             {footer ? (
               <Column gap="sm" style={styles.footer}>
                 {footer}
@@ -93,6 +88,5 @@ const styles = StyleSheet.create({
   surface: { flexShrink: 1, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },
   titleBar: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  content: { paddingHorizontal: spacing.lg, gap: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BaseTextInput, type BaseTextInputProps } from '@/components/common/BaseTextInput';
 import { IconButton } from '@/components/common/Button';
+import { FocusedFieldContext } from '@/components/common/SheetScrollView';
 import { Text } from '@/components/common/Text';
 import type { FieldProps } from '@/hooks/useForm';
 import { spacing } from '@/lib/tokens';
@@ -29,6 +30,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
   const boxStyle = useInputBoxStyle(error !== undefined, isFocused);
   return (
     <FieldFrame
@@ -39,12 +42,16 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       flex={flex}
     >
-      <View style={boxStyle}>
+      <View ref={boxRef} style={boxStyle}>
         <BaseTextInput
           aria-label={label}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            setFocusedField(boxRef.current);
+          }}
           onBlur={() => {
             setIsFocused(false);
+            setFocusedField(null);
             // A field that is left blank is reported on submit, so that no error moves the control being pressed.
             if (inputProps.value !== '') onBlur?.();
           }}

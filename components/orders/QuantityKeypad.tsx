@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,7 +11,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useColors } from '@/hooks/useColors';
 import type { SizeMatrix } from '@/hooks/useSizeMatrix';
-import { radius, spacing } from '@/lib/tokens';
+import { radius } from '@/lib/tokens';
 
 const DIGIT_COLUMNS = [
   ['1', '4', '7', '00'],
@@ -53,18 +54,20 @@ export function QuantityKeypad({ matrix }: { matrix: SizeMatrix }) {
   const isFirstRow = useStore(matrix.store, (state) => state.activeCell?.colour === state.colours[0]);
 
   // The keypad stands in for the system keyboard: that one replaces it, and Android's back button hides it.
-  useEffect(() => {
-    Keyboard.dismiss();
-    const keyboardSubscription = Keyboard.addListener('keyboardDidShow', () => matrix.selectCell(null));
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      matrix.selectCell(null);
-      return true;
-    });
-    return () => {
-      keyboardSubscription.remove();
-      backSubscription.remove();
-    };
-  }, [matrix]);
+  useFocusEffect(
+    useCallback(() => {
+      Keyboard.dismiss();
+      const keyboardSubscription = Keyboard.addListener('keyboardDidShow', () => matrix.selectCell(null));
+      const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        matrix.selectCell(null);
+        return true;
+      });
+      return () => {
+        keyboardSubscription.remove();
+        backSubscription.remove();
+      };
+    }, [matrix]),
+  );
 
   return (
     <View
@@ -118,7 +121,6 @@ const styles = StyleSheet.create({
     height: KEY_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.input,
   },
   tallKey: { height: 2 * KEY_HEIGHT + KEY_GAP },

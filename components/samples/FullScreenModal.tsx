@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,9 @@ export function FullScreenModal({ title, close, children }: FullScreenModalProps
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const surface = { backgroundColor: useColors().camera, paddingTop: insets.top, paddingBottom: insets.bottom };
+  const isScreenFocused = useIsFocused();
+  // The portal is above every screen, so it would cover one that a notification opens.
+  if (!isScreenFocused) return null;
   return (
     <Portal>
       <StatusBar style="light" />
