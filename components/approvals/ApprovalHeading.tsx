@@ -4,6 +4,7 @@ import { type IconName, IconTile } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import type { Tone } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { ApprovalRead, ApprovalStatus } from '@/services/generated';
@@ -27,12 +28,15 @@ export function ApprovalHeading({ approval }: { approval: ApprovalRead }) {
     <Row gap="md">
       <IconTile name={DOCUMENT_ICONS[approval.entityType]} size={44} />
       <Column gap="none" flex>
-        <Row>
-          <Text variant="title" numberOfLines={2} flex>
-            {approval.partyName}
-          </Text>
-          <StatusTag label={t(`approvals.statuses.${approval.status}`)} tone={APPROVAL_STATUS_TONES[approval.status]} />
-        </Row>
+        <TitleRow
+          title={approval.partyName}
+          tag={
+            <StatusTag
+              label={t(`approvals.statuses.${approval.status}`)}
+              tone={APPROVAL_STATUS_TONES[approval.status]}
+            />
+          }
+        />
         <Text variant="secondary">
           {joinDetails(t(`approvals.documentTypes.${approval.entityType}`), approval.documentNo)}
         </Text>

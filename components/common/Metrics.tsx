@@ -1,4 +1,5 @@
 import type { BigSource } from 'big.js';
+import { StyleSheet } from 'react-native';
 
 import { formatAmount } from '@/lib/numbers';
 import type { ColorName } from '@/lib/tokens';
@@ -15,9 +16,13 @@ export interface Metric {
 /** Labelled figures spread across a card; they wrap when they do not fit. */
 export function MetricRow({ metrics, labelColor }: { metrics: Metric[]; labelColor?: ColorName }) {
   return (
-    <Row align="flex-start" justify="space-between" wrap>
+    <Row align="flex-start" wrap>
       {metrics.map(({ label, value, color }, index) => (
-        <Column key={label} gap="none" align={index > 0 && index === metrics.length - 1 ? 'flex-end' : 'flex-start'}>
+        <Column
+          key={label}
+          gap="none"
+          style={index > 0 && index === metrics.length - 1 ? styles.lastMetric : styles.metric}
+        >
           <Text variant="caption" color={labelColor}>
             {label}
           </Text>
@@ -45,3 +50,9 @@ export function HeadlineAmount({ value, currency, color }: { value: BigSource; c
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  metric: { flexGrow: 1 },
+  // The margin keeps it at the right edge when it wraps.
+  lastMetric: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

@@ -11,7 +11,7 @@ export function StatusTag({ label, tone, icon }: { label: string; tone: Tone; ic
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[tint] }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="caption" weight="semibold" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -25,6 +25,7 @@ export function CountBadge({ count = 0 }: { count?: number }) {
 
 const styles = StyleSheet.create({
   tag: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/common/Stack';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { Touchable } from '@/components/common/Touchable';
 import { OrderStageTag } from '@/components/orders/OrderStageTag';
 import { useToday } from '@/hooks/useAccount';
@@ -53,12 +54,11 @@ export function OrderSummary({ order }: { order: OrderRead }) {
         thumbnail
       )}
       <Column gap="none" flex>
-        <Row>
-          <Text variant={isNarrow ? 'title' : 'header'} numberOfLines={2} flex>
-            {order.customerName}
-          </Text>
-          <OrderStageTag stage={order.stage} />
-        </Row>
+        <TitleRow
+          title={order.customerName}
+          variant={isNarrow ? 'title' : 'header'}
+          tag={<OrderStageTag stage={order.stage} />}
+        />
         {styleLine ? (
           <Text variant={detailVariant} numberOfLines={1}>
             {styleLine}

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { useRiskDescriber } from '@/hooks/follow-up/useRiskDescriber';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { describeDueDays, getStepName } from '@/lib/milestones';
@@ -69,12 +70,7 @@ function OrderCardHeading({ order }: { order: OrderListItem }) {
     <Row gap="md" align="flex-start">
       <StyleThumbnail photoId={order.coverPhotoId} size={isNarrow ? 40 : 56} />
       <Column gap="none" flex>
-        <Row>
-          <Text variant="title" numberOfLines={2} flex>
-            {order.customerName}
-          </Text>
-          <OrderStageTag stage={order.stage} />
-        </Row>
+        <TitleRow title={order.customerName} tag={<OrderStageTag stage={order.stage} />} />
         <Text variant="secondary">{joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}</Text>
         <Row gap="none" justify="space-between" wrap style={styles.figures}>
           {order.totalAmount !== null && (

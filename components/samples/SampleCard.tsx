@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
@@ -19,12 +20,7 @@ export function SampleCard({ sample }: { sample: SampleSummary }) {
       <Row gap="md">
         <StyleThumbnail photoId={sample.coverPhotoId} size={isNarrow ? 56 : 76} />
         <Column gap="xs" flex>
-          <Row>
-            <Text variant="title" numberOfLines={2} flex>
-              {sample.name}
-            </Text>
-            <SampleStatusTag status={sample.status} />
-          </Row>
+          <TitleRow title={sample.name} tag={<SampleStatusTag status={sample.status} />} />
           <Text variant="secondary" numberOfLines={1}>
             {joinDetails(sample.styleNo, sample.customerName)}
           </Text>
