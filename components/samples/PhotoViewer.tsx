@@ -36,7 +36,7 @@ export function PhotoViewer({ sample, photoId, onSelect, close }: PhotoViewerPro
     const isConfirmed = await confirmAction({
       title: t('samplePhotos.removeTitle'),
       message: t('samplePhotos.removeMessage'),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('samplePhotos.confirmRemove'),
       isDestructive: true,
     });
     if (isConfirmed) remove.run();

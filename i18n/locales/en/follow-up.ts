@@ -103,7 +103,6 @@ export const followUp = {
   noSteps: 'No follow-up steps',
   noStepsMessage: 'Confirming an order plans its steps, counted back from the ship date.',
 
-  order: 'Order',
   owner: 'Owner',
   plannedDate: 'Planned date',
   baselineDate: 'Original plan',

@@ -52,6 +52,7 @@ export const samplePhotos = {
   removeNumber: 'Remove photo {{number}}',
   removeTitle: 'Remove this photo?',
   removeMessage: 'It cannot be restored.',
+  confirmRemove: 'Remove',
   removed: 'Photo removed',
   added: 'Photos saved',
   uploadFailed: 'Not every photo was saved. {{cause}}',

@@ -35,7 +35,7 @@ export const orderList: Translation<typeof en.orderList> = {
 
 export const followUp: Translation<typeof en.followUp> = {
   title: '跟单清单',
-  todayFailed: '今日跟单加载失败，点击重试。',
+  todayFailed: '今日跟单加载失败，点按重试。',
   todayTitle: '今日跟单',
   atRiskTitle: '风险订单',
   allCount: '全部 {{count}}',
@@ -98,7 +98,6 @@ export const followUp: Translation<typeof en.followUp> = {
   noSteps: '没有跟单节点',
   noStepsMessage: '订单确认后，会按交期倒排出各个跟单节点。',
 
-  order: '订单',
   owner: '负责人',
   plannedDate: '计划日期',
   baselineDate: '原计划',
@@ -167,7 +166,7 @@ export const risks: Translation<typeof en.risks> = {
   creditExceeded_other: '预计出货比信用证最迟装运日晚 {{count}} 天',
   shortage: '{{name}} 至少缺 {{quantity}}',
   purchaseOverdue_other: '{{poNo}} 已逾期 {{count}} 天',
-  missingFabric: '物料清单中缺少{{colours}}的面料',
+  missingFabric: '物料清单缺少以下颜色的面料：{{colours}}',
   forecastDelay_other: '预计晚 {{count}} 天',
   more: '另有 {{count}} 项',
   labels: {

@@ -13,7 +13,7 @@ export const orderDetail: Translation<typeof en.orderDetail> = {
   cancelledOn: '{{date}}取消',
   timeline: {
     draft: '草稿',
-    pending_approval: '审批中',
+    pending_approval: '待审批',
     confirmed: '已确认',
     in_production: '生产中',
     shipped: '已出货',
@@ -42,7 +42,7 @@ export const orderDetail: Translation<typeof en.orderDetail> = {
     record_output: '登记产量',
     amend: '变更',
     amendments: '变更记录',
-    edit_details: '编辑资料',
+    edit_details: '编辑订单信息',
     edit_bom: '编辑物料清单',
     proforma: '形式发票',
     status_report: '进度报告',

@@ -8,7 +8,7 @@ export const sizeMatrix: Translation<typeof en.sizeMatrix> = {
   addSize: '添加尺码',
   chooseColours: '请添加客户订购的颜色和尺码。',
   chooseSizes: '请再添加尺码。',
-  removeTitle: '删除 {{pieces}}？',
+  removeTitle: '移除 {{pieces}}？',
   removeMessage: '该颜色或尺码已填有数量。',
   swipeHint: '左右滑动查看全部 {{sizeCount}} 个尺码',
   keypad: '数量键盘',

@@ -25,8 +25,8 @@ export const samples: Translation<typeof en.samples> = {
   hsCode: '海关编码',
   created: '建档日期',
   orders: '最近订单',
-  noBom: '还没有用料',
-  addBom: '添加用料',
+  noBom: '还没有物料',
+  addBom: '添加物料',
   statuses: { draft: '草稿', sent: '已寄样', approved: '已确认', rejected: '未通过' },
   actions: {
     mark_sent: '标记为已寄样',
@@ -55,6 +55,7 @@ export const samplePhotos: Translation<typeof en.samplePhotos> = {
   removeNumber: '删除第 {{number}} 张照片',
   removeTitle: '删除这张照片？',
   removeMessage: '删除后无法恢复。',
+  confirmRemove: '删除',
   removed: '照片已删除',
   added: '照片已保存',
   uploadFailed: '部分照片未能保存。{{cause}}',
@@ -81,7 +82,7 @@ export const bomEditor: Translation<typeof en.bomEditor> = {
   wastageValue: '损耗 {{percent}}',
   usedInColours: '适用颜色',
   usedInSizes: '适用尺码',
-  limitedTo: '仅限{{names}}',
+  limitedTo: '仅限 {{names}}',
 };
 
 export const samplesErrors: Translation<typeof en.samplesErrors> = {

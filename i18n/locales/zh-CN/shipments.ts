@@ -42,7 +42,7 @@ export const shipments: Translation<typeof en.shipments> = {
   voidMessage: '出货数量和应收款将被冲回。记录会保留，订单阶段不变。',
   voidSubmit: '确认作废',
   voidDone: '{{shipmentNo}} 已作废',
-  voidedBy: '{{name}}于 {{time}} 作废',
+  voidedBy: '{{name}} 于 {{time}} 作废',
   recordAgain: '重新登记',
 };
 
