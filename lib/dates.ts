@@ -11,9 +11,20 @@ export function toIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Cached, because list rows ask for today on every render and the constructor is slow on Hermes. */
+function getDateFormat(timeZone: string): Intl.DateTimeFormat {
+  let dateFormat = dateFormatsByTimeZone.get(timeZone);
+  if (!dateFormat) {
+    dateFormat = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    dateFormatsByTimeZone.set(timeZone, dateFormat);
+  }
+  return dateFormat;
+}
+
 export function getTodayInTimeZone(timeZone: string): string {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(new Date()).split('/');
+  const [month, day, year] = getDateFormat(timeZone).format(new Date()).split('/');
   return `${year}-${month}-${day}`;
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { OrderRead, PaymentMethod } from '@/services/generated';
 
+import { exchangeRateSchema } from './exchange-rates';
 import { formatDecimalInput } from './numbers';
 import { extractPricing, type Pricing } from './order-pricing';
 import { decimal, longText, optional, requiredChoice, text } from './validation';
@@ -21,8 +22,6 @@ export const orderDetailsSchema = z.object({
   portOfDischarge: text,
   notes: longText,
 });
-
-const exchangeRateSchema = decimal({ positive: true, places: 6, max: 999_999 });
 
 const orderSchema = orderDetailsSchema.extend({
   sampleId: optional(requiredChoice),

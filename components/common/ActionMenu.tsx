@@ -16,33 +16,40 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-interface ActionListProps {
+interface MenuProps {
   title: string;
   /** False entries are omitted, so that `isAllowed && { … }` works. */
   actions: (MenuAction | false)[];
 }
 
-export function ActionSheet({ isOpen, close, title, actions }: SheetControl & ActionListProps) {
+/** The rows of a menu. `onSelect` runs before the pressed action. */
+export function ActionList({ actions, onSelect }: Pick<MenuProps, 'actions'> & { onSelect?: () => void }) {
+  return (
+    <View>
+      {actions
+        .filter((action) => action !== false)
+        .map(({ label, icon, description, isDestructive, onPress }) => (
+          <ListRow
+            key={label}
+            icon={icon}
+            title={label}
+            subtitle={description}
+            color={isDestructive ? 'danger' : undefined}
+            hasChevron={false}
+            onPress={() => {
+              onSelect?.();
+              onPress();
+            }}
+          />
+        ))}
+    </View>
+  );
+}
+
+export function ActionSheet({ isOpen, close, title, actions }: SheetControl & MenuProps) {
   return (
     <Sheet isOpen={isOpen} close={close} title={title}>
-      <View>
-        {actions
-          .filter((action) => action !== false)
-          .map(({ label, icon, description, isDestructive, onPress }) => (
-            <ListRow
-              key={label}
-              icon={icon}
-              title={label}
-              subtitle={description}
-              color={isDestructive ? 'danger' : undefined}
-              hasChevron={false}
-              onPress={() => {
-                close();
-                onPress();
-              }}
-            />
-          ))}
-      </View>
+      <ActionList actions={actions} onSelect={close} />
     </Sheet>
   );
 }
@@ -54,7 +61,7 @@ export function ActionMenu({
   icon = 'dots-horizontal',
   label,
   isLoading,
-}: ActionListProps & { icon?: IconName; label?: string; isLoading?: boolean }) {
+}: MenuProps & { icon?: IconName; label?: string; isLoading?: boolean }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   if (!actions.some(Boolean)) return null;

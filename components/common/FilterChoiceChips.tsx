@@ -14,7 +14,7 @@ export function FilterChoiceChips<Value extends string>({ options, value, onChan
   const { t } = useTranslation();
   return [{ value: undefined, label: t('common.all') }, ...options].map((option) => (
     <Chip
-      key={option.label}
+      key={String(option.value)}
       label={option.label}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}

@@ -1,24 +1,27 @@
-import { Button } from '@/components/common/Button';
-import { Column, Row } from '@/components/common/Stack';
-import { DateSheet } from '@/components/form/DateField';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
-import { Divider } from '@/components/common/Card';
-import { EditMilestoneSheet, RescheduleSheet } from './MilestoneForms';
-import type { MenuAction } from '@/components/common/ActionMenu';
-import type { MilestoneAction, MilestoneRead, OrderReference } from '@/services/generated';
-import { Sheet } from '@/components/common/Sheet';
-import { StatusTag } from '@/components/common/StatusTag';
-import { StyleSheet, View } from 'react-native';
-import { StyleThumbnail } from '@/components/common/StyleThumbnail';
-import { describeDueDays, getStepName } from '@/lib/milestones';
-import { formatDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/units';
 import { router } from 'expo-router';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useMilestoneActions } from '@/hooks/follow-up/useMilestoneActions';
 import { useState } from 'react';
-import { useToday } from '@/hooks/useAccount';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionList, type MenuAction } from '@/components/common/ActionMenu';
+import { Button } from '@/components/common/Button';
+import { Divider } from '@/components/common/Card';
+import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { Sheet } from '@/components/common/Sheet';
+import { Column, Row } from '@/components/common/Stack';
+import { StatusTag } from '@/components/common/StatusTag';
+import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { DateSheet } from '@/components/form/DateField';
+import { useMilestoneActions } from '@/hooks/follow-up/useMilestoneActions';
+import { useToday } from '@/hooks/useAccount';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatDate } from '@/lib/dates';
+import { describeDueDays, getStepName } from '@/lib/milestones';
+import { joinDetails } from '@/lib/units';
+import type { MilestoneAction, MilestoneRead, OrderReference } from '@/services/generated';
+
+import { EditMilestoneSheet } from './EditMilestoneSheet';
+import { RescheduleSheet } from './RescheduleSheet';
 
 interface MilestoneSheetProps {
   milestone: MilestoneRead;
@@ -68,18 +71,7 @@ export function MilestoneSheet({ milestone, order, close }: MilestoneSheetProps)
         {menuActions.some(Boolean) && (
           <View aria-busy={isBusy} style={isBusy && styles.busy}>
             <Divider />
-            {menuActions.map(
-              (action) =>
-                action && (
-                  <ListRow
-                    key={action.label}
-                    icon={action.icon}
-                    title={action.label}
-                    hasChevron={false}
-                    onPress={action.onPress}
-                  />
-                ),
-            )}
+            <ActionList actions={menuActions} />
           </View>
         )}
       </Sheet>

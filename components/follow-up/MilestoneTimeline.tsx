@@ -1,14 +1,16 @@
 import { t } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { type MarkerKind, TimelineRow } from './TimelineRow';
-import type { MilestoneRead, OrderRead, OrderTracking } from '@/services/generated';
-import { MilestoneSheet } from './MilestoneSheet';
-import { RescheduleSheet } from './MilestoneForms';
 import { Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { useMilestoneActions } from '@/hooks/follow-up/useMilestoneActions';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatDate } from '@/lib/dates';
 import {
   countCollapsibleSteps,
   describeAutomation,
@@ -17,12 +19,12 @@ import {
   getStepName,
   isDue,
 } from '@/lib/milestones';
-import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useMilestoneActions } from '@/hooks/follow-up/useMilestoneActions';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { MilestoneRead, OrderRead, OrderTracking } from '@/services/generated';
+
+import { MilestoneSheet } from './MilestoneSheet';
+import { RescheduleSheet } from './RescheduleSheet';
+import { type MarkerKind, TimelineRow } from './TimelineRow';
 
 interface TimelineProps {
   order: OrderRead;

@@ -17,7 +17,7 @@ import { describeRisk, isScheduleRisk } from '@/lib/risks';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead, OrderTracking } from '@/services/generated';
 
-import { AddMilestoneSheet } from './MilestoneForms';
+import { AddMilestoneSheet } from './AddMilestoneSheet';
 import { MilestoneTimeline } from './MilestoneTimeline';
 
 export function OrderFollowUpTab({ order }: { order: OrderRead }) {

@@ -1,22 +1,23 @@
-import { Button } from '@/components/common/Button';
-import { Card, ListCard } from '@/components/common/Card';
-import { type FollowUpTemplateOutput, replaceFollowUpTemplate } from '@/services/generated';
-import { FormScreen } from '@/components/form/FormScreen';
-import { Icon } from '@/components/common/Icon';
-import { IntegerField } from '@/components/form/TextField';
-import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
-import { StatusTag } from '@/components/common/StatusTag';
-import { type TemplateStep, describeStepTiming, isLockedStep, sortTemplateSteps } from '@/lib/follow-up-template';
-import { TemplateStepSheet } from './TemplateStepSheet';
-import { getStepName } from '@/lib/milestones';
-import { goBack } from '@/components/common/Screen';
-import { integer } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
-import { useForm } from '@/hooks/useForm';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
+import { Button } from '@/components/common/Button';
+import { Card, ListCard } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { StatusTag } from '@/components/common/StatusTag';
+import { finishUpdate } from '@/components/form/finish-save';
+import { FormScreen } from '@/components/form/FormScreen';
+import { IntegerField } from '@/components/form/TextField';
+import { useForm } from '@/hooks/useForm';
+import { type TemplateStep, describeStepTiming, isLockedStep, sortTemplateSteps } from '@/lib/follow-up-template';
+import { getStepName } from '@/lib/milestones';
+import { integer } from '@/lib/validation';
+import { type FollowUpTemplateOutput, replaceFollowUpTemplate } from '@/services/generated';
+
+import { TemplateStepSheet } from './TemplateStepSheet';
 
 const schema = z.object({
   leadTimeDays: integer({ positive: true, max: 365 }),
@@ -34,8 +35,7 @@ export function TemplateForm({ template }: { template: FollowUpTemplateOutput })
     initialValues: { leadTimeDays: String(original.leadTimeDays), steps: original.steps },
     onSubmit: async (fields) => {
       await replaceFollowUpTemplate({ body: { ...fields, version: original.version } });
-      showSnackbar(t('common.saved'));
-      goBack();
+      finishUpdate();
     },
   });
 

@@ -7,10 +7,9 @@ import { DetailRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { formatFullDate } from '@/lib/dates';
-import { formatNumber, formatPercent } from '@/lib/numbers';
+import { formatExchangeRate } from '@/lib/exchange-rates';
+import { formatPercent } from '@/lib/numbers';
 import type { OrderRead } from '@/services/generated';
-
-const RATE_PLACES = 6;
 
 export function OrderTermsCard({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
@@ -51,7 +50,7 @@ export function OrderTermsCard({ order }: { order: OrderRead }) {
         <DetailRow label={t('orderEditor.deposit')} value={formatPercent(depositPct)} />
       )}
       {order.currency !== baseCurrency && (
-        <DetailRow label={t('common.exchangeRate')} value={formatNumber(order.exchangeRate, RATE_PLACES, 2)} />
+        <DetailRow label={t('common.exchangeRate')} value={formatExchangeRate(order.exchangeRate)} />
       )}
       <DetailRow
         label={t('orderDetail.repeatOf')}

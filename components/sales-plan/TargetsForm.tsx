@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { goBack } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { finishUpdate } from '@/components/form/finish-save';
 import { FooterFigure } from '@/components/form/FooterFigure';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DecimalField, IntegerField } from '@/components/form/TextField';
@@ -17,7 +17,6 @@ import { useForm } from '@/hooks/useForm';
 import { formatPeriod } from '@/lib/dates';
 import { formatDecimalInput, formatMoney, parseDecimalInput, sumDecimals } from '@/lib/numbers';
 import { decimal, integer, optional } from '@/lib/validation';
-import { showSnackbar } from '@/services/feedback';
 import { replaceYearTargets, type SalesPlanRead } from '@/services/generated';
 
 const schema = z.object({
@@ -41,8 +40,7 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
         .filter(({ amount, qty }) => amount !== null || qty !== null)
         .map((month) => ({ ...month, amount: month.amount ?? '0' }));
       await replaceYearTargets({ body: { year: plan.year, ...scope, targets } });
-      showSnackbar(t('common.saved'));
-      goBack();
+      finishUpdate();
     },
   });
   const { months } = form.values;

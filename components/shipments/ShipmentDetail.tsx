@@ -22,7 +22,7 @@ import { showSnackbar } from '@/services/feedback';
 import { type ShipmentRead, voidShipment } from '@/services/generated';
 
 import { ShipmentTag } from './ShipmentTag';
-import { TransportSheet } from './TransportFields';
+import { TransportSheet } from './TransportSheet';
 
 interface ShipmentProps {
   shipment: ShipmentRead;

@@ -24,6 +24,7 @@ async function getRepeatRoute(user: ApiUser) {
   return `/orders/new?repeatOfId=${await findOrderId(user, '45001')}`;
 }
 
+captureScreen('order-editor-1-blank', '/orders/new');
 captureScreen('order-editor-1-style', getJacketRoute, { user: 'sales' });
 captureScreen('order-editor-1-calendar', getJacketRoute, {
   prepare: (app, t) => app.tapButton(t('orderEditor.shipDate')),

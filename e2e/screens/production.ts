@@ -1,11 +1,11 @@
-import type { ApiUser } from '../support/api';
-import { buildRecordRoute, createConfirmedOrder } from '../support/routes';
+import { ApiCompany, type ApiUser } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const ORDERS = '/orders?search=45001';
 
 async function createEmptyOrderFormRoute(user: ApiUser) {
-  const orderId = await createConfirmedOrder(user);
+  const orderId = (await new ApiCompany(user).createConfirmedOrder()).id;
   const workshop = await user.post('/workshops', { name: '后整车间' });
   await user.post('/workers', { name: '徐晓红', workshopId: workshop.id, pieceRate: '0.9' });
   return `/production/new?orderId=${orderId}`;

@@ -1,6 +1,6 @@
+import { ApiCompany, type ApiUser } from '../support/api';
 import type { App } from '../support/app';
-import type { ApiUser } from '../support/api';
-import { buildRecordRoute, createParty } from '../support/routes';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const KNIT_MILL = '柯桥针织面料厂';
@@ -14,7 +14,7 @@ function getMaterialsRoute(customerPoNo: string) {
 }
 
 async function createDraftEditRoute(user: ApiUser) {
-  const supplier = await createParty(user, 'supplier', KNIT_MILL);
+  const supplier = await new ApiCompany(user).createSupplier({ name: KNIT_MILL });
   const material = await user.post('/materials', {
     code: 'F-1001',
     name: '全棉珠地 藏青',

@@ -1,5 +1,5 @@
-import { type ApiUser, getDate } from '../support/api';
-import { buildRecordRoute, createConfirmedOrder } from '../support/routes';
+import { ApiCompany, type ApiUser, getDate } from '../support/api';
+import { buildRecordRoute } from '../support/routes';
 import { captureScreen } from '../support/screens';
 
 const INVOICES = '/trade-docs?type=invoice&hasMismatch=false';
@@ -9,7 +9,7 @@ const OPEN_CONTRACTS = '/customs-contracts?status=open';
 const ORDERS = '/orders?search=45001';
 
 async function createInvoiceChoiceRoute(user: ApiUser) {
-  const orderId = await createConfirmedOrder(user);
+  const orderId = (await new ApiCompany(user).createConfirmedOrder()).id;
   for (const qty of [600, 400]) {
     const lines = [{ colour: 'Navy', size: 'M', qty, unitPrice: '10' }];
     await user.post('/trade-docs', { type: 'invoice', orderId, lines });
@@ -18,7 +18,8 @@ async function createInvoiceChoiceRoute(user: ApiUser) {
 }
 
 async function createPaidCreditRoute(user: ApiUser) {
-  const money = { orderId: await createConfirmedOrder(user), amount: '10000', currency: 'CNY' };
+  const order = await new ApiCompany(user).createConfirmedOrder({ shipDate: getDate(60) });
+  const money = { orderId: order.id, amount: '10000', currency: 'CNY' };
   const dates = { latestShipDate: getDate(60), expiry: getDate(81) };
   const { id } = await user.post('/letters-of-credit', { lcNo: 'LC-778', ...money, ...dates });
   await user.post(`/letters-of-credit/${id}/present`, {});

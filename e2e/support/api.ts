@@ -45,7 +45,7 @@ export class ApiUser {
 }
 
 export class ApiCompany {
-  private constructor(readonly admin: ApiUser) {}
+  constructor(readonly admin: ApiUser) {}
 
   static async register() {
     const registration = { companyName: 'Test Garments', baseCurrency: 'CNY', timeZone: TIME_ZONE };

@@ -54,6 +54,10 @@ export class App {
     return this.tap(this.getButton(name));
   }
 
+  async tapButtons(...names: string[]) {
+    for (const name of names) await this.tapButton(name);
+  }
+
   tapText(text: string | RegExp) {
     return this.tap(this.getText(text).last());
   }

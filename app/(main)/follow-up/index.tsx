@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -25,14 +26,18 @@ export default function WorklistScreen() {
   const isAdmin = user.role === 'admin';
   const search = useSearch();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>(isAdmin ? 'everyone' : 'mine');
-  const [period, setPeriod] = useState<WorklistPeriod | 'all'>('all');
+  const [period, setPeriod] = useState<WorklistPeriod>();
   const [selectedStep, setSelectedStep] = useState<WorklistItem | null>(null);
   const worklist = useWorklist({
     search: search.term,
     ownerId: scope === 'mine' ? user.id : undefined,
-    period: period === 'all' ? undefined : [period],
+    period: period && [period],
   });
   const counts = worklist.firstPage?.counts;
+  const periodOptions = PERIODS.map((value) => ({
+    value,
+    label: joinDetails(t(`followUp.periods.${value}`), counts && String(counts[value])),
+  }));
   return (
     <Screen
       title={t('followUp.title')}
@@ -54,15 +59,7 @@ export default function WorklistScreen() {
           />
           <SearchField search={search} placeholder={t('followUp.worklistSearch')} />
           <ChipBar>
-            <Chip label={t('common.all')} isSelected={period === 'all'} onPress={() => setPeriod('all')} />
-            {PERIODS.map((value) => (
-              <Chip
-                key={value}
-                label={joinDetails(t(`followUp.periods.${value}`), counts && String(counts[value]))}
-                isSelected={period === value}
-                onPress={() => setPeriod(value)}
-              />
-            ))}
+            <FilterChoiceChips options={periodOptions} value={period} onChange={setPeriod} />
           </ChipBar>
         </>
       }
@@ -77,7 +74,7 @@ export default function WorklistScreen() {
         empty={{
           icon: 'calendar-check-outline',
           tone: 'success',
-          title: t(`followUp.worklistEmpty.${period}`),
+          title: t(`followUp.worklistEmpty.${period ?? 'all'}`),
           message: t('followUp.worklistEmptyMessage'),
           action: scope === 'mine' && { label: t('followUp.showEveryone'), onPress: () => setScope('everyone') },
         }}

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton } from '@/components/common/Button';
-import { Chip, ChipBar } from '@/components/common/Chip';
+import { ChipBar } from '@/components/common/Chip';
+import { FilterChoiceChips } from '@/components/common/FilterChoiceChips';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -38,15 +39,11 @@ export default function SampleListScreen() {
         <>
           <SearchField search={search} placeholder={t('samples.searchPlaceholder')} />
           <ChipBar>
-            <Chip label={t('common.all')} isSelected={status === undefined} onPress={() => setStatus(undefined)} />
-            {STATUSES.map((value) => (
-              <Chip
-                key={value}
-                label={t(`samples.statuses.${value}`)}
-                isSelected={value === status}
-                onPress={() => setStatus(value)}
-              />
-            ))}
+            <FilterChoiceChips
+              options={STATUSES.map((value) => ({ value, label: t(`samples.statuses.${value}`) }))}
+              value={status}
+              onChange={setStatus}
+            />
           </ChipBar>
         </>
       }

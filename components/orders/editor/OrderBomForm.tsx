@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Notice } from '@/components/common/Notice';
-import { goBack } from '@/components/common/Screen';
+import { finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { BomEditor } from '@/components/samples/BomEditor';
 import { useForm } from '@/hooks/useForm';
 import { bomSchema } from '@/lib/bom';
-import { showSnackbar } from '@/services/feedback';
 import { type OrderRead, updateOrder } from '@/services/generated';
 
 const schema = z.object({ bom: bomSchema });
@@ -19,8 +18,7 @@ export function OrderBomForm({ order }: { order: OrderRead }) {
     initialValues: { bom: order.bom },
     onSubmit: async ({ bom }) => {
       await updateOrder({ path: { id: order.id }, body: { bom, version: order.version } });
-      showSnackbar(t('common.saved'));
-      goBack();
+      finishUpdate();
     },
   });
   // A line that was copied from the sample may be limited to a colour or size that was not ordered.

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { UserPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { goBack } from '@/components/common/Screen';
+import { finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { buildDraftValues, orderDetailsSchema } from '@/lib/order-form';
-import { showSnackbar } from '@/services/feedback';
 import { type OrderRead, updateOrder } from '@/services/generated';
 
 import { PortFields } from './PortFields';
@@ -22,8 +21,7 @@ export function OrderDetailsForm({ order }: { order: OrderRead }) {
     initialValues: buildDraftValues(order),
     onSubmit: async (fields) => {
       await updateOrder({ path: { id: order.id }, body: { ...fields, version: order.version } });
-      showSnackbar(t('common.saved'));
-      goBack();
+      finishUpdate();
     },
   });
   return (
