@@ -100,7 +100,7 @@ test('the proforma invoice names its roles to a buyer', async ({ app, company })
   const order = await company.createConfirmedOrder();
   await app.open(await company.addUser('buyer'), `/orders/${order.id}/proforma`);
 
-  await app.expectText('This is for these roles: Administrator, Merchandiser, Accountant.');
+  await app.expectText('Available to: Administrator, Merchandiser, Accountant.');
 });
 
 test('the status report is previewed and shared', async ({ app, company }) => {

@@ -37,7 +37,7 @@ describe('Finance tab', () => {
   it('tells other roles who has it, without requesting figures', async () => {
     await renderScreen(FinanceScreen, { role: 'sales' });
 
-    expect(screen.getByText('This is for these roles: Administrator, Accountant.')).toBeOnTheScreen();
+    expect(screen.getByText('Available to: Administrator, Accountant.')).toBeOnTheScreen();
     expect(api.getRequests('GET /reports/finance-summary')).toEqual([]);
   });
 

@@ -65,6 +65,14 @@ describe('new order', () => {
     expect(screen.getAllByText('This is required.')).toHaveLength(2);
   });
 
+  it('shows a customer that failed to load as selected', async () => {
+    api.reject('GET /parties/{id}', 500, 'internal_error');
+
+    await renderScreen(NewOrderScreen, { params: { sampleId: 'sample-1' } });
+
+    expect(await screen.findByRole('button', { name: 'Customer' })).toHaveAccessibilityValue({ text: 'Selected' });
+  });
+
   it('stays on the second step without a quantity', async () => {
     await openQuantitiesStep();
 
@@ -164,7 +172,7 @@ describe('new order', () => {
   it('names the roles that may create an order', async () => {
     await renderScreen(NewOrderScreen, { role: 'buyer' });
 
-    expect(screen.getByText('This is for these roles: Administrator, Merchandiser.')).toBeOnTheScreen();
+    expect(screen.getByText('Available to: Administrator, Merchandiser.')).toBeOnTheScreen();
   });
 });
 

@@ -139,6 +139,6 @@ describe('party form', () => {
   it('names the roles that may add a supplier', async () => {
     await renderScreen(NewPartyScreen, { params: { type: 'supplier' }, role: 'sales' });
 
-    expect(screen.getByText('This is for these roles: Administrator.')).toBeOnTheScreen();
+    expect(screen.getByText('Available to: Administrator.')).toBeOnTheScreen();
   });
 });

@@ -178,7 +178,7 @@ describe('purchase order form', () => {
   it('names the roles that may create one', async () => {
     await renderScreen(NewPurchaseOrderScreen, { role: 'sales' });
 
-    expect(screen.getByText('This is for these roles: Administrator, Buyer.')).toBeOnTheScreen();
+    expect(screen.getByText('Available to: Administrator, Buyer.')).toBeOnTheScreen();
   });
 });
 

@@ -51,7 +51,7 @@ describe('document list', () => {
   it('names its roles to a warehouse clerk', async () => {
     await renderScreen(TradeDocListScreen, { role: 'warehouse' });
 
-    expect(screen.getByText('This is for these roles: Administrator, Merchandiser, Accountant.')).toBeOnTheScreen();
+    expect(screen.getByText('Available to: Administrator, Merchandiser, Accountant.')).toBeOnTheScreen();
   });
 });
 

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AmendmentChanges } from '@/components/amendments/AmendmentChanges';
+import { AmountRow } from '@/components/common/AmountRow';
 import { Card, CardLink, ListCard } from '@/components/common/Card';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { DetailRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
 import { OrderLinesCard } from '@/components/order-detail/OrderLinesCard';
 import { formatFullDate } from '@/lib/dates';
@@ -55,18 +56,14 @@ function PurchaseOrderCards({ purchaseOrder }: { purchaseOrder: PurchaseOrderRea
     <>
       <ListCard title={t('approvals.materials')}>
         {purchaseOrder.lines.map((line) => (
-          <ListRow
+          <AmountRow
             key={line.materialId}
             title={line.materialName}
             subtitle={joinDetails(
               line.materialCode,
               `${formatQuantity(line.qty, line.unit)} × ${formatPrice(line.price, currency)}`,
             )}
-            trailing={
-              <Text weight="semibold" tabular>
-                {formatAmount(line.amount, currency)}
-              </Text>
-            }
+            amount={formatAmount(line.amount, currency)}
             onPress={() => router.push(`/stock/${line.materialId}`)}
           />
         ))}

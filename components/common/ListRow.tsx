@@ -35,7 +35,7 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/useColors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { ScrollableRow } from './ScrollableRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +20,7 @@ interface StepperProps {
 export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
   const colors = useColors();
   return (
-    <Row gap="xs" style={styles.stepper}>
+    <ScrollableRow activeIndex={currentIndex} style={styles.stepper} contentContainerStyle={styles.steps}>
       {labels.map((label, index) => {
         const isDone = index < currentIndex;
         const isCurrent = index === currentIndex;
@@ -53,8 +53,6 @@ export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
                 variant="secondary"
                 weight={isCurrent ? 'semibold' : 'regular'}
                 color={isDone || isCurrent ? 'text' : 'secondary'}
-                numberOfLines={1}
-                style={styles.label}
               >
                 {label}
               </Text>
@@ -62,14 +60,14 @@ export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
           </Fragment>
         );
       })}
-    </Row>
+    </ScrollableRow>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { marginVertical: -spacing.sm },
-  step: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6, minHeight: MIN_TOUCH_SIZE },
+  steps: { alignItems: 'center', gap: spacing.xs },
+  step: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
   marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
   line: { flexGrow: 1, minWidth: spacing.xs, height: 1 },
-  label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -49,8 +49,15 @@ export function FieldFrame({
   );
 }
 
-/** Fields side by side; give each `flex`. */
+/** The narrowest screen, in points at the default text size, on which two labels fit side by side. */
+const MIN_TWO_COLUMN_WIDTH = 290;
+
+/** Fields side by side; give each `flex`. Large text on a small screen stacks them. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+    return <Column>{Children.map(children, (field) => field && <Row>{field}</Row>)}</Column>;
+  }
   return (
     <Row gap="md" align="flex-start">
       {children}

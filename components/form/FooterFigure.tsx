@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import type { ColorName } from '@/lib/tokens';
@@ -8,7 +10,7 @@ const MAX_FULL_SIZE_LENGTH = 14;
 /** A running total, for the `footerStart` of a form. */
 export function FooterFigure({ label, value, color }: { label: string; value: string; color?: ColorName }) {
   return (
-    <Column gap="none" style={{ flex: 1.5 }}>
+    <Column gap="none" style={styles.figure}>
       <Text variant="caption" tabular>
         {label}
       </Text>
@@ -25,3 +27,5 @@ export function FooterFigure({ label, value, color }: { label: string; value: st
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ figure: { minWidth: '56%', maxWidth: '64%' } });

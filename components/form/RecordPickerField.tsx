@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -18,6 +19,11 @@ interface RecordPickerFieldProps<Item> extends RecordFieldProps<Item>, RecordSou
   record: Item | undefined;
   /** A button under the list that opens the form of a new record. `onCreate` selects that record. */
   addAction?: { label: string; openForm: (onCreate: (item: Item) => void) => void } | false;
+}
+
+/** A `value` whose record has not loaded has no `label`, but must not look like an empty field. */
+export function getPickerText(value: string, label: string | undefined): string | undefined {
+  return value === '' ? undefined : (label ?? t('common.selected'));
 }
 
 export function RecordPickerField<Item extends { id: string }>(props: RecordPickerFieldProps<Item>) {
@@ -59,7 +65,7 @@ export function RecordPickerField<Item extends { id: string }>(props: RecordPick
     <>
       <PickerButton
         {...frame}
-        text={selectedRecord && describeRecord(selectedRecord).label}
+        text={getPickerText(value, selectedRecord && describeRecord(selectedRecord).label)}
         onPress={sheet.open}
         onClear={() => onChange('')}
       />

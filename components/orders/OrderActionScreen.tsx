@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryView';
-import { goBack, Screen } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { EmptyListView, RoleGate } from '@/components/common/StateViews';
 import { useOrder } from '@/hooks/orders/useOrders';
 import type { OrderAction, OrderRead } from '@/services/generated';
@@ -45,7 +45,7 @@ export function ActionUnavailableScreen({
         icon="lock-outline"
         title={t(action === 'record_shipment' ? 'shipments.unavailable' : 'orderEditor.unavailable')}
         message={message}
-        action={{ label: t('orderEditor.backToOrder'), onPress: goBack }}
+        action={{ label: t('orderEditor.backToOrder'), onPress: () => router.dismissTo(`/orders/${order.id}`) }}
       />
     </Screen>
   );

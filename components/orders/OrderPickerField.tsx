@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { RecordSheet, type RecordSource } from '@/components/common/RecordSheet';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { PickerButton } from '@/components/form/PickerField';
-import type { RecordFieldProps } from '@/components/form/RecordPickerField';
+import { getPickerText, type RecordFieldProps } from '@/components/form/RecordPickerField';
 import { useOrderList } from '@/hooks/orders/useOrders';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useOfflineFallback, useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
@@ -57,7 +57,12 @@ export function OrderPickerField(props: RecordFieldProps<OrderListItem> & OrderC
   const order = useRecordOrOfflineCopy('sales_orders', value, isPicked ? pickedOrder : presetOrder);
   return (
     <>
-      <PickerButton {...frame} text={order && getOrderLabel(order)} onPress={sheet.open} onClear={() => onChange('')} />
+      <PickerButton
+        {...frame}
+        text={getPickerText(value, order && getOrderLabel(order))}
+        onPress={sheet.open}
+        onClear={() => onChange('')}
+      />
       <RecordSheet
         {...sheet}
         {...getOrderSource({ stages, customerId })}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ColourLabel } from '@/components/base-data/ColourLabel';
@@ -11,7 +11,7 @@ import { useRowHeights } from '@/hooks/orders/useRowHeights';
 import { type SizeMatrix, useMatrixAxes } from '@/hooks/useSizeMatrix';
 import { formatNumber } from '@/lib/numbers';
 import { type MatrixAxes, sumQuantities } from '@/lib/size-matrix';
-import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
+import { MIN_TOUCH_SIZE, spacing, typography } from '@/lib/tokens';
 import { formatPieces } from '@/lib/units';
 
 import { type DescribeCell, SizeMatrixCell } from './SizeMatrixCell';
@@ -80,7 +80,9 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
   const { t } = useTranslation();
   const { colours, sizes } = useMatrixAxes(matrix);
   const describeColour = useColourDisplay();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  // Measured from the heading, because Android scales each font size by its own factor.
+  const [headingHeight, setHeadingHeight] = useState(0);
+  const scale = Math.min(Math.max(headingHeight / typography.caption.lineHeight, 1), MAX_FONT_SCALE);
   const [gridWidth, setGridWidth] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const sizeLabelWidth = Math.max(0, ...sizes.map((size) => size.length)) * SIZE_CHARACTER_WIDTH;
@@ -104,7 +106,11 @@ export function SizeMatrixEditor({ matrix, describeCell }: { matrix: SizeMatrix;
     <Row gap="none" align="flex-start">
       <View style={[styles.labels, { minWidth: MIN_LABEL_WIDTH * scale }]}>
         <Row style={styles.header}>
-          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            onLayout={(event) => setHeadingHeight(event.nativeEvent.layout.height)}
+          >
             {t('sizeMatrix.colour')}
           </Text>
         </Row>

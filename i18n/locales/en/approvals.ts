@@ -1,7 +1,7 @@
 export const approvals = {
   title: 'Approvals',
   detailTitle: 'Approval',
-  searchPlaceholder: 'Number, customer or supplier',
+  searchPlaceholder: 'Number or name',
   views: {
     toDecide: 'To decide',
     requested: 'My requests',
@@ -38,7 +38,7 @@ export const approvals = {
   expectedDate: 'Expected',
   forOrder: 'For order',
   openOrder: 'Open order',
-  openPurchaseOrder: 'Open purchase order',
+  openPurchaseOrder: 'Open PO',
   approve: 'Approve',
   reject: 'Reject',
   withdraw: 'Withdraw',

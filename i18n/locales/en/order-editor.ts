@@ -102,7 +102,7 @@ export const amendments = {
     rejected: 'Rejected',
     withdrawn: 'Withdrawn',
   },
-  reasonPlaceholder: 'Why is the order changing?',
+  reasonPlaceholder: 'Why is it changing?',
   previousValue: 'Was {{value}}',
   delayDays: '{{dayCount}} days later',
   minimumQty: '≥ {{qty}}',

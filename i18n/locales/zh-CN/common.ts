@@ -26,6 +26,7 @@ export const common: Translation<typeof en.common> = {
   save: '保存',
   saved: '已保存',
   search: '搜索',
+  selected: '已选择',
   showSearch: '打开搜索',
   hideSearch: '关闭搜索',
   clearSearch: '清除搜索',

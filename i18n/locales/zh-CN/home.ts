@@ -53,7 +53,7 @@ export const home: Translation<typeof en.home> = {
     },
     receivables: {
       title: '应收',
-      hint: '客户欠款',
+      hint: '未收货款',
     },
   },
   salesGroup: '销售与单证',
@@ -66,7 +66,7 @@ export const home: Translation<typeof en.home> = {
     salesPlan: '销售计划',
     tradeDocs: '发票箱单',
     lettersOfCredit: '信用证',
-    customs: '海关手册',
+    customs: '海关合同',
     suggestions: '采购建议',
     purchaseOrders: '采购单',
     stock: '库存',

@@ -82,7 +82,7 @@ export const bomEditor: Translation<typeof en.bomEditor> = {
   wastageValue: '损耗 {{percent}}',
   usedInColours: '适用颜色',
   usedInSizes: '适用尺码',
-  limitedTo: '仅限 {{names}}',
+  limitedTo: '仅限{{names}}',
 };
 
 export const samplesErrors: Translation<typeof en.samplesErrors> = {
