@@ -1,26 +1,26 @@
-import type { ApiCompany } from './support/api';
+import { type ApiCompany, getDate } from './support/api';
 import type { App } from './support/app';
 import { expect, test } from './support/test';
 
 /** Confirms an order of 1,000 pieces that uses 1.2 of each material with 5% wastage. */
-async function confirmOrderNeeding(company: ApiCompany, materials: { id: string }[]) {
+async function createOrderWithBom(company: ApiCompany, materials: { id: string }[]) {
   const bom = materials.map(({ id }) => ({ materialId: id, usagePerPiece: '1.2', wastagePct: '5' }));
   return company.createConfirmedOrder({ sampleId: (await company.createSample({ bom })).id });
 }
 
-async function arrangeTwoSuggestions(company: ApiCompany) {
+async function createTwoSuggestions(company: ApiCompany) {
   const terms = { supplierId: (await company.createSupplier()).id, purchasePrice: '10' };
   const jersey = await company.createMaterial(terms);
   const rib = await company.createMaterial({ ...terms, code: 'F-1050', name: 'Rib 1×1' });
-  await confirmOrderNeeding(company, [jersey, rib]);
+  await createOrderWithBom(company, [jersey, rib]);
 }
 
 function tapCheckbox(app: App, name: string) {
   return app.tap(app.page.getByRole('checkbox', { name }));
 }
 
-test('suggests 1,260 m for 1,000 pieces at 1.2 m with 5% wastage', async ({ app, company }) => {
-  await confirmOrderNeeding(company, [await company.createMaterial()]);
+test('acceptance check 3: suggests 1,260 m for 1,000 pieces at 1.2 m with 5% wastage', async ({ app, company }) => {
+  await createOrderWithBom(company, [await company.createMaterial()]);
   await app.open(company.admin);
 
   await app.tapTab('Supply');
@@ -28,8 +28,11 @@ test('suggests 1,260 m for 1,000 pieces at 1.2 m with 5% wastage', async ({ app,
   await app.expectText('1,260 m');
 });
 
-test('creates one draft with both lines from two suggestions of a supplier', async ({ app, company }) => {
-  await arrangeTwoSuggestions(company);
+test('acceptance check 4: creates one draft with both lines from two suggestions of a supplier', async ({
+  app,
+  company,
+}) => {
+  await createTwoSuggestions(company);
   await app.open(company.admin, '/supply');
 
   await tapCheckbox(app, 'Cotton jersey');
@@ -43,7 +46,7 @@ test('creates one draft with both lines from two suggestions of a supplier', asy
 });
 
 test("turns one supplier's suggestions into a purchase order in 3 taps from Home", async ({ app, company }) => {
-  await arrangeTwoSuggestions(company);
+  await createTwoSuggestions(company);
   await app.open(await company.addUser('buyer'));
 
   await app.tapTab('Supply');
@@ -54,7 +57,7 @@ test("turns one supplier's suggestions into a purchase order in 3 taps from Home
   expect(app.tapCount).toBeLessThanOrEqual(3);
 });
 
-test('sends a purchase order of 60,000 to the administrator, not to its submitter', async ({
+test('acceptance check 5: sends a purchase order of 60,000 to the administrator, not to its submitter', async ({
   app,
   secondApp,
   company,
@@ -86,7 +89,7 @@ test("buys an order's shortage and receives it in two parts", async ({ app, comp
     supplierId: (await company.createSupplier()).id,
     purchasePrice: '10',
   });
-  const order = await confirmOrderNeeding(company, [material]);
+  const order = await createOrderWithBom(company, [material]);
   await app.open(company.admin, `/orders/${order.id}`);
   await app.tapTab('Materials');
   await app.expectText('1,260 short');
@@ -127,4 +130,24 @@ test('edits a draft, receives it and reverses the receipt', async ({ app, compan
 
   await app.expectText(/^0 of 120 m received/);
   await expect(app.getButton('Receive')).toBeVisible();
+});
+
+test('prefills a receipt with what is outstanding after a colleague’s receipt', async ({ app, company }) => {
+  const materialId = (await company.createMaterial()).id;
+  const { id } = await company.admin.post('/purchase-orders', {
+    supplierId: (await company.createSupplier()).id,
+    lines: [{ materialId, qty: '100', price: '10' }],
+  });
+  await company.admin.post(`/purchase-orders/${id}/submit`, {});
+  await app.open(await company.addUser('warehouse'), `/stock/${materialId}`);
+  await app.tapText('Keqiao Mill');
+  await app.expectText('1 line');
+  await app.tapButton('Back');
+  await company.admin.post(`/purchase-orders/${id}/receipts`, { date: getDate(), lines: [{ materialId, qty: '40' }] });
+
+  await app.tapButton('Receive');
+  await app.expectText('Receive stock');
+  await app.tapText('Keqiao Mill');
+
+  await expect(app.page.getByRole('textbox', { name: 'Cotton jersey' })).toHaveValue('60');
 });

@@ -10,6 +10,7 @@ import {
   listPurchaseOrdersOptions,
   listPurchaseSuggestionsOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
+import { withholdCachedData } from '@/hooks/fresh-data';
 
 export function usePurchaseSuggestions() {
   return useQuery(listPurchaseSuggestionsOptions());
@@ -22,6 +23,11 @@ export function usePurchaseOrderList(query: ListPurchaseOrdersData['query']) {
 /** The query is disabled while `id` is `''`. */
 export function usePurchaseOrder(id: string) {
   return useQuery({ ...getPurchaseOrderOptions({ path: { id } }), enabled: id !== '' });
+}
+
+/** For the receipt form, which takes the outstanding quantities once and must not take them from an outdated copy. */
+export function useFreshPurchaseOrder(id: string) {
+  return withholdCachedData(useQuery({ ...getPurchaseOrderOptions({ path: { id } }), refetchOnMount: 'always' }));
 }
 
 export function useOrderMaterials(orderId: string) {
