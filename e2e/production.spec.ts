@@ -17,7 +17,7 @@ async function savePackingOutput(app: App, qty: string) {
   await app.tapButton('Save');
 }
 
-test('acceptance 6: 400 finished pieces of 1,000 show as 40% by order, workshop and worker', async ({
+test('acceptance check 6: 400 finished pieces of 1,000 show as 40% by order, workshop and worker', async ({
   app,
   company,
 }) => {

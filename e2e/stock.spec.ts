@@ -15,7 +15,7 @@ async function issueFromStockItem(app: App, qty: string) {
   await app.tapButton('Issue');
 }
 
-test('acceptance 2: issuing below the safety stock raises the low-stock alert once', async ({ app, company }) => {
+test('acceptance check 2: issuing below the safety stock raises the low-stock alert once', async ({ app, company }) => {
   await createStockedMaterial(company, '120', { safetyStock: '100' });
   await app.open(await company.addUser('warehouse'), '/supply?segment=stock');
   await app.tapText('Cotton jersey');
@@ -32,7 +32,10 @@ test('acceptance 2: issuing below the safety stock raises the low-stock alert on
   await expect(app.getText(/Cotton jersey is down to/)).toHaveCount(1);
 });
 
-test('acceptance 7: issuing 50 from a stock of 20 shows an error and changes nothing', async ({ app, company }) => {
+test('acceptance check 7: issuing 50 from a stock of 20 shows an error and changes nothing', async ({
+  app,
+  company,
+}) => {
   const material = await createStockedMaterial(company, '20');
   await app.open(await company.addUser('warehouse'), `/stock/${material.id}`);
 

@@ -115,7 +115,7 @@ describe('payroll run', () => {
 
     await fillField('Search', 'yang');
 
-    await waitFor(() => expect(screen.queryByText('Zhang Xiuying')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Zhang Xiuying')).not.toBeOnTheScreen());
     expect(screen.getByText('Yang Guilan')).toBeOnTheScreen();
   });
 

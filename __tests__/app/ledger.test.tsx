@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import FinanceScreen from '@/app/(main)/(tabs)/finance';
 import CashBookScreen from '@/app/(main)/finance/cash-book';
@@ -14,13 +14,9 @@ import type { LedgerEntryRead } from '@/services/generated';
 import { buildParty } from '../fixtures/base-data';
 import { buildDeposit, buildEntry, buildFinanceSummary } from '../fixtures/finance';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import { waitForRequestBody } from '../support/requests';
 
 const OPEN_ENTRIES = [buildEntry(), buildEntry({ id: 'entry-2', entryNo: 'AR-0002' })];
-
-async function getPostedBody(route = 'POST /ledger-entries') {
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0]?.body;
-}
 
 function renderEntryScreen(Screen: React.ComponentType, entry: LedgerEntryRead) {
   api.respond('GET /ledger-entries/{id}', entry);
@@ -116,7 +112,7 @@ describe('entry', () => {
     await fillField('Reason', 'Quality claim');
     await pressButton('Write off');
 
-    expect(await getPostedBody('POST /ledger-entries/{id}/write-off')).toEqual({ reason: 'Quality claim' });
+    expect(await waitForRequestBody('POST /ledger-entries/{id}/write-off')).toEqual({ reason: 'Quality claim' });
   });
 });
 
@@ -128,7 +124,7 @@ describe('settling one entry', () => {
     await fillField('Bank charge', '35');
     await pressButton('Save');
 
-    expect(await getPostedBody()).toMatchObject({
+    expect(await waitForRequestBody('POST /ledger-entries')).toMatchObject({
       amount: '965',
       bankCharge: '35',
       allocations: [{ entryId: 'entry-1', amount: '1000' }],
@@ -187,7 +183,9 @@ describe('payment form', () => {
     await fillField('Allocate to AR-0002', '800');
     await pressButton('Save');
 
-    expect(await getPostedBody()).toMatchObject({ allocations: [{ entryId: 'entry-2', amount: '800' }] });
+    expect(await waitForRequestBody('POST /ledger-entries')).toMatchObject({
+      allocations: [{ entryId: 'entry-2', amount: '800' }],
+    });
   });
 
   it('refuses allocations above the payment', async () => {
@@ -225,7 +223,11 @@ describe('payment form', () => {
 
     await setOnline(true);
 
-    expect(await getPostedBody()).toMatchObject({ kind: 'cash_out', category: 'rent', amount: '18000' });
+    expect(await waitForRequestBody('POST /ledger-entries')).toMatchObject({
+      kind: 'cash_out',
+      category: 'rent',
+      amount: '18000',
+    });
   });
 });
 
@@ -236,7 +238,7 @@ describe('allocating a deposit', () => {
 
     await pressButton('Allocate');
 
-    expect(await getPostedBody('POST /ledger-entries/{id}/allocate')).toEqual({
+    expect(await waitForRequestBody('POST /ledger-entries/{id}/allocate')).toEqual({
       expectedOpenAmount: '1000.00',
       allocations: [{ entryId: 'entry-1', amount: '1000' }],
     });

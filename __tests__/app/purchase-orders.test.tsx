@@ -52,7 +52,7 @@ describe('purchase order', () => {
     expect(await screen.findByText('PO-0001 is waiting for approval')).toBeOnTheScreen();
   });
 
-  it('offers a way forward when nobody can approve', async () => {
+  it('opens the no-approver screen when the server answers no_approver', async () => {
     api.reject('POST /purchase-orders/{id}/submit', 422, 'no_approver');
     await renderPurchaseOrder(PurchaseOrderScreen, { allowedActions: ['submit'] });
 
@@ -166,7 +166,7 @@ describe('purchase order form', () => {
     expect(screen.getByText('CNY 2,500.00')).toBeOnTheScreen();
   });
 
-  it('reports an edit that someone else overtook', async () => {
+  it('shows the error of a stale version', async () => {
     api.reject('PATCH /purchase-orders/{id}', 409, 'stale_version');
     await renderPurchaseOrder(EditPurchaseOrderScreen);
 

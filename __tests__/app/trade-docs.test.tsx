@@ -23,6 +23,7 @@ import {
   renderWithProviders,
   setOnline,
 } from '../support/render';
+import { waitForRequestBody } from '../support/requests';
 
 const HTML = '<title>SO-0001</title>';
 
@@ -30,11 +31,6 @@ function renderDocument(document: InvoiceRead | PackingListRead) {
   api.respond('GET /trade-docs/{id}', document);
   api.respond('GET /trade-docs/{id}/html', () => HTML);
   return renderScreen(TradeDocScreen, { params: { id: document.id } });
-}
-
-async function getSentBody(route: string) {
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0]?.body;
 }
 
 describe('document list', () => {
@@ -140,7 +136,7 @@ describe('invoice editor', () => {
     await fillField('Unit price, L', '9.25');
     await pressButton('Save');
 
-    expect(await getSentBody('POST /trade-docs')).toMatchObject({
+    expect(await waitForRequestBody('POST /trade-docs')).toMatchObject({
       lines: [
         { size: 'M', unitPrice: '8.5' },
         { size: 'L', unitPrice: '9.25' },
@@ -167,7 +163,7 @@ describe('invoice editor', () => {
 
     await pressButton('Save');
 
-    expect(await getSentBody('PATCH /trade-docs/{id}')).toMatchObject({ version: 3, lines });
+    expect(await waitForRequestBody('PATCH /trade-docs/{id}')).toMatchObject({ version: 3, lines });
   });
 });
 
