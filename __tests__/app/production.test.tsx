@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ProductionScreen from '@/app/(main)/production';
 import NewOutputScreen from '@/app/(main)/production/new';
@@ -20,6 +20,8 @@ import {
   renderWithProviders,
   setOnline,
 } from '../support/render';
+import { expectRequestBodies } from '../support/requests';
+import { queueOffline } from '../support/sync';
 
 beforeEach(() => {
   const factory = buildWorkshop({ id: 'workshop-2', name: 'Hengda Garments', isOutsideFactory: true });
@@ -36,7 +38,7 @@ describe('order production card', () => {
   it.each([
     ['production', 0],
     ['admin', 1],
-  ] as const)('leaves "Record output" to the action bar only where that has it: %s', async (role, buttonCount) => {
+  ] as const)('shows "Record output" only when the action bar lacks it: %s', async (role, buttonCount) => {
     const allowedActions: OrderAction[] = role === 'admin' ? ['record_shipment'] : [];
     await renderWithProviders(<OrderProductionCard order={buildOrder({ stage: 'in_production', allowedActions })} />, {
       role,
@@ -117,6 +119,8 @@ describe('records', () => {
 });
 
 describe('output form', () => {
+  const CREATE_ROUTE = 'POST /production-records';
+
   async function fillOutput(picker: 'Worker' | 'Workshop', option: string, qty: string) {
     await renderScreen(NewOutputScreen, { role: 'production', params: { orderId: 'order-1' } });
     await pressButton('Packing (finished)');
@@ -125,14 +129,9 @@ describe('output form', () => {
     await fillField('Quantity', qty);
   }
 
-  async function expectBodies(bodies: object[]) {
-    const getBodies = () => api.getRequests('POST /production-records').map((request) => request.body);
-    await waitFor(() => expect(getBodies()).toMatchObject(bodies));
-  }
-
   function rejectAsExcess() {
     const params = { totalQty: 4400, maxQty: 1030, orderQty: 1000 };
-    api.reject('POST /production-records', 422, 'output_exceeds_tolerance', { params });
+    api.reject(CREATE_ROUTE, 422, 'output_exceeds_tolerance', { params });
   }
 
   it('takes the workshop from the chosen worker', async () => {
@@ -140,7 +139,9 @@ describe('output form', () => {
 
     await pressButton('Save');
 
-    await expectBodies([{ orderId: 'order-1', workshopId: 'workshop-1', workerId: 'worker-1', qty: 400 }]);
+    await expectRequestBodies(CREATE_ROUTE, [
+      { orderId: 'order-1', workshopId: 'workshop-1', workerId: 'worker-1', qty: 400 },
+    ]);
   });
 
   it('requires a worker in the company’s own workshop', async () => {
@@ -156,7 +157,7 @@ describe('output form', () => {
 
     await pressButton('Save');
 
-    await expectBodies([{ workshopId: 'workshop-2', workerId: null }]);
+    await expectRequestBodies(CREATE_ROUTE, [{ workshopId: 'workshop-2', workerId: null }]);
   });
 
   it('dates late output on the day that the order ended', async () => {
@@ -165,7 +166,7 @@ describe('output form', () => {
 
     await pressButton('Save');
 
-    await expectBodies([{ date: '2026-03-20' }]);
+    await expectRequestBodies(CREATE_ROUTE, [{ date: '2026-03-20' }]);
   });
 
   it('accepts a process by name', async () => {
@@ -175,7 +176,7 @@ describe('output form', () => {
     await fillField('Process name', 'Embroidery');
     await pressButton('Save');
 
-    await expectBodies([{ process: 'Embroidery' }]);
+    await expectRequestBodies(CREATE_ROUTE, [{ process: 'Embroidery' }]);
   });
 
   it('keeps the order and process for the next worker', async () => {
@@ -187,7 +188,10 @@ describe('output form', () => {
     await fillField('Quantity', '250');
     await pressButton('Save');
 
-    await expectBodies([{ qty: 400 }, { orderId: 'order-1', process: 'packing', workerId: 'worker-2', qty: 250 }]);
+    await expectRequestBodies(CREATE_ROUTE, [
+      { qty: 400 },
+      { orderId: 'order-1', process: 'packing', workerId: 'worker-2', qty: 250 },
+    ]);
   });
 
   it('resends excess output once the user confirms', async () => {
@@ -197,7 +201,7 @@ describe('output form', () => {
     await pressButton('Save');
     await pressButton('Record anyway');
 
-    await expectBodies([{ allowExcess: false }, { allowExcess: true }]);
+    await expectRequestBodies(CREATE_ROUTE, [{ allowExcess: false }, { allowExcess: true }]);
   });
 
   it('does not resend excess output when the user keeps editing', async () => {
@@ -207,7 +211,7 @@ describe('output form', () => {
     await pressButton('Save');
     await pressButton('Keep editing');
 
-    await expectBodies([{ allowExcess: false }]);
+    await expectRequestBodies(CREATE_ROUTE, [{ allowExcess: false }]);
   });
 
   it('asks about excess from the cached totals offline, then queues the record', async () => {
@@ -218,5 +222,17 @@ describe('output form', () => {
     await pressButton('Record anyway');
 
     expect(await screen.findByText('Saved on this phone, pending sync')).toBeOnTheScreen();
+  });
+
+  it('counts queued output towards the tolerance', async () => {
+    await fillOutput('Worker', 'Zhang Xiuying', '400');
+    await queueOffline({
+      operation: 'createProductionRecord',
+      body: { orderId: 'order-1', workshopId: 'workshop-1', process: 'packing', qty: 400, date: '2027-01-05' },
+    });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/would total 1,200 pcs/)).toBeOnTheScreen();
   });
 });

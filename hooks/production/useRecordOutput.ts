@@ -6,6 +6,8 @@ import { getErrorResponse } from '@/services/api-errors';
 import { confirmAction } from '@/services/feedback';
 import { createProductionRecord, type OrderProductionRead, type ProductionRecordCreate } from '@/services/generated';
 import { useConnectivityStore } from '@/stores/connectivity';
+import { useQueuedRecords } from '@/hooks/useQueuedRecords';
+import { sumIntegers } from '@/lib/numbers';
 
 /** `figures` holds `totalQty`, `maxQty` and `orderQty`, as in the server's `output_exceeds_tolerance` error. */
 function confirmExcess(process: string, figures: Record<string, unknown>): Promise<boolean> {
@@ -20,10 +22,18 @@ function confirmExcess(process: string, figures: Record<string, unknown>): Promi
 /** Returns a function that records output, asking first if it exceeds the tolerance. It resolves to null on "No". */
 export function useRecordOutput() {
   const create = useCreateRecord(createProductionRecord);
+  const queuedRecords = useQueuedRecords('createProductionRecord');
 
-  /** A queued record cannot ask when it is replayed, so it is checked now against the `cached` totals. */
+  function sumPendingQty({ orderId, process }: ProductionRecordCreate): number {
+    const pendingRecords = queuedRecords.filter(
+      ({ body, rejection }) => !rejection && body.orderId === orderId && body.process === process,
+    );
+    return sumIntegers(pendingRecords.map(({ body }) => body.qty));
+  }
+
+  /** A queued record cannot ask when it is replayed, so it is checked now against the `cached` totals and the queue. */
   async function queueOutput(body: ProductionRecordCreate, cached: OrderProductionRead | undefined) {
-    const totalQty = getProcessQty(cached?.processes ?? [], body.process) + body.qty;
+    const totalQty = getProcessQty(cached?.processes ?? [], body.process) + sumPendingQty(body) + body.qty;
     if (cached && totalQty > cached.maxQty) {
       const figures = { totalQty, maxQty: cached.maxQty, orderQty: cached.order.totalQty };
       if (!(await confirmExcess(body.process, figures))) return null;
