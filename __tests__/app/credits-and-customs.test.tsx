@@ -11,6 +11,8 @@ import { buildCompany } from '../fixtures/account';
 import { buildDeposit } from '../fixtures/finance';
 import { buildCustomsContract, buildCustomsEntry, buildLetterOfCredit } from '../fixtures/trade';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import EditCustomsContractScreen from '@/app/(main)/customs-contracts/[id]/edit';
+import EditLetterOfCreditScreen from '@/app/(main)/letters-of-credit/[id]/edit';
 
 describe('letters of credit', () => {
   function renderCredit(credit: LetterOfCreditRead) {
@@ -48,6 +50,18 @@ describe('letters of credit', () => {
     await pressText('RCV-0001');
 
     expect(currentRoute.pathname).toBe('/finance/entries/payment-1');
+  });
+
+  it('refuses an expiry before the latest shipment', async () => {
+    api.respond(
+      'GET /letters-of-credit/{id}',
+      buildLetterOfCredit({ latestShipDate: '2027-03-20', expiry: '2027-03-19' }),
+    );
+    await renderScreen(EditLetterOfCreditScreen, { params: { id: 'credit-1' } });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('The expiry cannot be before the latest shipment date.')).toBeOnTheScreen();
   });
 
   it('undoes the presentation from the menu', async () => {
@@ -148,6 +162,16 @@ describe('customs contract', () => {
     await waitFor(() =>
       expect(api.getRequests('POST /customs-entries/{id}/void')[0]?.body).toEqual({ reason: 'Wrong declaration' }),
     );
+  });
+
+  it('requires at least one line', async () => {
+    api.respond('GET /customs-contracts/{id}', buildCustomsContract(0, { productAllowances: [] }));
+    await renderScreen(EditCustomsContractScreen, { params: { id: 'contract-1' } });
+    await pressButton('Remove');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Add at least one material or product.')).toBeOnTheScreen();
   });
 
   it('has no actions once written off', async () => {

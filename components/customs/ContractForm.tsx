@@ -1,30 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { MaterialPickerField } from '@/components/base-data/PickerFields';
-import { Button, IconButton } from '@/components/common/Button';
-import { Card, Divider } from '@/components/common/Card';
-import { RecordSheet } from '@/components/common/RecordSheet';
-import { Column, Row } from '@/components/common/Stack';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/form/DateField';
 import { finishCreate, finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
-import { DecimalField, IntegerField, TextField } from '@/components/form/TextField';
-import { useMaterial } from '@/hooks/base-data/useBaseData';
-import { useSampleList } from '@/hooks/samples/useSamples';
+import { IntegerField, TextField } from '@/components/form/TextField';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { type FieldProps, useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/useForm';
 import { shiftDate } from '@/lib/dates';
 import { generateRecordId } from '@/lib/ids';
 import { formatDecimalInput } from '@/lib/numbers';
-import { spacing } from '@/lib/tokens';
-import { formatUnit } from '@/lib/units';
 import { decimal, integer, longText, requiredChoice, requiredText } from '@/lib/validation';
 import { createCustomsContract, type CustomsContractRead, updateCustomsContract } from '@/services/generated';
+import { LineFrame, MaterialLineFields, StyleNoField } from './ContractLineFields';
+import { GroupError } from '@/components/form/GroupError';
 
 const DEFAULT_VALIDITY_DAYS = 365;
 
@@ -61,7 +54,10 @@ export function ContractForm({ contract }: { contract?: CustomsContractRead }) {
     notes: original?.notes ?? '',
   }));
   const form = useForm({
-    schema,
+    schema: schema.refine((fields) => fields.materialAllowances.length + fields.productAllowances.length > 0, {
+      path: ['lines'],
+      message: t('errors.customs_lines_required'),
+    }),
     initialValues,
     onSubmit: async (fields) => {
       if (original) {
@@ -86,6 +82,7 @@ export function ContractForm({ contract }: { contract?: CustomsContractRead }) {
         <DateField {...form.getField('expiry')} label={t('customs.expiry')} minDate={form.values.filingDate} />
       </Card>
       <Card title={t('customs.materials')}>
+        <GroupError message={form.getNestedField('lines').error} />
         {materialAllowances.map((line, index) => (
           <LineFrame
             key={line.key}
@@ -132,64 +129,3 @@ export function ContractForm({ contract }: { contract?: CustomsContractRead }) {
     </FormScreen>
   );
 }
-
-function LineFrame({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Row gap="xs" align="flex-start">
-        <Column gap="sm" flex>
-          {children}
-        </Column>
-        <View style={styles.remove}>
-          <IconButton icon="trash-can-outline" color="secondary" label={t('common.remove')} onPress={onRemove} />
-        </View>
-      </Row>
-      <Divider />
-    </>
-  );
-}
-
-function MaterialLineFields({ materialId, qty }: { materialId: FieldProps<string>; qty: FieldProps<string> }) {
-  const { t } = useTranslation();
-  const unit = useMaterial(materialId.value).data?.unit;
-  return (
-    <>
-      <MaterialPickerField {...materialId} label={t('customs.material')} />
-      <DecimalField {...qty} label={t('customs.allowance')} suffix={unit && formatUnit(unit)} />
-    </>
-  );
-}
-
-function useSamples(search: string) {
-  return useSampleList({ search });
-}
-
-/** A contract may be filed before its sample exists, so the style number is picked or typed. */
-function StyleNoField(field: FieldProps<string>) {
-  const { t } = useTranslation();
-  const sheet = useDisclosure();
-  return (
-    <>
-      <TextField
-        {...field}
-        label={t('customs.styleNo')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        accessory={
-          <IconButton icon="magnify" color="secondary" label={t('customs.chooseStyle')} onPress={sheet.open} />
-        }
-      />
-      <RecordSheet
-        {...sheet}
-        title={t('customs.chooseStyle')}
-        useRecords={useSamples}
-        describeRecord={(sample) => ({ label: sample.styleNo, description: sample.name })}
-        onSelect={(sample) => field.onChange(sample.styleNo)}
-      />
-    </>
-  );
-}
-
-// Centres the button on the first input, below its label.
-const styles = StyleSheet.create({ remove: { marginTop: spacing.xl + 2, marginRight: -spacing.md } });

@@ -63,7 +63,10 @@ export function LetterOfCreditForm({ credit, order }: { credit?: LetterOfCreditR
   // The record as the form opened: a refresh must not advance the version under the user's edits.
   const [original] = useState(credit);
   const form = useForm({
-    schema,
+    schema: schema.refine(({ latestShipDate, expiry }) => expiry >= latestShipDate, {
+      path: ['expiry'],
+      message: t('errors.lc_expiry_before_shipment'),
+    }),
     initialValues: {
       ...(original
         ? {
