@@ -15,6 +15,7 @@ import { buildMaterial } from '../fixtures/base-data';
 import { buildPurchaseOrder } from '../fixtures/purchasing';
 import { buildMovement, buildOrderStockLine, buildStockItem, ORDER_REFERENCE } from '../fixtures/stock';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import { expectRequestBodies } from '../support/requests';
 
 const MATERIAL_PARAMS = { params: { materialId: 'material-1' } };
 
@@ -28,10 +29,6 @@ beforeEach(() => {
 
 function respondWithOrderStock(...lines: OrderStockLine[]) {
   api.respond('GET /orders/{id}/stock', { order: ORDER_REFERENCE, lines });
-}
-
-async function expectBodies(route: string, bodies: object[]) {
-  await waitFor(() => expect(api.getRequests(route).map((request) => request.body)).toMatchObject(bodies));
 }
 
 describe('stock list', () => {
@@ -90,7 +87,15 @@ describe('stock item', () => {
     await fillField('Reason', 'Wrong material');
     await pressButton('Reverse');
 
-    await expectBodies('POST /stock-movements/movement-1/reverse', [{ reason: 'Wrong material' }]);
+    await expectRequestBodies('POST /stock-movements/movement-1/reverse', [{ reason: 'Wrong material' }]);
+  });
+
+  it('opens the material form for an administrator', async () => {
+    await renderScreen(StockItemScreen, { params: { id: 'material-1' } });
+
+    await pressButton('Edit material');
+
+    expect(currentRoute.pathname).toBe('/materials/material-1');
   });
 
   it('opens a purchase order that owes the material', async () => {
@@ -143,7 +148,7 @@ describe('issue form', () => {
     await pressButton('SO-0001 · 60 m');
     await pressButton('Issue');
 
-    await expectBodies('POST /stock/issue', [{ orderId: 'order-1', qty: '60' }]);
+    await expectRequestBodies('POST /stock/issue', [{ orderId: 'order-1', qty: '60' }]);
   });
 
   it('is refused offline instead of queued', async () => {
@@ -170,7 +175,7 @@ it('receives at the purchase price by default', async () => {
   await fillField('Quantity', '12,5');
   await pressButton('Receive');
 
-  await expectBodies('POST /stock/receive', [{ materialId: 'material-1', qty: '12.5', unitCost: '18.5' }]);
+  await expectRequestBodies('POST /stock/receive', [{ materialId: 'material-1', qty: '12.5', unitCost: '18.5' }]);
 });
 
 it('links from the receive form to the receipt of a placed purchase order', async () => {
@@ -192,7 +197,7 @@ it('prefills the unit cost of a material chosen in the receive form', async () =
   await fillField('Quantity', '5');
   await pressButton('Receive');
 
-  await expectBodies('POST /stock/receive', [{ materialId: 'material-1', unitCost: '10.1235' }]);
+  await expectRequestBodies('POST /stock/receive', [{ materialId: 'material-1', unitCost: '10.1235' }]);
 });
 
 it('says when the material to return was never issued to the order', async () => {
@@ -213,7 +218,7 @@ it('resends a count against the new balance after the stock changed', async () =
   await screen.findByText(/The stock changed to 110 m/);
   await pressButton('Save count');
 
-  await expectBodies('POST /stock/adjust', [{ expectedOnHand: '120' }, { expectedOnHand: '110' }]);
+  await expectRequestBodies('POST /stock/adjust', [{ expectedOnHand: '120' }, { expectedOnHand: '110' }]);
 });
 
 it('issues an order’s remaining materials as far as the stock covers them', async () => {
@@ -232,7 +237,7 @@ it('issues an order’s remaining materials as far as the stock covers them', as
     { materialId: 'material-1', qty: '1000' },
     { materialId: 'material-2', qty: '700' },
   ];
-  await expectBodies('POST /stock/issue-order', [{ orderId: 'order-1', lines }]);
+  await expectRequestBodies('POST /stock/issue-order', [{ orderId: 'order-1', lines }]);
 });
 
 it('switches the report from quantities to values', async () => {

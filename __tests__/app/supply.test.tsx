@@ -41,6 +41,14 @@ describe('suggestions', () => {
     expect(await screen.findByText('Nothing to buy')).toBeOnTheScreen();
   });
 
+  it('offers a buyer a new purchase order when the list is empty', async () => {
+    await renderSuggestions([]);
+
+    await pressButton('New purchase order');
+
+    expect(currentRoute.pathname).toBe('/purchase-orders/new');
+  });
+
   it('offers a retry after a timeout', async () => {
     api.timeOut('GET /purchase-suggestions');
     await renderScreen(SupplyScreen);

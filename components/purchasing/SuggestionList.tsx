@@ -25,6 +25,7 @@ import { joinDetails } from '@/lib/units';
 import { MaterialRow, SupplierRow } from './SuggestionRows';
 import { SuggestionFormSheet, SuggestionSheet } from './SuggestionSheet';
 import { SupplierPrompt } from './SupplierPrompt';
+import { router } from 'expo-router';
 
 interface SuggestionListProps {
   search: string;
@@ -79,7 +80,12 @@ export function SuggestionList({ search, onClearSearch, onShowDrafts }: Suggesti
         layout="custom"
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        empty={{ icon: 'cart-check', title: t('suggestions.emptyTitle'), message: t('suggestions.emptyMessage') }}
+        empty={{
+          icon: 'cart-check',
+          title: t('suggestions.emptyTitle'),
+          message: t('suggestions.emptyMessage'),
+          action: canBuy && { label: t('purchasing.add'), onPress: () => router.push('/purchase-orders/new') },
+        }}
         onClearFilters={selection.suggestions.length > 0 && onClearSearch}
       />
       {canBuy && selection.suggestions.length > 0 && (

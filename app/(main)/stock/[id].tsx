@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,15 +13,30 @@ import { StockOverview } from '@/components/stock/StockOverview';
 import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useStockItem, useStockMovements } from '@/hooks/stock/useStock';
 import type { StockMovementRead } from '@/services/generated';
+import { IconButton } from '@/components/common/Button';
+import { useHasRole } from '@/hooks/useAccount';
 
 export default function StockItemScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const canEdit = useHasRole('admin');
   const itemQuery = useStockItem(id);
   const movementsQuery = useStockMovements(id);
   const [selectedMovement, setSelectedMovement] = useState<StockMovementRead>();
   return (
-    <Screen title={t('stock.title')}>
+    <Screen
+      title={t('stock.title')}
+      actions={
+        canEdit &&
+        itemQuery.data && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('baseData.material.edit')}
+            onPress={() => router.push(`/materials/${id}`)}
+          />
+        )
+      }
+    >
       <QueryView query={itemQuery}>
         {(item) => (
           <>
