@@ -40,8 +40,14 @@ export function DailyOutputCard({ filter, range }: { filter: OutputFilter; range
         const summedDays = selectedDay ? [selectedDay] : days;
         const period = selectedDay ? formatDate(selectedDay.date) : formatDateRange(chartRange);
         return (
-          <Card title={t('production.dailyOutput')} accessory={<Text variant="caption">{period}</Text>}>
-            <Row gap="xl">
+          <Card>
+            <Row gap="xs" justify="space-between" wrap>
+              <Text variant="title" role="heading">
+                {t('production.dailyOutput')}
+              </Text>
+              <Text variant="caption">{period}</Text>
+            </Row>
+            <Row gap="xl" wrap>
               <ChartTotal
                 label={t('production.finished')}
                 color="accent"

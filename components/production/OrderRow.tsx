@@ -5,12 +5,14 @@ import { ListRow } from '@/components/common/ListRow';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { OrderReference } from '@/services/generated';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 /** An order's style, customer and number. Pressing it opens the order. */
 export function OrderRow({ order, trailing }: { order: OrderReference; trailing?: ReactNode }) {
+  const hasThumbnail = !useIsNarrowScreen() || !trailing;
   return (
     <ListRow
-      leading={<StyleThumbnail photoId={order.coverPhotoId} size={44} />}
+      leading={hasThumbnail && <StyleThumbnail photoId={order.coverPhotoId} size={44} />}
       title={order.customerName}
       subtitle={joinDetails(order.orderNo, order.styleNo, formatPieces(order.totalQty))}
       trailing={trailing}

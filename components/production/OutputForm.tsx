@@ -7,7 +7,6 @@ import { getWorkerSource } from '@/components/base-data/record-sources';
 import { Card } from '@/components/common/Card';
 import { RecordSheet } from '@/components/common/RecordSheet';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/FieldFrame';
 import { FormScreen } from '@/components/form/FormScreen';
 import { IntegerField } from '@/components/form/TextField';
 import { OrderPickerField } from '@/components/orders/OrderPickerField';
@@ -87,24 +86,21 @@ export function OutputForm({ orderId }: { orderId: string }) {
         />
       </Card>
       <Card>
-        <FieldRow>
-          <WorkshopPickerField
-            {...form.getField('workshopId')}
-            flex
-            label={t('production.workshop')}
-            hint={values.isOutsideFactory ? t('production.outsideFactoryHint') : undefined}
-            onSelect={({ id, isOutsideFactory }) => form.setValues({ workshopId: id, isOutsideFactory, workerId: '' })}
+        <WorkshopPickerField
+          {...form.getField('workshopId')}
+          label={t('production.workshop')}
+          hint={values.isOutsideFactory ? t('production.outsideFactoryHint') : undefined}
+          onSelect={({ id, isOutsideFactory }) => form.setValues({ workshopId: id, isOutsideFactory, workerId: '' })}
+        />
+        {!values.isOutsideFactory && (
+          <WorkerPickerField
+            {...form.getField('workerId')}
+            label={t('production.worker')}
+            workshopId={values.workshopId}
+            onSelect={selectWorker}
           />
-          {!values.isOutsideFactory && (
-            <WorkerPickerField
-              {...form.getField('workerId')}
-              flex
-              label={t('production.worker')}
-              workshopId={values.workshopId}
-              onSelect={selectWorker}
-            />
-          )}
-        </FieldRow>
+        )}
+
         <IntegerField
           {...form.getField('qty')}
           // Remounted for each workshop and worker, so that choosing one opens the keypad.

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PartyPickerField } from '@/components/base-data/PickerFields';
 import { Card } from '@/components/common/Card';
-import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
 import { finishCreate, finishUpdate } from '@/components/form/finish-save';
@@ -27,6 +25,7 @@ import {
 import { LinkedOrdersEditor } from './LinkedOrdersEditor';
 import { buildEditValues, buildNewValues, buildPurchaseOrderSchema } from './purchase-order-values';
 import { PurchaseLinesEditor } from './PurchaseLinesEditor';
+import { FooterFigure } from '@/components/form/FooterFigure';
 
 interface PurchaseOrderFormProps {
   /** The draft to edit. */
@@ -70,12 +69,7 @@ export function PurchaseOrderForm({ purchaseOrder, order }: PurchaseOrderFormPro
       form={form}
       title={t(original ? 'purchasing.edit' : 'purchasing.add')}
       footerStart={
-        <Column gap="none" flex>
-          <Text variant="caption">{t('common.total')}</Text>
-          <Text variant="title" tabular>
-            {formatMoney(calculateTotalAmount(lines, currency), currency)}
-          </Text>
-        </Column>
+        <FooterFigure label={t('common.total')} value={formatMoney(calculateTotalAmount(lines, currency), currency)} />
       }
     >
       <Card>

@@ -6,11 +6,13 @@ import { Button, IconButton } from '@/components/common/Button';
 import { BottomBar } from '@/components/common/Screen';
 import { useHasRole } from '@/hooks/useAccount';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 /** The bottom bar that opens the stock forms. Renders nothing for a role that cannot write stock. */
 export function StockActionBar({ materialId }: { materialId?: string }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const isNarrow = useIsNarrowScreen();
   const canWrite = useHasRole('warehouse');
   const openForm = (name: string) =>
     router.push({ pathname: `/stock/${name}`, params: materialId ? { materialId } : {} });
@@ -21,11 +23,16 @@ export function StockActionBar({ materialId }: { materialId?: string }) {
       <Button
         flex
         variant="outline"
-        icon="tray-arrow-down"
+        icon={isNarrow ? undefined : 'tray-arrow-down'}
         label={t('stock.types.receive')}
         onPress={() => openForm('receive')}
       />
-      <Button flex icon="tray-arrow-up" label={t('stock.types.issue')} onPress={() => openForm('issue')} />
+      <Button
+        flex
+        icon={isNarrow ? undefined : 'tray-arrow-up'}
+        label={t('stock.types.issue')}
+        onPress={() => openForm('issue')}
+      />
       <ActionSheet
         {...sheet}
         title={t('stock.otherEntries')}

@@ -20,6 +20,7 @@ import { countPieces } from '@/lib/packing';
 import { formatPieces, joinDetails } from '@/lib/units';
 import { decimal, longText, requiredChoice, text } from '@/lib/validation';
 import type { InvoiceDraft, InvoiceLine } from '@/services/generated';
+import { FooterFigure } from '@/components/form/FooterFigure';
 
 const headerSchema = z.object({
   date: requiredChoice,
@@ -171,11 +172,9 @@ function InvoiceTotal({ matrix, groups, typedPrices, currency }: InvoiceTotalPro
   const prices = typedPrices.map((price) => parseDecimalInput(price)?.toFixed() ?? '0');
   const lines = applyGroupPrices(useMatrixLines(matrix), groups, prices);
   return (
-    <Column gap="none" flex>
-      <Text variant="caption">{formatPieces(countPieces(lines))}</Text>
-      <Text variant="title" tabular>
-        {formatMoney(calculateInvoiceTotal(lines, currency), currency)}
-      </Text>
-    </Column>
+    <FooterFigure
+      label={formatPieces(countPieces(lines))}
+      value={formatMoney(calculateInvoiceTotal(lines, currency), currency)}
+    />
   );
 }

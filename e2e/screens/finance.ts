@@ -33,6 +33,9 @@ captureScreen('finance-payment', '/finance/payments/new?kind=cash_out', {
     await app.fill(t('payments.cash_out.amount'), '5000');
   },
 });
+captureScreen('finance-receipt', buildRecordRoute('/orders?search=45001', '/finance/payments/new?orderId={id}'), {
+  height: 1100,
+});
 captureScreen('finance-manual-entry', '/finance/entries/new?kind=receivable', {
   prepare: (app, t) => app.tapButton(t('common.save')),
 });

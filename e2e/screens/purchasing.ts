@@ -31,6 +31,7 @@ function selectKnitMill(app: App) {
 }
 
 captureScreen('supply-suggestions', '/supply', { user: 'buyer', prepare: selectKnitMill });
+captureScreen('supply-suggestions-read-only', '/supply', { user: 'sales' });
 captureScreen('supply-suggestions-empty', '/supply', { user: 'new_company' });
 captureScreen('supply-suggestion', '/supply', { user: 'buyer', prepare: (app) => app.tapText('罗纹 1×1') });
 captureScreen('supply-purchase-orders', '/supply?segment=purchase-orders', { user: 'buyer', height: 1100 });
