@@ -16,7 +16,7 @@ export const tradeDocs = {
   chooseOrder: 'Choose the order to invoice',
   chooseInvoice: 'Choose the invoice to pack',
   nothingToPack: 'No invoice to pack',
-  nothingToPackMessage: 'A packing list belongs to an invoice, and this order has none without one.',
+  nothingToPackMessage: 'A packing list is made from an invoice. Create the invoice first.',
   preview: 'Preview',
   editDocument: 'Edit {{docNo}}',
   mismatch: 'Mismatch',

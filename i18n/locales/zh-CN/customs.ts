@@ -29,7 +29,7 @@ export const customs: Translation<typeof en.customs> = {
   addMaterial: '添加料件',
   addProduct: '添加成品',
   balanced: '已平衡',
-  remaining: '差 {{qty}}',
+  remaining: '剩余 {{qty}}',
   balancedLines: '已平衡 {{balancedCount}} / {{lineCount}} 项',
   allowed: '备案 {{qty}}',
   used: '耗用 {{qty}}',

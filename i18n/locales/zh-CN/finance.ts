@@ -3,10 +3,10 @@ import type * as en from '../en/finance';
 
 export const finance: Translation<typeof en.finance> = {
   add: '新建单据',
-  customersOwe: '客户欠款',
+  customersOwe: '应收账款',
   overdue: '已逾期',
   weOwe: '应付账款',
-  netCash: '本月净现金',
+  netCash: '本月净流入',
   daysOverdue: '逾期天数',
   amount: '金额',
   customer: '客户',
@@ -68,7 +68,7 @@ export const ledger: Translation<typeof en.ledger> = {
     byParty: '按客户',
     add: '新建应收',
     addHint: '期初余额或额外收费',
-    total: '客户欠款',
+    total: '应收账款',
     pay: '登记收款',
     documentEntries: '应收与收款',
     noDocumentEntries: '还没有应收或收款。每次出货会自动生成应收。',
@@ -102,7 +102,7 @@ export const ledger: Translation<typeof en.ledger> = {
   dueDate: '到期日',
   dueDateHint: '留空则按账期计算。',
   bankCharge: '银行手续费',
-  bankChargeHint: '银行扣除的费用，同样冲销应收。',
+  bankChargeHint: '银行扣除的费用，一并核销应收。',
   exchangeGain: '汇兑收益',
   exchangeLoss: '汇兑损失',
   gainAmount: '收益 {{amount}}',
@@ -158,7 +158,7 @@ export const payments: Translation<typeof en.payments> = {
   aboveTotal: '核销合计比款项多 {{amount}}。',
   nothingAllocated: '请至少为一笔账款填写金额。',
   deposit: '定金',
-  remaining: '之后未结',
+  remaining: '剩余未结',
 };
 
 export const cashBook: Translation<typeof en.cashBook> = {

@@ -79,7 +79,7 @@ export const purchasing: Translation<typeof en.purchasing> = {
   lineField: '{{name}} {{field}}',
   servedOrders: '关联订单',
   servedOrdersHint: '关联订单优先使用这些物料，到货日期也会计入其预计交期。',
-  linkOrder: '关联订单',
+  linkOrder: '添加关联订单',
   ships: '交期 {{date}}',
   details: '单据信息',
   createdBy: '制单人',

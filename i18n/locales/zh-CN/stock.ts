@@ -33,7 +33,7 @@ export const stock: Translation<typeof en.stock> = {
   balanceAfter: '结存',
   balanceQty: '结存 {{qty}}',
   shortBy: '缺少',
-  enteredBy: '录入',
+  enteredBy: '录入人',
   movements: '出入库明细',
   noMovementsTitle: '还没有出入库记录',
   noMovementsMessage: '该物料的入库、领料、退料和盘点都会显示在这里。',

@@ -19,7 +19,7 @@ export const tradeDocs: Translation<typeof en.tradeDocs> = {
   chooseOrder: '选择要开票的订单',
   chooseInvoice: '选择要装箱的发票',
   nothingToPack: '没有待装箱的发票',
-  nothingToPackMessage: '装箱单按发票制作，该订单没有尚未制作装箱单的发票。',
+  nothingToPackMessage: '装箱单按发票制作，请先新建发票。',
   preview: '预览',
   editDocument: '编辑 {{docNo}}',
   mismatch: '箱单不符',
