@@ -20,7 +20,7 @@ import { createCostItem } from '@/services/generated';
 import { moneyFields, validateMoney } from './form-schemas';
 
 const CATEGORIES = ['freight', 'subcontracting', 'commission', 'testing', 'other'] as const;
-const fields = z.object({
+const fieldsSchema = z.object({
   ...moneyFields,
   orderId: requiredChoice,
   category: z.enum(CATEGORIES),
@@ -33,7 +33,7 @@ export function CostItemForm({ orderId = '' }: { orderId?: string }) {
   const { baseCurrency } = useAccount().company;
   const create = useCreateRecord(createCostItem);
   const form = useForm({
-    schema: fields.superRefine(validateMoney(baseCurrency)),
+    schema: fieldsSchema.superRefine(validateMoney(baseCurrency)),
     initialValues: {
       orderId,
       category: 'freight',

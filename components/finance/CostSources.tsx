@@ -2,21 +2,17 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/common/ActionMenu';
 import { AmountRow } from '@/components/common/AmountRow';
 import { Card, ListCard } from '@/components/common/Card';
 import { RowsCard } from '@/components/common/RowsCard';
-import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { useAccount } from '@/hooks/useAccount';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatDate } from '@/lib/dates';
-import { formatAmount, formatMoney } from '@/lib/numbers';
+import { formatAmount } from '@/lib/numbers';
 import { formatProcess } from '@/lib/processes';
 import { formatPieces, formatQuantity, joinDetails } from '@/lib/units';
-import { showSnackbar } from '@/services/feedback';
-import { type CostItemRead, type CostSourcesRead, voidCostItem } from '@/services/generated';
+import { type CostSourcesRead } from '@/services/generated';
 
 import { ExchangeGainRow } from './ExchangeGainRow';
+import { CostItemRow } from './CostItemRow';
 
 /** The rows behind each total of a cost sheet, one card per total. */
 export function CostSources({ orderId, sources }: { orderId: string; sources: CostSourcesRead }) {
@@ -69,50 +65,6 @@ export function CostSources({ orderId, sources }: { orderId: string; sources: Co
           <ExchangeGainRow gain={sources.exchangeGain} />
         </Card>
       )}
-    </>
-  );
-}
-
-function CostItemRow({ item }: { item: CostItemRead }) {
-  const { t } = useTranslation();
-  const { baseCurrency } = useAccount().company;
-  const menu = useDisclosure();
-  const voidSheet = useDisclosure();
-  const title = t(`costs.categories.${item.category}`);
-  const canVoid = item.allowedActions.includes('void');
-  const foreignAmount = item.currency !== baseCurrency && formatMoney(item.amount, item.currency);
-  return (
-    <>
-      <AmountRow
-        title={title}
-        subtitle={joinDetails(formatDate(item.date), item.supplierName, item.voidReason ?? item.note)}
-        amount={formatAmount(item.baseAmount, baseCurrency)}
-        isVoided={item.voidedAt !== null}
-        detail={item.voidedAt ? t('finance.voided') : foreignAmount}
-        onPress={canVoid || item.payableId ? menu.open : undefined}
-      />
-      <ActionSheet
-        {...menu}
-        title={joinDetails(title, formatMoney(item.amount, item.currency))}
-        actions={[
-          item.payableId !== null && {
-            icon: 'tray-arrow-up',
-            label: t('costs.openPayable'),
-            onPress: () => router.push(`/finance/entries/${item.payableId}`),
-          },
-          canVoid && { icon: 'cancel', label: t('finance.void'), isDestructive: true, onPress: voidSheet.open },
-        ]}
-      />
-      <ReasonSheet
-        {...voidSheet}
-        title={t('costs.voidTitle')}
-        message={t('costs.voidMessage')}
-        submitLabel={t('finance.void')}
-        onSubmit={async (reason) => {
-          await voidCostItem({ path: { id: item.id }, body: { reason } });
-          showSnackbar(t('finance.voided'));
-        }}
-      />
     </>
   );
 }

@@ -20,7 +20,7 @@ import { createLedgerEntry } from '@/services/generated';
 import { type OwedKind, PARTY_TYPES } from './entry-kinds';
 import { moneyFields, validateMoney } from './form-schemas';
 
-const fields = z.object({
+const fieldsSchema = z.object({
   ...moneyFields,
   partyId: requiredChoice,
   orderId: optional(requiredChoice),
@@ -34,7 +34,7 @@ export function ManualEntryForm({ kind }: { kind: OwedKind }) {
   const getLastExchangeRate = useLastExchangeRate();
   const create = useCreateRecord(createLedgerEntry);
   const form = useForm({
-    schema: fields.superRefine(validateMoney(baseCurrency)),
+    schema: fieldsSchema.superRefine(validateMoney(baseCurrency)),
     initialValues: {
       partyId: '',
       orderId: '',

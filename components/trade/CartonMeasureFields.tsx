@@ -10,15 +10,15 @@ import { formatDecimalInput } from '@/lib/numbers';
 import type { CartonMeasures } from '@/lib/packing';
 import { decimal } from '@/lib/validation';
 
-const weight = decimal({ positive: true, max: 9999, places: 3 });
-const length = decimal({ positive: true, max: 999, places: 1 });
+const weightSchema = decimal({ positive: true, max: 9999, places: 3 });
+const lengthSchema = decimal({ positive: true, max: 999, places: 1 });
 
 export const measuresSchema = z.object({
-  netKg: weight,
-  grossKg: weight,
-  lengthCm: length,
-  widthCm: length,
-  heightCm: length,
+  netKg: weightSchema,
+  grossKg: weightSchema,
+  lengthCm: lengthSchema,
+  widthCm: lengthSchema,
+  heightCm: lengthSchema,
 });
 
 export function validateGrossWeight({ netKg, grossKg }: CartonMeasures, context: z.RefinementCtx): void {

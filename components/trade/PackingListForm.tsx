@@ -9,10 +9,7 @@ import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { EmptyListView } from '@/components/common/StateViews';
-import { DateField } from '@/components/form/DateField';
 import { FormError, SubmitButton } from '@/components/form/FormControls';
-import { FormSheet } from '@/components/form/FormSheet';
-import { TextField } from '@/components/form/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -26,7 +23,6 @@ import {
   numberCartons,
 } from '@/lib/packing';
 import { formatPieces } from '@/lib/units';
-import { longText, requiredChoice } from '@/lib/validation';
 import { confirmAction } from '@/services/feedback';
 import type { CartonRange, InvoiceRead, PackingListRead } from '@/services/generated';
 
@@ -35,10 +31,10 @@ import { CartonRangeSheet } from './CartonRangeSheet';
 import { MismatchNotice } from './MismatchNotice';
 import { PackBySizeSheet } from './PackBySizeSheet';
 import { PackingTotalsCard } from './PackingTotalsCard';
+import { PackingDetailsSheet, packingDetailsSchema } from './PackingDetailsSheet';
 
-const detailsSchema = z.object({ date: requiredChoice, notes: longText });
 // Each range has been validated by the sheet that produced it.
-const schema = detailsSchema.extend({ lines: z.custom<CartonRange[]>() });
+const schema = packingDetailsSchema.extend({ lines: z.custom<CartonRange[]>() });
 
 export type PackingListFields = z.output<typeof schema>;
 
@@ -177,41 +173,9 @@ export function PackingListForm({ title, invoice, packingList, initialSheet = nu
           close={() => setSheet(null)}
         />
       )}
-      {detailsSheet.isOpen && <DetailsSheet details={form.values} onSave={form.setValues} close={detailsSheet.close} />}
+      {detailsSheet.isOpen && (
+        <PackingDetailsSheet details={form.values} onSave={form.setValues} close={detailsSheet.close} />
+      )}
     </Screen>
-  );
-}
-
-type Details = z.output<typeof detailsSchema>;
-
-function DetailsSheet({
-  details: { date, notes },
-  onSave,
-  close,
-}: {
-  details: Details;
-  onSave: (details: Details) => void;
-  close: () => void;
-}) {
-  const { t } = useTranslation();
-  const form = useForm({
-    schema: detailsSchema,
-    initialValues: { date, notes },
-    onSubmit: async (details) => {
-      onSave(details);
-      close();
-    },
-  });
-  return (
-    <FormSheet form={form} close={close} title={t('packing.dateAndRemarks')} submitLabel={t('common.done')}>
-      <DateField {...form.getField('date')} label={t('common.date')} />
-      <TextField
-        {...form.getField('notes')}
-        label={t('tradeDocs.remarks')}
-        hint={t('tradeDocs.printedInEnglish')}
-        multiline
-        isOptional
-      />
-    </FormSheet>
   );
 }

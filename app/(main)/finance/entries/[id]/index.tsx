@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { EntryBottomBar, EntryMenu } from '@/components/finance/EntryActions';
+import { EntryActionBar } from '@/components/finance/EntryActionBar';
+import { EntryMenu } from '@/components/finance/EntryMenu';
 import { EntryDetail } from '@/components/finance/EntryDetail';
 import { useLedgerEntry } from '@/hooks/finance/useLedger';
 
@@ -16,7 +17,7 @@ export default function LedgerEntryScreen() {
         {(entry) => (
           <>
             <EntryDetail entry={entry} />
-            <EntryBottomBar entry={entry} />
+            <EntryActionBar entry={entry} />
           </>
         )}
       </QueryView>

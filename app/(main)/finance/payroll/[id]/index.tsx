@@ -9,7 +9,8 @@ import { DetailRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
-import { DeletePayrollRunButton, PayrollBottomBar } from '@/components/finance/PayrollActions';
+import { DeletePayrollRunButton } from '@/components/finance/DeletePayrollRunButton';
+import { PayrollActionBar } from '@/components/finance/PayrollActionBar';
 import { PayrollStatusTag } from '@/components/finance/PayrollStatusTag';
 import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { usePayrollRun } from '@/hooks/finance/usePayroll';
@@ -66,7 +67,7 @@ export default function PayrollRunScreen() {
           />
         )}
       />
-      {run && <PayrollBottomBar run={run} />}
+      {run && <PayrollActionBar run={run} />}
     </Screen>
   );
 }

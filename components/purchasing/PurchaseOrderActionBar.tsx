@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/common/ActionMenu';
-import { Button, IconButton } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { BottomBar } from '@/components/common/Screen';
 import { DateSheet } from '@/components/form/DateField';
-import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { useToday } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -13,8 +11,6 @@ import { shiftDate } from '@/lib/dates';
 import { reportSubmissionError } from '@/services/approver-offer';
 import { showSnackbar } from '@/services/feedback';
 import {
-  cancelPurchaseOrder,
-  closePurchaseOrder,
   type PurchaseOrderRead,
   submitPurchaseOrder,
   updatePurchaseOrder,
@@ -23,66 +19,12 @@ import {
 
 const SHORTCUT_DAY_COUNTS = [3, 7, 14];
 
-interface ActionsProps {
+interface ActionBarProps {
   purchaseOrder: PurchaseOrderRead;
 }
 
-/** The header's print button and menu. */
-export function PurchaseOrderMenu({ purchaseOrder }: ActionsProps) {
-  const { t } = useTranslation();
-  const { id, poNo, allowedActions } = purchaseOrder;
-  const closeSheet = useDisclosure();
-  const cancelSheet = useDisclosure();
-  return (
-    <>
-      <IconButton
-        icon="printer-outline"
-        label={t('purchasing.print')}
-        onPress={() => router.push(`/purchase-orders/${id}/print`)}
-      />
-      <ActionMenu
-        title={poNo}
-        actions={[
-          allowedActions.includes('close') && {
-            label: t('purchasing.close'),
-            icon: 'package-variant-closed-check',
-            onPress: closeSheet.open,
-          },
-          allowedActions.includes('cancel') && {
-            label: t('purchasing.cancel'),
-            icon: 'cancel',
-            isDestructive: true,
-            onPress: cancelSheet.open,
-          },
-        ]}
-      />
-      <ReasonSheet
-        {...closeSheet}
-        title={t('purchasing.close')}
-        message={t('purchasing.closeMessage')}
-        submitLabel={t('purchasing.close')}
-        isDestructive={false}
-        onSubmit={async (reason) => {
-          await closePurchaseOrder({ path: { id }, body: { reason } });
-          showSnackbar(t('purchasing.closed'));
-        }}
-      />
-      <ReasonSheet
-        {...cancelSheet}
-        title={t('purchasing.cancel')}
-        message={t('purchasing.cancelMessage')}
-        submitLabel={t('purchasing.cancel')}
-        onSubmit={async (reason) => {
-          await cancelPurchaseOrder({ path: { id }, body: { reason } });
-          showSnackbar(t('purchasing.cancelled'));
-        }}
-      />
-    </>
-  );
-}
-
 /** The next steps that the user's role may take. Renders nothing when there is none. */
-export function PurchaseOrderActionBar({ purchaseOrder }: ActionsProps) {
+export function PurchaseOrderActionBar({ purchaseOrder }: ActionBarProps) {
   const { t } = useTranslation();
   const { id, allowedActions } = purchaseOrder;
   const buttons = [
@@ -110,7 +52,7 @@ export function PurchaseOrderActionBar({ purchaseOrder }: ActionsProps) {
   return buttons.some(Boolean) ? <BottomBar>{buttons}</BottomBar> : null;
 }
 
-function SubmitButton({ purchaseOrder: { id, poNo, needsApproval } }: ActionsProps) {
+function SubmitButton({ purchaseOrder: { id, poNo, needsApproval } }: ActionBarProps) {
   const { t } = useTranslation();
   const submit = useApiAction(() => submitPurchaseOrder({ path: { id } }), {
     onSuccess: ({ data }) => {
@@ -126,7 +68,7 @@ function SubmitButton({ purchaseOrder: { id, poNo, needsApproval } }: ActionsPro
   return <Button flex label={label} isLoading={submit.isPending} onPress={submit.run} />;
 }
 
-function WithdrawButton({ purchaseOrder: { id } }: ActionsProps) {
+function WithdrawButton({ purchaseOrder: { id } }: ActionBarProps) {
   const { t } = useTranslation();
   const withdraw = useApiAction(() => withdrawPurchaseOrder({ path: { id } }), {
     successMessage: t('purchasing.withdrawn'),
@@ -143,7 +85,7 @@ function WithdrawButton({ purchaseOrder: { id } }: ActionsProps) {
   );
 }
 
-function RescheduleButton({ purchaseOrder: { id, version, expectedDate } }: ActionsProps) {
+function RescheduleButton({ purchaseOrder: { id, version, expectedDate } }: ActionBarProps) {
   const { t } = useTranslation();
   const today = useToday();
   const sheet = useDisclosure();

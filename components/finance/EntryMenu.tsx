@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/common/ActionMenu';
-import { Button } from '@/components/common/Button';
 import { RecordSheet } from '@/components/common/RecordSheet';
-import { BottomBar } from '@/components/common/Screen';
 import { ReasonSheet } from '@/components/form/ReasonSheet';
 import { getOrderSource } from '@/components/orders/OrderPickerField';
 import { getPurchaseOrderSource } from '@/components/purchasing/purchase-order-source';
@@ -104,32 +101,5 @@ export function EntryMenu({ entry }: { entry: LedgerEntryRead }) {
         }}
       />
     </>
-  );
-}
-
-export function EntryBottomBar({ entry }: { entry: LedgerEntryRead }) {
-  const { t } = useTranslation();
-  const { id, kind, allowedActions } = entry;
-  const openSettlementForm = () => router.push(`/finance/entries/${id}/settle`);
-  if (!isPaymentKind(kind) && allowedActions.includes('pay')) {
-    return (
-      <BottomBar>
-        <Button
-          flex
-          icon={kind === 'receivable' ? 'cash-plus' : 'cash-minus'}
-          label={t(`ledger.${kind}.pay`)}
-          onPress={openSettlementForm}
-        />
-      </BottomBar>
-    );
-  }
-  if (!allowedActions.includes('allocate')) return null;
-  return (
-    <BottomBar>
-      {allowedActions.includes('refund') && (
-        <Button variant="outline" label={t('ledger.refund')} onPress={openSettlementForm} />
-      )}
-      <Button flex label={t('ledger.allocate')} onPress={() => router.push(`/finance/entries/${id}/allocate`)} />
-    </BottomBar>
   );
 }

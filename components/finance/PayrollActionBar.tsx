@@ -1,52 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton } from '@/components/common/Button';
-import { BottomBar, goBack } from '@/components/common/Screen';
+import { Button } from '@/components/common/Button';
+import { BottomBar } from '@/components/common/Screen';
 import { DateFormSheet } from '@/components/form/DateFormSheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatMoney } from '@/lib/numbers';
-import { translateError } from '@/services/api-errors';
 import { confirmAction, showSnackbar } from '@/services/feedback';
-import {
-  approvePayrollRun,
-  deletePayrollRun,
-  payPayrollRun,
-  type PayrollRunRead,
-  recomputePayrollRun,
-} from '@/services/generated';
+import { approvePayrollRun, payPayrollRun, type PayrollRunRead, recomputePayrollRun } from '@/services/generated';
 
-export function DeletePayrollRunButton({ run }: { run: PayrollRunRead }) {
-  const { t } = useTranslation();
-  // Not useApiAction, which would wait for the deleted run to reload before leaving the screen.
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => deletePayrollRun({ path: { id: run.id } }),
-    onSuccess: () => {
-      showSnackbar(t('payroll.deleted'));
-      goBack();
-    },
-    onError: (error) => showSnackbar(translateError(error)),
-  });
-
-  async function deleteAfterConfirmation(): Promise<void> {
-    const texts = { title: t('payroll.deleteTitle'), message: t('payroll.deleteMessage') };
-    if (await confirmAction({ ...texts, confirmLabel: t('payroll.delete'), isDestructive: true })) mutate();
-  }
-
-  if (!run.allowedActions.includes('delete')) return null;
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      label={t('payroll.delete')}
-      isLoading={isPending}
-      onPress={deleteAfterConfirmation}
-    />
-  );
-}
-
-export function PayrollBottomBar({ run }: { run: PayrollRunRead }) {
+export function PayrollActionBar({ run }: { run: PayrollRunRead }) {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
   const paymentSheet = useDisclosure();
