@@ -2,8 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import SizeListScreen from '@/app/(main)/base-data/sizes';
 import WorkerListScreen from '@/app/(main)/base-data/workers';
+import EditMaterialScreen from '@/app/(main)/materials/[id]';
 import NewMaterialScreen from '@/app/(main)/materials/new';
 import { buildPage } from '@/dev/fakes/api';
+import { getMaterialOptions } from '@/services/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/services/query-client';
 
 import { buildMaterial, buildWorker, buildWorkshop } from '../fixtures/base-data';
 import { api, fillField, pressButton, pressText, renderScreen } from '../support/render';
@@ -37,6 +40,17 @@ describe('material form', () => {
     await fillField('Code', 'F-1002');
 
     expect(screen.queryByText('“F-1001” is already in use.')).toBeNull();
+  });
+
+  it("starts from the server's record when an older version is cached", async () => {
+    const { queryKey } = getMaterialOptions({ path: { id: 'material-1' } });
+    queryClient.setQueryData(queryKey, buildMaterial({ name: 'Old name', version: 1 }));
+    api.respond('GET /materials/{id}', buildMaterial({ name: 'New name', version: 2 }));
+    await renderScreen(EditMaterialScreen, { params: { id: 'material-1' } });
+
+    await pressButton('Save');
+
+    expect(api.getRequests('PATCH /materials/{id}')[0]?.body).toMatchObject({ name: 'New name', version: 2 });
   });
 
   it('resends the same id and values after a timeout', async () => {

@@ -138,6 +138,14 @@ describe('task form', () => {
     });
   });
 
+  it('names the default assignee without a request', async () => {
+    api.hang('GET /users/{id}');
+
+    await renderScreen(NewTaskScreen);
+
+    expect(screen.getByText('Wang Fang')).toBeOnTheScreen();
+  });
+
   it('queues a task offline', async () => {
     await renderScreen(NewTaskScreen);
     await setOnline(false);

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import WorkLogScreen from '@/app/(main)/work-logs';
+import EditWorkLogScreen from '@/app/(main)/work-logs/[id]';
 import NewWorkLogScreen from '@/app/(main)/work-logs/new';
 import { buildPage } from '@/dev/fakes/api';
 import type { WorkLogComparison } from '@/services/generated';
+import { getWorkLogOptions } from '@/services/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/services/query-client';
 import { getQueuedRecords } from '@/services/sync/queue';
 
 import { buildWorkLog, getDate } from '../fixtures/collaboration';
@@ -43,6 +46,17 @@ describe('work log', () => {
 
     await screen.findByText('Check the marked fields.');
     expect(getQueuedRecords()).toEqual([]);
+  });
+
+  it("edits the server's entry when an older version is cached", async () => {
+    const { queryKey } = getWorkLogOptions({ path: { id: 'log-1' } });
+    queryClient.setQueryData(queryKey, buildWorkLog({ text: 'Old text', version: 1 }));
+    api.respond('GET /work-logs/{id}', buildWorkLog({ text: 'New text', version: 2 }));
+    await renderScreen(EditWorkLogScreen, { params: { id: 'log-1' } });
+
+    await pressButton('Save');
+
+    expect(api.getRequests('PATCH /work-logs/{id}')[0]?.body).toEqual({ text: 'New text', version: 2 });
   });
 
   it('compares yesterday with today by default', async () => {

@@ -6,7 +6,7 @@ import { useUser } from '@/hooks/account/useUsers';
 import { useColourList, useMaterial, useSizeList } from '@/hooks/base-data/useBaseData';
 import { useChosenParty } from '@/hooks/base-data/useChosenParty';
 import { useColourDisplay } from '@/hooks/base-data/useColourDisplay';
-import { useHasRole } from '@/hooks/useAccount';
+import { useAccount, useHasRole } from '@/hooks/useAccount';
 import type { FieldProps } from '@/hooks/useForm';
 import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import { requestNewRecord } from '@/hooks/usePickerRequest';
@@ -55,8 +55,11 @@ export function MaterialPickerField(props: RecordFieldProps<MaterialRead>) {
 }
 
 export function UserPickerField(props: RecordFieldProps<UserRead>) {
+  const currentUser = useAccount().user;
   const user = useRecordOrOfflineCopy('users', props.value, useUser(props.value).data);
-  return <RecordPickerField {...props} {...getUserSource()} record={user} />;
+  return (
+    <RecordPickerField {...props} {...getUserSource()} record={props.value === currentUser.id ? currentUser : user} />
+  );
 }
 
 /** Documents store a colour by name, so that is the value. */

@@ -62,8 +62,8 @@ export function TaskRow({ task }: { task: TaskListItem }) {
         <Text weight="semibold" color={task.done ? 'secondary' : 'text'} numberOfLines={2}>
           {task.title}
         </Text>
-        <Row>
-          <Text variant="secondary" numberOfLines={2} flex>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="secondary" numberOfLines={2} style={styles.details}>
             {joinDetails(describePeople(), task.orderNo)}
           </Text>
           {task.queuedRecord ? (
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginLeft: -spacing.md,
   },
+  details: { flexShrink: 1 },
   content: { flex: 1, gap: 2, paddingVertical: spacing.md },
 });

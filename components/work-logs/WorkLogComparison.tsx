@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { UserPickerField } from '@/components/base-data/PickerFields';
 import { Avatar } from '@/components/common/Avatar';
@@ -21,6 +21,8 @@ import { spacing } from '@/lib/tokens';
 import type { CompareWorkLogsData, WorkLogSide } from '@/services/generated';
 
 const MODES = ['dates', 'users'] as const;
+/** The narrowest screen, in points at the default text size, on which two full dates fit side by side. */
+const MIN_TWO_DATE_WIDTH = 420;
 
 function SideCard({ side }: { side: WorkLogSide }) {
   const { t } = useTranslation();
@@ -77,6 +79,9 @@ export function WorkLogComparison() {
   const [otherUserId, setOtherUserId] = useState('');
   const [date, setDate] = useState(shiftDate(today, -1));
   const [otherDate, setOtherDate] = useState(today);
+  const { width, fontScale } = useWindowDimensions();
+  const fitsTwoDates = width / fontScale >= MIN_TWO_DATE_WIDTH;
+  const DateGroup = fitsTwoDates ? FieldRow : Column;
   const isByUsers = mode === 'users';
   const query = {
     leftUserId: userId,
@@ -104,16 +109,22 @@ export function WorkLogComparison() {
         ) : (
           <>
             <UserPickerField label={t('workLogs.user')} value={userId} onChange={setUserId} />
-            <FieldRow>
-              <DateField flex label={t('workLogs.firstDate')} value={date} onChange={setDate} maxDate={today} />
+            <DateGroup>
               <DateField
-                flex
+                flex={fitsTwoDates}
+                label={t('workLogs.firstDate')}
+                value={date}
+                onChange={setDate}
+                maxDate={today}
+              />
+              <DateField
+                flex={fitsTwoDates}
                 label={t('workLogs.secondDate')}
                 value={otherDate}
                 onChange={setOtherDate}
                 maxDate={today}
               />
-            </FieldRow>
+            </DateGroup>
           </>
         )}
       </Card>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card } from '@/components/common/Card';
+import { DetailRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { goBack } from '@/components/common/Screen';
 import { DateField } from '@/components/form/DateField';
@@ -13,6 +14,7 @@ import { useAccount, useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
 import { useForm } from '@/hooks/useForm';
 import { getWorkLogRoute, useWorkLogList } from '@/hooks/work-logs/useWorkLogs';
+import { formatFullDate } from '@/lib/dates';
 import { spacing } from '@/lib/tokens';
 import { requiredChoice, requiredLongText } from '@/lib/validation';
 import { showSnackbar } from '@/services/feedback';
@@ -54,13 +56,18 @@ export function WorkLogForm({ log }: { log?: WorkLogRead }) {
         />
       )}
       <Card>
-        <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} disabled={log !== undefined} />
+        {log ? (
+          <DetailRow label={t('common.date')} value={formatFullDate(log.date)} />
+        ) : (
+          <DateField {...form.getField('date')} label={t('common.date')} maxDate={today} />
+        )}
         <TextField
           {...form.getField('text')}
           label={t('workLogs.text')}
           placeholder={t('workLogs.textPlaceholder')}
           hint={t('workLogs.textHint')}
           multiline
+          autoFocus={!log && !otherLog}
           style={TEXT_STYLE}
         />
       </Card>

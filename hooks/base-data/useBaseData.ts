@@ -1,6 +1,7 @@
 /** Base data queries. A record query is disabled while its `id` is `''`. */
 import { useQuery } from '@tanstack/react-query';
 
+import { withholdCachedData } from '@/hooks/fresh-data';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type {
   ListColoursData,
@@ -38,6 +39,11 @@ export function useMaterialList(query: ListMaterialsData['query']) {
 
 export function useMaterial(id: string) {
   return useQuery({ ...getMaterialOptions({ path: { id } }), enabled: id !== '' });
+}
+
+/** For the edit form, which must start from the current version. */
+export function useFreshMaterial(id: string) {
+  return withholdCachedData(useQuery({ ...getMaterialOptions({ path: { id } }), refetchOnMount: 'always' }));
 }
 
 export function useSizeList(query?: ListSizesData['query']) {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { withholdCachedData } from '@/hooks/fresh-data';
 import { prependQueuedItems } from '@/hooks/list-queries';
 import { useAccount } from '@/hooks/useAccount';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
@@ -35,8 +36,9 @@ export function useWorkLogList(userId: string | undefined, search: string): Page
   };
 }
 
-export function useWorkLog(id: string) {
-  return useQuery(getWorkLogOptions({ path: { id } }));
+/** For the edit form, which must start from the current version. */
+export function useFreshWorkLog(id: string) {
+  return withholdCachedData(useQuery({ ...getWorkLogOptions({ path: { id } }), refetchOnMount: 'always' }));
 }
 
 export function useWorkLogComparison(query: CompareWorkLogsData['query']) {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { MaterialForm } from '@/components/base-data/MaterialForm';
 import { QueryScreen } from '@/components/common/QueryView';
 import { RoleGate } from '@/components/common/StateViews';
-import { useMaterial } from '@/hooks/base-data/useBaseData';
+import { useFreshMaterial } from '@/hooks/base-data/useBaseData';
 
 export default function EditMaterialScreen() {
   const { t } = useTranslation();
-  const query = useMaterial(useLocalSearchParams<{ id: string }>().id);
+  const query = useFreshMaterial(useLocalSearchParams<{ id: string }>().id);
   return (
     <RoleGate roles={['admin']} title={t('baseData.material.edit')}>
       <QueryScreen title={t('baseData.material.edit')} query={query}>

@@ -8,6 +8,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { BottomBar, Screen } from '@/components/common/Screen';
 import { Column } from '@/components/common/Stack';
 import { EmptyListView } from '@/components/common/StateViews';
+import { ConversationSkeleton } from '@/components/inbox/ConversationSkeleton';
 import { MessageBubble } from '@/components/inbox/MessageBubble';
 import { MessageComposer } from '@/components/inbox/MessageComposer';
 import { useUser } from '@/hooks/account/useUsers';
@@ -55,7 +56,11 @@ export default function ConversationScreen() {
     <Screen title={colleague?.name ?? t('inbox.messages')}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <View style={styles.fill}>
-          <QueryView query={query}>{renderMessages}</QueryView>
+          {query.data === undefined && !query.error ? (
+            <ConversationSkeleton />
+          ) : (
+            <QueryView query={query}>{renderMessages}</QueryView>
+          )}
         </View>
         {colleague?.active === false ? (
           <BottomBar>
