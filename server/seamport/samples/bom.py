@@ -26,11 +26,12 @@ def validate_bom(
     colours: Collection[str],
     sizes: Collection[str],
 ) -> None:
-    """Raise 404 for an unknown material, and 422 for a line limited to a name outside `colours` or `sizes`."""
+    """Raise 404 for an unknown material, and 422 for a limit that `colours` or `sizes` lacks in any letter case."""
     materials = get_records(session, actor, Material, (line.material_id for line in lines))
+    known_colours, known_sizes = set(map(str.casefold, colours)), set(map(str.casefold, sizes))
     for index, line in enumerate(lines):
-        for field, names, allowed_names in (("colours", line.colours, colours), ("sizes", line.sizes, sizes)):
-            if unknown_names := [name for name in names if name not in allowed_names]:
+        for field, names, known_names in (("colours", line.colours, known_colours), ("sizes", line.sizes, known_sizes)):
+            if unknown_names := [name for name in names if name.casefold() not in known_names]:
                 raise RuleError(
                     "bom_limit_unknown",
                     f"bom.{index}.{field} contains {unknown_names[0]!r}, which is not in {field}",

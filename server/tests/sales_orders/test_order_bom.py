@@ -118,3 +118,9 @@ def test_repeat_order_copies_the_bom_of_the_earlier_order(company, fabric, sampl
     order = create_order(company, sampleId=sample["id"], repeatOfId=earlier_order["id"])
 
     assert (order["repeatOfOrderNo"], order["bom"]) == (earlier_order["orderNo"], earlier_order["bom"])
+
+
+def test_limit_in_another_case_covers_the_ordered_colour(company, session, fabric):
+    order = create_order(company, lines=NAVY_AND_WHITE_LINES)
+    update_order(company, order, bom=[build_bom_line(fabric, colours=["navy"])])
+    assert get_required_qty(session, order) == 720

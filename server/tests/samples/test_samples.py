@@ -158,3 +158,13 @@ def test_list_pages_newest_first(company):
     second_page = company.admin.get("/samples", limit=2, cursor=first_page["nextCursor"])
 
     assert [sample["styleNo"] for sample in first_page["items"] + second_page["items"]] == ["C", "B", "A"]
+
+
+def test_bom_limit_matches_a_colour_and_a_size_ignoring_case(company):
+    bom = [build_bom_line(create_material(company), colours=["NAVY"], sizes=["xl"])]
+    assert company.admin.request("POST", "/samples", build_sample(bom=bom)).status_code == 201
+
+
+def test_changing_the_case_of_a_colour_keeps_the_line_that_is_limited_to_it(company):
+    sample = create_sample(company, bom=[build_bom_line(create_material(company), colours=["Navy"])])
+    assert request_update(company, sample, colours=["NAVY", "White"]).status_code == 200
