@@ -21,7 +21,8 @@ def allocate_payment(session: Session, actor: Actor, payment: LedgerEntry, entry
         return
     consume_deposits(session, payment, get_document_key(entry), amount)
     if entry.kind in PAYMENT_KINDS:
-        consume_deposits(session, entry, None, amount)
+        # `payment` is a refund, which returns the deposit of the document that it names first.
+        consume_deposits(session, entry, DocumentKey(payment.order_id, payment.purchase_order_id), amount)
     gain = calculate_exchange_gain(
         payment.kind, amount, payment.exchange_rate, entry.exchange_rate, actor.base_currency
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO, round_amount
@@ -13,7 +13,7 @@ from seamport.core.records import get_records
 from seamport.ledger.allocations import allocate_payment
 from seamport.ledger.entries import select_open_entries
 from seamport.ledger.formulas import distribute_amount
-from seamport.ledger.models import CashCategory, EntryKind, LedgerEntry
+from seamport.ledger.models import CashCategory, Deposit, EntryKind, LedgerEntry
 from seamport.ledger.schemas import AllocationInput
 
 SETTLED_KINDS = {EntryKind.CASH_IN: EntryKind.RECEIVABLE, EntryKind.CASH_OUT: EntryKind.PAYABLE}
@@ -32,7 +32,11 @@ def settle_oldest_first(session: Session, actor: Actor, payment: LedgerEntry) ->
     if payment.purchase_order_id:
         statement = statement.where(LedgerEntry.purchase_order_id == payment.purchase_order_id)
     elif payment.order_id:
-        statement = statement.where(LedgerEntry.order_id == payment.order_id)
+        # A payment that names no order holds a deposit for one after a shipment that it settled is voided.
+        deposit_payment_ids = select(Deposit.payment_id).where(Deposit.order_id == payment.order_id)
+        statement = statement.where(
+            (col(LedgerEntry.order_id) == payment.order_id) | col(LedgerEntry.id).in_(deposit_payment_ids)
+        )
     _fill_entries(session, actor, payment, session.exec(statement).all())
 
 

@@ -265,3 +265,26 @@ def test_deposit_does_not_settle_another_party_or_currency(company, order_change
 
 def test_deposit_of_another_party_or_currency_does_not_count_as_paid(company, order_changed_after_its_deposit):
     assert Decimal(get_tracking(company, order_changed_after_its_deposit)["payment"]["paidAmount"]) == 0
+
+
+def test_refund_that_names_an_order_takes_the_deposit_of_that_order(company, order):
+    orders = [order, create_confirmed_order(company, customerId=order["customerId"])]
+    shipments = [create_shipment(company, shipped_order, 100) for shipped_order in orders]
+    payment = create_entry(company, "cash_in", 2000, partyId=order["customerId"])
+    for shipment in shipments:
+        void_shipment(company, shipment)
+    first_order_id, second_order_id = list_deposits(company, payment)
+
+    pay_entry(company, payment, 1000, orderId=second_order_id)
+
+    assert list_deposits(company, payment) == {first_order_id: 1000}
+
+
+def test_refund_without_allocations_returns_a_payment_that_became_a_deposit_of_its_order(company, order):
+    shipment = create_shipment(company, order, 100)
+    payment = create_entry(company, "cash_in", 1000, partyId=order["customerId"])
+    void_shipment(company, shipment)
+
+    create_entry(company, "cash_out", 1000, partyId=order["customerId"], orderId=order["id"])
+
+    assert get_open_amount(company, payment) == 0
