@@ -13,10 +13,10 @@ from seamport.core.actor import Actor
 from seamport.core.pagination import Page, paginate
 from seamport.core.records import select_records
 from seamport.core.rows import ANY_ORDER_ID, COMPANY_ID, fetch_order_rows, match_members
-from seamport.costing.figures import FINISHED_STAGES, select_order_figures
+from seamport.costing.figures import HAS_FINISHED_SHIPPING, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct, calculate_unit_cost
 from seamport.costing.schemas import CostSheetQuery, CostSheetRead
-from seamport.sales_orders.models import BOOKED_STAGES, OPEN_STAGES, SalesOrder
+from seamport.sales_orders.models import BOOKED_STAGES, OrderStage, SalesOrder
 from seamport.sales_orders.search import match_order_search
 from seamport.samples.models import Sample
 
@@ -27,10 +27,12 @@ def get_cost_sheet(session: Session, actor: Actor, order: SalesOrder) -> CostShe
 
 
 def list_cost_sheets(session: Session, actor: Actor, query: CostSheetQuery) -> Page[CostSheetRead]:
-    stages = {None: BOOKED_STAGES, True: OPEN_STAGES, False: FINISHED_STAGES}[query.is_provisional]
+    stages = BOOKED_STAGES - {OrderStage.CLOSED} if query.is_provisional else BOOKED_STAGES
     statement = select_records(actor, SalesOrder).where(
         match_members(col(SalesOrder.stage), stages), match_order_search(session, actor, query.search)
     )
+    if query.is_provisional is not None:
+        statement = statement.where(~HAS_FINISHED_SHIPPING if query.is_provisional else HAS_FINISHED_SHIPPING)
     sort_columns = (col(SalesOrder.ship_date), col(SalesOrder.order_no))
     orders, next_cursor = paginate(session, statement, query, sort_columns, descending=True)
     return Page(items=build_cost_sheets(session, actor, (order.id for order in orders)), next_cursor=next_cursor)

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 
 from babel.numbers import get_currency_precision
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, exists, func, select, true
 from sqlalchemy.sql.selectable import LateralFromClause
 from sqlmodel import col
 
@@ -20,6 +20,11 @@ from seamport.sales_orders.models import OrderStage, SalesOrder
 from seamport.shipments.models import Shipment
 
 FINISHED_STAGES = frozenset({OrderStage.SHIPPED, OrderStage.CLOSED})
+# A closed order always has a shipment. A shipped one has none while its voided shipments await a replacement.
+HAS_FINISHED_SHIPPING = match_members(col(SalesOrder.stage), [OrderStage.CLOSED]) | (
+    match_members(col(SalesOrder.stage), [OrderStage.SHIPPED])
+    & exists().where(col(Shipment.order_id) == SalesOrder.id, col(Shipment.voided_at).is_(None)).correlate(SalesOrder)
+)
 
 
 def build_write_off_column(currency: str) -> ColumnElement[Decimal]:
@@ -57,6 +62,7 @@ def select_order_figures(currency: str) -> Select[Any]:
     )
 
     zero_amount = round_amount(ZERO, currency)
+    # Equal to HAS_FINISHED_SHIPPING, without reading the shipments again.
     is_final = match_members(col(SalesOrder.stage), FINISHED_STAGES) & shipped.c.qty.is_not(None)
     is_cancelled = col(SalesOrder.stage) == OrderStage.CANCELLED
     revenue = case((is_cancelled, zero_amount), (is_final, shipped.c.amount), else_=col(SalesOrder.base_amount))

@@ -14,7 +14,7 @@ from seamport.core.periods import get_period, get_period_range, shift_period
 from seamport.core.records import select_records
 from seamport.core.rows import fetch_rows
 from seamport.costing.cost_sheets import build_cost_sheets
-from seamport.costing.figures import FINISHED_STAGES, select_order_figures
+from seamport.costing.figures import HAS_FINISHED_SHIPPING, select_order_figures
 from seamport.costing.formulas import calculate_margin_pct
 from seamport.costing.schemas import CostSheetRead
 from seamport.reports.ranges import ReportRange, build_period_column, get_report_range
@@ -55,7 +55,7 @@ def list_order_profit_rows(session: Session, actor: Actor, query: OrderProfitQue
 
 def _match_report_orders(report_range: ReportRange, query: OrderProfitQuery) -> ColumnElement[bool]:
     is_booked = _match_booked_orders(report_range.first_day, report_range.last_day)
-    return is_booked & col(SalesOrder.stage).in_(FINISHED_STAGES) if query.finished_only else is_booked
+    return is_booked & HAS_FINISHED_SHIPPING if query.finished_only else is_booked
 
 
 def _match_row_filters(session: Session, actor: Actor, query: OrderProfitQuery) -> ColumnElement[bool]:

@@ -1,5 +1,7 @@
 from decimal import Decimal
 
+import pytest
+
 from tests.base_data.factories import create_customer, create_supplier, create_worker
 from tests.costing.factories import create_cost_item, create_costed_order, get_cost_sheet, void_cost_item
 from tests.inventory.factories import create_stocked_material, issue_stock, return_stock
@@ -171,3 +173,9 @@ def test_list_search_matches_the_customer_name(company):
     order = create_confirmed_order(company, customerId=create_customer(company, name="Maison Arlet")["id"])
 
     assert [sheet["orderId"] for sheet in company.admin.list_items("/cost-sheets", search="arlet")] == [order["id"]]
+
+
+@pytest.mark.parametrize(("is_provisional", "expected_count"), [(True, 1), (False, 0)])
+def test_list_filters_an_order_with_only_voided_shipments_as_provisional(company, is_provisional, expected_count):
+    void_shipment(company, create_shipment(company, create_confirmed_order(company), isFinal=True))
+    assert len(company.admin.list_items("/cost-sheets", isProvisional=is_provisional)) == expected_count

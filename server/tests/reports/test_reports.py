@@ -159,3 +159,10 @@ def test_order_profit_can_leave_out_orders_that_have_not_finished_shipping(compa
     report = company.admin.get("/reports/order-profit", finishedOnly=True)
 
     assert (len(report["items"]), report["totals"]["profit"]) == (1, "10000.00")
+
+
+def test_order_profit_of_finished_orders_leaves_out_an_order_whose_shipments_are_voided(company):
+    order = create_confirmed_order(company, shipDate=get_date())
+    void_shipment(company, create_shipment(company, order, isFinal=True))
+    report = company.admin.get("/reports/order-profit", finishedOnly=True)
+    assert (report["items"], report["totals"]["orderCount"]) == ([], 0)
