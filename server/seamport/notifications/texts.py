@@ -53,7 +53,7 @@ TEMPLATES = {
         "approval_approved": NotificationText("审批通过", "{userName} 已批准 {documentNo}。"),
         "approval_rejected": NotificationText("审批驳回", "{userName} 驳回了 {documentNo}。"),
         "low_stock": NotificationText(
-            "库存不足", "{materialName} 库存仅剩 {onHand} {unit}，低于安全库存 {safetyStock} {unit}。"
+            "库存偏低", "{materialName} 库存仅剩 {onHand} {unit}，低于安全库存 {safetyStock} {unit}。"
         ),
         "ship_date": NotificationText("交期提醒", "{customerName} 的订单 {orderNo} 交期为 {date}。"),
         "balance_ship_date": NotificationText("交期提醒", "{customerName} 的订单 {orderNo} 余数交期为 {date}。"),
