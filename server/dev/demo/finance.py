@@ -6,6 +6,7 @@ from functools import partial
 from dev.demo import catalogue
 from dev.demo.context import Demo
 from dev.demo.order_plans import ORDER_PLANS, OrderPlan, Problem
+from dev.demo.orders import get_order
 from dev.demo.timeline import Event
 from seamport.core.decimals import ZERO, round_amount
 from seamport.core.periods import get_period, get_period_range, shift_period
@@ -82,10 +83,6 @@ def _plan_order_events(demo: Demo, plan: OrderPlan, rate_change: Decimal) -> lis
     return events
 
 
-def _get_order(demo: Demo, plan: OrderPlan) -> SalesOrder:
-    return demo.session.get_one(SalesOrder, demo.order_ids[plan.customer_po_no])
-
-
 def _find_open_entry(demo: Demo, kind: EntryKind, order: SalesOrder) -> LedgerEntry:
     return demo.session.exec(select_open_entries(demo.finance, kind).filter_by(order_id=order.id)).one()
 
@@ -97,13 +94,13 @@ def _post_order_payment(demo: Demo, order: SalesOrder, **fields: object) -> None
 
 
 def _receive_deposit(demo: Demo, plan: OrderPlan) -> None:
-    order = _get_order(demo, plan)
+    order = get_order(demo, plan)
     amount = round_amount(order.total_amount * order.deposit_pct / 100, order.currency)
     _post_order_payment(demo, order, kind=EntryKind.CASH_IN, amount=amount, note=f"PO {plan.customer_po_no} 定金")
 
 
 def _refund_deposit(demo: Demo, plan: OrderPlan) -> None:
-    order = _get_order(demo, plan)
+    order = get_order(demo, plan)
     deposit = _find_open_entry(demo, EntryKind.CASH_IN, order)
     allocations = [AllocationInput(entry_id=deposit.id, amount=deposit.open_amount)]
     _post_order_payment(
@@ -118,7 +115,7 @@ def _refund_deposit(demo: Demo, plan: OrderPlan) -> None:
 
 def _receive_balance(demo: Demo, plan: OrderPlan, rate_change: Decimal, share: Decimal) -> None:
     """Receive `share` of the order's receivable less the bank's charge, and convert it to the base currency."""
-    order = _get_order(demo, plan)
+    order = get_order(demo, plan)
     receivable = _find_open_entry(demo, EntryKind.RECEIVABLE, order)
     claim_amount = CLAIM_AMOUNT if plan.customer_po_no == CLAIMED_ORDER else ZERO
     amount = round_amount(receivable.open_amount * share, order.currency) - claim_amount - BANK_CHARGE
@@ -133,7 +130,7 @@ def _receive_balance(demo: Demo, plan: OrderPlan, rate_change: Decimal, share: D
 
 
 def _receive_tax_rebate(demo: Demo, plan: OrderPlan) -> None:
-    order = _get_order(demo, plan)
+    order = get_order(demo, plan)
     _post_cash(demo, EntryKind.CASH_IN, CashCategory.TAX_REBATE, order.base_amount * TAX_REBATE_SHARE, order.order_no)
 
 

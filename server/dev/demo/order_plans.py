@@ -1,4 +1,4 @@
-"""The story of each demo order. Seed steps of every module read it. Days are offsets from today."""
+"""The plan of each demo order, which the seed steps of every module read. Days are offsets from today."""
 
 from dataclasses import dataclass
 from enum import Enum, auto

@@ -47,6 +47,10 @@ def plan_orders_events(demo: Demo) -> list[Event]:
     return events
 
 
+def get_order(demo: Demo, plan: OrderPlan) -> SalesOrder:
+    return demo.session.get_one(SalesOrder, demo.order_ids[plan.customer_po_no])
+
+
 def get_order_owner(demo: Demo, plan: OrderPlan) -> Actor:
     return demo.second_sales if ORDER_PLANS.index(plan) % 2 else demo.sales
 
@@ -90,16 +94,16 @@ def _place_order(demo: Demo, plan: OrderPlan) -> None:
     if plan.stage is not OrderStage.DRAFT:
         submit_order(demo.session, owner, order.id)
     if plan.stage is not OrderStage.PENDING_APPROVAL:
-        _approve_if_requested(demo, order.id)
+        approve_if_requested(demo, order.id)
 
 
 def _amend_order(demo: Demo, plan: OrderPlan) -> None:
-    order = demo.session.get_one(SalesOrder, demo.order_ids[plan.customer_po_no])
+    order = get_order(demo, plan)
     request = AmendmentCreate(
         version=order.version, reason="Customer added stock for two new stores", lines=_build_lines(plan, plan.qty)
     )
     amendment = amend_order(demo.session, get_order_owner(demo, plan), order.id, request)
-    _approve_if_requested(demo, amendment.id)
+    approve_if_requested(demo, amendment.id)
 
 
 def _cancel_order(demo: Demo, plan: OrderPlan) -> None:
@@ -107,6 +111,6 @@ def _cancel_order(demo: Demo, plan: OrderPlan) -> None:
     advance_order(demo.session, get_order_owner(demo, plan), demo.order_ids[plan.customer_po_no], request)
 
 
-def _approve_if_requested(demo: Demo, entity_id: UUID) -> None:
+def approve_if_requested(demo: Demo, entity_id: UUID) -> None:
     if approval := find_latest_approval(demo.session, demo.admin, entity_id):
         decide_approval(demo.session, demo.admin, approval.id, ApprovalDecision(decision="approved"))

@@ -8,9 +8,8 @@ from sqlmodel import col
 
 from dev.demo.context import Demo
 from dev.demo.order_plans import ORDER_PLANS, OrderPlan, Problem
+from dev.demo.orders import approve_if_requested
 from dev.demo.timeline import Event
-from seamport.approvals.schemas import ApprovalDecision
-from seamport.approvals.service import find_latest_approval
 from seamport.base_data.models import Material, MaterialKind
 from seamport.core.records import get_records, select_records
 from seamport.inventory.requirements import list_order_requirements
@@ -27,7 +26,6 @@ from seamport.purchasing.schemas import (
 )
 from seamport.purchasing.suggested_drafts import create_suggested_purchase_orders
 from seamport.sales_orders.models import BOOKED_STAGES
-from seamport.workflows.approvals import decide_approval
 from seamport.workflows.milestones import sync_material_milestones
 
 # Days from the order's ship date.
@@ -71,8 +69,7 @@ def _submit_purchase_orders(demo: Demo, plan: OrderPlan) -> None:
 
 def _approve_purchase_orders(demo: Demo, plan: OrderPlan) -> None:
     for purchase_order in _list_purchase_orders(demo, plan):
-        if approval := find_latest_approval(demo.session, demo.admin, purchase_order.id):
-            decide_approval(demo.session, demo.admin, approval.id, ApprovalDecision(decision="approved"))
+        approve_if_requested(demo, purchase_order.id)
 
 
 def _receive_materials(demo: Demo, plan: OrderPlan, kinds: set[MaterialKind], share: Decimal = Decimal(1)) -> None:

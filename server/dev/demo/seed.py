@@ -6,6 +6,7 @@ from dev.demo.base_data import seed_base_data
 from dev.demo.closing import plan_closing_events
 from dev.demo.collaboration import plan_collaboration_events
 from dev.demo.company import seed_company
+from dev.demo.customs import plan_customs_events
 from dev.demo.finance import plan_finance_events
 from dev.demo.follow_up import plan_follow_up_events
 from dev.demo.orders import plan_orders_events
@@ -41,6 +42,7 @@ def _seed_history(session: Session, settings: Settings) -> None:
         *plan_purchasing_events(demo),
         *plan_stock_events(demo),
         *plan_production_events(demo),
+        *plan_customs_events(demo),
         *plan_trade_docs_events(demo),
         *plan_shipments_events(demo),
         *plan_finance_events(demo),

@@ -1,17 +1,15 @@
-"""Invoices and packing lists of recent shipments, letters of credit and customs contracts."""
+"""Invoices and packing lists of recent shipments, and letters of credit."""
 
 from decimal import Decimal
 from functools import partial
 
 from dev.demo.context import Demo
-from dev.demo.customs import plan_customs_events
 from dev.demo.order_plans import ORDER_PLANS, OrderPlan
-from dev.demo.orders import get_order_owner
+from dev.demo.orders import get_order, get_order_owner
 from dev.demo.timeline import Event
 from seamport.letters_of_credit.schemas import LetterOfCreditCreate
 from seamport.letters_of_credit.service import create_letter_of_credit
 from seamport.sales_orders.lines import list_lines
-from seamport.sales_orders.models import SalesOrder
 from seamport.trade_docs.models import TradeDocType
 from seamport.trade_docs.schemas import CartonItem, CartonRange, InvoiceCreate, InvoiceLine, PackingListCreate
 from seamport.trade_docs.service import create_invoice, create_packing_list
@@ -29,7 +27,7 @@ ISSUING_BANKS = {"Müller & Söhne": "Elbe Handelsbank, Hamburg", "Kestrel Outdo
 
 
 def plan_trade_docs_events(demo: Demo) -> list[Event]:
-    events = plan_customs_events(demo)
+    events = []
     for plan in ORDER_PLANS:
         prepare_documents = partial(_prepare_documents, demo, plan)
         if plan.pays_by_lc:
@@ -89,7 +87,7 @@ def _build_range(carton_count: int, contents: list[CartonItem]) -> CartonRange:
 
 
 def _receive_credit(demo: Demo, plan: OrderPlan) -> None:
-    order = demo.session.get_one(SalesOrder, demo.order_ids[plan.customer_po_no])
+    order = get_order(demo, plan)
     request = LetterOfCreditCreate(
         lc_no=f"LC{demo.finance.today:%y%m}{plan.customer_po_no[-4:]}",
         order_id=order.id,
