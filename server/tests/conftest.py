@@ -6,12 +6,10 @@ from hypothesis import settings as hypothesis_settings
 from sqlmodel import Session, delete
 
 from dev.databases import create_temporary_database
-from dev.mailers import FakeMailer
-from dev.push_gateways import FakePushGateway
 from dev.settings import build_disposable_settings
-from seamport.app import create_app
 from seamport.core.models import RateLimitCounter
 from tests.support.api import ApiCompany
+from tests.support.apps import create_test_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None, max_examples=25)
 hypothesis_settings.load_profile("seeded")
@@ -25,7 +23,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def app(settings):
-    return create_app(settings, FakePushGateway(), FakeMailer(), run_deadline_timer=False)
+    return create_test_app(settings)
 
 
 @pytest.fixture(scope="session")
@@ -60,4 +58,10 @@ def company(client):
 
 @pytest.fixture
 def other_company(client):
+    return ApiCompany(client)
+
+
+@pytest.fixture(scope="module")
+def shared_company(client):
+    """One company for all tests of a module, for tests that do not depend on its other records."""
     return ApiCompany(client)

@@ -5,6 +5,7 @@ from seamport.base_data.models import Party, PartyType
 from seamport.core.actor import Actor
 from seamport.core.records import count_rows, select_records
 from seamport.home.schemas import HomeRead
+from seamport.notifications.inbox import select_own_notifications
 from seamport.notifications.models import MESSAGE_KINDS, Notification
 from seamport.samples.models import Sample
 from seamport.tasks.models import Task
@@ -12,7 +13,7 @@ from seamport.tasks.models import Task
 
 def get_home(session: Session, actor: Actor) -> HomeRead:
     open_tasks = select_records(actor, Task).where(Task.assignee_id == actor.user_id, ~col(Task.done))
-    unread = select_records(actor, Notification).where(Notification.user_id == actor.user_id, ~col(Notification.read))
+    unread = select_own_notifications(actor).where(~col(Notification.read))
     is_message = col(Notification.kind).in_(MESSAGE_KINDS)
     has_customer = select_records(actor, Party).where(Party.type == PartyType.CUSTOMER).exists()
     has_sample = select_records(actor, Sample).exists()

@@ -1,10 +1,10 @@
 from collections.abc import Mapping
-from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import Session
 
 from seamport.core.actor import Actor
+from seamport.core.decimals import ZERO
 from seamport.core.records import insert_rows
 from seamport.inventory.models import MovementType, StockBalance, StockMovement
 from seamport.inventory.valuation import ValuedQuantity, calculate_unit_cost
@@ -15,7 +15,7 @@ def post_opening_stock(session: Session, actor: Actor, stock_by_material: Mappin
     balances, movements = [], []
     today = actor.today
     for material_id, stock in stock_by_material.items():
-        unit_cost = calculate_unit_cost(stock.qty, stock.value, default=Decimal(0))
+        unit_cost = calculate_unit_cost(stock.qty, stock.value, default=ZERO)
         balances.append(
             {"material_id": material_id, "on_hand": stock.qty, "stock_value": stock.value, "avg_cost": unit_cost}
         )

@@ -4,11 +4,9 @@ import json
 import re
 from dataclasses import replace
 
-import pytest
-
 from tests.access.cases import ROUTE_CASES, UUID_PATTERN, parametrize_cases, send_request
 from tests.identity.route_cases import PUBLIC_CASES
-from tests.support.api import ROLES, ApiCompany, generate_id, get_error
+from tests.support.api import ROLES, generate_id, get_error
 from tests.support.route_case import RouteRequest
 
 HEALTH_OPERATIONS = {"GET /health", "HEAD /health"}
@@ -31,11 +29,6 @@ def build_foreign_id_requests(own_request, foreign_request):
         yield foreign_id, replace(own_request, **json.loads(text[: match.start()] + foreign_id + text[match.end() :]))
 
 
-@pytest.fixture(scope="module")
-def staffed_company(client):
-    return ApiCompany(client)
-
-
 def test_every_operation_is_public_or_has_a_case(app):
     operations = {f"{method.upper()} {path}" for path, item in app.openapi()["paths"].items() for method in item}
 
@@ -52,10 +45,10 @@ def test_request_without_token_returns_401(client, case):
 
 
 @for_each_case
-def test_only_the_listed_roles_are_authorized(staffed_company, case):
+def test_only_the_listed_roles_are_authorized(shared_company, case):
     request = build_unknown_id_request(case)
 
-    statuses = {role: send_request(staffed_company.get_user(role), case, request).status_code for role in ROLES}
+    statuses = {role: send_request(shared_company.get_user(role), case, request).status_code for role in ROLES}
 
     assert {role for role, status_code in statuses.items() if status_code != 403} == case.roles
 

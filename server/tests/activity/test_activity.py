@@ -1,5 +1,6 @@
 import pytest
 
+from tests.activity.factories import list_activity
 from tests.production.factories import record_output
 from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
@@ -9,10 +10,6 @@ from tests.support.api import generate_id, get_error
 @pytest.fixture
 def order(company):
     return create_order(company)
-
-
-def list_activity(user, order, **params):
-    return user.list_items(f"/orders/{order['id']}/activity", **params)
 
 
 def add_comment(user, order, text="Lab dip sent", **overrides):

@@ -42,3 +42,7 @@ def build_worker(company, **overrides):
 
 def create_worker(company, **overrides):
     return company.admin.post("/workers", build_worker(company, **overrides))
+
+
+def archive_record(company, path, record):
+    company.admin.patch(f"{path}/{record['id']}", {"version": record["version"], "archived": True})

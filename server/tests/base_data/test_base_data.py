@@ -1,6 +1,7 @@
 import pytest
 
 from tests.base_data.factories import (
+    archive_record,
     build_material,
     build_party,
     create_customer,
@@ -11,10 +12,6 @@ from tests.base_data.factories import (
 )
 from tests.sales_orders.factories import create_order, read_order
 from tests.support.api import get_error, run_concurrently
-
-
-def archive_party(company, party):
-    company.admin.patch(f"/parties/{party['id']}", {"version": party["version"], "archived": True})
 
 
 def test_sales_may_create_a_customer(company):
@@ -35,7 +32,7 @@ def test_parties_filter_by_type(company):
 
 
 def test_archived_party_leaves_the_list(company):
-    archive_party(company, create_customer(company))
+    archive_record(company, "/parties", create_customer(company))
 
     assert company.admin.list_items("/parties") == []
     assert len(company.admin.list_items("/parties", archived=True)) == 1
@@ -45,7 +42,7 @@ def test_archived_customer_stays_on_its_order(company):
     customer = create_customer(company, name="Arlet")
     order = create_order(company, customerId=customer["id"])
 
-    archive_party(company, customer)
+    archive_record(company, "/parties", customer)
 
     assert read_order(company, order)["customerName"] == "Arlet"
 

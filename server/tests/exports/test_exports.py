@@ -7,6 +7,7 @@ from seamport.exports import orders as order_export
 from seamport.exports import stock as stock_export
 from seamport.exports import tables
 from tests.base_data.factories import create_customer, create_material, create_worker
+from tests.costing.factories import create_cost_item
 from tests.follow_up.factories import build_custom_milestone, run_action
 from tests.inventory.factories import create_stocked_material
 from tests.ledger.factories import create_receivable
@@ -181,7 +182,7 @@ def test_ageing_export_has_a_column_per_bucket(company):
 
 def test_order_profit_export_marks_a_provisional_profit(company):
     order = create_confirmed_order(company, shipDate=get_date())
-    company.admin.post("/cost-items", {"orderId": order["id"], "category": "freight", "amount": "1500"})
+    create_cost_item(company, order, 1500)
 
     [row] = export_rows(company.admin, "order-profit")
 

@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from seamport.follow_up import service
+from tests.activity.factories import list_activity
 from tests.follow_up.factories import (
     assign_milestone,
     build_custom_milestone,
@@ -118,7 +119,7 @@ def test_rescheduling_without_a_reason_returns_422(company, lab_dip):
 def test_rescheduling_is_recorded_in_the_order_history(company, order):
     reschedule_milestone(company, order, "lab_dip_approved", 14)
 
-    entries = company.admin.list_items(f"/orders/{order['id']}/activity")
+    entries = list_activity(company.admin, order)
 
     params = next(entry["params"] for entry in entries if entry["code"] == "milestone_rescheduled")
     assert (params["oldDate"], params["newDate"], params["reason"]) == (get_date(10), get_date(14), "Mill is behind")
@@ -149,7 +150,7 @@ def test_step_cannot_be_assigned_to_a_deactivated_user(company, lab_dip):
 
     response = company.admin.request("PATCH", f"/milestones/{lab_dip['id']}", {"version": 1, "ownerId": buyer.id})
 
-    assert response.status_code == 422
+    assert get_error(response) == (422, "user_deactivated")
 
 
 @pytest.mark.parametrize(("action", "body"), [("complete", {}), ("reschedule", RESCHEDULE)])

@@ -1,7 +1,8 @@
-from tests.base_data.factories import create_customer, create_material, create_supplier
+from tests.base_data.factories import create_customer, create_supplier
+from tests.inventory.factories import create_stocked_material, issue_stock
 from tests.sales_orders.factories import create_pending_order
 from tests.samples.factories import create_sample
-from tests.support.api import get_date
+from tests.tasks.factories import assign_task
 
 
 def test_new_company_has_zero_counts(company):
@@ -37,15 +38,12 @@ def test_pending_approval_counts_for_the_approver_only(company):
 
 def test_open_task_counts_for_the_assignee_only(company):
     assignee = company.get_user("buyer")
-    company.admin.post("/tasks", {"title": "Chase the mill", "assigneeId": assignee.id, "dueDate": get_date(3)})
+    assign_task(company.admin, assignee)
 
     assert (assignee.get("/home")["openTaskCount"], company.admin.get("/home")["openTaskCount"]) == (1, 0)
 
 
 def test_low_stock_counts_as_an_unread_alert(company):
-    material_id = create_material(company, safetyStock="100")["id"]
-    company.admin.post("/stock/receive", {"materialId": material_id, "qty": "120", "unitCost": "1"})
-
-    company.admin.post("/stock/issue", {"materialId": material_id, "qty": "30"})
+    issue_stock(company, create_stocked_material(company, 120, safetyStock="100"), 30)
 
     assert company.admin.get("/home")["unreadAlertCount"] == 1

@@ -1,3 +1,4 @@
+from tests.identity.factories import create_invite
 from tests.support.api import PASSWORD, build_join_request, build_registration
 from tests.support.route_case import (
     ADMIN,
@@ -9,10 +10,6 @@ from tests.support.route_case import (
 )
 
 PASSWORD_CHANGE = {"currentPassword": PASSWORD, "password": "another password"}
-
-
-def create_invite(company):
-    return company.admin.post("/invites", {"role": "sales"})
 
 
 def create_colleague(company):

@@ -4,11 +4,8 @@ import pytest
 import time_machine
 
 from seamport.core.clock import get_now
+from tests.identity.factories import create_invite
 from tests.support.api import PASSWORD, build_join_request, get_error, parse_success, run_concurrently
-
-
-def create_invite(company, role="buyer"):
-    return company.admin.post("/invites", {"role": role})
 
 
 def request_join(client, code):

@@ -1,6 +1,8 @@
 """Stock writes show on the orders that need the material."""
 
+from tests.activity.factories import list_activity
 from tests.base_data.factories import create_material
+from tests.follow_up.factories import get_milestone
 from tests.inventory.factories import (
     adjust_stock,
     create_stocked_material,
@@ -12,8 +14,7 @@ from tests.purchasing.factories import create_order_needing
 
 
 def is_fabric_received(company, order):
-    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
-    return any(row["code"] == "fabric_received" and row["completedDate"] for row in milestones)
+    return get_milestone(company, order, "fabric_received")["completedDate"] is not None
 
 
 def test_receipt_completes_fabric_received_on_every_covered_order(company):
@@ -49,5 +50,5 @@ def test_issue_and_its_reversal_appear_in_the_order_activity(company):
 
     reverse_movement(company, issue_stock(company, trim, 60, order))
 
-    latest_entries = company.admin.list_items(f"/orders/{order['id']}/activity", limit=2)
+    latest_entries = list_activity(company.admin, order, limit=2)
     assert [entry["code"] for entry in latest_entries] == ["material_issue_reversed", "material_issued"]

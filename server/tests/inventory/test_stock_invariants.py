@@ -7,7 +7,6 @@ from hypothesis import strategies as st
 from tests.base_data.factories import create_material
 from tests.inventory.factories import build_adjustment, build_movement, get_balance, request_reversal
 from tests.sales_orders.factories import create_confirmed_order
-from tests.support.api import ApiCompany
 
 EXPECTED_REFUSALS = {"not_enough_stock", "return_exceeds_issued", "already_voided", "reversal_not_reversible"}
 
@@ -20,11 +19,6 @@ operations = st.one_of(
     st.tuples(st.sampled_from(["issue", "issue_to_order", "return", "adjust"]), quantities),
     st.tuples(st.just("reverse"), st.integers(0, 20)),
 )
-
-
-@pytest.fixture(scope="module")
-def shared_company(client):
-    return ApiCompany(client)
 
 
 @pytest.fixture(scope="module")

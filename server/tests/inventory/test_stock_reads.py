@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from tests.base_data.factories import create_material
+from tests.base_data.factories import archive_record, create_material
 from tests.inventory.factories import (
     create_stocked_material,
     issue_stock,
@@ -28,10 +28,6 @@ def parse_usage(line):
     return tuple(Decimal(line[name]) for name in ("requiredQty", "issuedQty", "remainingQty"))
 
 
-def archive_material(company, material):
-    company.admin.patch(f"/materials/{material['id']}", {"version": material["version"], "archived": True})
-
-
 def test_material_without_movements_is_listed_at_zero(company):
     create_material(company)
 
@@ -52,8 +48,8 @@ def test_list_is_filtered(company, params, expected):
 
 
 def test_archived_material_is_listed_only_while_in_stock(company):
-    archive_material(company, create_material(company, code="F-1"))
-    archive_material(company, create_stocked_material(company, 5, code="F-2"))
+    archive_record(company, "/materials", create_material(company, code="F-1"))
+    archive_record(company, "/materials", create_stocked_material(company, 5, code="F-2"))
 
     assert list_codes(company) == ["F-2"]
 

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.activity.factories import list_activity
 from tests.follow_up.factories import get_milestone
 from tests.ledger.factories import create_deposit, list_posted_entries, pay_entry, void_entry, write_off_entry
 from tests.sales_orders.factories import create_confirmed_order
@@ -57,6 +58,6 @@ def test_voiding_the_payment_reopens_the_balance_milestone(company, order, recei
 def test_payment_that_names_no_order_appears_in_the_history_of_the_order_it_settles(company, order, receivable):
     pay_entry(company, receivable, 4000)
 
-    [entry] = [row for row in company.admin.list_items(f"/orders/{order['id']}/activity") if "payment" in row["code"]]
+    [entry] = [row for row in list_activity(company.admin, order) if "payment" in row["code"]]
 
     assert (entry["code"], entry["params"]["amount"]) == ("payment_received", "4000.00")

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from seamport.letters_of_credit.terms import calculate_presentation_deadline
+from tests.activity.factories import list_activity
 from tests.follow_up.factories import get_milestone
 from tests.letters_of_credit.factories import (
     build_letter_of_credit,
@@ -206,5 +207,5 @@ def test_moving_the_credit_appears_in_the_history_of_the_previous_order(company)
     changes = {"version": 1, "orderId": create_confirmed_order(company)["id"]}
     company.admin.patch(f"/letters-of-credit/{credit['id']}", changes)
 
-    history = company.admin.list_items(f"/orders/{credit['orderId']}/activity")
+    history = list_activity(company.admin, {"id": credit["orderId"]})
     assert "lc_updated" in [entry["code"] for entry in history]

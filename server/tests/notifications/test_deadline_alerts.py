@@ -8,10 +8,8 @@ from fastapi.testclient import TestClient
 from sqlmodel import Session
 
 from dev.databases import create_temporary_database
-from dev.mailers import FakeMailer
 from dev.push_gateways import FakePushGateway
 from dev.settings import build_disposable_settings
-from seamport.app import create_app
 from seamport.core.clock import get_now
 from seamport.follow_up.models import MilestoneCode
 from seamport.identity.models import Company
@@ -23,13 +21,18 @@ from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
 from tests.support.api import ROLES, ApiCompany, get_date, run_concurrently
+from tests.support.apps import create_test_app
 from tests.tasks.factories import assign_task
 
 
-def run_scan(company, *, days_later=0):
-    engine = company.client.app.state.database.engine
-    with time_machine.travel(get_now() + timedelta(days=days_later)), Session(engine) as session, session.begin():
+def scan_company(company):
+    with Session(company.client.app.state.database.engine) as session, session.begin():
         raise_deadline_alerts(session, session.get_one(Company, UUID(company.id)))
+
+
+def run_scan(company, *, days_later=0):
+    with time_machine.travel(get_now() + timedelta(days=days_later)):
+        scan_company(company)
 
 
 def list_alerts(user, kind):
@@ -80,13 +83,8 @@ def test_second_scan_raises_nothing(company):
 
 def test_concurrent_scans_raise_an_alert_once(company):
     create_confirmed_order(company, shipDate=get_date(5))
-    engine = company.client.app.state.database.engine
 
-    def scan_company():
-        with Session(engine) as session, session.begin():
-            return raise_deadline_alerts(session, session.get_one(Company, UUID(company.id)))
-
-    run_concurrently([scan_company] * 4)
+    run_concurrently([lambda: scan_company(company)] * 4)
 
     assert len(list_alerts(company.admin, "ship_date")) == 1
 
@@ -211,11 +209,10 @@ def test_running_app_pushes_a_deadline_without_a_request(monkeypatch):
     monkeypatch.setattr(push_gateway, "send", record_recipient)
 
     # The timer scans every company, so it gets a database of its own.
-    with (
-        create_temporary_database("test") as database_url,
-        TestClient(create_app(build_disposable_settings(database_url), push_gateway, FakeMailer())) as client,
-    ):
-        admin = ApiCompany(client).admin
-        assign_task(admin, admin, dueDate=get_date())
+    with create_temporary_database("test") as database_url:
+        app = create_test_app(build_disposable_settings(database_url), push_gateway, run_deadline_timer=True)
+        with TestClient(app) as client:
+            admin = ApiCompany(client).admin
+            assign_task(admin, admin, dueDate=get_date())
 
-        assert pushed_user_ids.get(timeout=20) == UUID(admin.id)
+            assert pushed_user_ids.get(timeout=20) == UUID(admin.id)

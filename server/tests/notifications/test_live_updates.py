@@ -13,8 +13,6 @@ from sqlmodel import text, update
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
-from dev.mailers import FakeMailer
-from seamport.app import create_app
 from seamport.base_data.models import Party
 from seamport.core.changes import LIVE_CHANNEL, TrackedSession, commit_with_changes, publish_change, set_session_company
 from seamport.core.push import PushTarget
@@ -25,6 +23,7 @@ from seamport.notifications.push_gateway import WebSocketPushGateway
 from tests.base_data.factories import create_customer
 from tests.notifications.factories import send_message
 from tests.support.api import PASSWORD
+from tests.support.apps import create_test_app
 
 RECEIVE_TIMEOUT_SECONDS = 20
 
@@ -36,7 +35,7 @@ def push_gateway(settings):
 
 @pytest.fixture(scope="module")
 def live_url(settings, push_gateway):
-    worker = create_app(settings, push_gateway, FakeMailer(), run_deadline_timer=False)
+    worker = create_test_app(settings, push_gateway)
     server = uvicorn.Server(uvicorn.Config(worker, log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         thread = Thread(target=server.run, args=([listener],))

@@ -15,7 +15,7 @@ def push_gateway(app):
 
 
 @pytest.fixture
-def failing_commit():
+def fail_next_commit():
     """Return a function that makes the next commit of a request fail."""
 
     def raise_commit_error(_):
@@ -44,9 +44,9 @@ def test_replayed_create_sends_no_second_push(company, push_gateway):
     assert len(push_gateway.pushes) == 1
 
 
-def test_failed_commit_sends_no_push(company, push_gateway, failing_commit):
+def test_failed_commit_sends_no_push(company, push_gateway, fail_next_commit):
     company.get_user("sales")
-    failing_commit()
+    fail_next_commit()
 
     with pytest.raises(RuntimeError, match="commit failed"):
         create_task(company)

@@ -4,6 +4,7 @@ from html import unescape
 import pytest
 
 from tests.base_data.factories import create_material, create_supplier
+from tests.follow_up.factories import build_custom_milestone, run_action
 from tests.purchasing.factories import build_purchase_line, create_placed_purchase_order, create_purchase_order
 from tests.sales_orders.factories import build_line, create_confirmed_order, create_order
 from tests.shipments.factories import create_shipment
@@ -131,12 +132,8 @@ def test_status_report_omits_prices_suppliers_and_internal_text(company):
     create_placed_purchase_order(
         company, supplierId=create_supplier(company, name="Secret Mill")["id"], orderIds=[order["id"]]
     )
-    custom_step = {"orderId": order["id"], "name": "Secret step", "plannedDate": get_date(5), "note": "Secret"}
-    company.admin.post("/milestones", custom_step)
-    milestones = company.admin.get(f"/orders/{order['id']}/tracking")["milestones"]
-    milestone = next(milestone for milestone in milestones if milestone["code"] == "lab_dip_approved")
-    reschedule = {"plannedDate": get_date(30), "reason": "Secret reason"}
-    company.admin.post(f"/milestones/{milestone['id']}/reschedule", reschedule)
+    company.admin.post("/milestones", build_custom_milestone(order, name="Secret step", note="Secret"))
+    run_action(company, order, "lab_dip_approved", "reschedule", plannedDate=get_date(30), reason="Secret reason")
 
     text = get_status_report_text(company, order)
 

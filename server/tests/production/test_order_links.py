@@ -30,3 +30,15 @@ def test_voiding_the_only_cutting_output_reopens_cutting_started(company):
     void_output(company, record_output(company, order, process="cutting"))
 
     assert get_milestone(company, order, "cutting_started")["completedDate"] is None
+
+
+def test_order_list_tracking_and_production_report_the_same_progress(company):
+    order = create_confirmed_order(company)
+    record_output(company, order, 400)
+    record_output(company, order, 900, "sewing")
+    void_output(company, record_output(company, order, 50))
+
+    [list_item] = company.admin.list_items("/orders")
+    production = company.admin.get(f"/orders/{order['id']}/production")
+
+    assert [read["progressPct"] for read in (list_item, get_tracking(company, order), production)] == ["40.0"] * 3

@@ -5,8 +5,9 @@ import time_machine
 
 from seamport.core.clock import get_now
 from tests.base_data.factories import create_worker, create_workshop
+from tests.payroll.factories import create_run
 from tests.production.factories import build_output, record_output, void_output
-from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order
+from tests.sales_orders.factories import cancel_order, create_confirmed_order, create_order, read_order
 from tests.support.api import ROLES, generate_id, get_date, get_error, run_concurrently
 
 
@@ -19,7 +20,7 @@ def request_void(company, record, reason="Counted twice"):
 
 
 def get_stage(company, order):
-    return company.admin.get(f"/orders/{order['id']}")["stage"]
+    return read_order(company, order)["stage"]
 
 
 def get_finished_qty(company, order):
@@ -171,7 +172,7 @@ def test_void_without_a_reason_returns_422(company):
 
 def test_record_in_a_draft_payroll_run_can_be_voided(company):
     record = record_output(company, create_confirmed_order(company))
-    company.admin.post("/payroll-runs", {"period": get_date()[:7]})
+    create_run(company)
 
     assert request_void(company, record).status_code == 200
 

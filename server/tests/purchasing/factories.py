@@ -1,6 +1,6 @@
 from tests.base_data.factories import create_material, create_supplier
 from tests.sales_orders.factories import build_line, create_confirmed_order
-from tests.samples.factories import create_sample
+from tests.samples.factories import build_bom_line, create_sample
 
 
 def build_purchase_line(material, qty="100", price="10"):
@@ -55,7 +55,7 @@ def reverse_latest_receipt(company, purchase_order):
 
 def create_order_needing(company, *materials, qty=1000, usage="1.2", wastage="5", **overrides):
     """Return a confirmed order whose BOM has each of `materials`. By default it needs 1,260 of each."""
-    bom = [{"materialId": material["id"], "usagePerPiece": usage, "wastagePct": wastage} for material in materials]
+    bom = [build_bom_line(material, usagePerPiece=usage, wastagePct=wastage) for material in materials]
     sample = create_sample(company, bom=bom)
     return create_confirmed_order(company, **{"sampleId": sample["id"], "lines": [build_line(qty=qty)], **overrides})
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.activity.factories import list_activity
+from tests.approvals.factories import approve_request, reject_request, request_decision
 from tests.base_data.factories import create_material
 from tests.purchasing.factories import (
     build_purchase_line,
@@ -19,11 +21,6 @@ def request_action(user, purchase_order, action, body=None):
 
 def run_action(user, purchase_order, action, body=None):
     return parse_success(request_action(user, purchase_order, action, body))
-
-
-def request_decision(user, purchase_order, decision, comment=None):
-    path = f"/approvals/{purchase_order['approval']['id']}/decide"
-    return user.request("POST", path, {"decision": decision, "comment": comment})
 
 
 def reload_purchase_order(user, purchase_order):
@@ -69,13 +66,13 @@ def test_administrator_sees_the_pending_approval(company):
 def test_submitter_cannot_approve(company):
     pending = create_pending_purchase_order(company)
 
-    assert request_decision(company.get_user("buyer"), pending, "approved").status_code == 403
+    assert request_decision(company.get_user("buyer"), pending["approval"]).status_code == 403
 
 
 def test_approving_places_the_purchase_order(company):
     pending = create_pending_purchase_order(company)
 
-    parse_success(request_decision(company.admin, pending, "approved"))
+    approve_request(company, pending["approval"])
 
     assert reload_purchase_order(company.admin, pending)["status"] == "ordered"
 
@@ -83,7 +80,7 @@ def test_approving_places_the_purchase_order(company):
 def test_rejecting_returns_it_to_draft_with_the_comment(company):
     pending = create_pending_purchase_order(company)
 
-    parse_success(request_decision(company.admin, pending, "rejected", "Ask for a second quote"))
+    reject_request(company, pending["approval"], "Ask for a second quote")
 
     rejected = reload_purchase_order(company.admin, pending)
     assert (rejected["status"], rejected["approval"]["comment"]) == ("draft", "Ask for a second quote")
@@ -163,7 +160,7 @@ def test_linked_order_records_each_step_as_activity(company):
     order = create_confirmed_order(company)
     receive_purchase_order(company, create_placed_purchase_order(company, orderIds=[order["id"]]))
 
-    entries = company.admin.list_items(f"/orders/{order['id']}/activity")
+    entries = list_activity(company.admin, order)
 
     assert [entry["code"] for entry in entries if entry["refType"] == "purchase_order"] == [
         "purchase_order_received",

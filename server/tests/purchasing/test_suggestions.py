@@ -1,4 +1,4 @@
-from tests.base_data.factories import create_material, create_supplier
+from tests.base_data.factories import archive_record, create_material, create_supplier
 from tests.inventory.factories import create_stocked_material, issue_stock, return_stock
 from tests.purchasing.factories import (
     build_purchase_line,
@@ -12,10 +12,6 @@ from tests.purchasing.factories import (
 )
 from tests.sales_orders.factories import build_line, cancel_order, create_confirmed_order, create_order
 from tests.samples.factories import build_bom_line, create_sample
-
-
-def archive_record(company, path, record):
-    company.admin.patch(f"{path}/{record['id']}", {"version": record["version"], "archived": True})
 
 
 def test_suggestion_includes_wastage(company):

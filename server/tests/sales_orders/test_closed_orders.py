@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.costing.factories import create_cost_item, get_cost_sheet
 from tests.inventory.factories import create_stocked_material, get_balance, issue_stock, return_stock
 from tests.ledger.factories import list_open_amounts, list_posted_entries, pay_entry
 from tests.production.factories import record_output
@@ -23,10 +24,6 @@ def closed_order(company, material):
     return advance_order(company, order, "closed")
 
 
-def get_cost_sheet(company, order):
-    return company.admin.get(f"/cost-sheets/{order['id']}")
-
-
 def test_edit_returns_409(company, closed_order):
     assert get_error(request_order_update(company, closed_order, notes="Late")) == (409, "order_read_only")
 
@@ -43,7 +40,7 @@ def test_late_payment_settles_its_receivable(company):
 
 
 def test_late_cost_item_reaches_its_cost_sheet(company, closed_order):
-    company.admin.post("/cost-items", {"orderId": closed_order["id"], "category": "freight", "amount": "900"})
+    create_cost_item(company, closed_order, 900)
 
     assert get_cost_sheet(company, closed_order)["otherCost"] == "900.00"
 

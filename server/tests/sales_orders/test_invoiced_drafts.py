@@ -1,7 +1,7 @@
 import pytest
 
 from tests.base_data.factories import create_customer
-from tests.sales_orders.factories import create_order, update_order
+from tests.sales_orders.factories import create_order, request_order_update, update_order
 from tests.support.api import get_error
 from tests.trade_docs.factories import create_invoice
 
@@ -13,18 +13,16 @@ def order(company):
     return order
 
 
-def request_update(company, order, **changes):
-    return company.admin.request("PATCH", f"/orders/{order['id']}", {"version": order["version"], **changes})
-
-
 def test_currency_of_an_invoiced_draft_cannot_change(company, order):
-    assert get_error(request_update(company, order, currency="USD", exchangeRate="7")) == (409, "order_has_invoice")
+    response = request_order_update(company, order, currency="USD", exchangeRate="7")
+
+    assert get_error(response) == (409, "order_has_invoice")
 
 
 def test_customer_of_an_invoiced_draft_cannot_change(company, order):
     customer = create_customer(company)
 
-    assert get_error(request_update(company, order, customerId=customer["id"])) == (409, "order_has_invoice")
+    assert get_error(request_order_update(company, order, customerId=customer["id"])) == (409, "order_has_invoice")
 
 
 def test_invoiced_draft_accepts_an_edit_that_repeats_its_customer_and_currency(company, order):

@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 
 from tests.inventory.factories import create_stocked_material, issue_stock, return_stock
+from tests.ledger.factories import create_deposit
 from tests.purchasing.factories import create_placed_purchase_order, receive_purchase_order
 from tests.sales_orders.factories import create_confirmed_order
 from tests.shipments.factories import create_shipment
@@ -45,7 +46,6 @@ def test_unpaid_shipment_is_an_open_receivable(company, order):
 
 
 def test_unapplied_deposit_is_open(company, order):
-    payment = {"kind": "cash_in", "amount": "3000", "currency": "CNY", "partyId": order["customerId"]}
-    company.admin.post("/ledger-entries", {**payment, "orderId": order["id"]})
+    create_deposit(company, order, 3000)
 
     assert [item["amount"] for item in get_open_items(company, order)["deposits"]] == ["3000.00"]

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from tests.activity.factories import list_activity
 from tests.sales_orders.factories import (
     build_line,
     cancel_order,
@@ -94,5 +95,5 @@ def test_activity_names_only_the_changed_fields(company):
 
     update_order(company, order, customerPoNo="45001", shipDate=order["shipDate"], lines=[build_line()])
 
-    entry = company.admin.list_items(f"/orders/{order['id']}/activity")[0]
+    entry = list_activity(company.admin, order)[0]
     assert (entry["code"], entry["params"]) == ("order_edited", {"fields": ["customerPoNo"]})

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from tests.activity.factories import list_activity
 from tests.sales_orders.factories import (
     advance_order,
     build_line,
@@ -102,7 +103,7 @@ def test_voided_shipment_does_not_block_cancelling(company):
 def test_activity_records_the_reason_for_cancelling(company):
     order = advance_order(company, create_order(company), "cancelled", "Style dropped")
 
-    entry = company.admin.list_items(f"/orders/{order['id']}/activity")[0]
+    entry = list_activity(company.admin, order)[0]
 
     assert entry["params"] == {"from": "draft", "to": "cancelled", "reason": "Style dropped"}
 

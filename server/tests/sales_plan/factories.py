@@ -1,7 +1,6 @@
 from tests.support.api import get_date
 
-YEAR = int(get_date()[:4])
-NEXT_YEAR = YEAR + 1
+NEXT_YEAR = int(get_date()[:4]) + 1
 MARCH = f"{NEXT_YEAR}-03"
 
 

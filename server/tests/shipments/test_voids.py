@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.sales_orders.factories import advance_order, build_line, create_confirmed_order, read_order
+from tests.sales_orders.factories import advance_order, build_line, create_confirmed_order, read_order, request_advance
 from tests.shipments.factories import create_shipment, request_shipment, void_shipment
 from tests.support.api import get_date, get_error, run_concurrently
 
@@ -89,6 +89,6 @@ def test_shipment_after_the_replacement_returns_409(company, order_awaiting_repl
 
 
 def test_closing_with_only_voided_shipments_returns_422(company, order_awaiting_replacement):
-    path = f"/orders/{order_awaiting_replacement['id']}/advance"
+    response = request_advance(company, order_awaiting_replacement, "closed")
 
-    assert get_error(company.admin.request("POST", path, {"toStage": "closed"})) == (422, "shipment_required")
+    assert get_error(response) == (422, "shipment_required")

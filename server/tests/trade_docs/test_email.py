@@ -1,6 +1,7 @@
 import pytest
 
 from seamport.core.errors import MailDeliveryError
+from tests.activity.factories import list_activity
 from tests.support.api import get_error
 from tests.trade_docs.factories import (
     PDF_BYTES,
@@ -14,7 +15,7 @@ ENCODED_LINE_BREAK = "=?utf-8?q?a=0D=0ABcc=3A_b?="
 
 
 def get_latest_activity(company, document):
-    return company.admin.list_items(f"/orders/{document['orderId']}/activity")[0]
+    return list_activity(company.admin, {"id": document["orderId"]})[0]
 
 
 def test_message_goes_to_the_recipient_with_replies_to_the_sender(company, mailer):

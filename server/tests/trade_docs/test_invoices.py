@@ -1,5 +1,6 @@
 import pytest
 
+from tests.activity.factories import list_activity
 from tests.base_data.factories import create_customer
 from tests.letters_of_credit.factories import create_letter_of_credit
 from tests.sales_orders.factories import build_line, cancel_order
@@ -176,7 +177,7 @@ def test_voiding_an_invoice_voids_its_packing_list(company):
 def test_create_adds_an_activity_entry(company):
     invoice = create_invoice(company)
 
-    entry = company.admin.list_items(f"/orders/{invoice['orderId']}/activity")[0]
+    entry = list_activity(company.admin, {"id": invoice["orderId"]})[0]
 
     assert (entry["code"], entry["params"]) == ("invoice_created", {"docNo": "INV-0001"})
 
