@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, select
 from sqlmodel import Session, col, func
 
 from seamport.base_data.models import Material, MaterialKind
@@ -33,20 +33,31 @@ IS_OPEN_ORDER = (col(SalesOrder.company_id) == COMPANY_ID) & match_members(col(S
 
 USAGE = col(OrderBomLine.piece_count) * col(OrderBomLine.usage_per_piece)
 USAGE_WITH_WASTAGE = USAGE * (1 + col(OrderBomLine.wastage_pct) * Decimal("0.01"))
-ISSUED_QTY = (
-    select(func.coalesce(-func.sum(StockMovement.qty), SQL_ZERO))
-    .where(col(StockMovement.order_id) == SalesOrder.id, col(StockMovement.material_id) == OrderBomLine.material_id)
-    .scalar_subquery()
-)
+# Aggregates over the BOM lines of one order and material.
+REQUIRED_QTY = func.trim_scale(func.round(func.sum(USAGE_WITH_WASTAGE), QUANTITY_PLACES)).label("required_qty")
+REQUIRED_QTY_WITHOUT_WASTAGE = func.trim_scale(func.sum(USAGE)).label("required_qty_without_wastage")
+
+
+def select_issued_qty(
+    order_id: SQLColumnExpression[UUID], material_id: SQLColumnExpression[UUID]
+) -> ScalarSelect[Decimal]:
+    """Select the issues less returns of one order and material."""
+    return (
+        select(func.coalesce(-func.sum(StockMovement.qty), SQL_ZERO))
+        .where(col(StockMovement.order_id) == order_id, col(StockMovement.material_id) == material_id)
+        .scalar_subquery()
+    )
+
+
 # The fields of `Requirement`. The caller filters by `SalesOrder` and `OrderBomLine`.
 SELECT_REQUIREMENTS: Select[Any] = (
     select(
         col(SalesOrder.id).label("order_id"),
         col(SalesOrder.order_no),
         col(OrderBomLine.material_id),
-        func.trim_scale(func.round(func.sum(USAGE_WITH_WASTAGE), QUANTITY_PLACES)).label("required_qty"),
-        func.trim_scale(func.sum(USAGE)).label("required_qty_without_wastage"),
-        ISSUED_QTY.label("issued_qty"),
+        REQUIRED_QTY,
+        REQUIRED_QTY_WITHOUT_WASTAGE,
+        select_issued_qty(col(SalesOrder.id), col(OrderBomLine.material_id)).label("issued_qty"),
     )
     .join_from(SalesOrder, OrderBomLine)
     .group_by(col(SalesOrder.id), col(OrderBomLine.material_id))

@@ -7,7 +7,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_enum_type, build_search_index
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_enum_type, build_search_indexes
 
 
 class PurchaseOrderStatus(StrEnum):
@@ -31,7 +31,7 @@ class PurchaseOrder(VersionedRecord, table=True):
         UniqueConstraint("company_id", "po_no"),
         Index(None, "company_id", "status"),
         Index(None, "company_id", "created_at", "po_no"),
-        build_search_index("po_no"),
+        *build_search_indexes(__tablename__, "po_no"),
     )
 
     po_no: str

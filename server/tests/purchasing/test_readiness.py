@@ -52,6 +52,16 @@ def test_earliest_ship_date_draws_first(company):
     assert shortages == ["0", "1020"]
 
 
+def test_issue_to_an_earlier_order_reduces_its_claim_on_stock(company):
+    material = create_stocked_material(company, 1500)
+    later_order = create_order_needing(company, material, shipDate=get_date(90))
+    earlier_order = create_order_needing(company, material, shipDate=get_date(80))
+
+    issue_stock(company, material, 1000, earlier_order)
+
+    assert get_readiness(company, later_order)["stockQty"] == "240"
+
+
 def test_order_with_a_linked_purchase_order_draws_before_an_earlier_one(company):
     material = create_material(company)
     earlier_order = create_order_needing(company, material, shipDate=get_date(80))
