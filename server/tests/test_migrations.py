@@ -8,6 +8,7 @@ from dev.settings import build_disposable_settings
 from seamport.app import create_app
 from tests.ledger.factories import create_entry, create_receivable, void_entry
 from tests.payroll.factories import create_approved_run
+from tests.sales_orders.factories import create_order
 from tests.support.api import ApiCompany, get_date
 
 
@@ -43,3 +44,15 @@ def test_upgrade_from_0002_keeps_the_records_of_a_payroll_run():
 
         lines = company.admin.get(f"/payroll-runs/{run['id']}")["lines"]
     assert [(line["pieces"], line["amount"]) for line in lines] == [(100, "200.00")]
+
+
+def test_upgrade_from_0003_finds_a_stored_order_by_two_characters():
+    with create_temporary_database("upgrade") as database_url, create_client(database_url) as client:
+        company = ApiCompany(client)
+        order = create_order(company, customerPoNo="秋季衬衫")
+        command.downgrade(build_alembic_config(database_url), "0003")
+
+        migrate_database(database_url)
+
+        matches = company.admin.list_items("/orders", search="衬衫")
+    assert [match["id"] for match in matches] == [order["id"]]

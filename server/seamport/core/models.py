@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Enum, Index, String
+from sqlalchemy import ARRAY, Enum, Index, String, text
 from sqlmodel import Field, SQLModel
 
 from seamport.core.clock import get_now
@@ -27,15 +27,14 @@ def build_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 - SQLMode
     return Enum(enum_class, native_enum=False, length=40, values_callable=lambda members: [m.value for m in members])
 
 
-def build_search_index(*column_names: str) -> Index:
-    """Return a trigram index, which finds text of three or more characters anywhere in `column_names`."""
-    return Index(
-        None,
-        *column_names,
-        postgresql_using="gin",
-        postgresql_ops=dict.fromkeys(column_names, "gin_trgm_ops"),
-        # Otherwise new rows wait in a list that every search reads whole.
-        postgresql_with={"fastupdate": "off"},
+def build_search_indexes(table_name: str, *column_names: str) -> tuple[Index, Index]:
+    """Return the indexes of `match_search`: trigrams for longer text, and characters for one or two of them."""
+    # Without fastupdate, because new rows would wait in a list that every search reads whole.
+    options: dict[str, Any] = {"postgresql_using": "gin", "postgresql_with": {"fastupdate": "off"}}
+    characters = [text(f"string_to_array(lower({name}), NULL)") for name in column_names]
+    return (
+        Index(None, *column_names, postgresql_ops=dict.fromkeys(column_names, "gin_trgm_ops"), **options),
+        Index(f"ix_{table_name}_characters", *characters, **options),
     )
 
 

@@ -57,6 +57,7 @@ class Milestone(VersionedRecord, table=True):
         Index(None, "order_id", "position"),
         Index("uq_milestones_code", "order_id", "code", unique=True, postgresql_where=text("code <> 'custom'")),
         Index("ix_milestones_open", "company_id", "planned_date", postgresql_where=text("status = 'open'")),
+        Index("ix_milestones_next", "order_id", "planned_date", "position", postgresql_where=text("status = 'open'")),
     )
 
     order_id: UUID = Field(foreign_key="sales_orders.id")

@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index
 from sqlmodel import Field
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import CompanyRow, Record, build_enum_type, build_search_index
+from seamport.core.models import CompanyRow, Record, build_enum_type, build_search_indexes
 
 
 class MovementType(StrEnum):
@@ -42,7 +42,7 @@ class StockMovement(Record, table=True):
         Index(None, "order_id", "material_id", postgresql_include=["qty", "value"]),
         Index(None, "company_id", "date"),
         Index(None, "company_id", "sequence"),
-        build_search_index("reason"),
+        *build_search_indexes(__tablename__, "reason"),
     )
 
     # Posting order. Valuation and the running balance follow it; `date` only places the movement in reports.

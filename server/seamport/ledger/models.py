@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Column, Identity, Index, Uni
 from sqlmodel import Field, SQLModel
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import CompanyRow, VoidableRecord, build_enum_type, build_search_index
+from seamport.core.models import CompanyRow, VoidableRecord, build_enum_type, build_search_indexes
 
 
 class EntryKind(StrEnum):
@@ -56,7 +56,7 @@ class LedgerEntry(VoidableRecord, table=True):
             "sequence",
             postgresql_where=text("kind IN ('cash_in', 'cash_out')"),
         ),
-        build_search_index("entry_no", "note"),
+        *build_search_indexes(__tablename__, "entry_no", "note"),
         Index("ix_ledger_entries_open", "company_id", "kind", "due_date", postgresql_where=text("open_amount > 0")),
         Index("ix_ledger_entries_written_off", "company_id", postgresql_where=text("written_off_amount > 0")),
     )

@@ -15,7 +15,7 @@ from seamport.core.models import (
     Record,
     VersionedRecord,
     build_enum_type,
-    build_search_index,
+    build_search_indexes,
 )
 
 
@@ -55,7 +55,7 @@ class SalesOrder(VersionedRecord, table=True):
             "order_no",
             postgresql_where=text("stage NOT IN ('closed', 'cancelled')"),
         ),
-        build_search_index("order_no", "customer_po_no"),
+        *build_search_indexes(__tablename__, "order_no", "customer_po_no"),
     )
 
     order_no: str

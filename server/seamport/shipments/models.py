@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
-from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_search_index
+from seamport.core.models import CompanyRow, VersionedRecord, VoidableRecord, build_search_indexes
 
 
 class Shipment(VoidableRecord, VersionedRecord, table=True):
@@ -13,7 +13,7 @@ class Shipment(VoidableRecord, VersionedRecord, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "shipment_no"),
         Index(None, "company_id", "date"),
-        build_search_index("shipment_no", "vessel", "bill_of_lading_no"),
+        *build_search_indexes(__tablename__, "shipment_no", "vessel", "bill_of_lading_no"),
     )
 
     shipment_no: str

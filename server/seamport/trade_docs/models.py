@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from seamport.core.decimals import ZERO
-from seamport.core.models import VersionedRecord, VoidableRecord, build_enum_type, build_search_index
+from seamport.core.models import VersionedRecord, VoidableRecord, build_enum_type, build_search_indexes
 
 
 class TradeDocType(StrEnum):
@@ -24,7 +24,7 @@ class TradeDoc(VersionedRecord, VoidableRecord, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "doc_no"),
         Index(None, "company_id", "created_at"),
-        build_search_index("doc_no"),
+        *build_search_indexes(__tablename__, "doc_no"),
         CheckConstraint("(type = 'packing_list') = (invoice_id IS NOT NULL)", name="packing_list_has_invoice"),
     )
 

@@ -18,6 +18,20 @@ def test_order_is_found_by_its_number_or_customer_po_number(company, search):
     assert search_ids(company, search) == {"orders": [order["id"]]}
 
 
+@pytest.mark.parametrize("search", ["衬衫", "衫", "aB", "%", "_"])
+def test_one_or_two_characters_match_literally_and_ignore_case(company, search):
+    order = create_order(company, customerPoNo="Ab_衬衫%")
+    create_order(company, customerPoNo="45001")
+
+    assert search_ids(company, search)["orders"] == [order["id"]]
+
+
+def test_two_characters_match_only_in_their_order(company):
+    create_order(company, customerPoNo="衬衫")
+
+    assert search_ids(company, "衫衬") == {}
+
+
 def test_style_number_finds_the_sample_and_its_orders(company):
     sample = create_sample(company, styleNo="P2701")
     order = create_order(company, sampleId=sample["id"])
