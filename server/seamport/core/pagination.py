@@ -1,7 +1,8 @@
 """Keyset pagination for list routes."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from functools import lru_cache
 from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
@@ -11,10 +12,10 @@ from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel import Session, SQLModel
 from sqlmodel.sql.expression import SelectOfScalar
 
-from seamport.core.actor import Actor
 from seamport.core.errors import RuleError
 from seamport.core.rows import fetch_rows
 from seamport.core.schemas import Schema, Text
+from seamport.core.search import disable_cached_plans
 
 MAX_PAGE_SIZE = 200
 
@@ -48,35 +49,40 @@ def paginate(
 
     `sort_columns` are non-null columns of the selected model that together are unique.
     """
-    rows = session.exec(_select_page(statement, query, sort_columns, descending=descending)).all()
+    if query.search:
+        disable_cached_plans(session)
+    rows = session.exec(_select_page(statement, query.cursor, query.limit, sort_columns, descending=descending)).all()
     return _split_page(rows, query, sort_columns)
 
 
 def paginate_rows(
     session: Session,
-    actor: Actor,
     statement: Select[Any],
+    parameters: Mapping[str, object],
     query: ListQuery,
-    sort_columns: Sequence[Mapped[Any]],
+    sort_columns: tuple[Mapped[Any], ...],
     *,
     descending: bool = False,
 ) -> tuple[list[Row[Any]], str | None]:
-    """Like `paginate`, for a `statement` that selects columns, including `sort_columns`, and may use COMPANY_ID."""
-    page = _select_page(statement, query, sort_columns, descending=descending)
-    rows = fetch_rows(session, page, company_id=actor.company_id)
-    return _split_page(rows, query, sort_columns)
+    """Like `paginate`, for a `statement` that selects columns, including `sort_columns`, and takes `parameters`."""
+    page = _select_cached_page(statement, query.cursor, query.limit, sort_columns, descending=descending)
+    return _split_page(fetch_rows(session, page, **parameters), query, sort_columns)
 
 
 def _select_page(
-    statement: SelectT, query: ListQuery, sort_columns: Sequence[Mapped[Any]], *, descending: bool
+    statement: SelectT, cursor: str | None, limit: int, sort_columns: Sequence[Mapped[Any]], *, descending: bool
 ) -> SelectT:
     """Select one row more than the page holds, which shows whether another page follows."""
     columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)
-    if query.cursor:
-        sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(query.cursor, columns))
+    if cursor:
+        sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(cursor, columns))
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in columns]
-    return statement.order_by(*ordering).limit(query.limit + 1)
+    return statement.order_by(*ordering).limit(limit + 1)
+
+
+# Statements hash by identity, so this serves the callers that pass the same statement object again.
+_select_cached_page = lru_cache(_select_page)
 
 
 def _split_page(

@@ -4,7 +4,7 @@ Building a statement takes longer than running it for a few rows, so the frequen
 their values as parameters.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
@@ -13,10 +13,12 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Dialect,
     Numeric,
     Row,
     Select,
     SQLColumnExpression,
+    TypeDecorator,
     Uuid,
     any_,
     bindparam,
@@ -32,10 +34,20 @@ from seamport.core.actor import Actor
 from seamport.core.decimals import ZERO
 
 
+class IdArray(TypeDecorator[Iterable[UUID]]):
+    """A `uuid[]` parameter, sent as one array literal. psycopg's own adapter takes several times as long."""
+
+    impl = ARRAY(Uuid())
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Iterable[UUID] | None], str | None]:
+        return lambda ids: None if ids is None else "{" + ",".join([record_id.hex for record_id in ids]) + "}"
+
+
 def build_any_id(name: str) -> ColumnElement[Any]:
     """Return `ANY(ids)` for the parameter `name`."""
     # The subquery hides the array's length from the planner, which otherwise plans every execution again.
-    return any_(cast(select(bindparam(name, type_=ARRAY(Uuid()))).scalar_subquery(), ARRAY(Uuid())))
+    return any_(cast(select(bindparam(name, type_=IdArray())).scalar_subquery(), ARRAY(Uuid())))
 
 
 # A literal, because each bound parameter adds to the time of every execution.
@@ -62,7 +74,7 @@ def fetch_order_rows(
 
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return `column IN ids` with one array parameter, so that the SQL does not depend on the number of `ids`."""
-    return column == any_(literal(list(ids), ARRAY(Uuid())))
+    return column == any_(literal(list(ids), IdArray()))
 
 
 def match_members(column: SQLColumnExpression[Any], members: Iterable[StrEnum]) -> ColumnElement[bool]:

@@ -62,7 +62,8 @@ SELECT_STOCK_ITEMS: Select[Any] = (
 
 def list_stock(session: Session, actor: Actor, query: StockQuery) -> Page[StockItemRead]:
     statement = _select_stock_items(query)
-    rows, next_cursor = paginate_rows(session, actor, statement, query, (col(Material.code), col(Material.id)))
+    sort_columns = (col(Material.code), col(Material.id))
+    rows, next_cursor = paginate_rows(session, statement, {"company_id": actor.company_id}, query, sort_columns)
     return Page(items=[StockItemRead.from_row(row) for row in rows], next_cursor=next_cursor)
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import date
+from itertools import product
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -62,8 +63,8 @@ def find_credit_risks(forecast_date: date, latest_ship_date: date | None) -> Ite
         yield CreditDeadlineRisk(days=(forecast_date - latest_ship_date).days)
 
 
-def find_shortage_risks(shortages: Sequence[Shortage], kind: MaterialKind) -> Iterator[ShortageRisk]:
-    for shortage in shortages:
+def find_shortage_risks(shortages: Sequence[Shortage], kinds: Sequence[MaterialKind]) -> Iterator[ShortageRisk]:
+    for kind, shortage in product(kinds, shortages):
         if shortage.kind is kind:
             yield ShortageRisk(
                 code="fabric_short" if kind is MaterialKind.FABRIC else "trim_short",
@@ -80,5 +81,5 @@ def find_colour_risks(
     missing_colours = [
         colour for colour in ordered_colours if not any(is_within_limit(colour, limit) for limit in fabric_colours)
     ]
-    if fabric_colours and missing_colours:
+    if missing_colours:
         yield MissingFabricRisk(colours=missing_colours)

@@ -63,6 +63,20 @@ def test_reference_filter_selects_its_orders(company, field):
     assert list_ids(company, **{field: order[field]}) == [order["id"]]
 
 
+def test_repeated_filter_uses_its_new_value(company):
+    first_order, second_order = (create_order(company, customerId=create_customer(company)["id"]) for _ in range(2))
+    list_ids(company, customerId=first_order["customerId"])
+
+    assert list_ids(company, customerId=second_order["customerId"]) == [second_order["id"]]
+
+
+def test_at_risk_filter_combines_with_a_search(company):
+    order = create_scheduled_order(company, age_days=12, customerPoNo="45001")
+    create_scheduled_order(company, age_days=12, customerPoNo="78002")
+
+    assert list_ids(company, atRisk=True, search="45001") == [order["id"]]
+
+
 def test_ship_date_range_includes_both_ends(company):
     order_ids = [create_order(company, shipDate=get_date(days))["id"] for days in (9, 10, 20, 21)]
 

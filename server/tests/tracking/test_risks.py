@@ -129,6 +129,15 @@ def test_ordered_colour_without_fabric_is_named(company):
     assert get_tracking(company, order)["risks"] == [{"code": "colour_without_fabric", "colours": ["White"]}]
 
 
+def test_fabric_without_a_colour_limit_covers_the_other_colours(company):
+    bom = [build_bom_line(create_fabric(company), colours=["Navy"]), build_bom_line(create_fabric(company))]
+    sample = create_sample(company, bom=bom)
+
+    order = create_scheduled_order(company, sampleId=sample["id"], lines=[build_line(), build_line(colour="White")])
+
+    assert get_risk_codes(company, order) == []
+
+
 def test_cancelled_order_is_not_at_risk(company):
     order = create_scheduled_order(company)
     reschedule_milestone(company, order, "fabric_received", 60)
