@@ -3,10 +3,10 @@
 from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any, TypeVar
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Insert, String, bindparam, cast, column
+from sqlalchemy import JSON, Insert, String, Uuid, bindparam, cast, column
 from sqlmodel import Session, SQLModel, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -117,11 +117,8 @@ def insert_rows(session: Session, actor: Actor, model: type[CompanyRow], rows: S
     """
     if not rows:
         return
-    owner = {"company_id": actor.company_id}
-    if issubclass(model, Record):
-        owner["created_by_id"] = actor.user_id
-    values = [{"id": uuid4(), **row, **owner} for row in rows]
-    session.exec(_build_json_insert(model, tuple(values[0])), params={"rows": to_json(values).decode()})
+    parameters = {"rows": to_json(rows).decode(), "owner_company_id": actor.company_id, "owner_id": actor.user_id}
+    session.exec(_build_json_insert(model, tuple(rows[0])), params=parameters)
 
 
 @cache
@@ -132,4 +129,8 @@ def _build_json_insert(model: type[CompanyRow], column_names: tuple[str, ...]) -
         .table_valued(*(column(name, table.columns[name].type) for name in column_names))
         .render_derived(with_types=True)
     )
-    return table.insert().from_select(column_names, source.select())
+    values: dict[str, Any] = {"id": func.gen_random_uuid(), **dict(source.columns.items())}
+    values["company_id"] = bindparam("owner_company_id", type_=Uuid())
+    if issubclass(model, Record):
+        values["created_by_id"] = bindparam("owner_id", type_=Uuid())
+    return table.insert().from_select(list(values), select(*values.values()))
