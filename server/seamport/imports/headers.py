@@ -21,6 +21,15 @@ def normalize_label(value: CellValue) -> str:
     return HINT_OR_PUNCTUATION_PATTERN.sub("", text)
 
 
+@lru_cache
+def _list_header_labels(value: CellValue) -> tuple[str, ...]:
+    """A bilingual header such as `颜色 Colour` matches by either half."""
+    label = normalize_label(value)
+    halves = re.findall(r"[a-z0-9]+|[^a-z0-9]+", label)
+    is_bilingual = len(halves) == 2 and not any(half.isdigit() for half in halves)
+    return (label, *halves) if is_bilingual else (label,)
+
+
 @dataclass(frozen=True)
 class Column:
     """`headers` are the accepted spellings. The first is the English one and the second the Chinese one."""
@@ -30,11 +39,7 @@ class Column:
     is_required: bool = False
 
     def matches_header(self, value: CellValue) -> bool:
-        """A bilingual header such as `颜色 Colour` matches by either half."""
-        label = normalize_label(value)
-        halves = re.findall(r"[a-z0-9]+|[^a-z0-9]+", label)
-        is_bilingual = len(halves) == 2 and not any(half.isdigit() for half in halves)
-        return label in self.spellings or (is_bilingual and not self.spellings.isdisjoint(halves))
+        return not self.spellings.isdisjoint(_list_header_labels(value))
 
     @cached_property
     def spellings(self) -> frozenset[str]:
