@@ -27,6 +27,7 @@ class Requirement(NamedTuple):
     required_qty_without_wastage: Decimal
     # Issues less returns. It may exceed required_qty.
     issued_qty: Decimal
+    remaining_qty: Decimal
 
 
 IS_OPEN_ORDER = (col(SalesOrder.company_id) == COMPANY_ID) & match_members(col(SalesOrder.stage), OPEN_STAGES)
@@ -49,7 +50,15 @@ def select_issued_qty(
     )
 
 
-# The fields of `Requirement`. The caller filters by `SalesOrder` and `OrderBomLine`.
+def build_remaining_column(
+    required_qty: ColumnElement[Decimal], issued_qty: ColumnElement[Decimal]
+) -> ColumnElement[Decimal]:
+    """Return the quantity still to issue. Never negative, so one order's excess cannot hide another's shortage."""
+    return func.greatest(required_qty - issued_qty, SQL_ZERO)
+
+
+ISSUED_QTY = select_issued_qty(col(SalesOrder.id), col(OrderBomLine.material_id)).label("issued_qty")
+# The caller filters by `SalesOrder` and `OrderBomLine`.
 SELECT_REQUIREMENTS: Select[Any] = (
     select(
         col(SalesOrder.id).label("order_id"),
@@ -57,12 +66,14 @@ SELECT_REQUIREMENTS: Select[Any] = (
         col(OrderBomLine.material_id),
         REQUIRED_QTY,
         REQUIRED_QTY_WITHOUT_WASTAGE,
-        select_issued_qty(col(SalesOrder.id), col(OrderBomLine.material_id)).label("issued_qty"),
+        ISSUED_QTY,
     )
     .join_from(SalesOrder, OrderBomLine)
     .group_by(col(SalesOrder.id), col(OrderBomLine.material_id))
 )
-SELECT_ORDER_REQUIREMENTS = SELECT_REQUIREMENTS.where(
+# The fields of `Requirement`.
+SELECT_REQUIREMENT_FIELDS = SELECT_REQUIREMENTS.add_columns(build_remaining_column(REQUIRED_QTY, ISSUED_QTY))
+SELECT_ORDER_REQUIREMENTS = SELECT_REQUIREMENT_FIELDS.where(
     col(SalesOrder.company_id) == COMPANY_ID, col(SalesOrder.id) == ORDER_ID
 ).order_by(func.min(OrderBomLine.position))
 
@@ -90,16 +101,9 @@ SELECT_ORDERS_NEEDING_FABRIC = (
 )
 
 
-def build_remaining_column(
-    required_qty: ColumnElement[Decimal], issued_qty: ColumnElement[Decimal]
-) -> ColumnElement[Decimal]:
-    """Return the quantity still to issue. Never negative, so one order's excess cannot hide another's shortage."""
-    return func.greatest(required_qty - issued_qty, SQL_ZERO)
-
-
 def list_open_requirements(session: Session, actor: Actor, material_ids: Collection[UUID]) -> list[Requirement]:
     """Return the requirements of open orders for `material_ids`, earliest ship date first."""
-    statement = SELECT_REQUIREMENTS.where(
+    statement = SELECT_REQUIREMENT_FIELDS.where(
         IS_OPEN_ORDER, match_ids(col(OrderBomLine.material_id), material_ids)
     ).order_by(col(SalesOrder.ship_date), col(SalesOrder.order_no))
     return [Requirement._make(row) for row in fetch_rows(session, statement, company_id=actor.company_id)]

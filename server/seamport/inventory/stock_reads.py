@@ -91,27 +91,25 @@ def get_stock_detail(session: Session, actor: Actor, material_id: UUID) -> Stock
     )
     requirements = list_open_requirements(session, actor, [material_id])
     orders = get_order_references(session, actor, (requirement.order_id for requirement in requirements))
-    demands = [
-        StockDemandRead(
-            order=orders[requirement.order_id], **_build_usage(requirement.required_qty, requirement.issued_qty)
-        )
-        for requirement in requirements
-    ]
+    demands = [StockDemandRead(order=orders[row.order_id], **row._asdict()) for row in requirements]
     return StockDetailRead.from_row(stock, demands=demands)
 
 
 def get_order_stock(session: Session, actor: Actor, order_id: UUID) -> OrderStockRead:
     order = get_record(session, actor, SalesOrder, order_id)
-    required = {row.material_id: row.required_qty for row in list_order_requirements(session, actor, order.id)}
+    requirements = {row.material_id: row for row in list_order_requirements(session, actor, order.id)}
     issued = _sum_issued_quantities(session, order.id)
-    material_ids = list(required | issued)
+    material_ids = list(requirements | issued)
     items = load_stock_items(session, actor, get_records(session, actor, Material, material_ids).values())
 
     def build_line(material_id: UUID) -> OrderStockLine:
+        requirement = requirements.get(material_id)
         return OrderStockLine(
             material=items[material_id].material,
             on_hand=items[material_id].balance.on_hand,
-            **_build_usage(required.get(material_id, ZERO), issued.get(material_id, ZERO)),
+            required_qty=requirement.required_qty if requirement else ZERO,
+            issued_qty=issued.get(material_id, ZERO),
+            remaining_qty=requirement.remaining_qty if requirement else ZERO,
         )
 
     reference = get_order_references(session, actor, [order.id])[order.id]
@@ -124,15 +122,6 @@ def _select_stock_items(query: StockQuery) -> Select[Any]:
         match_search(query.search, col(Material.code), col(Material.name)),
     )
     return statement.where(col(Material.kind) == query.kind) if query.kind else statement
-
-
-def _build_usage(required_qty: Decimal, issued_qty: Decimal) -> dict[str, Decimal]:
-    """Return the fields of `MaterialUsage`."""
-    return {
-        "required_qty": required_qty,
-        "issued_qty": issued_qty,
-        "remaining_qty": max(required_qty - issued_qty, ZERO),
-    }
 
 
 def _sum_issued_quantities(session: Session, order_id: UUID) -> dict[UUID, Decimal]:

@@ -96,6 +96,16 @@ def test_order_stock_lists_the_bom_then_other_issued_materials(company):
     assert [parse_usage(line) for line in lines] == [(1260, 260, 1000), (0, 5, 0)]
 
 
+def test_over_issued_material_has_nothing_remaining(company):
+    fabric = create_stocked_material(company, 1400)
+    order = create_order_needing(company, fabric)
+    issue_stock(company, fabric, 1400, order)
+
+    [line] = company.admin.get(f"/orders/{order['id']}/stock")["lines"]
+
+    assert parse_usage(line) == (1260, 1400, 0)
+
+
 def test_running_balance_follows_posting_order_across_pages(company):
     material = create_stocked_material(company, 100)
     issue_stock(company, material, 30)

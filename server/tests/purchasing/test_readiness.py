@@ -1,6 +1,6 @@
 import pytest
 
-from tests.base_data.factories import create_material, create_supplier
+from tests.base_data.factories import archive_record, create_material, create_supplier
 from tests.follow_up.factories import get_milestone
 from tests.inventory.factories import create_stocked_material, issue_stock
 from tests.purchasing.factories import (
@@ -191,6 +191,6 @@ def test_archived_supplier_is_not_offered_for_the_shortage(company):
     supplier = create_supplier(company)
     order = create_order_needing(company, create_material(company, supplierId=supplier["id"]))
 
-    company.admin.patch(f"/parties/{supplier['id']}", {"version": supplier["version"], "archived": True})
+    archive_record(company, "/parties", supplier)
 
     assert get_readiness(company, order)["supplierId"] is None
