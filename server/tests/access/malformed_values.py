@@ -59,6 +59,8 @@ class RequestMutator:
     def _mutate_object(self, schema, valid_object):
         for name, property_schema in schema["properties"].items():
             # A create accepts any unused id, and files have their own test.
-            if name not in ("id", "file"):
+            if name == "id":
+                yield from ((name, value, {**valid_object, name: value}) for value in MALFORMED_VALUES_BY_TYPE["uuid"])
+            elif name != "file":
                 for field, value, result in self._mutate_value(property_schema, valid_object.get(name), name):
                     yield field, value, {**valid_object, name: result}
