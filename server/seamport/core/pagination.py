@@ -7,7 +7,7 @@ from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Row, Select, literal, literal_column, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel import Session, SQLModel
 from sqlmodel.sql.expression import SelectOfScalar
@@ -78,7 +78,8 @@ def _select_page(
         sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(cursor, columns))
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in columns]
-    return statement.order_by(*ordering).limit(limit + 1)
+    # A literal, because PostgreSQL assumes that a parameter takes a tenth of all rows, and plans each execution again.
+    return statement.order_by(*ordering).limit(literal_column(f"{limit + 1:d}"))
 
 
 # Statements hash by identity, so this serves the callers that pass the same statement object again.
