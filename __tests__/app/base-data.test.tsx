@@ -9,7 +9,7 @@ import { getMaterialOptions } from '@/services/generated/@tanstack/react-query.g
 import { queryClient } from '@/services/query-client';
 
 import { buildMaterial, buildWorker, buildWorkshop } from '../fixtures/base-data';
-import { api, fillField, pressButton, pressText, renderScreen } from '../support/render';
+import { api, fillField, pressButton, pressText, renderScreen, startTestApp } from '../support/render';
 
 async function fillMaterialForm() {
   await fillField('Code', 'F-1001');
@@ -43,6 +43,7 @@ describe('material form', () => {
   });
 
   it("starts from the server's record when an older version is cached", async () => {
+    await startTestApp();
     const { queryKey } = getMaterialOptions({ path: { id: 'material-1' } });
     queryClient.setQueryData(queryKey, buildMaterial({ name: 'Old name', version: 1 }));
     api.respond('GET /materials/{id}', buildMaterial({ name: 'New name', version: 2 }));

@@ -10,7 +10,16 @@ import { queryClient } from '@/services/query-client';
 import { getQueuedRecords } from '@/services/sync/queue';
 
 import { buildWorkLog, getDate } from '../fixtures/collaboration';
-import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
+import {
+  api,
+  currentRoute,
+  fillField,
+  pressButton,
+  pressText,
+  renderScreen,
+  setOnline,
+  startTestApp,
+} from '../support/render';
 
 describe('work log', () => {
   it("prompts for today's entry when it is missing", async () => {
@@ -49,6 +58,7 @@ describe('work log', () => {
   });
 
   it("edits the server's entry when an older version is cached", async () => {
+    await startTestApp();
     const { queryKey } = getWorkLogOptions({ path: { id: 'log-1' } });
     queryClient.setQueryData(queryKey, buildWorkLog({ text: 'Old text', version: 1 }));
     api.respond('GET /work-logs/{id}', buildWorkLog({ text: 'New text', version: 2 }));

@@ -18,7 +18,7 @@ function IframePage({ html, label, backgroundColor }: DocumentPageProps) {
       <iframe
         title={label}
         srcDoc={html}
-        style={{ ...frame, position: 'absolute', transformOrigin: '0 0', border: 0 }}
+        style={{ ...frame, position: 'absolute', transformOrigin: '0 0', border: 0, colorScheme: 'light' }}
       />
     </View>
   );
