@@ -29,6 +29,19 @@ describe('material form', () => {
     expect(api.getRequests('POST /materials')[0]?.body).toMatchObject({ purchasePrice: '18.5', unit: 'm' });
   });
 
+  it.each([
+    [['Trim'], 'pcs'],
+    [['kg', 'Trim'], 'kg'],
+  ])('after choosing %j, saves the unit %s', async (labels, expectedUnit) => {
+    await renderScreen(NewMaterialScreen);
+    await fillMaterialForm();
+
+    for (const label of labels) await pressText(label);
+    await pressButton('Save');
+
+    expect(api.getRequests('POST /materials')[0]?.body).toMatchObject({ kind: 'trim', unit: expectedUnit });
+  });
+
   it('shows a field error of the server until the field changes', async () => {
     const fields = { code: { code: 'duplicate_value', message: '', params: { value: 'F-1001' } } };
     api.reject('POST /materials', 422, 'duplicate_value', { fields });

@@ -5,6 +5,8 @@ import PartyScreen from '@/app/(main)/parties/[id]';
 import EditPartyScreen from '@/app/(main)/parties/[id]/edit';
 import NewPartyScreen from '@/app/(main)/parties/new';
 import { buildPage } from '@/dev/fakes/api';
+import { getOfflineRecordsOptions } from '@/services/offline-records';
+import { queryClient } from '@/services/query-client';
 
 import { buildParty } from '../fixtures/base-data';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
@@ -34,6 +36,24 @@ describe('party list', () => {
     await fillField('Search', 'zzz');
 
     expect(await screen.findByRole('button', { name: 'Clear filters' })).toBeOnTheScreen();
+  });
+
+  it('offers to add a customer that a search did not find', async () => {
+    api.respond('GET /parties', buildPage([]));
+    await renderScreen(PartyListScreen);
+
+    await fillField('Search', 'Maison Arlet');
+    await screen.findByText('No results');
+
+    expect(screen.getByRole('button', { name: 'New customer' })).toBeOnTheScreen();
+  });
+
+  it('tells a buyer who can add the first supplier', async () => {
+    api.respond('GET /parties', buildPage([]));
+
+    await renderScreen(PartyListScreen, { params: { type: 'supplier' }, role: 'buyer' });
+
+    expect(await screen.findByText('An administrator can add them.')).toBeOnTheScreen();
   });
 
   it('loads on retry after a timeout', async () => {
@@ -78,6 +98,15 @@ describe('party detail', () => {
 
     await screen.findByText('Archived. It stays on existing documents.');
     expect(api.getRequests('PATCH /parties/{id}')[0]?.body).toEqual({ version: 3, archived: true });
+  });
+
+  it('shows the offline copy of a party that was never opened', async () => {
+    queryClient.setQueryData(getOfflineRecordsOptions('parties').queryKey, [buildParty({ phone: '+46 8 555 0100' })]);
+    api.isReachable = false;
+
+    await renderScreen(PartyScreen, { params: { id: 'party-1' } });
+
+    expect(await screen.findByText('+46 8 555 0100')).toBeOnTheScreen();
   });
 
   it('has no Edit button for a merchandiser', async () => {

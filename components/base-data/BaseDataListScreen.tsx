@@ -39,6 +39,7 @@ export function BaseDataListScreen<Item extends { id: string }>(props: BaseDataL
   const [archived, setArchived] = useState(false);
   const query = useRecords({ search: search.term, archived });
   const hasPendingRecords = usePendingRecords(PENDING_FILTERS[kind]).length > 0;
+  const isFiltered = search.term !== '' || archived;
   const addAction = onAdd && { label: t(`baseData.${kind}.add`), onPress: onAdd };
 
   function clearFilters(): void {
@@ -66,15 +67,15 @@ export function BaseDataListScreen<Item extends { id: string }>(props: BaseDataL
         renderItem={renderItem}
         header={hasPendingRecords && !archived && <PendingRecords {...PENDING_FILTERS[kind]} />}
         hasFloatingButton
-        onClearFilters={(search.term !== '' || archived) && clearFilters}
+        onClearFilters={isFiltered && clearFilters}
         empty={{
           icon: BASE_DATA_ICONS[kind],
           title: t(hasPendingRecords ? 'sync.noneSynced' : `baseData.${kind}.emptyTitle`),
-          message: t(`baseData.${kind}.emptyMessage`),
+          message: t(onAdd ? `baseData.${kind}.emptyMessage` : 'baseData.addedByAdministrator'),
           action: addAction,
         }}
       />
-      {addAction && query.data?.length !== 0 && <FloatingButton {...addAction} />}
+      {addAction && (isFiltered || query.data?.length !== 0) && <FloatingButton {...addAction} />}
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ import { ArchiveButton } from './ArchiveButton';
 import { PartyPickerField } from './PickerFields';
 
 const MATERIAL_KINDS = ['fabric', 'trim'] as const;
+const DEFAULT_UNITS: Record<MaterialRead['kind'], string> = { fabric: 'm', trim: 'pcs' };
 
 const schema = z.object({
   code: requiredText,
@@ -41,7 +42,7 @@ export function MaterialForm({ material }: { material?: MaterialRead }) {
       code: material?.code ?? '',
       name: material?.name ?? '',
       kind: material?.kind ?? 'fabric',
-      unit: material?.unit ?? 'm',
+      unit: material?.unit ?? DEFAULT_UNITS.fabric,
       safetyStock: formatDecimalInput(material?.safetyStock ?? 0),
       supplierId: material?.supplierId ?? '',
       purchasePrice: formatDecimalInput(material?.purchasePrice),
@@ -54,6 +55,12 @@ export function MaterialForm({ material }: { material?: MaterialRead }) {
     ),
   });
   const unit = formatUnit(form.values.unit);
+
+  function selectKind(kind: MaterialRead['kind']): void {
+    const hasDefaultUnit = !material && form.values.unit === DEFAULT_UNITS[form.values.kind];
+    form.setValues(hasDefaultUnit ? { kind, unit: DEFAULT_UNITS[kind] } : { kind });
+  }
+
   return (
     <FormScreen
       form={form}
@@ -66,10 +73,12 @@ export function MaterialForm({ material }: { material?: MaterialRead }) {
           label={t('baseData.code')}
           autoCapitalize="characters"
           autoCorrect={false}
+          autoFocus={!material}
         />
         <TextField {...form.getField('name')} label={t('baseData.name')} />
         <ChoiceField
           {...form.getField('kind')}
+          onChange={selectKind}
           label={t('baseData.kind')}
           options={MATERIAL_KINDS.map((value) => ({ value, label: t(`baseData.materialKinds.${value}`) }))}
         />

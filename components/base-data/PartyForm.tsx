@@ -52,7 +52,7 @@ export function PartyForm({ type, party }: { type: PartyType; party?: PartyRead 
   return (
     <FormScreen form={form} title={t(party ? `baseData.${type}.edit` : `baseData.${type}.add`)}>
       <Card>
-        <TextField {...form.getField('name')} label={t('baseData.name')} autoCapitalize="words" />
+        <TextField {...form.getField('name')} label={t('baseData.name')} autoCapitalize="words" autoFocus={!party} />
         <TextField {...form.getField('country')} label={t('baseData.country')} autoCapitalize="words" isOptional />
         <FieldRow>
           <CurrencyPickerField {...form.getField('currency')} flex label={t('common.currency')} />

@@ -55,7 +55,7 @@ export function TaskList({ segment, search, onAdd }: { segment: TaskSegment; sea
           )
         }
       />
-      {query.data?.length !== 0 && <FloatingButton {...addAction} />}
+      {(search.term !== '' || query.data?.length !== 0) && <FloatingButton {...addAction} />}
     </>
   );
 }

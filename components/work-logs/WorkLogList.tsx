@@ -75,7 +75,7 @@ export function WorkLogList({ isOwnOnly, search }: { isOwnOnly: boolean; search:
           action: addAction,
         }}
       />
-      {query.data?.length !== 0 && <FloatingButton {...addAction} />}
+      {(search.term !== '' || query.data?.length !== 0) && <FloatingButton {...addAction} />}
     </>
   );
 }

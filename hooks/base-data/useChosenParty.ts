@@ -1,9 +1,8 @@
-import { useRecordOrOfflineCopy } from '@/hooks/useOfflineRecords';
 import type { PartyRead } from '@/services/generated';
 
-import { useParty } from './useBaseData';
+import { usePartyOrOfflineCopy } from './usePartyOrOfflineCopy';
 
 /** The party that a form names, from the server, the sync queue or the offline copy. */
 export function useChosenParty(id: string): PartyRead | undefined {
-  return useRecordOrOfflineCopy('parties', id, useParty(id).data);
+  return usePartyOrOfflineCopy(id).data;
 }

@@ -85,6 +85,7 @@ export const baseData: Translation<typeof en.baseData> = {
   purchasePrice: '采购价',
   onHand: '库存 {{qty}}',
   position: '排序',
+  positionValue: '排序 {{position}}',
   positionHint: '数字小的尺码排在前面。',
   colourName: '单证上的名称',
   chineseName: '中文名称',
@@ -94,13 +95,14 @@ export const baseData: Translation<typeof en.baseData> = {
   ownWorkshop: '自有车间',
   outsideFactoryHint: '其产量无需选择工人，也不计工资。',
   pieceRate: '工价',
-  perPiece: '{{price}} / 件',
+  perPiece: '{{price}}\u00a0/\u00a0件',
   inUse: '使用中',
   archived: '已归档',
   archive: '归档',
   restore: '恢复',
   archivedMessage: '已归档，已有单据不受影响。',
   restoredMessage: '已恢复',
+  addedByAdministrator: '请联系管理员添加。',
   pickerEmpty: '请管理员在“基础资料”中添加。',
 };
 

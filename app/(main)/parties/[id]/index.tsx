@@ -13,14 +13,14 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
-import { useParty } from '@/hooks/base-data/useBaseData';
+import { usePartyOrOfflineCopy } from '@/hooks/base-data/usePartyOrOfflineCopy';
 import { useHasRole } from '@/hooks/useAccount';
 import { showSnackbar } from '@/services/feedback';
 import { type PartyRead, updateParty } from '@/services/generated';
 
 export default function PartyScreen() {
   const { t } = useTranslation();
-  const query = useParty(useLocalSearchParams<{ id: string }>().id);
+  const query = usePartyOrOfflineCopy(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={query.data ? t(`baseData.${query.data.type}.name`) : t('baseData.title')}>
       <QueryView query={query}>{(party) => <PartyDetail party={party} />}</QueryView>
