@@ -33,12 +33,14 @@ export function QueuedRecordForm({ record }: { record: QueuedRecord }) {
     goBack();
   });
   const { kind, title, details } = describeQueuedRecord(record);
+  // It scrolls with the fields to leave room for the keyboard, except in a locked form, whose content is dimmed.
+  const status = <RecordStatus record={record} />;
   return (
     <FormScreen
       form={form}
       title={kind}
       submitLabel={t(record.rejection ? 'sync.saveAndRetry' : 'common.save')}
-      header={<RecordStatus record={record} />}
+      header={form.isLocked && status}
       footerStart={
         <Button
           variant="danger"
@@ -47,6 +49,7 @@ export function QueuedRecordForm({ record }: { record: QueuedRecord }) {
         />
       }
     >
+      {!form.isLocked && status}
       {form.group.fields.length === 0 ? (
         <Card title={joinDetails(title, details)} />
       ) : (

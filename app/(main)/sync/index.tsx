@@ -30,6 +30,14 @@ export default function SyncScreen() {
         renderItem={(record) => (
           <QueuedRecordRow record={record} blockingRecord={findBlockingRecord(record, records)} />
         )}
+        footer={
+          hasSendableRecord &&
+          !isOnline && (
+            <Text variant="secondary" align="center">
+              {t('sync.offlineHint')}
+            </Text>
+          )
+        }
         empty={{
           icon: 'cloud-check-outline',
           tone: 'success',
@@ -37,24 +45,9 @@ export default function SyncScreen() {
           message: t('sync.emptyMessage'),
         }}
       />
-      {hasSendableRecord && (
-        <BottomBar
-          above={
-            !isOnline && (
-              <Text variant="secondary" align="center">
-                {t('sync.offlineHint')}
-              </Text>
-            )
-          }
-        >
-          <Button
-            flex
-            icon="sync"
-            label={t('sync.syncNow')}
-            disabled={!isOnline}
-            isLoading={isReplaying}
-            onPress={replaySyncQueue}
-          />
+      {hasSendableRecord && isOnline && (
+        <BottomBar>
+          <Button flex icon="sync" label={t('sync.syncNow')} isLoading={isReplaying} onPress={replaySyncQueue} />
         </BottomBar>
       )}
     </Screen>
