@@ -1,8 +1,6 @@
 """The in-memory form of a spreadsheet, and the limits on its size."""
 
-import re
-import unicodedata
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, time, timedelta
 from decimal import Decimal
@@ -17,9 +15,6 @@ MAX_DATA_ROWS = 20_000
 MAX_SHEET_ROWS = MAX_DATA_ROWS + 100
 MAX_COLUMNS = 256
 MAX_CELLS = 1_000_000
-# Excel stores 15 significant digits; the rest of a float is noise.
-SIGNIFICANT_DIGITS = 15
-ZERO_PADDED_FORMAT_PATTERN = re.compile("00+")
 
 # An empty cell is None. Text is stripped.
 CellValue = str | Decimal | date | time | timedelta | None
@@ -67,34 +62,13 @@ def validate_cell_count(cell_count: int) -> None:
         raise TooLargeError("import_too_many_cells", f"A sheet exceeds {MAX_CELLS} cells", {"limit": MAX_CELLS})
 
 
-def convert_text(text: str) -> str | None:
-    return unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ").strip() or None
-
-
-def convert_number(value: float, number_format: str) -> Decimal | str:
-    number = Decimal(f"{value:.{SIGNIFICANT_DIGITS}g}")
-    if not number.is_finite():
-        return "#NUM!"
-    # A format such as 00000 displays a code with its leading zeros.
-    if ZERO_PADDED_FORMAT_PATTERN.fullmatch(number_format) and number == int(number):
-        return f"{int(number):0{len(number_format)}d}"
-    return number
-
-
-def convert_rows(
-    raw_rows: Iterable[Sequence[RawCellT]], convert_cell: Callable[[RawCellT], CellValue]
-) -> Iterator[Row]:
-    for number, raw_cells in enumerate(raw_rows, start=1):
-        yield Row(number, [convert_cell(cell) for cell in raw_cells[:MAX_COLUMNS]])
-
-
-def collect_rows(all_rows: Iterable[Row]) -> list[Row]:
-    """Return the rows that have a value. Raise 413 as soon as they exceed a limit."""
+def collect_rows(raw_rows: Iterable[Sequence[RawCellT]], convert_cell: Callable[[RawCellT], CellValue]) -> list[Row]:
     rows = []
     value_count = 0
-    for row in all_rows:
-        if row_value_count := sum(cell is not None for cell in row.cells):
-            rows.append(row)
+    for number, raw_cells in enumerate(raw_rows, start=1):
+        cells = [convert_cell(cell) for cell in raw_cells[:MAX_COLUMNS]]
+        if row_value_count := sum(cell is not None for cell in cells):
+            rows.append(Row(number, cells))
             value_count += row_value_count
             validate_row_count(len(rows), MAX_SHEET_ROWS)
             validate_cell_count(value_count)

@@ -37,7 +37,7 @@ def validate_workbook_size(archive: ZipFile) -> None:
 
 
 def find_merged_ranges(archive: ZipFile, sheet_path: str) -> Iterator[MergedRange]:
-    """Yield the merged ranges of a sheet, which follow its rows."""
+    """Yield the merged ranges of a sheet, which openpyxl's streaming mode does not report."""
     for xml in _split_at_rows(archive, sheet_path):
         for reference in MERGED_RANGE_PATTERN.findall(xml):
             first_column, first_row, last_column, last_row = range_boundaries(reference.decode())

@@ -94,7 +94,8 @@ def test_row_or_cell_without_a_reference_follows_the_previous_one():
 
 
 def test_cell_beyond_the_column_limit_is_ignored():
-    assert read_row_xml('<row><c><v>1</v></c><c r="XFD1"><v>2</v></c></row>') == {1: [1]}
+    [cells] = read_row_xml('<row><c><v>1</v></c><c r="XFD1"><v>2</v></c></row>').values()
+    assert [cell for cell in cells if cell is not None] == [1]
 
 
 def test_chart_sheet_is_ignored():
