@@ -27,9 +27,21 @@ interface ButtonProps {
   compact?: boolean;
   /** Takes the free width of a row. */
   flex?: boolean;
+  /** Like `flex`, but never narrower than its label, for a row that wraps. */
+  grow?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isLoading, disabled, compact, flex }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading,
+  disabled,
+  compact,
+  flex,
+  grow,
+}: ButtonProps) {
   const colors = useColors();
   const palette = disabled ? DISABLED : VARIANTS[variant];
   return (
@@ -44,6 +56,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading, d
         (compact || variant === 'text') && styles.compact,
         variant === 'text' && styles.text,
         flex && styles.flex,
+        grow && styles.grow,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[palette.label]} />}
@@ -114,6 +127,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: MIN_TOUCH_SIZE },
   text: { paddingHorizontal: spacing.xs },
   flex: { flex: 1, paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   floating: {

@@ -1,5 +1,5 @@
 import type { BigSource } from 'big.js';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
 import { formatAmount } from '@/lib/numbers';
 import type { ColorName } from '@/lib/tokens';
@@ -15,22 +15,27 @@ export interface Metric {
 
 /** Labelled figures spread across a card; they wrap when they do not fit. */
 export function MetricRow({ metrics, labelColor }: { metrics: Metric[]; labelColor?: ColorName }) {
+  const [hasWrapped, setHasWrapped] = useState(false);
   return (
-    <Row align="flex-start" wrap>
-      {metrics.map(({ label, value, color }, index) => (
-        <Column
-          key={label}
-          gap="none"
-          style={index > 0 && index === metrics.length - 1 ? styles.lastMetric : styles.metric}
-        >
-          <Text variant="caption" color={labelColor}>
-            {label}
-          </Text>
-          <Text variant="title" color={color} tabular>
-            {value}
-          </Text>
-        </Column>
-      ))}
+    <Row align="flex-start" justify="space-between" wrap>
+      {metrics.map(({ label, value, color }, index) => {
+        const isLast = index > 0 && index === metrics.length - 1;
+        return (
+          <Column
+            key={label}
+            gap="none"
+            align={isLast && !hasWrapped ? 'flex-end' : 'flex-start'}
+            onLayout={isLast ? (event) => setHasWrapped(event.nativeEvent.layout.y > 0) : undefined}
+          >
+            <Text variant="caption" color={labelColor}>
+              {label}
+            </Text>
+            <Text variant="title" color={color} tabular>
+              {value}
+            </Text>
+          </Column>
+        );
+      })}
     </Row>
   );
 }
@@ -50,9 +55,3 @@ export function HeadlineAmount({ value, currency, color }: { value: BigSource; c
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  metric: { flexGrow: 1 },
-  // The margin keeps it at the right edge when it wraps.
-  lastMetric: { marginLeft: 'auto', alignItems: 'flex-end' },
-});

@@ -88,17 +88,17 @@ function StepButtons({ milestone }: { milestone: MilestoneRead }) {
   const { allowedActions } = milestone;
   if (!allowedActions.includes('reschedule')) return null;
   return (
-    <Row>
+    <Row wrap>
       {allowedActions.includes('complete') && (
         <Button
           compact
-          flex
+          grow
           label={t('followUp.markDone')}
           isLoading={complete.isPending}
           onPress={() => complete.run({})}
         />
       )}
-      <Button compact flex variant="outline" label={t('followUp.reschedule')} onPress={rescheduleSheet.open} />
+      <Button compact grow variant="outline" label={t('followUp.reschedule')} onPress={rescheduleSheet.open} />
       {rescheduleSheet.isOpen && <RescheduleSheet milestone={milestone} close={rescheduleSheet.close} />}
     </Row>
   );

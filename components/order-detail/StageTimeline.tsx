@@ -1,21 +1,17 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { ScrollableRow } from '@/components/common/ScrollableRow';
-import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useColors } from '@/hooks/useColors';
 import { buildStageTimeline, type TimelineStep } from '@/lib/stage-timeline';
 import { spacing } from '@/lib/tokens';
 import { joinDetails } from '@/lib/units';
 import type { OrderRead } from '@/services/generated';
-
-// The largest scale at which five labels fit a 320-point screen without scrolling.
-const MAX_FONT_SCALE = 1.1;
 
 const MARKER_STYLES = {
   done: { fill: 'success', border: 'success', icon: 'check' },
@@ -41,12 +37,20 @@ function Marker({ state }: Pick<TimelineStep, 'state'>) {
   );
 }
 
+/** The stages in a row, or in a column when large text makes the row wrap. */
 export function StageTimeline({ order }: { order: OrderRead }) {
   const { t } = useTranslation();
+  const [isVertical, setIsVertical] = useState(false);
+  const layout = isVertical ? verticalStyles : horizontalStyles;
   const steps = buildStageTimeline(order);
+
+  function detectWrapping(event: LayoutChangeEvent): void {
+    if (event.nativeEvent.layout.y > 0) setIsVertical(true);
+  }
+
   return (
-    <Card style={styles.card}>
-      <ScrollableRow activeIndex={steps.findLastIndex((step) => step.state !== 'upcoming')}>
+    <Card style={layout.card}>
+      <View style={layout.steps}>
         {steps.map((step, index) => {
           const { stage, state, date } = step;
           const label = t(`orderDetail.timeline.${stage}`);
@@ -57,42 +61,53 @@ export function StageTimeline({ order }: { order: OrderRead }) {
               key={stage}
               accessible
               aria-label={joinDetails(label, t(`orderDetail.stepStates.${state}`), dateText)}
-              style={styles.step}
+              onLayout={detectWrapping}
+              style={layout.step}
             >
-              <Row gap="none" style={styles.track}>
+              <View style={layout.track}>
                 <Connector step={index > 0 ? step : undefined} />
                 <Marker state={state} />
                 <Connector step={steps[index + 1]} />
-              </Row>
+              </View>
               <Text
                 variant="caption"
                 color={state === 'upcoming' ? 'secondary' : 'text'}
                 weight={state === 'current' ? 'semibold' : 'regular'}
-                align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.label}
+                style={layout.label}
               >
                 {label}
               </Text>
               {dateText ? (
-                <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.date}>
+                <Text variant="caption" style={styles.date}>
                   {dateText}
                 </Text>
               ) : null}
             </View>
           );
         })}
-      </ScrollableRow>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xs, paddingVertical: 14 },
-  step: { flexGrow: 1, minWidth: 44 },
-  label: { paddingHorizontal: 2 },
-  track: { marginBottom: spacing.xs },
-  connector: { flex: 1, height: 2 },
+  connector: { flexGrow: 1, width: 2, height: 2 },
   marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
   date: { paddingHorizontal: 2, fontSize: 11 },
+});
+
+const horizontalStyles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap' },
+  step: { flexGrow: 1, alignItems: 'center' },
+  track: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  label: { paddingHorizontal: 2 },
+});
+
+const verticalStyles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  steps: { flexDirection: 'column' },
+  step: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  track: { alignSelf: 'stretch', alignItems: 'center' },
+  label: { flex: 1 },
 });

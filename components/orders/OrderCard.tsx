@@ -49,7 +49,7 @@ export function OrderCard({ order, showsRiskCauses = false }: OrderCardProps) {
       )}
       {nextAction ? (
         <Row>
-          <Text variant="secondary" numberOfLines={2} flex>
+          <Text variant="secondary" flex>
             {nextAction}
           </Text>
           {status && <StatusTag {...status} />}

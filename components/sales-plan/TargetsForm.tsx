@@ -57,7 +57,7 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
     >
       <Card title={plan.scopeName ?? company.name}>
         <Row style={styles.heading}>
-          <Text variant="caption" flex>
+          <Text variant="caption" style={styles.amount}>
             {t('salesPlan.amount', { currency: company.baseCurrency })}
           </Text>
           <Text variant="caption" flex>
@@ -70,12 +70,13 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
               <Text weight="medium" style={styles.month}>
                 {formatPeriod(period, 'shortMonth')}
               </Text>
-              <DecimalField
-                {...form.getNestedField(`months.${index}.amount`)}
-                flex
-                isLabelHidden
-                label={t('salesPlan.amountOf', { month: formatPeriod(period, 'month') })}
-              />
+              <Column style={styles.amount}>
+                <DecimalField
+                  {...form.getNestedField(`months.${index}.amount`)}
+                  isLabelHidden
+                  label={t('salesPlan.amountOf', { month: formatPeriod(period, 'month') })}
+                />
+              </Column>
               <IntegerField
                 {...form.getNestedField(`months.${index}.qty`)}
                 flex
@@ -94,4 +95,8 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginLeft: 52 }, month: { width: 44, marginTop: 14 } });
+const styles = StyleSheet.create({
+  heading: { marginLeft: 52 },
+  month: { width: 44, marginTop: 14 },
+  amount: { flex: 1.3 },
+});

@@ -133,7 +133,7 @@ export const followUp = {
   periods: { overdue: 'Overdue', today: 'Today', week: 'This week' },
   mine: 'Mine',
   everyone: 'Everyone’s',
-  worklistSearch: 'Order, customer or customer PO',
+  worklistSearch: 'Order, PO or customer',
   worklistEmpty: {
     all: 'Nothing due this week',
     overdue: 'Nothing overdue',

@@ -179,7 +179,7 @@ export const risks: Translation<typeof en.risks> = {
 };
 
 export const globalSearch: Translation<typeof en.globalSearch> = {
-  placeholder: '订单、采购单、款号、客户、物料',
+  placeholder: '单号、款号、客户、物料',
   idleTitle: '查找任意记录',
   idleMessage: '输入订单号、PO 号、款号、客户、供应商或物料。',
   orders: '订单',
