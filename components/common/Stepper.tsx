@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
 import { Icon } from './Icon';
@@ -19,6 +20,7 @@ interface StepperProps {
 /** The numbered steps of a long form. */
 export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   return (
     <ScrollableRow activeIndex={currentIndex} style={styles.stepper} contentContainerStyle={styles.steps}>
       {labels.map((label, index) => {
@@ -50,7 +52,7 @@ export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
                 )}
               </View>
               <Text
-                variant="secondary"
+                variant={isNarrow ? 'caption' : 'secondary'}
                 weight={isCurrent ? 'semibold' : 'regular'}
                 color={isDone || isCurrent ? 'text' : 'secondary'}
               >
@@ -65,8 +67,8 @@ export function Stepper({ labels, currentIndex, onSelect }: StepperProps) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginVertical: -spacing.sm },
-  steps: { alignItems: 'center', gap: spacing.xs },
+  stepper: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  steps: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
   marker: { width: 22, height: 22, borderRadius: 11, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
   line: { flexGrow: 1, minWidth: spacing.xs, height: 1 },
