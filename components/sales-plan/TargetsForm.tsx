@@ -82,7 +82,6 @@ export function TargetsForm({ plan, scope }: { plan: SalesPlanRead; scope: PlanS
                 flex
                 isLabelHidden
                 label={t('salesPlan.piecesOf', { month: formatPeriod(period, 'month') })}
-                placeholder={t('common.optional')}
               />
             </Row>
             {index === 0 && (

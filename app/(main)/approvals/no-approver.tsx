@@ -6,7 +6,7 @@ import { IconTile } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
-import { EmptyListView } from '@/components/common/StateViews';
+import { EmptyListView, RoleGate } from '@/components/common/StateViews';
 import { useAccount } from '@/hooks/useAccount';
 import { formatMoney } from '@/lib/numbers';
 
@@ -15,28 +15,30 @@ export default function NoApproverScreen() {
   const { t } = useTranslation();
   const { baseCurrency, approvalThreshold } = useAccount().company;
   return (
-    <Screen title={t('approvals.noApprover.screenTitle')}>
-      <ScrollContent>
-        <EmptyListView
-          icon="account-question-outline"
-          title={t('approvals.noApprover.title')}
-          message={t('approvals.noApprover.message', { threshold: formatMoney(approvalThreshold, baseCurrency) })}
-        />
-        <ListCard>
-          <ListRow
-            leading={<IconTile name="account-plus-outline" />}
-            title={t('approvals.noApprover.invite')}
-            subtitle={t('approvals.noApprover.inviteHint')}
-            onPress={() => router.replace('/staff')}
+    <RoleGate roles={['admin']} title={t('approvals.noApprover.screenTitle')}>
+      <Screen title={t('approvals.noApprover.screenTitle')}>
+        <ScrollContent>
+          <EmptyListView
+            icon="account-question-outline"
+            title={t('approvals.noApprover.title')}
+            message={t('approvals.noApprover.message', { threshold: formatMoney(approvalThreshold, baseCurrency) })}
           />
-          <ListRow
-            leading={<IconTile name="tune-variant" />}
-            title={t('approvals.noApprover.changeThreshold')}
-            subtitle={t('approvals.noApprover.changeThresholdHint')}
-            onPress={() => router.replace('/company')}
-          />
-        </ListCard>
-      </ScrollContent>
-    </Screen>
+          <ListCard>
+            <ListRow
+              leading={<IconTile name="account-plus-outline" />}
+              title={t('approvals.noApprover.invite')}
+              subtitle={t('approvals.noApprover.inviteHint')}
+              onPress={() => router.replace('/staff')}
+            />
+            <ListRow
+              leading={<IconTile name="tune-variant" />}
+              title={t('approvals.noApprover.changeThreshold')}
+              subtitle={t('approvals.noApprover.changeThresholdHint')}
+              onPress={() => router.replace('/company')}
+            />
+          </ListCard>
+        </ScrollContent>
+      </Screen>
+    </RoleGate>
   );
 }

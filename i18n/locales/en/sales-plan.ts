@@ -26,7 +26,7 @@ export const salesPlan = {
   editTargets: 'Set targets',
   targetsTitle: 'Targets for {{year}}',
   amount: 'Amount ({{currency}})',
-  pieces: 'Pieces',
+  pieces: 'Pieces (optional)',
   amountOf: '{{month}} amount',
   piecesOf: '{{month}} pieces',
   copyDown: 'Copy January to all months',

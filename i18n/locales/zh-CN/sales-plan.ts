@@ -29,7 +29,7 @@ export const salesPlan: Translation<typeof en.salesPlan> = {
   editTargets: '设定目标',
   targetsTitle: '{{year}} 年目标',
   amount: '金额（{{currency}}）',
-  pieces: '件数',
+  pieces: '件数（选填）',
   amountOf: '{{month}}金额',
   piecesOf: '{{month}}件数',
   copyDown: '将 1 月复制到全年',
