@@ -40,6 +40,14 @@ describe('spreadsheets', () => {
     expect(api.getRequests('POST /imports/materials')).toEqual([]);
   });
 
+  it('reports a file that the picker cannot open', async () => {
+    jest.spyOn(device.filePicker, 'pickFile').mockRejectedValue(new Error('Failed to copy the file'));
+
+    await chooseFile('materials');
+
+    expect(await screen.findByText(/The file could not be opened/)).toBeOnTheScreen();
+  });
+
   it('names the row and column of each error', async () => {
     api.reject('POST /imports/materials/preview', 422, 'import_invalid', {
       params: { issueCount: 1, issues: [issue] },

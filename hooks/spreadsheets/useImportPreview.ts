@@ -4,6 +4,8 @@ import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { LocalFile } from '@/services/device/file-store';
 import type { ImportKind } from '@/services/generated';
 import { uploadFile } from '@/services/upload';
+import { useTranslation } from 'react-i18next';
+import { showSnackbar } from '@/services/feedback';
 
 export type ImportSubject = ImportKind | 'orders';
 
@@ -17,6 +19,7 @@ export interface ImportPreviewState<Preview> {
 
 /** Lets the user pick a file, and has the server read it without saving anything. */
 export function useImportPreview<Preview>(subject: ImportSubject): ImportPreviewState<Preview> {
+  const { t } = useTranslation();
   const { filePicker, fileStore } = useDeviceServices();
   const read = useMutation({
     mutationFn: (file: LocalFile) => uploadFile<Preview>(fileStore, `/imports/${subject}/preview`, file),
@@ -27,8 +30,13 @@ export function useImportPreview<Preview>(subject: ImportSubject): ImportPreview
     error: read.error,
     isReading: read.isPending,
     chooseFile: async () => {
-      const file = await filePicker.pickFile();
-      if (file) read.mutate(file);
+      try {
+        const file = await filePicker.pickFile();
+        if (file) read.mutate(file);
+      } catch {
+        // The picker rejects when it cannot copy the file, such as one that is only in cloud storage.
+        showSnackbar(t('spreadsheets.cannotOpenFile'));
+      }
     },
   };
 }

@@ -31,6 +31,7 @@ export const spreadsheets = {
   issuesMessage: 'Nothing was saved. Correct the file and choose it again.',
   moreIssues: '{{count}} more are not shown.',
   cell: 'Row {{row}}, column {{column}}',
+  cannotOpenFile: 'The file could not be opened. Save it to this phone and choose it again.',
   unreadable: 'This file could not be imported',
   status: 'Status',
   newRows: 'New',

@@ -31,6 +31,7 @@ export const spreadsheets: Translation<typeof en.spreadsheets> = {
   issuesMessage: '未保存任何内容。请修改文件后重新选择。',
   moreIssues: '另有 {{count}} 处未显示。',
   cell: '第 {{row}} 行 {{column}} 列',
+  cannotOpenFile: '无法打开该文件，请先保存到本机再选择。',
   unreadable: '无法导入此文件',
   status: '状态',
   newRows: '新增',
