@@ -15,6 +15,7 @@ import { buildParty } from '../fixtures/base-data';
 import { buildDeposit, buildEntry, buildFinanceSummary } from '../fixtures/finance';
 import { api, currentRoute, fillField, pressButton, pressText, renderScreen, setOnline } from '../support/render';
 import { waitForRequestBody } from '../support/requests';
+import { buildOrder } from '../fixtures/orders';
 
 const OPEN_ENTRIES = [buildEntry(), buildEntry({ id: 'entry-2', entryNo: 'AR-0002' })];
 
@@ -174,6 +175,15 @@ describe('payment form', () => {
     await pressButton('Open CNY 2,000.00');
 
     expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('2000');
+  });
+
+  it('says that a payment on an order with no open entry is its deposit', async () => {
+    api.respond('GET /orders/{id}', buildOrder());
+    api.respond('GET /ledger-entries', buildPage([]));
+
+    await renderScreen(NewPaymentScreen, { params: { orderId: 'order-1' } });
+
+    expect(await screen.findByText(/held as its deposit/)).toBeOnTheScreen();
   });
 
   it('sends the allocation that the user typed', async () => {

@@ -12,6 +12,7 @@ import { CONTRACT_WARNING_DAYS, listContractLines } from '@/lib/customs';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
 import type { CustomsContractRead } from '@/services/generated';
+import { TitleRow } from '@/components/common/TitleRow';
 
 export function ContractCard({ contract, onPress }: { contract: CustomsContractRead; onPress?: () => void }) {
   const { t } = useTranslation();
@@ -26,12 +27,12 @@ export function ContractCard({ contract, onPress }: { contract: CustomsContractR
       <Row gap="md" align="flex-start">
         {!isNarrow && <IconTile name="stamper" size={44} />}
         <Column gap="none" flex>
-          <Row>
-            <Text variant="title" numberOfLines={2} flex>
-              {contract.contractNo}
-            </Text>
-            <StatusTag tone={writtenOffDate ? 'success' : 'info'} label={t(`customs.status.${contract.status}`)} />
-          </Row>
+          <TitleRow
+            title={contract.contractNo}
+            tag={
+              <StatusTag tone={writtenOffDate ? 'success' : 'info'} label={t(`customs.status.${contract.status}`)} />
+            }
+          />
           <Text variant="secondary" numberOfLines={2}>
             {joinDetails(styleNos, t('customs.filedOn', { date: formatDate(contract.filingDate) }))}
           </Text>

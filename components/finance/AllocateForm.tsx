@@ -81,13 +81,7 @@ function AllocationFields({ payment, entries }: { payment: LedgerEntryRead; entr
           currency={payment.currency}
         />
       </Card>
-      <AllocationCard
-        form={form}
-        entries={entries}
-        total={total}
-        currency={payment.currency}
-        remainderLabel={t('ledger.unallocated')}
-      />
+      <AllocationCard form={form} entries={entries} total={total} currency={payment.currency} />
     </FormScreen>
   );
 }

@@ -25,11 +25,11 @@ interface AllocationCardProps {
   entries: LedgerEntryRow[];
   total: Big;
   currency: string;
-  /** What the unallocated part is called. */
-  remainderLabel: string;
+  /** Whether the unallocated part is held as the deposit of a document. */
+  isDeposit?: boolean;
 }
 
-export function AllocationCard({ form, entries, total, currency, remainderLabel }: AllocationCardProps) {
+export function AllocationCard({ form, entries, total, currency, isDeposit }: AllocationCardProps) {
   const { t } = useTranslation();
   const field = form.getNestedField<AllocationLine[] | null>('lines');
   const lines = field.value
@@ -45,7 +45,9 @@ export function AllocationCard({ form, entries, total, currency, remainderLabel 
   if (entries.length === 0) {
     return (
       <Card title={t('payments.allocation')}>
-        <Text variant="secondary">{t('payments.nothingOpen', { currency })}</Text>
+        <Text variant="secondary">
+          {isDeposit ? t('payments.heldAsDeposit') : t('payments.nothingOpen', { currency })}
+        </Text>
       </Card>
     );
   }
@@ -73,7 +75,11 @@ export function AllocationCard({ form, entries, total, currency, remainderLabel 
       <MetricRow
         metrics={[
           { label: t('ledger.allocatedAmount'), value: formatAmount(allocatedAmount, currency) },
-          { label: remainderLabel, value: formatAmount(remainder, currency), color: getLossColor(remainder) },
+          {
+            label: t(isDeposit ? 'payments.deposit' : 'ledger.unallocated'),
+            value: formatAmount(remainder, currency),
+            color: getLossColor(remainder),
+          },
         ]}
       />
       <GroupError message={field.error} />
@@ -87,9 +93,9 @@ function AllocationLineField({ entry, value, onChange, error }: FieldProps<strin
   const isOverdue = entry.overdueDays > 0;
   return (
     <Column gap="xs">
+      <Text weight="semibold">{joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo)}</Text>{' '}
       <Row>
         <Column gap="none" flex>
-          <Text weight="semibold">{joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo)}</Text>
           <Text variant="caption">
             {t('payments.openAmount', { amount: formatAmount(entry.openAmount, entry.currency) })}
           </Text>

@@ -22,6 +22,7 @@ import { EntryRow } from './EntryRow';
 import { OpenTotalCard } from './OpenTotalCard';
 import { PartyBalanceList } from './PartyBalanceList';
 import { UnallocatedPayments } from './UnallocatedPayments';
+import { SectionLabel } from '@/components/common/Card';
 
 const STATUS_FILTERS = ['open', 'overdue', 'settled', undefined] as const;
 
@@ -133,6 +134,7 @@ interface EntryListProps {
 }
 
 function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
+  const { t } = useTranslation();
   const entries = useLedgerEntryList({ ...query, kind });
   const partyId = query?.partyId;
   const payments = useOpenEntries({ kind: SETTLING_KINDS[kind], partyId }, partyId !== undefined).data ?? [];
@@ -149,7 +151,12 @@ function EntryList({ kind, query, addButton, ...listProps }: EntryListProps) {
         header={
           hasTotal
             ? totals && <OpenTotalCard kind={kind} totals={totals} />
-            : payments.length > 0 && <UnallocatedPayments payments={payments} />
+            : payments.length > 0 && (
+                <>
+                  <UnallocatedPayments payments={payments} />
+                  <SectionLabel label={t(`ledger.${kind}.title`)} />
+                </>
+              )
         }
         renderItem={(entry) => <EntryRow entry={entry} />}
       />

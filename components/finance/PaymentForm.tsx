@@ -120,7 +120,7 @@ export function PaymentForm({ kind, category, currency, document }: PaymentFormP
               kind={kind}
               partyId={values.partyId}
               label={t(kind === 'cash_in' ? 'finance.order' : 'finance.purchaseOrder')}
-              hint={t(`payments.${kind}.documentHint`)}
+              hint={values.documentId ? undefined : t(`payments.${kind}.documentHint`)}
               isOptional
               onChange={(documentId) => form.setValues({ documentId, lines: null })}
               onSelect={(item) =>
@@ -181,7 +181,7 @@ function PaymentAllocation({ form, query }: { form: Form<PaymentValues>; query: 
       entries={query.data}
       total={sumTypedAmounts([amount, bankCharge])}
       currency={currency}
-      remainderLabel={t(documentId ? 'payments.deposit' : 'ledger.unallocated')}
+      isDeposit={documentId !== ''}
     />
   );
 }

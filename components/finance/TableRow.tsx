@@ -38,9 +38,16 @@ export function TableRow({ cells: [label, figure, amount], variant, onPress }: T
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { flex: 7 },
-  figure: { flex: 4 },
-  amount: { flex: 7 },
-  chevron: { width: 16, marginRight: -spacing.sm },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  label: { flex: 1 },
+  // A long figure widens its cell and wraps the label, so that a number never breaks.
+  figure: { minWidth: '18%' },
+  amount: { minWidth: '36%' },
+  chevron: { width: 16, marginLeft: -spacing.xs, marginRight: -spacing.sm },
 });

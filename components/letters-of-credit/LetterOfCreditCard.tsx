@@ -17,6 +17,7 @@ import { joinDetails } from '@/lib/units';
 import type { LetterOfCreditRead } from '@/services/generated';
 
 import { CreditStatusTag } from './CreditStatusTag';
+import { TitleRow } from '@/components/common/TitleRow';
 
 /** `Latest shipment 15 Mar`, or the date of the last step once no deadline remains. */
 function formatNextDate(credit: LetterOfCreditRead): string {
@@ -39,12 +40,7 @@ export function LetterOfCreditCard({ credit }: { credit: LetterOfCreditRead }) {
       <Row gap="md" align="flex-start">
         {!isNarrow && <IconTile name="bank-outline" size={44} />}
         <Column gap="none" flex>
-          <Row>
-            <Text variant="title" numberOfLines={2} flex>
-              {credit.customerName}
-            </Text>
-            <CreditStatusTag status={credit.status} />
-          </Row>
+          <TitleRow title={credit.customerName} tag={<CreditStatusTag status={credit.status} />} />
           <Text variant="secondary" numberOfLines={1}>
             {joinDetails(credit.lcNo, credit.orderNo)}
           </Text>

@@ -13,6 +13,7 @@ import { joinDetails } from '@/lib/units';
 import type { PurchaseOrderSummary } from '@/services/generated';
 
 import { OverdueTag, PurchaseOrderStatusTag } from './PurchaseOrderTags';
+import { TitleRow } from '@/components/common/TitleRow';
 
 export function PurchaseOrderCard({ purchaseOrder }: { purchaseOrder: PurchaseOrderSummary }) {
   const { t } = useTranslation();
@@ -21,12 +22,7 @@ export function PurchaseOrderCard({ purchaseOrder }: { purchaseOrder: PurchaseOr
   return (
     <Card onPress={() => router.push(`/purchase-orders/${id}`)} style={{ gap: spacing.sm }}>
       <Column gap="none">
-        <Row align="flex-start">
-          <Text variant="title" numberOfLines={2} flex>
-            {supplierName}
-          </Text>
-          <PurchaseOrderStatusTag purchaseOrder={purchaseOrder} />
-        </Row>
+        <TitleRow title={supplierName} tag={<PurchaseOrderStatusTag purchaseOrder={purchaseOrder} />} />
         <Text variant="secondary" numberOfLines={1}>
           {joinDetails(poNo, orders.map((order) => order.orderNo).join(separator))}
         </Text>

@@ -38,6 +38,7 @@ function FinanceOverview() {
   const { t } = useTranslation();
   const query = useFinanceSummary();
   const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   const shortcuts = [
     buildShortcut(t('ledger.receivable.title'), 'tray-arrow-down', 'receivables'),
     buildShortcut(t('ledger.payable.title'), 'tray-arrow-up', 'payables'),
@@ -56,16 +57,16 @@ function FinanceOverview() {
         {(summary) => <FinanceSummaryCard summary={summary} />}
       </QueryView>
       <Card>
-        <ShortcutGrid
-          shortcuts={shortcuts}
-          columnCount={width / fontScale >= MIN_SINGLE_ROW_WIDTH ? shortcuts.length : 3}
-        />
+        <ShortcutGrid shortcuts={shortcuts} columnCount={isWide ? shortcuts.length : 3} />
       </Card>
       {query.data && (
         <Card
           title={t('reports.ageing')}
           accessory={
-            <CardLink label={t('finance.daysOverdue')} onPress={() => router.push('/finance/reports/ageing')} />
+            <CardLink
+              label={t(isWide ? 'finance.daysOverdue' : 'costs.details')}
+              onPress={() => router.push('/finance/reports/ageing')}
+            />
           }
         >
           {Big(query.data.receivableAmount).gt(0) ? (

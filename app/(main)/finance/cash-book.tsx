@@ -21,6 +21,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useSearch } from '@/hooks/useSearch';
 import { formatAmount } from '@/lib/numbers';
 import type { CashBalance, CashCategory } from '@/services/generated';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 export default function CashBookScreen() {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export default function CashBookScreen() {
 function CashBook() {
   const { t } = useTranslation();
   const { baseCurrency } = useAccount().company;
+  const isNarrow = useIsNarrowScreen();
   const search = useSearch();
   const [currency, setCurrency] = useState(baseCurrency);
   const [category, setCategory] = useState<CashCategory | null>(null);
@@ -95,13 +97,13 @@ function CashBook() {
         <Button
           flex
           variant="outline"
-          icon="cash-minus"
+          icon={isNarrow ? undefined : 'cash-minus'}
           label={t('ledger.kinds.cash_out')}
           onPress={() => openPaymentForm('kind=cash_out')}
         />
         <Button
           flex
-          icon="cash-plus"
+          icon={isNarrow ? undefined : 'cash-plus'}
           label={t('ledger.kinds.cash_in')}
           onPress={() => openPaymentForm('kind=cash_in')}
         />

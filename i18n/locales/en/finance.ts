@@ -153,6 +153,7 @@ export const payments = {
   allocateTo: 'Allocate to {{number}}',
   openAmount: 'Open {{amount}}',
   nothingOpen: 'Nothing is open in {{currency}}, so the whole amount stays unallocated.',
+  heldAsDeposit: 'Nothing is due on it yet, so the whole amount is held as its deposit.',
   entriesUnavailable: 'The open entries could not be loaded. The payment will go to the oldest ones.',
   aboveOpen: 'Enter at most {{amount}}.',
   aboveTotal: 'The allocations are {{amount}} more than the payment.',

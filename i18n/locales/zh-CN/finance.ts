@@ -153,6 +153,7 @@ export const payments: Translation<typeof en.payments> = {
   allocateTo: '核销 {{number}}',
   openAmount: '未结 {{amount}}',
   nothingOpen: '没有 {{currency}} 未结账款，全部金额暂不核销。',
+  heldAsDeposit: '该单据暂无未结账款，全部金额记为定金。',
   entriesUnavailable: '未能加载未结账款，款项将从最早到期的开始核销。',
   aboveOpen: '不能超过 {{amount}}。',
   aboveTotal: '核销合计比款项多 {{amount}}。',
