@@ -51,6 +51,14 @@ describe('document list', () => {
   });
 });
 
+describe('invoice', () => {
+  it('shows a unit price that all lines share once', async () => {
+    await renderDocument(buildInvoice());
+
+    expect(await screen.findByText('USD 8.50')).toBeOnTheScreen();
+  });
+});
+
 describe('sending a document', () => {
   it('disables Share and names the cell when packed qty differs from invoice qty', async () => {
     const cells = [{ colour: 'Navy', size: 'M', invoicedQty: 1014, packedQty: 1000 }];

@@ -97,9 +97,6 @@ function OrderImportForm({
         </>
       )}
       <IgnoredColumnsNotice columns={ignoredColumns} />
-      {orders.map((order, index) => (
-        <ImportedOrderCard key={index} order={order} />
-      ))}
       <Card title={t('spreadsheets.terms')}>
         <PartyPickerField
           {...form.getField('customerId')}
@@ -118,6 +115,9 @@ function OrderImportForm({
           />
         )}
       </Card>
+      {orders.map((order, index) => (
+        <ImportedOrderCard key={index} order={order} />
+      ))}
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import type { InvoiceRead } from '@/services/generated';
 import { OrderLinkRow } from './OrderLinkRow';
 import { TradeDocNotice } from './TradeDocNotice';
 import { TradeDocLinkRow } from './TradeDocRow';
+import { formatPrice } from '@/lib/numbers';
 
 const DETAIL_SECTIONS = [
   {
@@ -27,6 +28,7 @@ const DETAIL_SECTIONS = [
 
 export function InvoiceDetail({ invoice }: { invoice: InvoiceRead }) {
   const { t } = useTranslation();
+  const unitPrices = [...new Set(invoice.lines.map((line) => formatPrice(line.unitPrice, invoice.currency)))];
   return (
     <ScrollContent>
       <TradeDocNotice document={invoice} />
@@ -53,6 +55,7 @@ export function InvoiceDetail({ invoice }: { invoice: InvoiceRead }) {
       </ListCard>
       <Card title={t('tradeDocs.coloursAndSizes')}>
         <SizeMatrixTable colours={invoice.colours} sizes={invoice.sizes} lines={invoice.lines} />
+        <DetailRow label={t('tradeDocs.unitPrice')} value={unitPrices.join('\n')} />
       </Card>
       {DETAIL_SECTIONS.filter(({ fields }) => fields.some((field) => invoice[field])).map(({ title, fields }) => (
         <Card key={title} title={t(`tradeDocs.${title}`)}>

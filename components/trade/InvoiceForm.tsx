@@ -129,16 +129,10 @@ export function InvoiceForm({ title, draft, hint, onSubmit }: InvoiceFormProps) 
           label={t('tradeDocs.portOfDischarge')}
           autoCapitalize="words"
         />
-        <FieldRow>
-          <TextField {...form.getField('tradeTerms')} flex label={t('tradeDocs.tradeTerms')} />
-          <TextField
-            {...form.getField('lcNo')}
-            flex
-            label={t('tradeDocs.lcNo')}
-            autoCapitalize="characters"
-            isOptional
-          />
-        </FieldRow>
+
+        <TextField {...form.getField('tradeTerms')} label={t('tradeDocs.tradeTerms')} />
+        <TextField {...form.getField('lcNo')} label={t('tradeDocs.lcNo')} autoCapitalize="characters" isOptional />
+
         <TextField {...form.getField('vessel')} label={t('tradeDocs.vessel')} autoCapitalize="words" isOptional />
         <TextField
           {...form.getField('shippingMarks')}

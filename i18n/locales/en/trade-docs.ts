@@ -1,6 +1,6 @@
 export const tradeDocs = {
   title: 'Trade documents',
-  searchPlaceholder: 'Document, order or customer',
+  searchPlaceholder: 'Number, order or customer',
   invoice: 'Invoice',
   packing_list: 'Packing list',
   invoices: 'Invoices',

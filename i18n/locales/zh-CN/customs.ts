@@ -21,7 +21,7 @@ export const customs: Translation<typeof en.customs> = {
   writtenOffOn: '{{date}}核销',
   materials: '料件',
   products: '成品',
-  material: '料件',
+  material: '料件名称',
   styleNo: '款号',
   chooseStyle: '选择款式',
   allowance: '备案数量',
