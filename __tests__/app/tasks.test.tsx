@@ -59,6 +59,12 @@ describe('task list', () => {
     expect(screen.queryByRole('button', { name: 'Team tasks' })).toBeNull();
   });
 
+  it("shows a merchandiser's own tasks for a link to the team view", async () => {
+    await renderScreen(TaskListScreen, { role: 'sales', params: { segment: 'teamOpen' } });
+
+    expect(api.getRequests('GET /tasks')[0]?.query.scope).toBe('mine');
+  });
+
   it("opens the whole company's tasks for an administrator", async () => {
     await renderScreen(TaskListScreen);
 

@@ -19,7 +19,8 @@ export default function TaskListScreen() {
   const search = useToggledSearch();
   const isAdministrator = useHasRole('admin');
   const params = useLocalSearchParams<{ segment?: string }>();
-  const segment = [...OWN_SEGMENTS, ...TEAM_SEGMENTS].find((value) => value === params.segment) ?? 'mine';
+  const allowedSegments = isAdministrator ? [...OWN_SEGMENTS, ...TEAM_SEGMENTS] : OWN_SEGMENTS;
+  const segment = allowedSegments.find((value) => value === params.segment) ?? 'mine';
   const isTeamView = TEAM_SEGMENTS.includes(segment);
   const segments = isTeamView ? TEAM_SEGMENTS : OWN_SEGMENTS;
   return (
