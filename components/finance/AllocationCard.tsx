@@ -93,7 +93,7 @@ function AllocationLineField({ entry, value, onChange, error }: FieldProps<strin
   const isOverdue = entry.overdueDays > 0;
   return (
     <Column gap="xs">
-      <Text weight="semibold">{joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo)}</Text>{' '}
+      <Text weight="semibold">{joinDetails(entry.entryNo, entry.orderNo ?? entry.poNo)}</Text>
       <Row>
         <Column gap="none" flex>
           <Text variant="caption">
