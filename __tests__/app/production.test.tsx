@@ -227,6 +227,7 @@ describe('output form', () => {
   it('counts queued output towards the tolerance', async () => {
     await fillOutput('Worker', 'Zhang Xiuying', '400');
     await queueOffline({
+      id: 'queued-record-1',
       operation: 'createProductionRecord',
       body: { orderId: 'order-1', workshopId: 'workshop-1', process: 'packing', qty: 400, date: '2027-01-05' },
     });

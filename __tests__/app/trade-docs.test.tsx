@@ -176,8 +176,8 @@ describe('invoice editor', () => {
 });
 
 describe('packing list editor', () => {
-  async function renderFirstRange() {
-    api.respond('GET /trade-docs/invoice-1', buildInvoice());
+  async function renderFirstRange(invoice = buildInvoice()) {
+    api.respond('GET /trade-docs/invoice-1', invoice);
     api.respond('GET /trade-docs/packing-1', buildPackingList());
     await renderScreen(EditTradeDocScreen, { params: { id: 'packing-1', range: '0' } });
   }
@@ -207,6 +207,16 @@ describe('packing list editor', () => {
     await pressButton('Done');
 
     expect(await screen.findByText('Enter a number.')).toBeOnTheScreen();
+  });
+
+  it('names an invalid quantity of a colour that is not selected', async () => {
+    await renderFirstRange(buildInvoice({ colours: ['Navy', 'White'] }));
+    await fillField('M', 'abc');
+    await pressButton('White');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Navy / M: Enter a number.')).toBeOnTheScreen();
   });
 
   it('opens the only unpacked invoice of an order', async () => {

@@ -73,10 +73,20 @@ export function CartonRangeSheet({
       close();
     },
   });
+
+  // Only the selected colour's fields are on screen, so an error in another colour is named under them.
+  const [hiddenCellError] = colours.flatMap((colour, row) =>
+    sizes.flatMap((size, column) => {
+      const { error } = form.getNestedField(`quantities.${row}.${column}`);
+      if (!error || row === colourIndex) return [];
+      return t('packing.cellError', { colour: describeColour(colour).label, size, error });
+    }),
+  );
+
   return (
     <FormSheet form={form} close={close} title={title} submitLabel={t('common.done')}>
       <IntegerField {...form.getField('cartonCount')} label={t('packing.cartonCountLabel')} />
-      <FieldFrame label={t('packing.contents')} error={form.getNestedField('contents').error}>
+      <FieldFrame label={t('packing.contents')} error={form.getNestedField('contents').error ?? hiddenCellError}>
         <ChipGroup>
           {colours.map((colour, index) => {
             const { label, hex } = describeColour(colour);

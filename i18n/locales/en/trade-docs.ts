@@ -90,6 +90,7 @@ export const packing = {
   removeAllMessage: 'You can then pack the invoice again from the start.',
   cartonCountLabel: 'Number of cartons',
   contents: 'Pieces in each carton',
+  cellError: '{{colour}} / {{size}}: {{error}}',
   piecesPerCarton: 'Pieces per carton',
   net: 'Net weight',
   gross: 'Gross weight',

@@ -92,6 +92,7 @@ export const packing: Translation<typeof en.packing> = {
   removeAllMessage: '清空后可以重新装箱。',
   cartonCountLabel: '箱数',
   contents: '每箱件数',
+  cellError: '{{colour}} / {{size}}：{{error}}',
   piecesPerCarton: '每箱件数',
   net: '每箱净重',
   gross: '每箱毛重',
