@@ -29,14 +29,7 @@ export function OrderImport() {
   const state = useImportPreview<OrderImportPreview>('orders');
 
   if (!state.file || !state.preview) return <ChooseFileScreen subject="orders" state={state} />;
-  return (
-    <OrderImportForm
-      fileName={state.file.name}
-      preview={state.preview}
-
-      onChangeFile={state.chooseFile}
-    />
-  );
+  return <OrderImportForm fileName={state.file.name} preview={state.preview} onChangeFile={state.chooseFile} />;
 }
 
 function buildSchema(needsPrice: boolean) {
@@ -52,7 +45,6 @@ function buildSchema(needsPrice: boolean) {
 interface OrderImportFormProps {
   fileName: string;
   preview: OrderImportPreview;
-
   onChangeFile: () => void;
 }
 
