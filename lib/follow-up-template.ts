@@ -1,5 +1,6 @@
-import type { TemplateStepOutput } from '@/services/generated';
 import { t } from 'i18next';
+
+import type { TemplateStepOutput } from '@/services/generated';
 
 export type TemplateStep = TemplateStepOutput;
 

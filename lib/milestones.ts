@@ -1,6 +1,8 @@
-import type { MilestoneCode, MilestoneRead } from '@/services/generated';
-import type { Tone } from './tokens';
 import { t } from 'i18next';
+
+import type { MilestoneCode, MilestoneRead } from '@/services/generated';
+
+import type { Tone } from './tokens';
 
 /** The finished steps that stay visible above the first open one. */
 const VISIBLE_FINISHED_COUNT = 2;

@@ -1,5 +1,7 @@
-import type { ListOrdersData, OrderStage } from '@/services/generated';
 import { addMonths, endOfMonth, parseISO, startOfMonth } from 'date-fns';
+
+import type { ListOrdersData, OrderStage } from '@/services/generated';
+
 import { shiftDate, toIsoDate } from './dates';
 
 export const UNSHIPPED_STAGES: OrderStage[] = ['draft', 'pending_approval', 'confirmed', 'in_production'];

@@ -1,7 +1,9 @@
-import type { LateForecastRisk, NextStep, OrderTracking } from '@/services/generated';
-import { formatQuantity } from './units';
-import { getStepName } from './milestones';
 import { t } from 'i18next';
+
+import type { LateForecastRisk, NextStep, OrderTracking } from '@/services/generated';
+
+import { getStepName } from './milestones';
+import { formatQuantity } from './units';
 
 export type Risk = OrderTracking['risks'][number];
 

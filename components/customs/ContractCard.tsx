@@ -6,13 +6,13 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { CountdownTag } from '@/components/trade/CountdownTag';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { CONTRACT_WARNING_DAYS, listContractLines } from '@/lib/customs';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/units';
 import type { CustomsContractRead } from '@/services/generated';
-import { TitleRow } from '@/components/common/TitleRow';
 
 export function ContractCard({ contract, onPress }: { contract: CustomsContractRead; onPress?: () => void }) {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/form/DateField';
 import { finishCreate, finishUpdate } from '@/components/form/finish-save';
 import { FormScreen } from '@/components/form/FormScreen';
+import { GroupError } from '@/components/form/GroupError';
 import { IntegerField, TextField } from '@/components/form/TextField';
 import { useToday } from '@/hooks/useAccount';
 import { useCreateRecord } from '@/hooks/useCreateRecord';
@@ -16,8 +17,8 @@ import { generateRecordId } from '@/lib/ids';
 import { formatDecimalInput } from '@/lib/numbers';
 import { decimal, integer, longText, requiredChoice, requiredText } from '@/lib/validation';
 import { createCustomsContract, type CustomsContractRead, updateCustomsContract } from '@/services/generated';
+
 import { LineFrame, MaterialLineFields, StyleNoField } from './ContractLineFields';
-import { GroupError } from '@/components/form/GroupError';
 
 const DEFAULT_VALIDITY_DAYS = 365;
 

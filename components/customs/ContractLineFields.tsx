@@ -9,11 +9,11 @@ import { RecordSheet } from '@/components/common/RecordSheet';
 import { Column, Row } from '@/components/common/Stack';
 import { DecimalField, TextField } from '@/components/form/TextField';
 import { useSampleList } from '@/hooks/samples/useSamples';
+import { useFormMaterial } from '@/hooks/stock/useStock';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { type FieldProps } from '@/hooks/useForm';
 import { spacing } from '@/lib/tokens';
 import { formatUnit } from '@/lib/units';
-import { useFormMaterial } from '@/hooks/stock/useStock';
 
 export function LineFrame({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { formatProcess } from '@/lib/processes';
 import { formatPieces, formatQuantity, joinDetails } from '@/lib/units';
 import { type CostSourcesRead } from '@/services/generated';
 
-import { ExchangeGainRow } from './ExchangeGainRow';
 import { CostItemRow } from './CostItemRow';
+import { ExchangeGainRow } from './ExchangeGainRow';
 
 /** The rows behind each total of a cost sheet, one card per total. */
 export function CostSources({ orderId, sources }: { orderId: string; sources: CostSourcesRead }) {

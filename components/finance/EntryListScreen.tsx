@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getPartySource } from '@/components/base-data/record-sources';
 import { FloatingButton } from '@/components/common/Button';
+import { SectionLabel } from '@/components/common/Card';
 import { Chip, ChipBar } from '@/components/common/Chip';
 import { FilterChip } from '@/components/common/FilterChip';
 import { RecordFilterChip } from '@/components/common/RecordFilterChip';
@@ -22,7 +23,6 @@ import { EntryRow } from './EntryRow';
 import { OpenTotalCard } from './OpenTotalCard';
 import { PartyBalanceList } from './PartyBalanceList';
 import { UnallocatedPayments } from './UnallocatedPayments';
-import { SectionLabel } from '@/components/common/Card';
 
 const STATUS_FILTERS = ['open', 'overdue', 'settled', undefined] as const;
 

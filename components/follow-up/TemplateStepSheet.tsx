@@ -1,14 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
 import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
-import { IntegerField, TextField } from '@/components/form/TextField';
 import { SwitchField } from '@/components/form/SwitchField';
+import { IntegerField, TextField } from '@/components/form/TextField';
+import { useForm } from '@/hooks/useForm';
 import type { TemplateStep } from '@/lib/follow-up-template';
 import { getStepName } from '@/lib/milestones';
 import { integer, requiredText, text } from '@/lib/validation';
-import { useForm } from '@/hooks/useForm';
-import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 const DIRECTIONS = ['before', 'after'] as const;
 const standardSchema = z.object({

@@ -1,11 +1,12 @@
-import { Column, Row } from '@/components/common/Stack';
-import { Icon } from '@/components/common/Icon';
-import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useColors } from '@/hooks/useColors';
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/tokens';
 
 const MARKER_SIZE = 22;
 const MARKERS = {

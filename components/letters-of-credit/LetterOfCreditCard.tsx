@@ -8,6 +8,7 @@ import { IconTile } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { CountdownTag } from '@/components/trade/CountdownTag';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatDate } from '@/lib/dates';
@@ -17,7 +18,6 @@ import { joinDetails } from '@/lib/units';
 import type { LetterOfCreditRead } from '@/services/generated';
 
 import { CreditStatusTag } from './CreditStatusTag';
-import { TitleRow } from '@/components/common/TitleRow';
 
 /** `Latest shipment 15 Mar`, or the date of the last step once no deadline remains. */
 function formatNextDate(credit: LetterOfCreditRead): string {

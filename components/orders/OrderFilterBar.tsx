@@ -1,12 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { getPartySource } from '@/components/base-data/record-sources';
 import { Chip, ChipBar } from '@/components/common/Chip';
-import { FILTER_STAGES, type OrderFilters, type StageFilter } from '@/lib/order-filters';
 import { FilterChip } from '@/components/common/FilterChip';
 import { RecordFilterChip } from '@/components/common/RecordFilterChip';
-import { ShipDateChip } from './ShipDateChip';
-import { getPartySource } from '@/components/base-data/record-sources';
-import { useAccount, useHasRole } from '@/hooks/useAccount';
 import { useParty } from '@/hooks/base-data/useBaseData';
-import { useTranslation } from 'react-i18next';
+import { useAccount, useHasRole } from '@/hooks/useAccount';
+import { FILTER_STAGES, type OrderFilters, type StageFilter } from '@/lib/order-filters';
+
+import { ShipDateChip } from './ShipDateChip';
 
 interface OrderFilterBarProps {
   filters: OrderFilters;

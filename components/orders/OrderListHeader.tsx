@@ -1,12 +1,13 @@
-import { Icon } from '@/components/common/Icon';
-import { MIN_TOUCH_SIZE } from '@/lib/tokens';
-import type { OrderTotals } from '@/services/generated';
-import { Row } from '@/components/common/Stack';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { MIN_TOUCH_SIZE } from '@/lib/tokens';
 import { formatPieces, joinDetails } from '@/lib/units';
-import { useTranslation } from 'react-i18next';
+import type { OrderTotals } from '@/services/generated';
 
 interface OrderListHeaderProps {
   totals: OrderTotals;

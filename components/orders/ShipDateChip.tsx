@@ -1,16 +1,17 @@
-import { requiredChoice } from '@/lib/validation';
 import { t } from 'i18next';
-import { Chip } from '@/components/common/Chip';
-import { DateField } from '@/components/form/DateField';
-import { FormSheet } from '@/components/form/FormSheet';
-import { OptionSheet } from '@/components/common/OptionSheet';
-import { SHIP_RANGE_PRESETS, type ShipDateRange, type ShipRangePreset, getShipDateRange } from '@/lib/order-filters';
-import { formatDate } from '@/lib/dates';
-import { useDisclosure } from '@/hooks/useDisclosure';
-import { useForm } from '@/hooks/useForm';
-import { useToday } from '@/hooks/useAccount';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
+import { Chip } from '@/components/common/Chip';
+import { OptionSheet } from '@/components/common/OptionSheet';
+import { DateField } from '@/components/form/DateField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { useToday } from '@/hooks/useAccount';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useForm } from '@/hooks/useForm';
+import { formatDate } from '@/lib/dates';
+import { SHIP_RANGE_PRESETS, type ShipDateRange, type ShipRangePreset, getShipDateRange } from '@/lib/order-filters';
+import { requiredChoice } from '@/lib/validation';
 
 const schema = z
   .object({ shipDateFrom: requiredChoice, shipDateTo: requiredChoice })

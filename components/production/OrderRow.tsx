@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { StyleThumbnail } from '@/components/common/StyleThumbnail';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { OrderReference } from '@/services/generated';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 /** An order's style, customer and number. Pressing it opens the order. */
 export function OrderRow({ order, trailing }: { order: OrderReference; trailing?: ReactNode }) {

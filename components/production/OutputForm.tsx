@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getWorkerSource } from '@/components/base-data/record-sources';
 import { WorkerPickerField } from '@/components/base-data/WorkerPickerField';
 import { WorkshopPickerField } from '@/components/base-data/WorkshopPickerField';
-import { getWorkerSource } from '@/components/base-data/record-sources';
 import { Card } from '@/components/common/Card';
 import { RecordSheet } from '@/components/common/RecordSheet';
 import { DateField } from '@/components/form/DateField';

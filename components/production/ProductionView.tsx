@@ -6,8 +6,8 @@ import { Button } from '@/components/common/Button';
 import { ChipBar } from '@/components/common/Chip';
 import { DateRangeChip } from '@/components/common/DateRangeChip';
 import { BottomBar, Screen } from '@/components/common/Screen';
-import { TabStrip } from '@/components/common/TabStrip';
 import { Column } from '@/components/common/Stack';
+import { TabStrip } from '@/components/common/TabStrip';
 import { useHasRole } from '@/hooks/useAccount';
 import type { DateRange } from '@/lib/date-ranges';
 

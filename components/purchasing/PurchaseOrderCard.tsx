@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { TitleRow } from '@/components/common/TitleRow';
 import { formatDate } from '@/lib/dates';
 import { formatMoney, formatPercent } from '@/lib/numbers';
 import { formatDueDate } from '@/lib/purchase-orders';
@@ -13,7 +14,6 @@ import { joinDetails } from '@/lib/units';
 import type { PurchaseOrderSummary } from '@/services/generated';
 
 import { OverdueTag, PurchaseOrderStatusTag } from './PurchaseOrderTags';
-import { TitleRow } from '@/components/common/TitleRow';
 
 export function PurchaseOrderCard({ purchaseOrder }: { purchaseOrder: PurchaseOrderSummary }) {
   const { t } = useTranslation();

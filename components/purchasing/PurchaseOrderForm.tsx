@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { CurrencyFields } from '@/components/form/CurrencyFields';
 import { DateField } from '@/components/form/DateField';
 import { finishCreate, finishUpdate } from '@/components/form/finish-save';
+import { FooterFigure } from '@/components/form/FooterFigure';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useAccount } from '@/hooks/useAccount';
@@ -25,7 +26,6 @@ import {
 import { LinkedOrdersEditor } from './LinkedOrdersEditor';
 import { buildEditValues, buildNewValues, buildPurchaseOrderSchema } from './purchase-order-values';
 import { PurchaseLinesEditor } from './PurchaseLinesEditor';
-import { FooterFigure } from '@/components/form/FooterFigure';
 
 interface PurchaseOrderFormProps {
   /** The draft to edit. */

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,6 @@ import { joinDetails } from '@/lib/units';
 import { MaterialRow, SupplierRow } from './SuggestionRows';
 import { SuggestionFormSheet, SuggestionSheet } from './SuggestionSheet';
 import { SupplierPrompt } from './SupplierPrompt';
-import { router } from 'expo-router';
 
 interface SuggestionListProps {
   search: string;

@@ -10,13 +10,13 @@ import { Text } from '@/components/common/Text';
 import { SizeMatrixTable } from '@/components/orders/SizeMatrixTable';
 import { PendingRecords } from '@/components/sync/PendingRecords';
 import { formatFullDate } from '@/lib/dates';
+import { formatPrice } from '@/lib/numbers';
 import { formatPieces, joinDetails } from '@/lib/units';
 import type { InvoiceRead } from '@/services/generated';
 
 import { OrderLinkRow } from './OrderLinkRow';
 import { TradeDocNotice } from './TradeDocNotice';
 import { TradeDocLinkRow } from './TradeDocRow';
-import { formatPrice } from '@/lib/numbers';
 
 const DETAIL_SECTIONS = [
   {

@@ -8,6 +8,7 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldFrame';
+import { FooterFigure } from '@/components/form/FooterFigure';
 import { DecimalField, TextField } from '@/components/form/TextField';
 import { MatrixFormScreen } from '@/components/orders/MatrixFormScreen';
 import { SizeMatrixEditor } from '@/components/orders/SizeMatrixEditor';
@@ -20,7 +21,6 @@ import { countPieces } from '@/lib/packing';
 import { formatPieces, joinDetails } from '@/lib/units';
 import { decimal, longText, requiredChoice, text } from '@/lib/validation';
 import type { InvoiceDraft, InvoiceLine } from '@/services/generated';
-import { FooterFigure } from '@/components/form/FooterFigure';
 
 const headerSchema = z.object({
   date: requiredChoice,

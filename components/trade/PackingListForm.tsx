@@ -30,8 +30,8 @@ import { CartonRangeList } from './CartonRangeList';
 import { CartonRangeSheet } from './CartonRangeSheet';
 import { MismatchNotice } from './MismatchNotice';
 import { PackBySizeSheet } from './PackBySizeSheet';
-import { PackingTotalsCard } from './PackingTotalsCard';
 import { PackingDetailsSheet, packingDetailsSchema } from './PackingDetailsSheet';
+import { PackingTotalsCard } from './PackingTotalsCard';
 
 // Each range has been validated by the sheet that produced it.
 const schema = packingDetailsSchema.extend({ lines: z.custom<CartonRange[]>() });

@@ -1,3 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApiAction } from '@/hooks/useApiAction';
+import { getStepName } from '@/lib/milestones';
+import { showSnackbar } from '@/services/feedback';
 import {
   type MilestoneCompletion,
   type MilestoneRead,
@@ -5,10 +10,6 @@ import {
   reopenMilestone,
   skipMilestone,
 } from '@/services/generated';
-import { getStepName } from '@/lib/milestones';
-import { showSnackbar } from '@/services/feedback';
-import { useApiAction } from '@/hooks/useApiAction';
-import { useTranslation } from 'react-i18next';
 
 /** The one-tap actions on `milestone`. `onSuccess` runs once the screens show the result. */
 export function useMilestoneActions(milestone: MilestoneRead, onSuccess?: () => void) {

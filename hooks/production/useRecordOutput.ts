@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
 import { useCreateRecord } from '@/hooks/useCreateRecord';
+import { useQueuedRecords } from '@/hooks/useQueuedRecords';
+import { sumIntegers } from '@/lib/numbers';
 import { formatProcess, getProcessQty } from '@/lib/processes';
 import { getErrorResponse } from '@/services/api-errors';
 import { confirmAction } from '@/services/feedback';
 import { createProductionRecord, type OrderProductionRead, type ProductionRecordCreate } from '@/services/generated';
 import { useConnectivityStore } from '@/stores/connectivity';
-import { useQueuedRecords } from '@/hooks/useQueuedRecords';
-import { sumIntegers } from '@/lib/numbers';
 
 /** `figures` holds `totalQty`, `maxQty` and `orderQty`, as in the server's `output_exceeds_tolerance` error. */
 function confirmExcess(process: string, figures: Record<string, unknown>): Promise<boolean> {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { withholdCachedData } from '@/hooks/fresh-data';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listOutstandingPurchases, OPEN_STATUSES } from '@/lib/purchase-orders';
 import type { ListPurchaseOrdersData } from '@/services/generated';
@@ -10,7 +11,6 @@ import {
   listPurchaseOrdersOptions,
   listPurchaseSuggestionsOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-import { withholdCachedData } from '@/hooks/fresh-data';
 
 export function usePurchaseSuggestions() {
   return useQuery(listPurchaseSuggestionsOptions());

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { LocalFile } from '@/services/device/file-store';
+import { showSnackbar } from '@/services/feedback';
 import type { ImportKind } from '@/services/generated';
 import { uploadFile } from '@/services/upload';
-import { useTranslation } from 'react-i18next';
-import { showSnackbar } from '@/services/feedback';
 
 export type ImportSubject = ImportKind | 'orders';
 

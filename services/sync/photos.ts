@@ -4,10 +4,10 @@ import type { QueuedRecord, RecordBody } from '@/stores/sync-queue';
 
 import { requireAccountScope } from '../account-scope';
 import { StorageWriteError } from '../api-errors';
-import type { LocalFile } from '../device/file-store';
 import { buildQueuedRecord, enqueueRecords, holdRecords, removeHeldRecords } from './queue';
 import { canSendNow } from './replay';
 import { sendRecord, type SyncDevice } from './send';
+import type { LocalFile } from '../device/file-store';
 
 /** Copies `files` to the attachment store and returns their records. `sampleBody` is that of a new sample. */
 export async function preparePhotos(

@@ -5,12 +5,12 @@ import type { QueuedRecord } from '@/stores/sync-queue';
 
 import { requireAccountScope } from '../account-scope';
 import { getErrorStatus, isTimeoutError, UnconfirmedCreateError } from '../api-errors';
-import type { LocalFile } from '../device/file-store';
 import { assertConnection, preventAutomaticReplay } from './online-only';
 import { preparePhotos, uploadHeldPhotos } from './photos';
 import { buildQueuedRecord, enqueueRecords, holdRecords, type RecordRequest, removeHeldRecords } from './queue';
 import { canSendNow } from './replay';
 import { sendRecord, type SyncDevice } from './send';
+import type { LocalFile } from '../device/file-store';
 
 export interface CreateResult<Created> {
   id: string;

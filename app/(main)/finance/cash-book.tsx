@@ -18,10 +18,10 @@ import { CASH_CATEGORIES } from '@/components/finance/entry-kinds';
 import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useCashBalances, useCashBook } from '@/hooks/finance/useLedger';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useSearch } from '@/hooks/useSearch';
 import { formatAmount } from '@/lib/numbers';
 import type { CashBalance, CashCategory } from '@/services/generated';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 export default function CashBookScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/common/Button';
 import { SectionLabel } from '@/components/common/Card';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
@@ -12,9 +13,8 @@ import { StockActionBar } from '@/components/stock/StockActionBar';
 import { StockOverview } from '@/components/stock/StockOverview';
 import { ListWithPending } from '@/components/sync/ListWithPending';
 import { useStockItem, useStockMovements } from '@/hooks/stock/useStock';
-import type { StockMovementRead } from '@/services/generated';
-import { IconButton } from '@/components/common/Button';
 import { useHasRole } from '@/hooks/useAccount';
+import type { StockMovementRead } from '@/services/generated';
 
 export default function StockItemScreen() {
   const { t } = useTranslation();

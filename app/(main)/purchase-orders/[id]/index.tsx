@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { PurchaseOrderActionBar } from '@/components/purchasing/PurchaseOrderActionBar';
-import { PurchaseOrderMenu } from '@/components/purchasing/PurchaseOrderMenu';
 import { PurchaseOrderDetail } from '@/components/purchasing/PurchaseOrderDetail';
+import { PurchaseOrderMenu } from '@/components/purchasing/PurchaseOrderMenu';
 import { usePurchaseOrder } from '@/hooks/purchasing/usePurchasing';
 
 export default function PurchaseOrderScreen() {

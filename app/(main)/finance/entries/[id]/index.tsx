@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { EntryActionBar } from '@/components/finance/EntryActionBar';
-import { EntryMenu } from '@/components/finance/EntryMenu';
 import { EntryDetail } from '@/components/finance/EntryDetail';
+import { EntryMenu } from '@/components/finance/EntryMenu';
 import { useLedgerEntry } from '@/hooks/finance/useLedger';
 
 export default function LedgerEntryScreen() {
