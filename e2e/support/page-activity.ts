@@ -1,6 +1,9 @@
 /** Tells when a page has nothing left to load or to render. */
 import { expect, type Page, type Request } from '@playwright/test';
 
+// On a page that draws no further frame, Chromium sometimes never starts an idle period.
+const IDLE_TIMEOUT_MS = 2_000;
+
 /** Counts the skeletons, images, frames and fonts in the viewport that are still loading. Runs in the browser. */
 function countLoadingElements(): number {
   const findVisible = <Match extends Element>(selector: string) =>
@@ -30,11 +33,11 @@ export class PageActivity {
 
   /** Waits until the main thread has run its queued work and painted the result. */
   async waitForRender(): Promise<void> {
-    await this.page.evaluate(async () => {
+    await this.page.evaluate(async (timeout) => {
       await new Promise(requestAnimationFrame);
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout }));
       await new Promise(requestAnimationFrame);
-    });
+    }, IDLE_TIMEOUT_MS);
   }
 
   /** Waits until no request is pending, before and after a render, and nothing in the viewport is loading. */
