@@ -7,7 +7,7 @@ from typing import Any, Generic, TypeVar, cast
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, literal_column, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, literal, literal_column, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Mapped
 from sqlmodel import Session, SQLModel
 from sqlmodel.sql.expression import SelectOfScalar
@@ -51,8 +51,8 @@ def paginate(
     """
     if query.search:
         disable_cached_plans(session)
-    rows = session.exec(_select_page(statement, query.cursor, query.limit, sort_columns, descending=descending)).all()
-    return _split_page(rows, query, sort_columns)
+    ordered = _select_after_cursor(statement, query.cursor, sort_columns, descending=descending)
+    return _split_page(session.exec(ordered.limit(query.limit + 1)).all(), query, sort_columns)
 
 
 def paginate_rows(
@@ -69,26 +69,31 @@ def paginate_rows(
     return _split_page(fetch_rows(session, page, **parameters), query, sort_columns)
 
 
-def _select_page(
-    statement: SelectT, cursor: str | None, limit: int, sort_columns: Sequence[Mapped[Any]], *, descending: bool
+@lru_cache
+def _select_cached_page(
+    statement: Select[Any], cursor: str | None, limit: int, sort_columns: tuple[Mapped[Any], ...], *, descending: bool
+) -> Select[Any]:
+    """Statements hash by identity, so the cache serves the callers that pass the same `statement` object again."""
+    # A literal lets PostgreSQL reuse one plan. `paginate` binds its limit, because on the largest tables a plan that
+    # suits a common filter value reads every row for a rare one.
+    row_limit = literal_column(f"{limit + 1:d}", Integer())
+    return _select_after_cursor(statement, cursor, sort_columns, descending=descending).limit(row_limit)
+
+
+def _select_after_cursor(
+    statement: SelectT, cursor: str | None, sort_columns: Sequence[Mapped[Any]], *, descending: bool
 ) -> SelectT:
-    """Select one row more than the page holds, which shows whether another page follows."""
     columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)
     if cursor:
         sort_key, cursor_key = tuple_(*columns), tuple_(*_decode_cursor(cursor, columns))
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
-    ordering = [column.desc() if descending else column.asc() for column in columns]
-    # A literal, because PostgreSQL assumes that a parameter takes a tenth of all rows, and plans each execution again.
-    return statement.order_by(*ordering).limit(literal_column(f"{limit + 1:d}"))
-
-
-# Statements hash by identity, so this serves the callers that pass the same statement object again.
-_select_cached_page = lru_cache(_select_page)
+    return statement.order_by(*(column.desc() if descending else column.asc() for column in columns))
 
 
 def _split_page(
     rows: Sequence[ItemT], query: ListQuery, sort_columns: Sequence[Mapped[Any]]
 ) -> tuple[list[ItemT], str | None]:
+    """`rows` has one row more than the page holds if another page follows."""
     if len(rows) <= query.limit:
         return list(rows), None
     columns = cast(Sequence[InstrumentedAttribute[Any]], sort_columns)

@@ -42,6 +42,7 @@ class StockMovement(Record, table=True):
         Index(None, "order_id", "material_id", postgresql_include=["qty", "value"]),
         Index(None, "company_id", "date"),
         Index(None, "company_id", "sequence"),
+        Index(None, "company_id", "type", "sequence"),
         *build_search_indexes(__tablename__, "reason"),
     )
 

@@ -59,6 +59,7 @@ class LedgerEntry(VoidableRecord, table=True):
         *build_search_indexes(__tablename__, "entry_no", "note"),
         Index("ix_ledger_entries_open", "company_id", "kind", "due_date", postgresql_where=text("open_amount > 0")),
         Index("ix_ledger_entries_written_off", "company_id", postgresql_where=text("written_off_amount > 0")),
+        Index("ix_ledger_entries_voided", "company_id", postgresql_where=text("voided_at IS NOT NULL")),
     )
 
     # Insertion order, which orders the entries of one date.

@@ -20,6 +20,8 @@ class ProductionRecord(VoidableRecord, table=True):
         # Progress and labour cost are summed from this index alone.
         Index(None, "order_id", "process", postgresql_include=["company_id", "qty", "piece_rate", "date", "voided_at"]),
         Index(None, "company_id", "date", "created_at", "id"),
+        Index(None, "workshop_id", "date"),
+        Index(None, "worker_id", "date"),
         Index(
             "ix_production_records_held",
             "payroll_run_id",

@@ -1,4 +1,4 @@
-"""Index searches of one or two characters, and each order's next milestone."""
+"""Index searches of one or two characters, each order's next milestone, and list filters that match few rows."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -14,6 +14,14 @@ SEARCH_COLUMNS = {
     "stock_movements": ["reason"],
     "trade_docs": ["doc_no"],
 }
+# Name, table, columns and the condition of a partial index.
+BTREE_INDEXES = [
+    ("ix_milestones_next", "milestones", ["order_id", "planned_date", "position"], "status = 'open'"),
+    ("ix_ledger_entries_voided", "ledger_entries", ["company_id"], "voided_at IS NOT NULL"),
+    ("ix_production_records_worker_id_date", "production_records", ["worker_id", "date"], None),
+    ("ix_production_records_workshop_id_date", "production_records", ["workshop_id", "date"], None),
+    ("ix_stock_movements_company_id_type_sequence", "stock_movements", ["company_id", "type", "sequence"], None),
+]
 
 
 def upgrade() -> None:
@@ -27,15 +35,12 @@ def upgrade() -> None:
         )
         # The planner has no statistics for an indexed expression until the table is analysed.
         op.execute(f"ANALYZE {table_name}")
-    op.create_index(
-        "ix_milestones_next",
-        "milestones",
-        ["order_id", "planned_date", "position"],
-        postgresql_where=sa.text("status = 'open'"),
-    )
+    for index_name, table_name, column_names, condition in BTREE_INDEXES:
+        op.create_index(index_name, table_name, column_names, postgresql_where=condition and sa.text(condition))
 
 
 def downgrade() -> None:
-    op.drop_index("ix_milestones_next")
+    for index_name, *_ in BTREE_INDEXES:
+        op.drop_index(index_name)
     for table_name in SEARCH_COLUMNS:
         op.drop_index(f"ix_{table_name}_characters")
