@@ -117,7 +117,7 @@ def insert_rows(session: Session, actor: Actor, model: type[CompanyRow], rows: S
     """
     if not rows:
         return
-    parameters = {"rows": to_json(rows).decode(), "owner_company_id": actor.company_id, "owner_id": actor.user_id}
+    parameters = {"rows": to_json(rows).decode(), "actor_company_id": actor.company_id, "actor_user_id": actor.user_id}
     session.exec(_build_json_insert(model, tuple(rows[0])), params=parameters)
 
 
@@ -130,7 +130,7 @@ def _build_json_insert(model: type[CompanyRow], column_names: tuple[str, ...]) -
         .render_derived(with_types=True)
     )
     values: dict[str, Any] = {"id": func.gen_random_uuid(), **dict(source.columns.items())}
-    values["company_id"] = bindparam("owner_company_id", type_=Uuid())
+    values["company_id"] = bindparam("actor_company_id", type_=Uuid())
     if issubclass(model, Record):
-        values["created_by_id"] = bindparam("owner_id", type_=Uuid())
+        values["created_by_id"] = bindparam("actor_user_id", type_=Uuid())
     return table.insert().from_select(list(values), select(*values.values()))

@@ -72,11 +72,11 @@ OVERDUE_PURCHASES = (
     .where(col(PurchaseOrderLink.order_id) == SalesOrder.id, IS_PLACED, col(PurchaseOrder.expected_date) < TODAY)
     .label("overdue_purchases")
 )
-IS_ORDER_LINE = col(OrderBomLine.order_id) == SalesOrder.id
+IS_ORDER_BOM_LINE = col(OrderBomLine.order_id) == SalesOrder.id
 FABRIC_COLOURS = case(
     (
-        exists().where(IS_ORDER_LINE, func.cardinality(OrderBomLine.colours) > SQL_ZERO),
-        select(func.json_agg(OrderBomLine.colours)).where(IS_ORDER_LINE, IS_FABRIC_LINE).scalar_subquery(),
+        exists().where(IS_ORDER_BOM_LINE, func.cardinality(OrderBomLine.colours) > SQL_ZERO),
+        select(func.json_agg(OrderBomLine.colours)).where(IS_ORDER_BOM_LINE, IS_FABRIC_LINE).scalar_subquery(),
     )
 ).label("fabric_colours")
 # Each list has the fields of its named tuple, in the same order.
